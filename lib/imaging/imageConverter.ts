@@ -1,0 +1,17 @@
+import type { Size } from "./size";
+
+export interface ImageFile extends Size {
+  uri: string;
+}
+
+/** Decodes with the system's codecs, which include HEIC on a phone. */
+export interface ImageConverter {
+  /**
+   * Writes an upright copy of `uri` without EXIF data to a temporary file that
+   * the caller owns. A null `size` keeps the source's size.
+   */
+  convertImage(
+    uri: string,
+    options: { size: Size | null; format: "jpeg" | "png"; quality: number },
+  ): Promise<ImageFile>;
+}
