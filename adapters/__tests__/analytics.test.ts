@@ -1,0 +1,50 @@
+import type { AnalyticsEvent } from "../../lib/analytics/analytics";
+import { analytics } from "../analytics";
+
+const ANALYTICS_URL = "https://analytics.example/events";
+const EVENT: AnalyticsEvent = {
+  name: "capture_saved",
+  sceneId: "food",
+  styleId: "fresh",
+  installId: "install-1",
+};
+
+const fetchMock = jest.fn();
+
+beforeEach(() => {
+  globalThis.fetch = fetchMock.mockReset().mockResolvedValue({ ok: true });
+  process.env.EXPO_PUBLIC_ANALYTICS_URL = ANALYTICS_URL;
+});
+
+test("posts the event as JSON to EXPO_PUBLIC_ANALYTICS_URL, without cookies", async () => {
+  await analytics.sendEvent(EVENT);
+
+  expect(fetchMock).toHaveBeenCalledWith(ANALYTICS_URL, {
+    method: "POST",
+    headers: { "Content-Type": "application/json" },
+    credentials: "omit",
+    body: JSON.stringify(EVENT),
+  });
+});
+
+test("sends only the four event fields", async () => {
+  const eventWithExtraField = { ...EVENT, styledPath: "photos/a.jpg" };
+
+  await analytics.sendEvent(eventWithExtraField);
+
+  expect(JSON.parse(fetchMock.mock.calls[0][1].body)).toEqual(EVENT);
+});
+
+test("sends nothing when EXPO_PUBLIC_ANALYTICS_URL is unset", async () => {
+  delete process.env.EXPO_PUBLIC_ANALYTICS_URL;
+
+  await analytics.sendEvent(EVENT);
+
+  expect(fetchMock).not.toHaveBeenCalled();
+});
+
+test("rejects on an error status", async () => {
+  fetchMock.mockResolvedValue({ ok: false, status: 503 });
+
+  await expect(analytics.sendEvent(EVENT)).rejects.toThrow("status 503");
+});

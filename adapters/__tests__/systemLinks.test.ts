@@ -1,0 +1,58 @@
+import { openSettings, openURL } from "expo-linking";
+import { Platform } from "react-native";
+
+import { systemLinks } from "../systemLinks";
+
+jest.mock("expo-linking", () => ({
+  openSettings: jest.fn(),
+  openURL: jest.fn(),
+}));
+jest.mock("expo-constants", () => ({
+  expoConfig: { android: { package: "com.example.app" } },
+}));
+jest.mock("../../modules/store-billing", () => ({}));
+
+beforeEach(() => jest.clearAllMocks());
+
+test("openAppSettings opens the app's page in the system settings", async () => {
+  await systemLinks.openAppSettings();
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test("openSubscriptionManagement links to the active subscription", async () => {
+  await systemLinks.openSubscriptionManagement("yearly");
+
+  expect(openURL).toHaveBeenCalledWith(
+    Platform.select({
+      ios: "https://apps.apple.com/account/subscriptions",
+      android:
+        "https://play.google.com/store/account/subscriptions?sku=scenetone_pro_yearly&package=com.example.app",
+    }),
+  );
+});
+
+test.each(["lifetime", null] as const)(
+  "openSubscriptionManagement lists all subscriptions for productId %s",
+  async (productId) => {
+    await systemLinks.openSubscriptionManagement(productId);
+
+    expect(openURL).toHaveBeenCalledWith(
+      Platform.select({
+        ios: "https://apps.apple.com/account/subscriptions",
+        android: "https://play.google.com/store/account/subscriptions",
+      }),
+    );
+  },
+);
+
+test("openStoreTerms opens the store's standard terms", async () => {
+  await systemLinks.openStoreTerms();
+
+  expect(openURL).toHaveBeenCalledWith(
+    Platform.select({
+      ios: "https://www.apple.com/legal/internet-services/itunes/dev/stdeula/",
+      android: "https://play.google.com/about/play-terms/",
+    }),
+  );
+});

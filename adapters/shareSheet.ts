@@ -1,0 +1,7 @@
+import { shareAsync } from "expo-sharing";
+
+import type { ShareSheet } from "../lib/services";
+
+export const shareSheet: ShareSheet = {
+  sharePhoto: (uri) => shareAsync(uri, { mimeType: "image/jpeg" }),
+};
