@@ -1,16 +1,16 @@
-import {
-  FilterMode,
-  MipmapMode,
-  Skia,
-  TileMode,
-  type SkCanvas,
-  type SkImage,
-  type SkRuntimeEffect,
+import type {
+  SkCanvas,
+  SkImage,
+  SkRuntimeEffect,
+  SkShader,
 } from "@shopify/react-native-skia";
 
 import type { Matrix3 } from "../imaging/orientation";
 import type { Size } from "../imaging/size";
+import { runWithDisposal } from "./disposal";
+import { createImageShader, fillWithShader, IDENTITY_MATRIX } from "./shaders";
 import type { StyleId, StyleUniforms } from "./styles";
+import { getUniformValues } from "./styleShader";
 
 export interface LoadedStyle extends StyleUniforms {
   id: StyleId;
@@ -18,18 +18,39 @@ export interface LoadedStyle extends StyleUniforms {
   lut: SkImage;
 }
 
-export interface StyledImageParameters {
+interface StyleParameters {
   effect: SkRuntimeEffect;
-  image: SkImage;
-  /** Maps the pixels of `image` to output pixels. */
-  imageMatrix: Matrix3;
-  /** Size of the whole output, also when `canvas` holds only one tile of it. */
+  /** Size of the whole output, also when the canvas holds only one tile of it. */
   outputSize: Size;
   style: LoadedStyle;
   /** From 0 to 1. */
   grainSeed: number;
+}
+
+export interface StyledImageParameters extends StyleParameters {
+  /** Opaque and in sRGB, as camera frames and exports are. */
+  image: SkImage;
+  /** Maps the pixels of `image` to output pixels. */
+  imageMatrix: Matrix3;
   /** Defaults to 1. A cross-fade draws the incoming style with less. */
   opacity?: number;
+}
+
+/** Styles `sourceShader`, whose coordinates are output pixels. */
+export function createStyledShader(
+  sourceShader: SkShader,
+  { effect, outputSize, style, grainSeed }: StyleParameters,
+): SkShader {
+  "worklet";
+  return runWithDisposal((deferDisposal) =>
+    effect.makeShaderWithChildren(
+      getUniformValues(style, outputSize, grainSeed),
+      [
+        sourceShader,
+        deferDisposal(createImageShader(style.lut, IDENTITY_MATRIX)),
+      ],
+    ),
+  );
 }
 
 /** Fills the rectangle from (0, 0) to `outputSize` with the styled image. */
@@ -38,40 +59,10 @@ export function drawStyledImage(
   parameters: StyledImageParameters,
 ): void {
   "worklet";
-  const {
-    effect,
-    image,
-    imageMatrix,
-    outputSize,
-    style,
-    opacity = 1,
-  } = parameters;
-  const matrix = Skia.Matrix(imageMatrix);
-  const imageShader = image.makeShaderOptions(
-    TileMode.Clamp,
-    TileMode.Clamp,
-    FilterMode.Linear,
-    MipmapMode.None,
-    matrix,
-  );
-  const lutShader = style.lut.makeShaderOptions(
-    TileMode.Clamp,
-    TileMode.Clamp,
-    FilterMode.Linear,
-    MipmapMode.None,
-  );
-  const shader = effect.makeShaderWithChildren(
-    [outputSize.width, outputSize.height, style.contrast, style.vignette],
-    [imageShader, lutShader],
-  );
-  const paint = Skia.Paint();
-  try {
-    paint.setShader(shader);
-    paint.setAlphaf(opacity);
-    canvas.drawRect({ x: 0, y: 0, ...outputSize }, paint);
-  } finally {
-    [paint, shader, lutShader, imageShader, matrix].forEach((resource) =>
-      resource.dispose(),
-    );
-  }
+  const { image, imageMatrix, outputSize, opacity } = parameters;
+  runWithDisposal((deferDisposal) => {
+    const imageShader = deferDisposal(createImageShader(image, imageMatrix));
+    const shader = deferDisposal(createStyledShader(imageShader, parameters));
+    fillWithShader(canvas, shader, { x: 0, y: 0, ...outputSize }, opacity);
+  });
 }

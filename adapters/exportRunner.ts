@@ -1,0 +1,40 @@
+import {
+  createWorkletRuntime,
+  runOnRuntimeAsync,
+  type WorkletRuntime,
+} from "react-native-worklets";
+
+import type {
+  EncodedImage,
+  ExportRequest,
+  ExportRunner,
+} from "../lib/styling/exportRunner";
+import {
+  createExportContext,
+  renderExport,
+  type ExportContext,
+} from "../lib/styling/renderExport";
+
+declare global {
+  /** Set only in the export runtime, where captured variables are copies. */
+  var exportContext: ExportContext | undefined;
+}
+
+function renderOnExportThread(request: ExportRequest): EncodedImage {
+  "worklet";
+  // Not in the runtime's `initializer`, which runs on the JS thread: a GPU
+  // surface can be used only on the thread that created it.
+  globalThis.exportContext ??= createExportContext();
+  return renderExport(globalThis.exportContext, request);
+}
+
+/** Runs requests in order on one thread, which the first request starts. */
+export function createExportRunner(): ExportRunner {
+  let runtime: WorkletRuntime | undefined;
+  return {
+    async runExport(request) {
+      runtime ??= createWorkletRuntime({ name: "export" });
+      return runOnRuntimeAsync(runtime, renderOnExportThread, request);
+    },
+  };
+}

@@ -1,0 +1,29 @@
+/** Whether `bytes` contains the single-byte characters of `text` at `offset`. */
+export function hasTextAt(
+  bytes: Uint8Array,
+  offset: number,
+  text: string,
+): boolean {
+  "worklet";
+  return text
+    .split("")
+    .every(
+      (character, index) => bytes[offset + index] === character.charCodeAt(0),
+    );
+}
+
+export function createDataView(bytes: Uint8Array): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
+
+export function concatenateBytes(parts: ArrayLike<number>[]): Uint8Array {
+  const bytes = new Uint8Array(
+    parts.reduce((sum, part) => sum + part.length, 0),
+  );
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}

@@ -1,0 +1,97 @@
+import {
+  ColorType,
+  FilterMode,
+  Skia,
+  TileMode,
+  type SkCanvas,
+  type SkImage,
+  type SkRect,
+  type SkSurface,
+} from "@shopify/react-native-skia";
+
+import { isJpegWithoutIccProfile } from "../imaging/jpegSegments";
+import { runWithDisposal } from "./disposal";
+import { fillWithShader } from "./shaders";
+
+export interface ExportSource {
+  /** Upright, in CPU memory and in the file's color space. */
+  image: SkImage;
+  /** False if the file may have another color space. */
+  isKnownSrgb: boolean;
+}
+
+/** At one byte a pixel, this many fit Skia's 32 MB cache of decoded images. */
+const MAXIMUM_CACHED_GRAY_PIXEL_COUNT = 24e6;
+
+/**
+ * Takes ownership of `lazyImage` and returns an image that is decoded only once.
+ * A lazy image that exceeds Skia's cache would be decoded again for every tile.
+ */
+function retainDecodedPixels(lazyImage: SkImage): SkImage | null {
+  "worklet";
+  const { width, height, colorType } = lazyImage.getImageInfo();
+  // CanvasKit's makeNonTextureImage fails on this color type.
+  const isGray = colorType === ColorType.Gray_8;
+  if (isGray && width * height <= MAXIMUM_CACHED_GRAY_PIXEL_COUNT)
+    return lazyImage;
+  return runWithDisposal((deferDisposal) =>
+    deferDisposal(lazyImage).makeNonTextureImage(),
+  );
+}
+
+/** The caller disposes `image`. */
+export function decodeSource(bytes: Uint8Array): ExportSource {
+  "worklet";
+  // The native fromBytes reads the whole buffer, whatever the view's bounds.
+  const isPartialView = bytes.byteLength < bytes.buffer.byteLength;
+  const data = Skia.Data.fromBytes(
+    isPartialView ? new Uint8Array(bytes) : bytes,
+  );
+  const lazyImage = Skia.Image.MakeImageFromEncoded(data);
+  data.dispose();
+  const image = lazyImage && retainDecodedPixels(lazyImage);
+  if (image === null) {
+    throw new Error(`Skia cannot decode sourceBytes of length ${bytes.length}`);
+  }
+  return { image, isKnownSrgb: isJpegWithoutIccProfile(bytes) };
+}
+
+/**
+ * A phone's surfaces have no color space, so drawing an image onto one converts
+ * nothing, and the API cannot create an sRGB surface. For such a destination a
+ * picture shader renders its picture in sRGB, which does convert.
+ */
+function drawRegionInSrgb(
+  canvas: SkCanvas,
+  image: SkImage,
+  rect: SkRect,
+): void {
+  "worklet";
+  runWithDisposal((deferDisposal) => {
+    const bounds = { ...rect, x: 0, y: 0 };
+    const recorder = deferDisposal(Skia.PictureRecorder());
+    recorder.beginRecording(bounds).drawImage(image, -rect.x, -rect.y);
+    const picture = deferDisposal(recorder.finishRecordingAsPicture());
+    const shader = deferDisposal(
+      picture.makeShader(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest),
+    );
+    fillWithShader(canvas, shader, bounds);
+  });
+}
+
+/** Returns `rect` of `source` in sRGB, composited on white, using `cpuSurface`. */
+export function copySourceRegion(
+  cpuSurface: SkSurface,
+  source: ExportSource,
+  rect: SkRect,
+): SkImage {
+  "worklet";
+  const canvas = cpuSurface.getCanvas();
+  canvas.clear(Skia.Color("white"));
+  if (source.isKnownSrgb) {
+    canvas.drawImage(source.image, -rect.x, -rect.y);
+  } else {
+    drawRegionInSrgb(canvas, source.image, rect);
+  }
+  return cpuSurface.makeImageSnapshot({ ...rect, x: 0, y: 0 });
+}

@@ -1,0 +1,54 @@
+import {
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+  type SkCanvas,
+  type SkImage,
+  type SkRect,
+  type SkRuntimeEffect,
+  type SkShader,
+} from "@shopify/react-native-skia";
+
+import type { Matrix3 } from "../imaging/orientation";
+import { runWithDisposal } from "./disposal";
+
+export const IDENTITY_MATRIX: Matrix3 = [1, 0, 0, 0, 1, 0, 0, 0, 1];
+
+export function compileEffect(source: string): SkRuntimeEffect {
+  "worklet";
+  const effect = Skia.RuntimeEffect.Make(source);
+  if (effect === null) {
+    throw new Error(`Skia.RuntimeEffect.Make rejected source: ${source}`);
+  }
+  return effect;
+}
+
+/** Samples `image` bilinearly, repeating its edge pixels outside its bounds. */
+export function createImageShader(image: SkImage, matrix: Matrix3): SkShader {
+  "worklet";
+  return runWithDisposal((deferDisposal) =>
+    image.makeShaderOptions(
+      TileMode.Clamp,
+      TileMode.Clamp,
+      FilterMode.Linear,
+      MipmapMode.None,
+      deferDisposal(Skia.Matrix(matrix)),
+    ),
+  );
+}
+
+export function fillWithShader(
+  canvas: SkCanvas,
+  shader: SkShader,
+  rect: SkRect,
+  opacity = 1,
+): void {
+  "worklet";
+  runWithDisposal((deferDisposal) => {
+    const paint = deferDisposal(Skia.Paint());
+    paint.setShader(shader);
+    paint.setAlphaf(opacity);
+    canvas.drawRect(rect, paint);
+  });
+}

@@ -1,0 +1,137 @@
+import {
+  AlphaType,
+  ColorType,
+  Skia,
+  type SkImage,
+  type SkSurface,
+} from "@shopify/react-native-skia";
+import sharp, { type Sharp } from "sharp";
+
+import type { Size } from "../lib/imaging/size";
+import type { LoadedStyle } from "../lib/styling/drawStyledImage";
+import type { StyleUniforms } from "../lib/styling/styles";
+
+/** Channels from 0 to 255. */
+export type Rgb = [number, number, number];
+
+export interface Bitmap extends Size {
+  /** RGBA, row by row. */
+  pixels: Uint8Array;
+}
+
+/** Top left, top right, bottom left and bottom right. */
+export const QUADRANT_COLORS: Rgb[] = [
+  [200, 40, 40],
+  [40, 170, 70],
+  [40, 70, 200],
+  [190, 190, 190],
+];
+
+const PIXEL_FORMAT = {
+  colorType: ColorType.RGBA_8888,
+  alphaType: AlphaType.Opaque,
+};
+
+export function createBitmap(
+  { width, height }: Size,
+  getColor: (x: number, y: number) => Rgb,
+): Bitmap {
+  const pixels = new Uint8ClampedArray(width * height * 4).fill(255);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++)
+      pixels.set(getColor(x, y), (y * width + x) * 4);
+  }
+  return { width, height, pixels: new Uint8Array(pixels.buffer) };
+}
+
+export function createQuadrantBitmap(
+  size: Size = { width: 48, height: 64 },
+): Bitmap {
+  return createBitmap(
+    size,
+    (x, y) =>
+      QUADRANT_COLORS[
+        (x < size.width / 2 ? 0 : 1) + (y < size.height / 2 ? 0 : 2)
+      ],
+  );
+}
+
+/** Returns a file: by default a JPEG without metadata. */
+export async function encodeBitmap(
+  { width, height, pixels }: Bitmap,
+  configureOutput = (image: Sharp): Sharp => image.jpeg({ quality: 100 }),
+): Promise<Uint8Array> {
+  const image = sharp(pixels, { raw: { width, height, channels: 4 } });
+  return new Uint8Array(await configureOutput(image).toBuffer());
+}
+
+/** Returns the stored values, ignoring any ICC profile and orientation. */
+export async function decodeBitmap(bytes: Uint8Array): Promise<Bitmap> {
+  const { data, info } = await sharp(bytes, { ignoreIcc: true })
+    .ensureAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return {
+    width: info.width,
+    height: info.height,
+    pixels: new Uint8Array(data),
+  };
+}
+
+export function readSurface(surface: SkSurface): Bitmap {
+  const size = { width: surface.width(), height: surface.height() };
+  const pixels = surface
+    .getCanvas()
+    .readPixels(0, 0, { ...size, ...PIXEL_FORMAT });
+  return { ...size, pixels: new Uint8Array(pixels!) };
+}
+
+export function getPixel({ width, pixels }: Bitmap, x: number, y: number): Rgb {
+  const offset = (Math.floor(y) * width + Math.floor(x)) * 4;
+  return [pixels[offset], pixels[offset + 1], pixels[offset + 2]];
+}
+
+/** Returns the largest difference of any channel. */
+export function getColorError(actual: Rgb, expected: Rgb): number {
+  return Math.max(
+    ...actual.map((value, index) => Math.abs(value - expected[index])),
+  );
+}
+
+/** Returns the largest difference between a quadrant's center and its color. */
+export function getQuadrantError(bitmap: Bitmap): number {
+  const errors = QUADRANT_COLORS.map((expected, index) => {
+    const x = bitmap.width * (index % 2 === 0 ? 0.25 : 0.75);
+    const y = bitmap.height * (index < 2 ? 0.25 : 0.75);
+    return getColorError(getPixel(bitmap, x, y), expected);
+  });
+  return Math.max(...errors);
+}
+
+export function createSkiaImage({ width, height, pixels }: Bitmap): SkImage {
+  return Skia.Image.MakeImage(
+    { width, height, ...PIXEL_FORMAT },
+    Skia.Data.fromBytes(pixels),
+    width * 4,
+  )!;
+}
+
+/** Returns a style that changes nothing but what the arguments specify. */
+export function createTestStyle(
+  uniforms: Partial<StyleUniforms> = {},
+  mapColor = (color: Rgb): Rgb => color,
+): LoadedStyle {
+  const atlas = createBitmap({ width: 33 * 33, height: 33 }, (x, y) =>
+    mapColor(
+      [x % 33, y, Math.floor(x / 33)].map((node) => (node * 255) / 32) as Rgb,
+    ),
+  );
+  return {
+    id: "clear",
+    contrast: 0,
+    grain: 0,
+    vignette: 0,
+    ...uniforms,
+    lut: createSkiaImage(atlas),
+  };
+}
