@@ -1,0 +1,29 @@
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageRef,
+} from "expo-image-manipulator";
+
+import type { ImageConverter } from "../lib/imaging/imageConverter";
+
+const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
+
+export const imageConverter: ImageConverter = {
+  async convertImage(sourceUri, { size, format, quality }) {
+    const context = ImageManipulator.manipulate(sourceUri);
+    let image: ImageRef | undefined;
+    try {
+      if (size !== null)
+        context.resize({ width: size.width, height: size.height });
+      image = await context.renderAsync();
+      const { uri, width, height } = await image.saveAsync({
+        format: SAVE_FORMATS[format],
+        compress: quality,
+      });
+      return { uri, width, height };
+    } finally {
+      image?.release();
+      context.release();
+    }
+  },
+};
