@@ -1,6 +1,7 @@
 const ESM_PACKAGE_PATTERNS = [
   "@?react-native",
   "@?expo",
+  "@litertjs",
   "@react-navigation",
   "@shopify",
   "nanoid",

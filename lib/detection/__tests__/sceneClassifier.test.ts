@@ -1,0 +1,177 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+import { nodeModelRuntime } from "../../../scripts/model/nodeModelRuntime";
+import { logger } from "../../logger";
+import type { SceneModel } from "../modelRuntime";
+import { createSceneClassifier } from "../sceneClassifier";
+
+jest.mock("../../logger");
+
+const BLACK_PIXELS = new Uint8Array(224 * 224 * 4);
+const CONFIDENT_FOOD = Float32Array.of(0.25, 0.75, 0, 0, 0, 0, 0, 0);
+const UNCERTAIN_FOOD = Float32Array.of(0, 0.55, 0.45, 0, 0, 0, 0, 0);
+
+function readSamplePhoto(name: string) {
+  return new Uint8Array(
+    readFileSync(
+      path.join(__dirname, `../../../dev/sample-photos/${name}.jpg`),
+    ),
+  );
+}
+
+function createFakeRuntime(runInference: SceneModel["runInference"]) {
+  return { loadModel: jest.fn(async () => ({ runInference })) };
+}
+
+function createFailingRuntime(error: Error) {
+  return { loadModel: jest.fn().mockRejectedValue(error) };
+}
+
+describe("model loading", () => {
+  test("does not start before the first classification", () => {
+    const runtime = createFakeRuntime(async () => CONFIDENT_FOOD);
+    createSceneClassifier(runtime);
+    expect(runtime.loadModel).not.toHaveBeenCalled();
+  });
+
+  test("happens once", async () => {
+    const runtime = createFakeRuntime(async () => CONFIDENT_FOOD);
+    const classifier = createSceneClassifier(runtime);
+    await classifier.classifyPixels(BLACK_PIXELS);
+    await classifier.classifyPixels(BLACK_PIXELS);
+    expect(runtime.loadModel).toHaveBeenCalledTimes(1);
+  });
+
+  test("is not repeated for every frame after a failure", async () => {
+    const runtime = createFailingRuntime(new Error("Invalid model"));
+    const classifier = createSceneClassifier(runtime);
+    await Promise.allSettled([
+      classifier.classifyPixels(BLACK_PIXELS),
+      classifier.classifyPixels(BLACK_PIXELS),
+    ]);
+    expect(runtime.loadModel).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("classifyPixels", () => {
+  test("returns the most probable scene", async () => {
+    const classifier = createSceneClassifier(
+      createFakeRuntime(async () => CONFIDENT_FOOD),
+    );
+    expect(await classifier.classifyPixels(BLACK_PIXELS)).toEqual({
+      sceneId: "food",
+      confidence: 0.75,
+    });
+  });
+
+  test("runs one inference at a time", async () => {
+    const events: string[] = [];
+    const classifier = createSceneClassifier(
+      createFakeRuntime(async () => {
+        events.push("start");
+        await new Promise((resolve) => setTimeout(resolve));
+        events.push("end");
+        return CONFIDENT_FOOD;
+      }),
+    );
+    await Promise.all([
+      classifier.classifyPixels(BLACK_PIXELS),
+      classifier.classifyPixels(BLACK_PIXELS),
+    ]);
+    expect(events).toEqual(["start", "end", "start", "end"]);
+  });
+
+  test("rejects if the model fails to load", async () => {
+    const classifier = createSceneClassifier(
+      createFailingRuntime(new Error("Invalid model")),
+    );
+    await expect(classifier.classifyPixels(BLACK_PIXELS)).rejects.toThrow(
+      "Invalid model",
+    );
+  });
+
+  test.each([
+    ["NaN", Float32Array.of(0, 1, 0, 0, 0, 0, 0, NaN)],
+    ["too few classes", Float32Array.of(0, 1)],
+  ])("rejects if the model returns %s", async (_, output) => {
+    const classifier = createSceneClassifier(
+      createFakeRuntime(async () => output),
+    );
+    await expect(classifier.classifyPixels(BLACK_PIXELS)).rejects.toThrow(
+      "a finite value per class",
+    );
+  });
+
+  test("continues after a failed inference", async () => {
+    const runInference = jest
+      .fn()
+      .mockRejectedValueOnce(new Error("Inference failed"))
+      .mockResolvedValue(CONFIDENT_FOOD);
+    const classifier = createSceneClassifier(createFakeRuntime(runInference));
+    await expect(classifier.classifyPixels(BLACK_PIXELS)).rejects.toThrow();
+    expect(await classifier.classifyPixels(BLACK_PIXELS)).toMatchObject({
+      sceneId: "food",
+    });
+  });
+});
+
+describe("classifyEncodedImage", () => {
+  test("returns General below a confidence of 0.6", async () => {
+    const classifier = createSceneClassifier(
+      createFakeRuntime(async () => UNCERTAIN_FOOD),
+    );
+    expect(
+      await classifier.classifyEncodedImage(readSamplePhoto("food-2")),
+    ).toBe("general");
+  });
+
+  test("returns General if the model fails", async () => {
+    const classifier = createSceneClassifier(
+      createFailingRuntime(new Error("Invalid model")),
+    );
+    expect(
+      await classifier.classifyEncodedImage(readSamplePhoto("food-2")),
+    ).toBe("general");
+  });
+
+  test("logs a model failure", async () => {
+    const error = new Error("Out of memory");
+    const classifier = createSceneClassifier(createFailingRuntime(error));
+    await classifier.classifyEncodedImage(readSamplePhoto("food-2"));
+    expect(logger.error).toHaveBeenCalledWith(expect.any(String), { error });
+  });
+
+  test("returns General for bytes that are not an image", async () => {
+    const classifier = createSceneClassifier(
+      createFakeRuntime(async () => CONFIDENT_FOOD),
+    );
+    expect(await classifier.classifyEncodedImage(Uint8Array.of(1, 2, 3))).toBe(
+      "general",
+    );
+  });
+});
+
+describe("with the bundled model", () => {
+  test.each([
+    ["food-2", "food"],
+    ["pet-1", "pet"],
+  ])("classifies %s as %s", async (name, expectedSceneId) => {
+    const classifier = createSceneClassifier(nodeModelRuntime);
+    expect(await classifier.classifyEncodedImage(readSamplePhoto(name))).toBe(
+      expectedSceneId,
+    );
+  });
+
+  test.each([
+    ["a covered lens", 0],
+    ["a blank wall", 200],
+  ])("is confident that %s is General", async (_, level) => {
+    const classifier = createSceneClassifier(nodeModelRuntime);
+    const prediction = await classifier.classifyPixels(
+      BLACK_PIXELS.map(() => level),
+    );
+    expect(prediction.sceneId).toBe("general");
+    expect(prediction.confidence).toBeGreaterThanOrEqual(0.6);
+  });
+});

@@ -1,0 +1,104 @@
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+  type SkCanvas,
+  type SkSurface,
+} from "@shopify/react-native-skia";
+
+import { getCoverMatrix, type OrientedImage } from "../imaging/orientation";
+
+export const CLASSIFIER_INPUT_SIDE = 224;
+
+const INPUT_SIZE = {
+  width: CLASSIFIER_INPUT_SIDE,
+  height: CLASSIFIER_INPUT_SIDE,
+};
+
+/** The width, in source pixels, that one bilinear sample averages. */
+const BILINEAR_SAMPLE_WIDTH = 2;
+
+/** Callers cache the surface: in a browser, each one is a WebGL context. */
+export function createClassifierSurface(): SkSurface {
+  "worklet";
+  const { width, height } = INPUT_SIZE;
+  const surface = Skia.Surface.MakeOffscreen(width, height);
+  if (surface === null) {
+    throw new Error(`MakeOffscreen(${width}, ${height}) returned null`);
+  }
+  return surface;
+}
+
+/**
+ * Draws the mean of a grid of sub-pixel offsets, which is a box filter. A
+ * camera frame has no mipmaps, so a single bilinear draw would alias.
+ */
+function drawSupersampledImage(canvas: SkCanvas, source: OrientedImage): void {
+  "worklet";
+  const { image } = source;
+  const downscaleFactor =
+    Math.min(image.width(), image.height()) / CLASSIFIER_INPUT_SIDE;
+  const gridSide = Math.ceil(downscaleFactor / BILINEAR_SAMPLE_WIDTH);
+  const matrix = Skia.Matrix(getCoverMatrix(source, INPUT_SIZE));
+  const shader = image.makeShaderOptions(
+    TileMode.Clamp,
+    TileMode.Clamp,
+    FilterMode.Linear,
+    MipmapMode.None,
+    matrix,
+  );
+  const paint = Skia.Paint();
+  try {
+    paint.setShader(shader);
+    for (let index = 0; index < gridSide * gridSide; index++) {
+      const column = index % gridSide;
+      const row = Math.floor(index / gridSide);
+      // An alpha of 1/n on the nth draw leaves the mean of the first n draws.
+      paint.setAlphaf(1 / (index + 1));
+      canvas.save();
+      canvas.translate(
+        (column + 0.5) / gridSide - 0.5,
+        (row + 0.5) / gridSide - 0.5,
+      );
+      canvas.drawPaint(paint);
+      canvas.restore();
+    }
+  } finally {
+    [paint, shader, matrix].forEach((resource) => resource.dispose());
+  }
+}
+
+/** Returns `source`, upright and unstyled, as 224×224 RGBA bytes. */
+export function readClassifierPixels(
+  surface: SkSurface,
+  source: OrientedImage,
+): Uint8Array {
+  "worklet";
+  const canvas = surface.getCanvas();
+  drawSupersampledImage(canvas, source);
+  const pixels = canvas.readPixels(0, 0, {
+    ...INPUT_SIZE,
+    colorType: ColorType.RGBA_8888,
+    alphaType: AlphaType.Premul,
+  });
+  if (pixels === null) {
+    throw new Error("readPixels returned null for the classifier surface");
+  }
+  // readPixels returns a Float32Array only for a floating-point colorType.
+  return pixels as Uint8Array;
+}
+
+/** Converts RGBA pixels to the packed RGB bytes that the model takes. */
+export function removeAlphaChannel(rgbaPixels: Uint8Array): Uint8Array {
+  const pixelCount = rgbaPixels.length / 4;
+  const rgbBytes = new Uint8Array(pixelCount * 3);
+  for (let index = 0; index < pixelCount; index++) {
+    rgbBytes[index * 3] = rgbaPixels[index * 4];
+    rgbBytes[index * 3 + 1] = rgbaPixels[index * 4 + 1];
+    rgbBytes[index * 3 + 2] = rgbaPixels[index * 4 + 2];
+  }
+  return rgbBytes;
+}

@@ -1,0 +1,84 @@
+import { Skia, type SkSurface } from "@shopify/react-native-skia";
+import pLimit from "p-limit";
+
+import { logger } from "../logger";
+import {
+  createClassifierSurface,
+  readClassifierPixels,
+  removeAlphaChannel,
+} from "./classifierInput";
+import type { ModelRuntime, SceneModel } from "./modelRuntime";
+import {
+  getScenePrediction,
+  MINIMUM_CONFIDENCE,
+  type ScenePrediction,
+} from "./scenePrediction";
+import { DEFAULT_SCENE_ID, type SceneId } from "./scenes";
+
+export type { ScenePrediction };
+
+export interface SceneClassifier {
+  /**
+   * Classifies the result of `readClassifierPixels`. Rejects if the model
+   * failed to load or returns NaN.
+   */
+  classifyPixels(rgbaPixels: Uint8Array): Promise<ScenePrediction>;
+  /**
+   * Classifies an upright sRGB image of about 1280 px, on the JS thread.
+   * Resolves to General below `MINIMUM_CONFIDENCE` and on any failure.
+   */
+  classifyEncodedImage(bytes: Uint8Array): Promise<SceneId>;
+}
+
+function decodeClassifierPixels(
+  surface: SkSurface,
+  bytes: Uint8Array,
+): Uint8Array {
+  const data = Skia.Data.fromBytes(bytes);
+  const image = Skia.Image.MakeImageFromEncoded(data);
+  try {
+    if (image === null) {
+      throw new Error(`Cannot decode ${bytes.length} bytes as an image`);
+    }
+    return readClassifierPixels(surface, {
+      image,
+      orientation: "up",
+      isMirrored: false,
+    });
+  } finally {
+    image?.dispose();
+    data.dispose();
+  }
+}
+
+/** Loads the model once, on first use, and runs one inference at a time. */
+export function createSceneClassifier(
+  modelRuntime: ModelRuntime,
+): SceneClassifier {
+  const runSerially = pLimit(1);
+  let modelPromise: Promise<SceneModel> | undefined;
+  let surface: SkSurface | undefined;
+
+  function classifyPixels(rgbaPixels: Uint8Array): Promise<ScenePrediction> {
+    return runSerially(async () => {
+      modelPromise ??= modelRuntime.loadModel();
+      const model = await modelPromise;
+      const rgbBytes = removeAlphaChannel(rgbaPixels);
+      return getScenePrediction(await model.runInference(rgbBytes));
+    });
+  }
+
+  async function classifyEncodedImage(bytes: Uint8Array): Promise<SceneId> {
+    try {
+      surface ??= createClassifierSurface();
+      const rgbaPixels = decodeClassifierPixels(surface, bytes);
+      const { sceneId, confidence } = await classifyPixels(rgbaPixels);
+      return confidence >= MINIMUM_CONFIDENCE ? sceneId : DEFAULT_SCENE_ID;
+    } catch (error) {
+      logger.error("classifyEncodedImage failed", { error });
+      return DEFAULT_SCENE_ID;
+    }
+  }
+
+  return { classifyPixels, classifyEncodedImage };
+}

@@ -1,0 +1,73 @@
+import { computeDeviation, computeMean, createRange } from "../statistics";
+import { compileGraph } from "../tflite/compileGraph";
+import type { Block } from "./backbone";
+import { buildBackboneGraph } from "./backboneGraph";
+import type { ValueRange } from "./quantization";
+
+export interface ChannelStatistics {
+  mean: number;
+  deviation: number;
+}
+
+export interface LayerStatistics extends ValueRange {
+  channels: ChannelStatistics[];
+}
+
+function summarizeOutput(
+  values: Float32Array,
+  channelCount: number,
+): LayerStatistics {
+  const pixelIndices = createRange(values.length / channelCount);
+  return {
+    minimum: values.reduce((a, b) => Math.min(a, b)),
+    maximum: values.reduce((a, b) => Math.max(a, b)),
+    channels: createRange(channelCount).map((channel) => {
+      const channelValues = pixelIndices.map(
+        (index) => values[index * channelCount + channel],
+      );
+      return {
+        mean: computeMean(channelValues),
+        deviation: computeDeviation(channelValues),
+      };
+    }),
+  };
+}
+
+/** Averages the images' extremes, so that one outlier cannot widen the range. */
+function mergeStatistics(images: LayerStatistics[]): LayerStatistics {
+  return {
+    minimum: computeMean(images.map(({ minimum }) => minimum)),
+    maximum: computeMean(images.map(({ maximum }) => maximum)),
+    channels: images[0].channels.map((_, index) => {
+      const means = images.map(({ channels }) => channels[index].mean);
+      const variances = images.map(
+        ({ channels }) => channels[index].deviation ** 2,
+      );
+      return {
+        mean: computeMean(means),
+        deviation: Math.sqrt(
+          computeMean(variances) + computeDeviation(means) ** 2,
+        ),
+      };
+    }),
+  };
+}
+
+/** Runs `blocks` in float32 on `images` and summarizes each layer's output. */
+export async function measureActivations(
+  blocks: Block[],
+  images: Uint8Array[],
+): Promise<Record<string, LayerStatistics>> {
+  const tensors = Object.values(buildBackboneGraph(blocks, null));
+  const runGraph = await compileGraph(tensors);
+  const summaries = tensors.map((): LayerStatistics[] => []);
+  for (const image of images) {
+    const outputs = await runGraph(image);
+    outputs.forEach((values, index) => {
+      summaries[index].push(summarizeOutput(values, tensors[index].shape[3]));
+    });
+  }
+  return Object.fromEntries(
+    tensors.map(({ name }, index) => [name, mergeStatistics(summaries[index])]),
+  );
+}

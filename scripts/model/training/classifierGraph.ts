@@ -1,0 +1,77 @@
+import { computeSum } from "../statistics";
+import {
+  createFloat32Constant,
+  createInt32Constant,
+  type GraphTensor,
+} from "../tflite/graph";
+import type { LayerOutputs } from "./backboneGraph";
+import type { LinearLayer } from "./softmaxRegression";
+
+const POOLED_LAYER_NAMES = [
+  "expanded_conv_3/depthwise",
+  "expanded_conv_6/depthwise",
+  "expanded_conv_10/depthwise",
+  "expanded_conv_12/depthwise",
+  "expanded_conv_13/expand",
+  "expanded_conv_14/depthwise",
+];
+
+const SPATIAL_AXES = createInt32Constant("spatial_axes", [1, 2]);
+
+function buildMeanPooling(input: GraphTensor): GraphTensor {
+  const dequantized: GraphTensor = {
+    name: `${input.name}/dequantized`,
+    type: "float32",
+    shape: input.shape,
+    operator: { name: "DEQUANTIZE", inputs: [input] },
+  };
+  return {
+    name: `${input.name}/mean`,
+    type: "float32",
+    shape: [1, input.shape[3]],
+    operator: { name: "MEAN", inputs: [dequantized, SPATIAL_AXES] },
+  };
+}
+
+/** Pools early, middle and late layers into one feature vector. */
+export function buildFeatures(layerOutputs: LayerOutputs): GraphTensor {
+  const inputs = POOLED_LAYER_NAMES.map((name) =>
+    buildMeanPooling(layerOutputs[name]),
+  );
+  return {
+    name: "features",
+    type: "float32",
+    shape: [1, computeSum(inputs.map(({ shape }) => shape[1]))],
+    operator: { name: "CONCATENATION", inputs, options: { axis: 1 } },
+  };
+}
+
+/** Maps `features` to one probability per row of `head.weights`. */
+export function buildProbabilities(
+  features: GraphTensor,
+  head: LinearLayer,
+): GraphTensor {
+  const classCount = head.biases.length;
+  const weights = createFloat32Constant(
+    "head/weights",
+    [classCount, features.shape[1]],
+    head.weights.flat(),
+  );
+  const biases = createFloat32Constant(
+    "head/biases",
+    [classCount],
+    head.biases,
+  );
+  const logits: GraphTensor = {
+    name: "logits",
+    type: "float32",
+    shape: [1, classCount],
+    operator: { name: "FULLY_CONNECTED", inputs: [features, weights, biases] },
+  };
+  return {
+    name: "probabilities",
+    type: "float32",
+    shape: [1, classCount],
+    operator: { name: "SOFTMAX", inputs: [logits], options: { beta: 1 } },
+  };
+}
