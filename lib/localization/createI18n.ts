@@ -1,0 +1,50 @@
+// Hermes has no Intl.PluralRules, which i18next needs for plural forms.
+import "intl-pluralrules";
+
+import { createInstance, type i18n } from "i18next";
+
+import { DEFAULT_LANGUAGE, type Language } from "./languages";
+import { TRANSLATIONS } from "./translations";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof TRANSLATIONS.en };
+  }
+}
+
+const DATE_FIELDS = {
+  year: "numeric",
+  month: "short",
+  day: "numeric",
+} as const;
+const TIME_FIELDS = { hour: "numeric", minute: "2-digit" } as const;
+
+/** The formats that a placeholder can name, as in `{{date, time}}`. */
+const DATE_FORMATS = {
+  date: DATE_FIELDS,
+  time: TIME_FIELDS,
+  dateAndTime: { ...DATE_FIELDS, ...TIME_FIELDS },
+};
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    fallbackLng: DEFAULT_LANGUAGE,
+    resources: Object.fromEntries(
+      Object.entries(TRANSLATIONS).map(([tag, translation]) => [
+        tag,
+        { translation },
+      ]),
+    ),
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  for (const [name, fields] of Object.entries(DATE_FORMATS)) {
+    instance.services.formatter?.addCached(name, (languageTag) => {
+      const formatter = new Intl.DateTimeFormat(languageTag, fields);
+      return (date: Date) => formatter.format(date);
+    });
+  }
+  return instance;
+}

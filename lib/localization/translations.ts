@@ -1,0 +1,3 @@
+import en from "../../assets/locales/en.json";
+
+export const TRANSLATIONS = { en };
