@@ -22,10 +22,12 @@ export interface CameraPermission {
 export interface CameraSessionOptions {
   position: CameraPosition;
   isActive: boolean;
+  /** Photos are saved upright for this result of `useDeviceOrientation`. */
+  deviceOrientation: Orientation;
   /** Magnification relative to the main lens. */
   zoom: SharedValue<number>;
-  /** A request only: the camera may deliver more frames than this. */
-  frameRate: number;
+  /** A request only. Null leaves the frame rate to the camera. */
+  maximumFrameRate: number | null;
   /** A worklet, called on the UI thread. `frame` is valid only during the call. */
   onFrame: (frame: OrientedImage) => void;
   /** Called when a frame cannot be imported or `onFrame` throws. */
@@ -43,8 +45,6 @@ export interface CameraSession {
   canFlip: boolean;
   minimumZoom: number;
   maximumZoom: number;
-  /** The orientation of the scene in the portrait viewfinder. */
-  deviceOrientation: Orientation;
   /** The system's unstyled preview view, if `usesPlainPreview` is set. */
   plainPreview: ReactNode;
   /** Resolves to the URI of a temporary JPEG file that the caller owns. */
@@ -52,8 +52,10 @@ export interface CameraSession {
   focusAt(sensorPoint: NormalizedPoint): Promise<void>;
 }
 
-/** Both members are React hooks. */
+/** Every member is a React hook. */
 export interface Camera {
   usePermission: () => CameraPermission;
+  /** The orientation in which the scene appears in the portrait viewfinder. */
+  useDeviceOrientation: () => Orientation;
   useSession: (options: CameraSessionOptions) => CameraSession;
 }

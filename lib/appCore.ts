@@ -1,0 +1,107 @@
+import {
+  createEventTracker,
+  type EventTracker,
+} from "./analytics/eventTracker";
+import {
+  loadEntitlementStore,
+  type EntitlementStore,
+} from "./billing/entitlementStore";
+import {
+  createSceneSelector,
+  type SceneSelector,
+} from "./camera/sceneSelector";
+import { createCaptureSaver, type CaptureSaver } from "./capture/captureSaver";
+import { createExportQueue, type ExportQueue } from "./capture/exportQueue";
+import {
+  createSceneClassifier,
+  type SceneClassifier,
+} from "./detection/sceneClassifier";
+import { createNoticeStore, type NoticeStore } from "./notices";
+import { createLibrarySaver, type LibrarySaver } from "./photos/librarySaver";
+import type { Photo } from "./photos/photo";
+import { createPhotoStore, type PhotoStore } from "./photos/photoStore";
+import type { Services } from "./services";
+import {
+  loadSettingsStore,
+  type SettingsStore,
+} from "./settings/settingsStore";
+import {
+  createPreviewRenderer,
+  type PreviewRenderer,
+} from "./styling/previewRenderer";
+import { createStyleLoader, type StyleLoader } from "./styling/styleLoader";
+import { loadUsageStore, type UsageStore } from "./usage/usageStore";
+
+/** The app's state and logic, without its screens. */
+export interface AppCore {
+  services: Services;
+  captureSaver: CaptureSaver;
+  entitlementStore: EntitlementStore;
+  eventTracker: EventTracker;
+  exportQueue: ExportQueue;
+  librarySaver: LibrarySaver;
+  noticeStore: NoticeStore;
+  photoStore: PhotoStore;
+  previewRenderer: PreviewRenderer;
+  sceneClassifier: SceneClassifier;
+  sceneSelector: SceneSelector;
+  settingsStore: SettingsStore;
+  styleLoader: StyleLoader;
+  usageStore: UsageStore;
+}
+
+/** Waits for three small records only: not for the model, the store or the gallery. */
+export async function loadAppCore(services: Services): Promise<AppCore> {
+  const { fileStore, keyValueStore } = services;
+  const noticeStore = createNoticeStore();
+  const [settingsStore, usageStore, entitlementStore] = await Promise.all([
+    loadSettingsStore(keyValueStore, noticeStore),
+    loadUsageStore(keyValueStore),
+    loadEntitlementStore(keyValueStore, services.billing),
+  ]);
+  const eventTracker = createEventTracker(services.analytics, settingsStore);
+  const librarySaver = createLibrarySaver(services, settingsStore, noticeStore);
+  const photoStore = createPhotoStore(services);
+  const sceneClassifier = createSceneClassifier(services.modelRuntime);
+  const styleLoader = createStyleLoader(services.assetReader);
+
+  function handlePhotoSaved(photo: Photo): void {
+    noticeStore.showNotice("saved");
+    eventTracker.trackEvent(
+      photo.source === "camera" ? "capture_saved" : "import_saved",
+      photo.styleId,
+    );
+    void librarySaver.autoSaveToLibrary(photo.styledPath);
+  }
+
+  const exportQueue = createExportQueue({
+    services,
+    photoStore,
+    styleLoader,
+    usageStore,
+    onPhotoSaved: handlePhotoSaved,
+  });
+
+  return {
+    services,
+    captureSaver: createCaptureSaver({
+      entitlementStore,
+      exportQueue,
+      fileStore,
+      settingsStore,
+      usageStore,
+    }),
+    entitlementStore,
+    eventTracker,
+    exportQueue,
+    librarySaver,
+    noticeStore,
+    photoStore,
+    previewRenderer: createPreviewRenderer(services, styleLoader),
+    sceneClassifier,
+    sceneSelector: createSceneSelector(sceneClassifier),
+    settingsStore,
+    styleLoader,
+    usageStore,
+  };
+}

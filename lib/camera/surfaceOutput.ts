@@ -1,0 +1,46 @@
+import { Skia, type SkImage, type SkSurface } from "@shopify/react-native-skia";
+
+import type { Size } from "../imaging/size";
+import type { Services } from "../services";
+
+/** A React render on the JS thread can still read the two previous snapshots. */
+const RETAINED_SNAPSHOT_COUNT = 3;
+
+/** An offscreen surface and its live snapshots, oldest first. */
+export interface SurfaceOutput {
+  surface: SkSurface;
+  size: Size;
+  snapshots: SkImage[];
+}
+
+export function createSurfaceOutput(size: Size): SurfaceOutput {
+  "worklet";
+  const surface = Skia.Surface.MakeOffscreen(size.width, size.height);
+  if (surface === null)
+    throw new Error(
+      `MakeOffscreen(${size.width}, ${size.height}) returned null`,
+    );
+  return { surface, size, snapshots: [] };
+}
+
+/** Returns what has been drawn to `output`, which keeps ownership of the image. */
+export function takeSnapshot(
+  output: SurfaceOutput,
+  snapshotSurface: Services["snapshotSurface"],
+): SkImage {
+  "worklet";
+  const snapshot = snapshotSurface(output.surface);
+  output.snapshots.push(snapshot);
+  if (output.snapshots.length > RETAINED_SNAPSHOT_COUNT)
+    output.snapshots.shift()?.dispose();
+  return snapshot;
+}
+
+export function disposeSurfaceOutput({
+  snapshots,
+  surface,
+}: SurfaceOutput): void {
+  "worklet";
+  snapshots.forEach((snapshot) => snapshot.dispose());
+  surface.dispose();
+}

@@ -1,0 +1,136 @@
+import { Skia, TileMode, type SkImage } from "@shopify/react-native-skia";
+
+import {
+  getCoverMatrix,
+  ORIENTATIONS,
+  type Orientation,
+  type OrientedImage,
+} from "../imaging/orientation";
+import { runWithDisposal } from "../styling/disposal";
+import { drawStyledImage, type LoadedStyle } from "../styling/drawStyledImage";
+import { drawWatermark } from "../styling/watermark";
+import type { SurfaceOutput } from "./surfaceOutput";
+import { THUMBNAIL_SIDE, type ViewfinderState } from "./viewfinderState";
+
+const CROSS_FADE_MS = 250;
+const BACKDROP_BLUR_SIGMA = 4;
+
+/** Draws `frame` in `style`: once, or twice while fading from the previous style. */
+export function drawStyledFrame(
+  state: ViewfinderState,
+  frame: OrientedImage,
+  style: LoadedStyle,
+  now: number,
+): void {
+  "worklet";
+  if (state.crossFade === null) {
+    state.crossFade = { from: style, to: style, startTime: -Infinity };
+  } else if (state.crossFade.to.id !== style.id) {
+    state.crossFade = { from: state.crossFade.to, to: style, startTime: now };
+  }
+  const opacity = Math.min(
+    1,
+    (now - state.crossFade.startTime) / CROSS_FADE_MS,
+  );
+  const canvas = state.frame.surface.getCanvas();
+  const parameters = {
+    effect: state.effect,
+    image: frame.image,
+    imageMatrix: getCoverMatrix(frame, state.frame.size),
+    outputSize: state.frame.size,
+    grainSeed: 0,
+  };
+  if (opacity < 1)
+    drawStyledImage(canvas, { ...parameters, style: state.crossFade.from });
+  drawStyledImage(canvas, { ...parameters, style, opacity });
+}
+
+/** Draws the watermark in the corner that will be the saved photo's bottom right. */
+export function drawOrientedWatermark(
+  { surface, size }: SurfaceOutput,
+  deviceOrientation: Orientation,
+): void {
+  "worklet";
+  const quarterTurnCount = ORIENTATIONS.indexOf(deviceOrientation);
+  const photoSize =
+    quarterTurnCount % 2 === 0
+      ? size
+      : { width: size.height, height: size.width };
+  const canvas = surface.getCanvas();
+  canvas.save();
+  try {
+    canvas.translate(size.width / 2, size.height / 2);
+    canvas.rotate(-90 * quarterTurnCount, 0, 0);
+    canvas.translate(-photoSize.width / 2, -photoSize.height / 2);
+    drawWatermark(canvas, photoSize);
+  } finally {
+    canvas.restore();
+  }
+}
+
+export function drawThumbnails(
+  state: ViewfinderState,
+  frame: OrientedImage,
+  styles: LoadedStyle[],
+): void {
+  "worklet";
+  const canvas = state.thumbnails.surface.getCanvas();
+  const outputSize = { width: THUMBNAIL_SIDE, height: THUMBNAIL_SIDE };
+  const imageMatrix = getCoverMatrix(frame, outputSize);
+  canvas.save();
+  try {
+    for (const style of styles) {
+      drawStyledImage(canvas, {
+        effect: state.effect,
+        image: frame.image,
+        imageMatrix,
+        outputSize,
+        style,
+        grainSeed: 0,
+      });
+      canvas.translate(THUMBNAIL_SIDE, 0);
+    }
+  } finally {
+    canvas.restore();
+  }
+}
+
+/** Draws a tiny blurred copy of `styledFrame`, which the screen scales up. */
+export function drawBackdrop(
+  { surface, size }: SurfaceOutput,
+  styledFrame: SkImage,
+): void {
+  "worklet";
+  runWithDisposal((deferDisposal) => {
+    const canvas = surface.getCanvas();
+    const bounds = { x: 0, y: 0, ...size };
+    const blurPaint = deferDisposal(Skia.Paint());
+    blurPaint.setImageFilter(
+      deferDisposal(
+        Skia.ImageFilter.MakeBlur(
+          BACKDROP_BLUR_SIGMA,
+          BACKDROP_BLUR_SIGMA,
+          TileMode.Clamp,
+        ),
+      ),
+    );
+    // The layer makes the blur run on the tiny copy instead of on the frame.
+    canvas.saveLayer(blurPaint, bounds);
+    try {
+      const frameBounds = {
+        x: 0,
+        y: 0,
+        width: styledFrame.width(),
+        height: styledFrame.height(),
+      };
+      canvas.drawImageRect(
+        styledFrame,
+        frameBounds,
+        bounds,
+        deferDisposal(Skia.Paint()),
+      );
+    } finally {
+      canvas.restore();
+    }
+  });
+}

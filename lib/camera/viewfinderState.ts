@@ -1,0 +1,53 @@
+import type { SkRuntimeEffect, SkSurface } from "@shopify/react-native-skia";
+
+import { createClassifierSurface } from "../detection/classifierInput";
+import type { Size } from "../imaging/size";
+import type { LoadedStyle } from "../styling/drawStyledImage";
+import { compileStyleEffect } from "../styling/styleShader";
+import {
+  createSurfaceOutput,
+  disposeSurfaceOutput,
+  type SurfaceOutput,
+} from "./surfaceOutput";
+
+const BACKDROP_SIZE: Size = { width: 48, height: 64 };
+
+/** The three thumbnails are squares of this side, in one row of one image. */
+export const THUMBNAIL_SIDE = 168;
+export const THUMBNAIL_COUNT = 3;
+
+/** Mutable, and usable only on the thread that created it. Times are in ms. */
+export interface ViewfinderState {
+  effect: SkRuntimeEffect;
+  frame: SurfaceOutput;
+  backdrop: SurfaceOutput;
+  thumbnails: SurfaceOutput;
+  classifierSurface: SkSurface;
+  crossFade: { from: LoadedStyle; to: LoadedStyle; startTime: number } | null;
+  lastFrameTime: number;
+  lastSampleTime: number;
+}
+
+export function createViewfinderState(frameSize: Size): ViewfinderState {
+  "worklet";
+  return {
+    effect: compileStyleEffect(),
+    frame: createSurfaceOutput(frameSize),
+    backdrop: createSurfaceOutput(BACKDROP_SIZE),
+    thumbnails: createSurfaceOutput({
+      width: THUMBNAIL_SIDE * THUMBNAIL_COUNT,
+      height: THUMBNAIL_SIDE,
+    }),
+    classifierSurface: createClassifierSurface(),
+    crossFade: null,
+    lastFrameTime: -Infinity,
+    lastSampleTime: -Infinity,
+  };
+}
+
+export function disposeViewfinderState(state: ViewfinderState): void {
+  "worklet";
+  [state.frame, state.backdrop, state.thumbnails].forEach(disposeSurfaceOutput);
+  state.classifierSurface.dispose();
+  state.effect.dispose();
+}
