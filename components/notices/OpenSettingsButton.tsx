@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAppCore } from "../AppCoreContext";
+import { Button } from "../ui/Button";
+import { useFailureReporter } from "./useFailureReporter";
+
+/** Opens the system's settings page for this app. */
+export function OpenSettingsButton({
+  variant,
+}: {
+  variant: "primary" | "text";
+}): ReactNode {
+  const { t } = useTranslation();
+  const { systemLinks } = useAppCore().services;
+  const reportFailure = useFailureReporter();
+  return (
+    <Button
+      label={t("common.openSettings")}
+      variant={variant}
+      onPress={() =>
+        systemLinks.openAppSettings().catch(reportFailure("linkFailed"))
+      }
+    />
+  );
+}

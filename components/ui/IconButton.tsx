@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+
+import { MINIMUM_TOUCH_SIZE, RADIUS, type ColorName } from "../../lib/theme";
+import { useColors } from "./appearance";
+import { Icon, type IconName } from "./Icon";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+interface IconButtonProps extends TouchableProps {
+  icon: IconName;
+  label: string;
+  color?: ColorName;
+  fill?: ColorName;
+}
+
+/** A round button. Its default colors are those of a control over a photo. */
+export function IconButton({
+  icon,
+  label,
+  color = "white",
+  fill = "controlOverPhoto",
+  style,
+  ...touchableProps
+}: IconButtonProps): ReactNode {
+  const backgroundColor = useColors()[fill];
+  return (
+    <Touchable
+      aria-label={label}
+      style={[
+        {
+          width: MINIMUM_TOUCH_SIZE,
+          borderRadius: RADIUS.pill,
+          backgroundColor,
+        },
+        style,
+      ]}
+      {...touchableProps}
+    >
+      <Icon name={icon} size={21} color={color} />
+    </Touchable>
+  );
+}

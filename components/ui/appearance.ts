@@ -1,0 +1,23 @@
+import { createContext, useContext } from "react";
+import { useTranslation } from "react-i18next";
+import { useColorScheme } from "react-native";
+
+import { DARK_COLORS, LIGHT_COLORS, type Colors } from "../../lib/theme";
+
+/** True inside a screen that is dark whatever the system's appearance. */
+export const AlwaysDarkContext = createContext(false);
+
+export function useIsDark(): boolean {
+  const isAlwaysDark = useContext(AlwaysDarkContext);
+  return useColorScheme() === "dark" || isAlwaysDark;
+}
+
+export function useColors(): Colors {
+  return useIsDark() ? DARK_COLORS : LIGHT_COLORS;
+}
+
+/** Follows the app's language, which can differ from the system's. */
+export function useLayoutDirection(): "ltr" | "rtl" {
+  const { i18n } = useTranslation();
+  return i18n.dir(i18n.language);
+}
