@@ -1,0 +1,176 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Photo } from "../../lib/photos/photo";
+import { DARK_COLORS, RADIUS, type ColorName } from "../../lib/theme";
+import { useAppCore } from "../AppCoreContext";
+import { useFailureReporter } from "../notices/useFailureReporter";
+import { useStackNavigation } from "../routes";
+import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
+import { Icon, type IconName } from "../ui/Icon";
+import { Sheet } from "../ui/Sheet";
+import { Touchable, type TouchableProps } from "../ui/Touchable";
+
+interface ActionButtonProps extends TouchableProps {
+  icon: IconName;
+  label: string;
+  color?: ColorName;
+  fill?: ColorName;
+}
+
+function ActionButton({
+  icon,
+  label,
+  color = "text",
+  fill = "card",
+  ...touchableProps
+}: ActionButtonProps): ReactNode {
+  return (
+    <Touchable aria-label={label} style={styles.action} {...touchableProps}>
+      <View style={[styles.circle, { backgroundColor: DARK_COLORS[fill] }]}>
+        <Icon name={icon} size={24} color={color} />
+      </View>
+      <AppText
+        variant="caption"
+        color={color}
+        isCentered
+        isCompact
+        numberOfLines={2}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function PhotoActions({
+  photo,
+  onDelete,
+}: {
+  photo: Photo;
+  onDelete: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { eventTracker, librarySaver, services } = useAppCore();
+  const navigation = useStackNavigation();
+  const reportFailure = useFailureReporter();
+  const [openSheet, setOpenSheet] = useState<"save" | "delete" | null>(null);
+  // Android rejects a second share while the first is open.
+  const [isSharing, setIsSharing] = useState(false);
+  const { originalPath, styledPath } = photo;
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+  }
+
+  /** Ignores a second tap, which would land while the sheet is closing. */
+  function confirmSheet(action: () => void): void {
+    if (openSheet === null) return;
+    closeSheet();
+    action();
+  }
+
+  async function handleShare(): Promise<void> {
+    setIsSharing(true);
+    eventTracker.trackEvent("photo_shared", photo.styleId);
+    await services.shareSheet
+      .sharePhoto(services.fileStore.resolveUri(styledPath))
+      .catch(reportFailure("shareFailed"));
+    setIsSharing(false);
+  }
+
+  function handleSave(): void {
+    if (originalPath === null) void librarySaver.saveToLibrary(styledPath);
+    else setOpenSheet("save");
+  }
+
+  return (
+    <View style={styles.row}>
+      <ActionButton
+        icon="share-outline"
+        label={t("detail.share")}
+        fill="buttonFill"
+        disabled={isSharing}
+        onPress={handleShare}
+      />
+      <ActionButton
+        icon="download-outline"
+        label={t("common.save")}
+        aria-label={t("detail.saveToLibrary")}
+        onPress={handleSave}
+      />
+      <ActionButton
+        icon="color-wand-outline"
+        label={t("detail.restyle")}
+        onPress={() => navigation.navigate("Restyle", { photo })}
+      />
+      <ActionButton
+        icon="trash-outline"
+        label={t("detail.delete")}
+        color="destructive"
+        onPress={() => setOpenSheet("delete")}
+      />
+
+      {originalPath !== null && (
+        <Sheet
+          title={t("detail.saveToLibrary")}
+          visible={openSheet === "save"}
+          onClose={closeSheet}
+        >
+          <Button
+            label={t("detail.saveStyled")}
+            onPress={() =>
+              confirmSheet(() => librarySaver.saveToLibrary(styledPath))
+            }
+          />
+          <Button
+            label={t("detail.saveOriginal")}
+            variant="text"
+            onPress={() =>
+              confirmSheet(() => librarySaver.saveToLibrary(originalPath))
+            }
+          />
+        </Sheet>
+      )}
+      <Sheet
+        title={t("detail.deleteTitle")}
+        visible={openSheet === "delete"}
+        onClose={closeSheet}
+      >
+        <AppText color="secondaryText" isCentered style={styles.message}>
+          {t("detail.deleteMessage")}
+        </AppText>
+        <Button
+          label={t("detail.deleteConfirm")}
+          variant="destructive"
+          onPress={() => confirmSheet(onDelete)}
+        />
+        <Button
+          label={t("common.cancel")}
+          variant="text"
+          onPress={closeSheet}
+        />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    paddingHorizontal: 8,
+    paddingTop: 20,
+    paddingBottom: 12,
+  },
+  action: { flex: 1, justifyContent: "flex-start", gap: 6 },
+  circle: {
+    width: 54,
+    height: 54,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.pill,
+  },
+  message: { marginBottom: 8 },
+});

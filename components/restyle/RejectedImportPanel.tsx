@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  MAXIMUM_IMPORT_MEGABYTES,
+  MAXIMUM_IMPORT_MEGAPIXELS,
+} from "../../lib/imaging/prepareImport";
+import { Button } from "../ui/Button";
+import { IconTile } from "../ui/IconTile";
+import { MessagePanel } from "../ui/MessagePanel";
+import { usePhotoImport } from "./usePhotoImport";
+import type { RejectionReason } from "./useRestyleSource";
+
+export function RejectedImportPanel({
+  reason,
+}: {
+  reason: RejectionReason;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { isPicking, importPhoto } = usePhotoImport();
+  return (
+    <MessagePanel
+      illustration={<IconTile icon="image" tint="warning" size={96} />}
+      title={t("restyle.rejectedTitle")}
+      message={t(`restyle.rejections.${reason}`, {
+        megapixels: MAXIMUM_IMPORT_MEGAPIXELS,
+        megabytes: MAXIMUM_IMPORT_MEGABYTES,
+      })}
+    >
+      <Button
+        label={t("restyle.chooseAnother")}
+        isBusy={isPicking}
+        onPress={importPhoto}
+      />
+    </MessagePanel>
+  );
+}
