@@ -1,0 +1,79 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { MINIMUM_TOUCH_SIZE } from "../../lib/theme";
+import { IconButton } from "../ui/IconButton";
+import { Pill } from "../ui/Pill";
+import { SceneChip } from "./SceneChip";
+import type { LiveCamera } from "./useLiveCamera";
+
+interface CameraTopBarProps {
+  camera: LiveCamera;
+  isCapturing: boolean;
+  isFlashOn: boolean;
+  onFlashChange: (isFlashOn: boolean) => void;
+}
+
+export function CameraTopBar({
+  camera,
+  isCapturing,
+  isFlashOn,
+  onFlashChange,
+}: CameraTopBarProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.bar}>
+      <View style={styles.row}>
+        <View style={styles.slot}>
+          {camera.session.hasFlash && (
+            <IconButton
+              role="switch"
+              aria-checked={isFlashOn}
+              label={t("camera.flash")}
+              icon={isFlashOn ? "flash" : "flash-off"}
+              color={isFlashOn ? "textOnWhite" : "white"}
+              fill={isFlashOn ? "warning" : "controlOverPhoto"}
+              onPress={() => onFlashChange(!isFlashOn)}
+            />
+          )}
+        </View>
+        <SceneChip />
+        <View style={styles.slot}>
+          {camera.session.canFlip && (
+            <IconButton
+              icon="camera-reverse"
+              label={t("camera.flip")}
+              disabled={isCapturing}
+              onPress={camera.flipCamera}
+            />
+          )}
+        </View>
+      </View>
+      {camera.usesPlainPreview && (
+        <Pill icon="color-wand" label={t("camera.plainPreview")} />
+      )}
+      {camera.isThrottled && (
+        <Pill icon="thermometer" label={t("camera.thermal")} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flex: 1,
+    alignItems: "center",
+    gap: 10,
+    padding: 12,
+    pointerEvents: "box-none",
+  },
+  row: {
+    flexDirection: "row",
+    alignSelf: "stretch",
+    justifyContent: "space-between",
+    gap: 6,
+    pointerEvents: "box-none",
+  },
+  slot: { width: MINIMUM_TOUCH_SIZE },
+});

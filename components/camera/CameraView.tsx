@@ -1,0 +1,149 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { getActiveStyle } from "../../lib/camera/sceneSelector";
+import { THUMBNAIL_COUNT } from "../../lib/camera/viewfinderState";
+import type { Style } from "../../lib/styling/styles";
+import { FIXED_COLORS } from "../../lib/theme";
+import { useAppCore } from "../AppCoreContext";
+import { STYLE_THUMBNAIL_SIZE, StylePicker } from "../styles/StylePicker";
+import { Icon, SCENE_ICONS } from "../ui/Icon";
+import { usePlan } from "../usePlan";
+import { CameraBackdrop } from "./CameraBackdrop";
+import { CameraStatusRow } from "./CameraStatusRow";
+import { CameraTopBar } from "./CameraTopBar";
+import { ImportButton } from "./ImportButton";
+import { LatestPhotoButton } from "./LatestPhotoButton";
+import { LiveImage } from "./LiveImage";
+import { ShutterButton } from "./ShutterButton";
+import { useCameraLayout } from "./useCameraLayout";
+import { useLiveCamera } from "./useLiveCamera";
+import { useShutter } from "./useShutter";
+import { ViewfinderFrame } from "./ViewfinderFrame";
+
+export function CameraView({
+  onError,
+}: {
+  onError: (error: Error) => void;
+}): ReactNode {
+  const { sceneSelector } = useAppCore();
+  const { isPro } = usePlan();
+  const { frameSize, controlsHeight, tabBarHeight, overlapsFrame } =
+    useCameraLayout();
+  const style = useStore(sceneSelector.state, getActiveStyle);
+  const [isFlashOn, setIsFlashOn] = useState(false);
+  const [isShutterPressed, setIsShutterPressed] = useState(false);
+  const [isCapturing, setIsCapturing] = useState(false);
+  const isBusy = isShutterPressed || isCapturing;
+  const camera = useLiveCamera({
+    frameSize,
+    style,
+    isCapturing: isBusy,
+    onError,
+  });
+  const shutter = useShutter(
+    camera,
+    isFlashOn && camera.session.hasFlash ? "on" : "off",
+    setIsCapturing,
+  );
+
+  useEffect(() => {
+    sceneSelector.setFrozen(isBusy);
+    return () => sceneSelector.setFrozen(false);
+  }, [isBusy, sceneSelector]);
+
+  function renderThumbnail({ order, sceneId }: Style): ReactNode {
+    if (camera.usesPlainPreview)
+      return <Icon name={SCENE_ICONS[sceneId]} color="secondaryOverPhoto" />;
+    return (
+      <LiveImage
+        image={camera.viewfinder.thumbnails}
+        width={STYLE_THUMBNAIL_SIZE}
+        height={STYLE_THUMBNAIL_SIZE}
+        cellIndex={order - 1}
+        cellCount={THUMBNAIL_COUNT}
+      />
+    );
+  }
+
+  return (
+    <>
+      {!camera.usesPlainPreview && (
+        <CameraBackdrop image={camera.viewfinder.backdrop} />
+      )}
+      <View style={styles.content}>
+        <View style={StyleSheet.absoluteFill}>
+          <ViewfinderFrame
+            camera={camera}
+            size={frameSize}
+            shotCount={shutter.shotCount}
+          />
+        </View>
+        {overlapsFrame && (
+          <LinearGradient
+            colors={[
+              FIXED_COLORS.clearScrim,
+              FIXED_COLORS.scrim,
+              FIXED_COLORS.strongScrim,
+            ]}
+            locations={[0, 0.3, 1]}
+            style={[styles.scrim, { height: controlsHeight + 16 }]}
+          />
+        )}
+        <CameraTopBar
+          camera={camera}
+          isCapturing={isBusy}
+          isFlashOn={isFlashOn}
+          onFlashChange={setIsFlashOn}
+        />
+        <CameraStatusRow camera={camera} />
+        <View
+          style={[
+            styles.controls,
+            { height: controlsHeight, paddingBottom: tabBarHeight },
+          ]}
+        >
+          <StylePicker
+            selectedStyle={style}
+            renderThumbnail={renderThumbnail}
+            onSelect={sceneSelector.chooseStyle}
+          />
+          <View style={styles.shutterRow}>
+            <LatestPhotoButton />
+            <ShutterButton
+              shutter={shutter}
+              isDisabled={!camera.canCapture}
+              isStyleLocked={!isPro && !style.isFree}
+              onPressedChange={setIsShutterPressed}
+            />
+            <ImportButton />
+          </View>
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  scrim: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: "none",
+  },
+  controls: {
+    justifyContent: "space-evenly",
+    paddingTop: 4,
+    pointerEvents: "box-none",
+  },
+  shutterRow: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingHorizontal: "11%",
+  },
+});

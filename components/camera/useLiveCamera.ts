@@ -1,0 +1,122 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useRef, useState } from "react";
+import { useSharedValue, type SharedValue } from "react-native-reanimated";
+
+import type {
+  CameraPosition,
+  CameraSession,
+  NormalizedPoint,
+} from "../../lib/camera/camera";
+import { THROTTLED_FRAME_RATE } from "../../lib/camera/drawViewfinderFrame";
+import { mapToSensorPoint } from "../../lib/camera/mapToSensorPoint";
+import type { Size } from "../../lib/imaging/size";
+import { logger } from "../../lib/logger";
+import type { Style } from "../../lib/styling/styles";
+import { useAppCore } from "../AppCoreContext";
+import { useIsForeground } from "../useIsForeground";
+import { usePreviewWatchdog } from "./usePreviewWatchdog";
+import { useThermalThrottling } from "./useThermalThrottling";
+import { useViewfinder, type Viewfinder } from "./useViewfinder";
+import { useViewfinderSettings } from "./useViewfinderSettings";
+
+interface LiveCameraOptions {
+  frameSize: Size;
+  style: Style;
+  isCapturing: boolean;
+  onError: (error: Error) => void;
+}
+
+export interface LiveCamera {
+  session: CameraSession;
+  viewfinder: Viewfinder;
+  zoom: SharedValue<number>;
+  /** Whether the session is running on a visible screen. */
+  canCapture: boolean;
+  isThrottled: boolean;
+  usesPlainPreview: boolean;
+  flipCamera: () => void;
+  focusAt: (viewfinderPoint: NormalizedPoint) => void;
+}
+
+function logFrameError(message: string): void {
+  logger.error("Failed to draw a camera frame", { message });
+}
+
+/** Connects the camera session to the styled viewfinder and to scene detection. */
+export function useLiveCamera({
+  frameSize,
+  style,
+  isCapturing,
+  onError,
+}: LiveCameraOptions): LiveCamera {
+  const { sceneSelector, services } = useAppCore();
+  const { camera } = services;
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const [position, setPosition] = useState<CameraPosition>("back");
+  const [usesPlainPreview, setUsesPlainPreview] = useState(false);
+  const zoom = useSharedValue(1);
+  const sampleCountRef = useRef(0);
+  const deviceOrientation = camera.useDeviceOrientation();
+  const isThrottled = useThermalThrottling(isCapturing);
+
+  const handleSample = useCallback(
+    (classifierPixels: Uint8Array) => {
+      sampleCountRef.current += 1;
+      void sceneSelector.classifySample(classifierPixels);
+    },
+    [sceneSelector],
+  );
+  const settings = useViewfinderSettings(style, deviceOrientation, isThrottled);
+  const viewfinder = useViewfinder(frameSize, settings, handleSample);
+
+  const session = camera.useSession({
+    position,
+    // A capture in progress is lost if its session stops.
+    isActive: isForeground && (isFocused || isCapturing),
+    deviceOrientation,
+    zoom,
+    maximumFrameRate: isThrottled ? THROTTLED_FRAME_RATE : null,
+    usesPlainPreview,
+    onFrame: viewfinder.drawFrame,
+    onFrameError: logFrameError,
+    onError,
+  });
+  const canCapture = session.isRunning && isFocused && isForeground;
+
+  const showPlainPreview = useCallback(() => setUsesPlainPreview(true), []);
+  usePreviewWatchdog(
+    sampleCountRef,
+    canCapture && !usesPlainPreview,
+    showPlainPreview,
+  );
+  // The failure may have been transient, so each return to the app tries again.
+  if (usesPlainPreview && !isForeground) setUsesPlainPreview(false);
+
+  function flipCamera(): void {
+    zoom.set(1);
+    setUsesPlainPreview(false);
+    setPosition(position === "back" ? "front" : "back");
+  }
+
+  function focusAt(viewfinderPoint: NormalizedPoint): void {
+    session
+      .focusAt(
+        mapToSensorPoint(viewfinderPoint, viewfinder.getFrameTransform()),
+      )
+      .catch((error: unknown) =>
+        logger.info("A focus request was cancelled", { error }),
+      );
+  }
+
+  return {
+    session,
+    viewfinder,
+    zoom,
+    canCapture,
+    isThrottled,
+    usesPlainPreview,
+    flipCamera,
+    focusAt,
+  };
+}

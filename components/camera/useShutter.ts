@@ -1,0 +1,121 @@
+import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
+import pLimit from "p-limit";
+import { useEffect, useRef, useState } from "react";
+
+import type { FlashMode } from "../../lib/camera/camera";
+import { getActiveStyle } from "../../lib/camera/sceneSelector";
+import { captureBurst } from "../../lib/capture/captureBurst";
+import { classifySaveFailure } from "../../lib/capture/classifySaveFailure";
+import { DEFAULT_SCENE_ID, type SceneId } from "../../lib/detection/scenes";
+import { logger } from "../../lib/logger";
+import { useAppCore } from "../AppCoreContext";
+import type { LiveCamera } from "./useLiveCamera";
+
+const DETECTION_LONG_EDGE = 640;
+
+export interface Shutter {
+  /** Null unless a burst is in progress. */
+  burstFrameCount: number | null;
+  /** Increases with each single shot, to make the frame blink. */
+  shotCount: number;
+  takePhoto: () => void;
+  startBurst: () => void;
+  stopBurst: () => void;
+}
+
+export function useShutter(
+  camera: LiveCamera,
+  flashMode: FlashMode,
+  onCapturingChange: (isCapturing: boolean) => void,
+): Shutter {
+  const {
+    captureSaver,
+    noticeStore,
+    previewRenderer,
+    sceneClassifier,
+    sceneSelector,
+    services,
+  } = useAppCore();
+  const [burstFrameCount, setBurstFrameCount] = useState<number | null>(null);
+  const [shotCount, setShotCount] = useState(0);
+  // The camera takes one photo at a time; a quick second tap waits for the first.
+  const [captureQueue] = useState(() => pLimit(1));
+  const isBurstRequestedRef = useRef(false);
+
+  function stopBurst(): void {
+    isBurstRequestedRef.current = false;
+  }
+
+  // The cleanup runs when the camera stops, and when an error unmounts it.
+  useEffect(() => stopBurst, [camera.canCapture]);
+
+  async function detectScene(photoUri: string): Promise<SceneId> {
+    try {
+      const preview = await previewRenderer.renderUnstyledPreview(
+        photoUri,
+        DETECTION_LONG_EDGE,
+      );
+      return await sceneClassifier.classifyEncodedImage(preview.bytes);
+    } catch (error) {
+      logger.error("Failed to detect the scene of a captured photo", { error });
+      return DEFAULT_SCENE_ID;
+    }
+  }
+
+  function enqueueCapture(
+    isBurst: boolean,
+    captureFrames: () => Promise<string[]>,
+  ): void {
+    const pressedAt = new Date();
+    const selection = sceneSelector.state.getState();
+    onCapturingChange(true);
+    void captureQueue(async () => {
+      try {
+        const frameUris = await captureFrames();
+        // The plain preview delivers no frames, so the photo itself is classified.
+        const detectedSceneId = camera.usesPlainPreview
+          ? await detectScene(frameUris[0])
+          : selection.detectedSceneId;
+        const styleId = getActiveStyle({ ...selection, detectedSceneId }).id;
+        void captureSaver.saveCapture({
+          source: "camera",
+          styleId,
+          frameUris,
+          isBurst,
+          pressedAt,
+        });
+      } catch (error) {
+        const isDiskFull =
+          classifySaveFailure(error, services.fileStore) === "diskFull";
+        noticeStore.showNotice(isDiskFull ? "diskFull" : "captureFailed");
+      } finally {
+        setBurstFrameCount(null);
+        onCapturingChange(captureQueue.pendingCount > 0);
+      }
+    });
+  }
+
+  function takePhoto(): void {
+    void impactAsync(ImpactFeedbackStyle.Medium);
+    setShotCount((count) => count + 1);
+    enqueueCapture(false, async () => [
+      await camera.session.capturePhoto(flashMode),
+    ]);
+  }
+
+  function startBurst(): void {
+    isBurstRequestedRef.current = true;
+    enqueueCapture(true, () =>
+      captureBurst({
+        capturePhoto: () => camera.session.capturePhoto("off"),
+        shouldContinue: () => isBurstRequestedRef.current,
+        onFrameCaptured(frameCount) {
+          void impactAsync(ImpactFeedbackStyle.Light);
+          setBurstFrameCount(frameCount);
+        },
+      }),
+    );
+  }
+
+  return { burstFrameCount, shotCount, takePhoto, startBurst, stopBurst };
+}

@@ -1,0 +1,128 @@
+import type { SkImage } from "@shopify/react-native-skia";
+import { useCallback, useEffect, useRef, useState } from "react";
+import { PixelRatio } from "react-native";
+import { useSharedValue, type SharedValue } from "react-native-reanimated";
+import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
+
+import {
+  drawViewfinderFrame,
+  type ViewfinderSettings,
+} from "../../lib/camera/drawViewfinderFrame";
+import {
+  createViewfinderState,
+  disposeViewfinderState,
+  type ViewfinderState,
+} from "../../lib/camera/viewfinderState";
+import type {
+  ImageTransform,
+  OrientedImage,
+} from "../../lib/imaging/orientation";
+import { limitLongEdge, type Size } from "../../lib/imaging/size";
+import { useAppCore } from "../AppCoreContext";
+
+const CAMERA_FRAME_LONG_EDGE = 1920;
+
+export interface Viewfinder {
+  styledFrame: SharedValue<SkImage | null>;
+  backdrop: SharedValue<SkImage | null>;
+  thumbnails: SharedValue<SkImage | null>;
+  /** The camera's `onFrame` worklet. It causes no React render. */
+  drawFrame: (frame: OrientedImage) => void;
+  /** Returns the transform of the most recently sampled frame. */
+  getFrameTransform: () => ImageTransform;
+}
+
+/** Draws nothing while `settings` is null. `onSample` must be a stable function. */
+export function useViewfinder(
+  frameSize: Size,
+  settings: ViewfinderSettings | null,
+  onSample: (classifierPixels: Uint8Array) => void,
+): Viewfinder {
+  const { snapshotSurface } = useAppCore().services;
+  const styledFrame = useSharedValue<SkImage | null>(null);
+  const backdrop = useSharedValue<SkImage | null>(null);
+  const thumbnails = useSharedValue<SkImage | null>(null);
+  const sharedSettings = useSharedValue(settings);
+  // Read and written on the UI thread only, which owns the surfaces.
+  const sharedState = useSharedValue<ViewfinderState | null>(null);
+  // The initial value is that of almost every back camera.
+  const frameTransformRef = useRef<ImageTransform>({
+    orientation: "left",
+    isMirrored: false,
+  });
+  const [surfaceSize] = useState(() =>
+    limitLongEdge(
+      {
+        width: frameSize.width * PixelRatio.get(),
+        height: frameSize.height * PixelRatio.get(),
+      },
+      CAMERA_FRAME_LONG_EDGE,
+    ),
+  );
+
+  useEffect(() => sharedSettings.set(settings), [settings, sharedSettings]);
+
+  useEffect(() => {
+    const disposeState = (): void => {
+      "worklet";
+      const state = sharedState.get();
+      sharedSettings.set(null);
+      sharedState.set(null);
+      [styledFrame, backdrop, thumbnails].forEach((image) => image.set(null));
+      if (state !== null) disposeViewfinderState(state);
+    };
+    return () => scheduleOnUI(disposeState);
+  }, [backdrop, sharedSettings, sharedState, styledFrame, thumbnails]);
+
+  const handleSample = useCallback(
+    (classifierPixels: Uint8Array, transform: ImageTransform) => {
+      frameTransformRef.current = transform;
+      onSample(classifierPixels);
+    },
+    [onSample],
+  );
+
+  const drawFrame = useCallback(
+    (frame: OrientedImage) => {
+      "worklet";
+      const currentSettings = sharedSettings.get();
+      if (currentSettings === null) return;
+      const state = sharedState.get() ?? createViewfinderState(surfaceSize);
+      sharedState.set(state);
+      const result = drawViewfinderFrame(
+        state,
+        frame,
+        currentSettings,
+        snapshotSurface,
+        performance.now(),
+      );
+      if (result === null) return;
+      styledFrame.set(result.styledFrame);
+      backdrop.set(result.backdrop);
+      if (result.sample === null) return;
+      thumbnails.set(result.sample.thumbnails);
+      scheduleOnRN(handleSample, result.sample.classifierPixels, {
+        orientation: frame.orientation,
+        isMirrored: frame.isMirrored,
+      });
+    },
+    [
+      backdrop,
+      handleSample,
+      sharedSettings,
+      sharedState,
+      snapshotSurface,
+      styledFrame,
+      surfaceSize,
+      thumbnails,
+    ],
+  );
+
+  return {
+    styledFrame,
+    backdrop,
+    thumbnails,
+    drawFrame,
+    getFrameTransform: () => frameTransformRef.current,
+  };
+}

@@ -1,0 +1,49 @@
+import { useEffect, useMemo, useState } from "react";
+
+import type { ViewfinderSettings } from "../../lib/camera/drawViewfinderFrame";
+import type { Orientation } from "../../lib/imaging/orientation";
+import { getSceneStyles, type Style } from "../../lib/styling/styles";
+import { useAppCore } from "../AppCoreContext";
+import { useFailureReporter } from "../notices/useFailureReporter";
+import { usePlan } from "../usePlan";
+
+type LoadedStyles = Pick<ViewfinderSettings, "style" | "thumbnailStyles">;
+
+/** Keeps the previous styles while those of a new scene load, so no frame is dropped. */
+export function useViewfinderSettings(
+  style: Style,
+  deviceOrientation: Orientation,
+  isThrottled: boolean,
+): ViewfinderSettings | null {
+  const { styleLoader } = useAppCore();
+  const { isPro } = usePlan();
+  const reportFailure = useFailureReporter();
+  const [loadedStyles, setLoadedStyles] = useState<LoadedStyles | null>(null);
+
+  useEffect(() => {
+    let isCurrent = true;
+    Promise.all(
+      getSceneStyles(style.sceneId).map(({ id }) => styleLoader.loadStyle(id)),
+    ).then((thumbnailStyles) => {
+      if (isCurrent)
+        setLoadedStyles({
+          style: thumbnailStyles[style.order - 1],
+          thumbnailStyles,
+        });
+    }, reportFailure("previewFailed"));
+    return () => {
+      isCurrent = false;
+    };
+  }, [reportFailure, style, styleLoader]);
+
+  return useMemo(
+    () =>
+      loadedStyles && {
+        ...loadedStyles,
+        hasWatermark: !isPro,
+        deviceOrientation,
+        isThrottled,
+      },
+    [deviceOrientation, isPro, isThrottled, loadedStyles],
+  );
+}
