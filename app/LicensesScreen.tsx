@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+
+import licenses from "../assets/licenses.json";
+import { AppText } from "../components/ui/AppText";
+import { Card } from "../components/ui/Card";
+import { Icon } from "../components/ui/Icon";
+import { RowTitle } from "../components/ui/RowTitle";
+import { Screen } from "../components/ui/Screen";
+import { TitleBar } from "../components/ui/TitleBar";
+import { Touchable } from "../components/ui/Touchable";
+
+function LicenseCard({
+  name,
+  license,
+  text,
+}: (typeof licenses)[number]): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <Card>
+      <Touchable
+        aria-expanded={isExpanded}
+        style={styles.header}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <RowTitle title={name} subtitle={license} />
+        <Icon
+          name={isExpanded ? "chevron-up" : "chevron-down"}
+          size={18}
+          color="secondaryText"
+        />
+      </Touchable>
+      {isExpanded && (
+        <AppText variant="caption" color="secondaryText" style={styles.text}>
+          {text}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+export function LicensesScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen safeEdges={["top", "bottom"]}>
+      <TitleBar title={t("settings.licenses")} />
+      <ScrollView contentContainerStyle={styles.content}>
+        {licenses.map((entry) => (
+          <LicenseCard key={entry.name} {...entry} />
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 8, padding: 16, paddingTop: 4 },
+  header: {
+    flexDirection: "row",
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+  },
+  text: { padding: 16, paddingTop: 0, writingDirection: "ltr" },
+});

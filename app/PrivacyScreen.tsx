@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { AppText } from "../components/ui/AppText";
+import { Card } from "../components/ui/Card";
+import { IconTile } from "../components/ui/IconTile";
+import { Screen } from "../components/ui/Screen";
+import { TitleBar } from "../components/ui/TitleBar";
+
+const TOPICS = [
+  { id: "photos", icon: "phone-portrait", tint: "link" },
+  { id: "location", icon: "location", tint: "warning" },
+  { id: "analytics", icon: "stats-chart", tint: "violet" },
+  { id: "purchases", icon: "card", tint: "success" },
+] as const;
+
+export function PrivacyScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen safeEdges={["top", "bottom"]}>
+      <TitleBar title={t("privacy.title")} />
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        {TOPICS.map(({ id, icon, tint }) => (
+          <Card key={id} style={styles.topic}>
+            <View style={styles.heading}>
+              <IconTile icon={icon} tint={tint} />
+              <AppText role="heading" variant="control">
+                {t(`privacy.${id}Title`)}
+              </AppText>
+            </View>
+            <AppText color="secondaryText">{t(`privacy.${id}Body`)}</AppText>
+          </Card>
+        ))}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12, padding: 16, paddingTop: 4 },
+  topic: { gap: 10, padding: 16 },
+  heading: { flexDirection: "row", alignItems: "center", gap: 12 },
+});

@@ -1,0 +1,138 @@
+import Constants from "expo-constants";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet } from "react-native";
+import { useStore } from "zustand";
+
+import { useAppCore } from "../components/AppCoreContext";
+import { useFailureReporter } from "../components/notices/useFailureReporter";
+import { useRestorePurchases } from "../components/paywall/useRestorePurchases";
+import { useStackNavigation } from "../components/routes";
+import { LanguageRow } from "../components/settings/LanguageRow";
+import { PlanCard } from "../components/settings/PlanCard";
+import { ActionRow, ToggleRow } from "../components/settings/SettingsRows";
+import { SettingsSection } from "../components/settings/SettingsSection";
+import { AppText } from "../components/ui/AppText";
+import { LargeTitle } from "../components/ui/LargeTitle";
+import { Pill } from "../components/ui/Pill";
+import { Screen } from "../components/ui/Screen";
+import { usePlan } from "../components/usePlan";
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { entitlementStore, librarySaver, services, settingsStore } =
+    useAppCore();
+  const { updateSettings } = settingsStore;
+  const navigation = useStackNavigation();
+  const reportFailure = useFailureReporter();
+  const settings = useStore(settingsStore.state);
+  const { isPro } = usePlan();
+  const { isRestoring, restorePurchases } = useRestorePurchases();
+
+  function handleManageSubscription(): void {
+    const productId = entitlementStore.state.getState()?.productId ?? null;
+    services.systemLinks
+      .openSubscriptionManagement(productId)
+      .catch(reportFailure("linkFailed"));
+  }
+
+  return (
+    <Screen>
+      <LargeTitle title={t("tabs.settings")} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <PlanCard />
+        <SettingsSection title={t("settings.photos")}>
+          <ToggleRow
+            icon="copy"
+            title={t("settings.keepOriginals")}
+            badge={
+              !isPro && (
+                <Pill
+                  label={t("settings.proBadge")}
+                  color="link"
+                  fill="linkFill"
+                  isSmall
+                />
+              )
+            }
+            subtitle={t("settings.keepOriginalsHint")}
+            isOn={isPro && settings.keepOriginals}
+            onChange={(keepOriginals) =>
+              isPro
+                ? updateSettings({ keepOriginals })
+                : navigation.navigate("Paywall")
+            }
+          />
+          <ToggleRow
+            icon="download"
+            tint="success"
+            title={t("settings.autoSave")}
+            subtitle={t("settings.autoSaveHint")}
+            isOn={settings.autoSaveToLibrary}
+            onChange={(isOn) =>
+              librarySaver
+                .setAutoSave(isOn)
+                .catch(reportFailure("libraryAccessDenied"))
+            }
+          />
+        </SettingsSection>
+        <SettingsSection title={t("settings.general")}>
+          <LanguageRow
+            languageOverride={settings.languageOverride}
+            onChange={(languageOverride) =>
+              updateSettings({ languageOverride })
+            }
+          />
+          <ToggleRow
+            icon="stats-chart"
+            tint="violet"
+            title={t("settings.analytics")}
+            subtitle={t("settings.analyticsHint")}
+            isOn={settings.analyticsEnabled}
+            onChange={(analyticsEnabled) =>
+              updateSettings({ analyticsEnabled })
+            }
+          />
+        </SettingsSection>
+        <SettingsSection title={t("settings.purchases")}>
+          <ActionRow
+            icon="refresh"
+            title={t("settings.restorePurchases")}
+            isBusy={isRestoring}
+            onPress={restorePurchases}
+          />
+          <ActionRow
+            icon="card"
+            tint="success"
+            title={t("settings.manageSubscription")}
+            isExternal
+            onPress={handleManageSubscription}
+          />
+        </SettingsSection>
+        <SettingsSection title={t("settings.about")}>
+          <ActionRow
+            icon="shield-checkmark"
+            title={t("privacy.title")}
+            onPress={() => navigation.navigate("Privacy")}
+          />
+          <ActionRow
+            icon="document-text"
+            tint="violet"
+            title={t("settings.licenses")}
+            onPress={() => navigation.navigate("Licenses")}
+          />
+        </SettingsSection>
+        <AppText variant="caption" color="secondaryText" isCentered>
+          {t("settings.backupNote")}
+        </AppText>
+        <AppText variant="strongCaption" color="secondaryText" isCentered>
+          {t("settings.version", { version: Constants.expoConfig?.version })}
+        </AppText>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 18, paddingHorizontal: 16, paddingBottom: 24 },
+});

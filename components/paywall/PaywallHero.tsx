@@ -1,0 +1,115 @@
+import { Image } from "expo-image";
+import { LinearGradient } from "expo-linear-gradient";
+import { useEffect, useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { logger } from "../../lib/logger";
+import type { PreviewImage } from "../../lib/styling/previewRenderer";
+import { getSceneStyles, type Style } from "../../lib/styling/styles";
+import { FIXED_COLORS, RADIUS, SHADOW } from "../../lib/theme";
+import { useAppCore } from "../AppCoreContext";
+import { useStylePreviews } from "../styles/useStylePreviews";
+import { AppSymbol } from "../ui/AppSymbol";
+
+const PREVIEW_LONG_EDGE = 512;
+const FADE_IN_MS = 200;
+
+export interface HeroPhoto {
+  unstyledUri: string;
+  style: Style;
+}
+
+/** Shows `style` in front, between the other two styles of its scene. */
+function StyleCards({ unstyledUri, style }: HeroPhoto): ReactNode {
+  const { previewRenderer } = useAppCore();
+  const [preview, setPreview] = useState<PreviewImage | null>(null);
+  const previewUris = useStylePreviews(preview, style.sceneId, false);
+
+  useEffect(() => {
+    previewRenderer
+      .renderUnstyledPreview(unstyledUri, PREVIEW_LONG_EDGE)
+      .then(setPreview, (error: unknown) =>
+        logger.info("Failed to render the Paywall's photo", { error }),
+      );
+  }, [previewRenderer, unstyledUri]);
+
+  const [leftStyle, rightStyle] = getSceneStyles(style.sceneId).filter(
+    ({ id }) => id !== style.id,
+  );
+  const cards = [
+    { order: leftStyle.order, placement: styles.leftCard },
+    { order: rightStyle.order, placement: styles.rightCard },
+    { order: style.order, placement: null },
+  ];
+  return (
+    <>
+      <Image
+        source={preview?.uri}
+        blurRadius={40}
+        cachePolicy="none"
+        transition={FADE_IN_MS}
+        style={styles.background}
+      />
+      {cards.map(({ order, placement }) => (
+        <View key={order} style={[styles.card, placement]}>
+          <Image
+            source={previewUris[order]}
+            cachePolicy="none"
+            transition={FADE_IN_MS}
+            style={styles.cardImage}
+          />
+        </View>
+      ))}
+    </>
+  );
+}
+
+export function PaywallHero({ photo }: { photo: HeroPhoto | null }): ReactNode {
+  return (
+    <View aria-hidden style={styles.hero}>
+      <LinearGradient
+        colors={[FIXED_COLORS.brandNavy, FIXED_COLORS.brandBlack]}
+        style={StyleSheet.absoluteFill}
+      />
+      {photo === null ? <AppSymbol size={88} /> : <StyleCards {...photo} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    height: 200,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+  },
+  // The overhang hides the faded edge of the blur.
+  background: { position: "absolute", inset: -60, opacity: 0.8 },
+  card: {
+    position: "absolute",
+    width: 122,
+    height: 162,
+    borderRadius: RADIUS.choice,
+    borderWidth: 2,
+    borderColor: FIXED_COLORS.white,
+    backgroundColor: FIXED_COLORS.brandNavy,
+    boxShadow: SHADOW,
+  },
+  leftCard: {
+    transform: [
+      { translateX: -84 },
+      { translateY: 6 },
+      { rotate: "-9deg" },
+      { scale: 0.9 },
+    ],
+  },
+  rightCard: {
+    transform: [
+      { translateX: 84 },
+      { translateY: 6 },
+      { rotate: "9deg" },
+      { scale: 0.9 },
+    ],
+  },
+  cardImage: { flex: 1, borderRadius: RADIUS.button },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import {
+  PRODUCT_IDS,
+  type Product,
+  type ProductId,
+} from "../../lib/billing/billing";
+import { getYearlySaving } from "../../lib/billing/getYearlySaving";
+import { AppText } from "../ui/AppText";
+import { ChoiceCard, RadioMark } from "../ui/ChoiceCard";
+import { Pill } from "../ui/Pill";
+
+interface ProductListProps {
+  products: Product[];
+  selectedProductId: ProductId;
+  onSelect: (productId: ProductId) => void;
+}
+
+/** Returns `products` in the order in which the Paywall lists them. */
+export function sortProducts(products: Product[]): Product[] {
+  return PRODUCT_IDS.flatMap((productId) =>
+    products.filter(({ id }) => id === productId),
+  );
+}
+
+export function ProductList({
+  products,
+  selectedProductId,
+  onSelect,
+}: ProductListProps): ReactNode {
+  const { t } = useTranslation();
+  const saving = getYearlySaving(products);
+  return (
+    <View role="radiogroup" style={styles.list}>
+      {products.map(({ id, displayPrice }) => (
+        <ChoiceCard
+          key={id}
+          title={t(`products.${id}`)}
+          badge={
+            id === "yearly" &&
+            saving !== null && (
+              <Pill
+                label={t("paywall.saving", { saving })}
+                color="success"
+                fill="successFill"
+                isSmall
+              />
+            )
+          }
+          subtitle={t(id === "lifetime" ? "paywall.payOnce" : "paywall.renews")}
+          leading={<RadioMark isSelected={id === selectedProductId} />}
+          trailing={
+            <AppText variant="control">
+              {t(`paywall.prices.${id}`, { price: displayPrice })}
+            </AppText>
+          }
+          isSelected={id === selectedProductId}
+          onSelect={() => onSelect(id)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 8 },
+});

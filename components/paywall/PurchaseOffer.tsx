@@ -1,0 +1,99 @@
+import { useCallback, useEffect, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Product, ProductId } from "../../lib/billing/billing";
+import { useAppCore } from "../AppCoreContext";
+import { Button } from "../ui/Button";
+import { BenefitList } from "./BenefitList";
+import { ProductList, sortProducts } from "./ProductList";
+import { StoreBanner, StorePlaceholder } from "./StoreStatus";
+import { useStoreRequest } from "./useStoreRequest";
+
+function PurchaseForm({ products }: { products: Product[] }): ReactNode {
+  const { t } = useTranslation();
+  const { entitlementStore, eventTracker, noticeStore } = useAppCore();
+  const { status, runRequest } = useStoreRequest();
+  const [productId, setProductId] = useState<ProductId>(products[0].id);
+  const [isAwaitingApproval, setIsAwaitingApproval] = useState(false);
+
+  async function purchaseProduct(): Promise<void> {
+    setIsAwaitingApproval(false);
+    const outcome = await entitlementStore.purchaseProduct(productId);
+    setIsAwaitingApproval(outcome === "pending");
+    if (outcome === "purchased")
+      eventTracker.trackEvent("purchase_completed", null);
+    if (outcome === "purchased" || outcome === "alreadyOwned")
+      noticeStore.showNotice("proActivated");
+  }
+
+  return (
+    <>
+      <ProductList
+        products={products}
+        selectedProductId={productId}
+        onSelect={setProductId}
+      />
+      {status === "unavailable" && (
+        <StoreBanner
+          icon="cloud-offline"
+          tint="warning"
+          message={t("notices.storeUnavailable")}
+        />
+      )}
+      {isAwaitingApproval && (
+        <StoreBanner
+          icon="time"
+          tint="link"
+          message={t("paywall.awaitingApproval")}
+        />
+      )}
+      <Button
+        label={t("paywall.purchase")}
+        isBusy={status === "running"}
+        onPress={() => runRequest(purchaseProduct)}
+      />
+    </>
+  );
+}
+
+export function PurchaseOffer({
+  hasPendingCapture,
+}: {
+  hasPendingCapture: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { billing } = useAppCore().services;
+  const { status, runRequest } = useStoreRequest();
+  const [products, setProducts] = useState<Product[]>([]);
+  const isUnavailable = status === "unavailable";
+
+  const loadProducts = useCallback(
+    () =>
+      runRequest(async () =>
+        setProducts(sortProducts(await billing.getProducts())),
+      ),
+    [billing, runRequest],
+  );
+  useEffect(() => void loadProducts(), [loadProducts]);
+
+  return (
+    <>
+      <BenefitList />
+      {products.length > 0 ? (
+        <PurchaseForm products={products} />
+      ) : (
+        <>
+          <StorePlaceholder
+            isUnavailable={isUnavailable}
+            hasPendingCapture={hasPendingCapture}
+          />
+          <Button
+            label={t(isUnavailable ? "common.tryAgain" : "paywall.purchase")}
+            isDisabled={!isUnavailable}
+            onPress={loadProducts}
+          />
+        </>
+      )}
+    </>
+  );
+}

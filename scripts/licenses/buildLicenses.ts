@@ -1,0 +1,64 @@
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { z } from "zod";
+
+import { dependencies } from "../../package.json";
+
+const OUTPUT_PATH = "assets/licenses.json";
+
+interface LicenseEntry {
+  name: string;
+  license: string;
+  text: string;
+}
+
+const manifestSchema = z.object({
+  license: z.string(),
+  homepage: z.string().optional(),
+});
+
+/** Joins hard-wrapped lines, so that the text reflows at a phone's width. */
+function readParagraphs(filePath: string): string {
+  return readFileSync(filePath, "utf8")
+    .trim()
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.replace(/\s+/g, " ").trim())
+    .join("\n\n");
+}
+
+function readPackageLicense(name: string): LicenseEntry {
+  const directory = path.join("node_modules", name);
+  const { license, homepage } = manifestSchema.parse(
+    JSON.parse(readFileSync(path.join(directory, "package.json"), "utf8")),
+  );
+  const texts = readdirSync(directory)
+    .filter((fileName) => /^licen[cs]e/i.test(fileName))
+    .map((fileName) => readParagraphs(path.join(directory, fileName)));
+  // Some packages name their licence without including its text.
+  return {
+    name,
+    license,
+    text:
+      texts.join("\n\n") || `${license} License\n\n${homepage ?? ""}`.trim(),
+  };
+}
+
+const apacheLicense = readParagraphs("assets/models/LICENSE-APACHE-2.0.txt");
+
+const entries: LicenseEntry[] = [
+  {
+    name: "MediaPipe MobileNetV2",
+    license: "Apache-2.0",
+    text: `Scenetone's scene classifier is a modified part of a model by Google's MediaPipe authors.\n\n${apacheLicense}`,
+  },
+  {
+    name: "TensorFlow Lite and LiteRT",
+    license: "Apache-2.0",
+    text: `Copyright The TensorFlow Authors.\n\n${apacheLicense}`,
+  },
+  { ...readPackageLicense("canvaskit-wasm"), name: "Skia" },
+  ...Object.keys(dependencies).map(readPackageLicense),
+];
+
+writeFileSync(OUTPUT_PATH, `${JSON.stringify(entries, null, 2)}\n`);
+console.log(`Wrote ${entries.length} licences to ${OUTPUT_PATH}`);
