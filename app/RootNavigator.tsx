@@ -1,0 +1,64 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+
+import { NoticeOverlay } from "../components/notices/NoticeOverlay";
+import type { StackRoutes } from "../components/routes";
+import {
+  useColors,
+  useIsDark,
+  useLayoutDirection,
+} from "../components/ui/appearance";
+import { LicensesScreen } from "./LicensesScreen";
+import { PaywallScreen } from "./PaywallScreen";
+import { PhotoDetailScreen } from "./PhotoDetailScreen";
+import { PrivacyScreen } from "./PrivacyScreen";
+import { RestyleScreen } from "./RestyleScreen";
+import { TabNavigator } from "./TabNavigator";
+import { useBackgroundTasks } from "./useBackgroundTasks";
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** On iOS 26 a swipe anywhere goes back by default, which would take over the divider. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+const SLIDE_FROM_BOTTOM = {
+  ...EDGE_SWIPE_ONLY,
+  animation: "slide_from_bottom",
+  animationDuration: 300,
+} as const;
+
+export function RootNavigator(): ReactNode {
+  const { border, card, page } = useColors();
+  const theme = {
+    ...DefaultTheme,
+    dark: useIsDark(),
+    colors: { ...DefaultTheme.colors, background: page, border, card },
+  };
+  useBackgroundTasks();
+
+  return (
+    <NavigationContainer theme={theme} direction={useLayoutDirection()}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen
+          name="PhotoDetail"
+          component={PhotoDetailScreen}
+          options={EDGE_SWIPE_ONLY}
+        />
+        <Stack.Screen
+          name="Restyle"
+          component={RestyleScreen}
+          options={SLIDE_FROM_BOTTOM}
+        />
+        <Stack.Screen
+          name="Paywall"
+          component={PaywallScreen}
+          options={SLIDE_FROM_BOTTOM}
+        />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+      </Stack.Navigator>
+      <NoticeOverlay />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,97 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { TabRoutes } from "../components/routes";
+import { useColors } from "../components/ui/appearance";
+import { DARK_COLORS, FONT_FAMILY } from "../lib/theme";
+import { CameraScreen } from "./CameraScreen";
+import { GalleryScreen } from "./GalleryScreen";
+import { SettingsScreen } from "./SettingsScreen";
+import { useAutomaticNavigation } from "./useAutomaticNavigation";
+
+const TAB_BAR_HEIGHT = 54;
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+  useAutomaticNavigation();
+
+  function getTabOptions(
+    tab: "camera" | "gallery" | "settings",
+    icon: "camera" | "images" | "settings",
+  ): BottomTabNavigationOptions {
+    return {
+      title: t(`tabs.${tab}`),
+      // The default label appends an English ", tab, 1 of 3" on iOS.
+      tabBarAccessibilityLabel: t(`tabs.${tab}`),
+      tabBarIcon: ({ color, focused }) => (
+        <Ionicons
+          aria-hidden
+          name={focused ? icon : `${icon}-outline`}
+          size={24}
+          color={color}
+        />
+      ),
+    };
+  }
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.link,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: [styles.tabBar, { height }],
+      }}
+    >
+      <Tab.Screen
+        name="Camera"
+        component={CameraScreen}
+        options={{
+          ...getTabOptions("camera", "camera"),
+          tabBarActiveTintColor: colors.white,
+          tabBarInactiveTintColor: DARK_COLORS.secondaryText,
+          tabBarStyle: [styles.tabBar, styles.floatingTabBar, { height }],
+        }}
+      />
+      <Tab.Screen
+        name="Gallery"
+        component={GalleryScreen}
+        options={getTabOptions("gallery", "images")}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={getTabOptions("settings", "settings")}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabBar: { paddingHorizontal: 20, elevation: 0 },
+  floatingTabBar: {
+    position: "absolute",
+    borderTopWidth: 0,
+    backgroundColor: DARK_COLORS.transparent,
+  },
+  label: {
+    fontFamily: FONT_FAMILY,
+    fontSize: 11,
+    lineHeight: 15,
+    fontWeight: "500",
+  },
+});

@@ -1,0 +1,4 @@
+import { createDeviceServices } from "./adapters/createDeviceServices";
+import { registerPhoneApp } from "./app/registerPhoneApp";
+
+registerPhoneApp(createDeviceServices());
