@@ -1,3 +1,5 @@
+import { Skia } from "@shopify/react-native-skia";
+
 import type { ExportRunner } from "../lib/styling/exportRunner";
 import {
   createExportContext,
@@ -10,7 +12,10 @@ export function createInlineExportRunner(): ExportRunner {
   let context: ExportContext | undefined;
   return {
     async runExport(request) {
-      context ??= createExportContext();
+      // Unlike native Skia, CanvasKit decodes immediately.
+      context ??= createExportContext((data) =>
+        Skia.Image.MakeImageFromEncoded(data),
+      );
       return renderExport(context, request);
     },
   };

@@ -9,7 +9,7 @@ export function findChromium(): string {
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? "")
       .split(path.delimiter)
-      .flatMap((directory) =>
+      .flatMap((directory: string) =>
         EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
       )
       .find(existsSync);

@@ -1,0 +1,45 @@
+import { dir } from "i18next";
+import { useState, type ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import {
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+} from "react-native-safe-area-context";
+
+import { App } from "../app/App";
+import { createPreviewServices } from "./createPreviewServices";
+import { mountControlPanel } from "./previewParameters";
+
+const HOME_BUTTON_PHONE_MAXIMUM_HEIGHT = 736;
+const HOME_BUTTON_INSETS = { top: 20, right: 0, bottom: 0, left: 0 };
+const EDGE_TO_EDGE_INSETS = { top: 54, right: 0, bottom: 34, left: 0 };
+
+/** Returns the root component: the app with stand-ins and a phone's safe area. */
+export async function createPreview(): Promise<() => ReactNode> {
+  const services = await createPreviewServices();
+  mountControlPanel();
+
+  return function Preview() {
+    // Renders again when the window, and with it the body, is resized.
+    useWindowDimensions();
+    const { clientWidth: width, clientHeight: height } = document.body;
+    const [language, setLanguage] = useState("en");
+    // A browser mirrors its layout and selects CJK fonts by these attributes.
+    const localeAttributes = { lang: language, dir: dir(language) };
+    return (
+      <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
+        <SafeAreaInsetsContext
+          value={
+            height > HOME_BUTTON_PHONE_MAXIMUM_HEIGHT
+              ? EDGE_TO_EDGE_INSETS
+              : HOME_BUTTON_INSETS
+          }
+        >
+          <View style={{ flex: 1 }} {...localeAttributes}>
+            <App services={services} onLanguageChange={setLanguage} />
+          </View>
+        </SafeAreaInsetsContext>
+      </SafeAreaFrameContext>
+    );
+  };
+}

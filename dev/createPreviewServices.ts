@@ -1,0 +1,101 @@
+import { loadLiteRt } from "@litertjs/core";
+import type { SkImage, SkSurface } from "@shopify/react-native-skia";
+import { Asset } from "expo-asset";
+
+import { imageConverter } from "../adapters/imageConverter";
+import sceneClassifierAsset from "../assets/models/scene-classifier.tflite";
+import type { SceneModel } from "../lib/detection/modelRuntime";
+import type { Services } from "../lib/services";
+import { BILLING_MODES, createFakeBilling } from "./billing.fake";
+import { browserKeyValueStore, loadBrowserFileStore } from "./browserStorage";
+import { createInlineExportRunner } from "./inlineExportRunner";
+import { compileLiteRtModel } from "./liteRtModel";
+import { getParameter } from "./previewParameters";
+import { seedPreviewData } from "./seedPreviewData";
+import { createSimulatedCamera } from "./simulatedCamera";
+
+async function readAssetBytes(assetId: number): Promise<Uint8Array> {
+  const response = await fetch(Asset.fromModule(assetId).uri);
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+async function loadModel(): Promise<SceneModel> {
+  // Emscripten reads this global. LiteRT writes its start-up log to stderr.
+  Object.assign(globalThis, { Module: { printErr: console.debug } });
+  await loadLiteRt("/litert/");
+  return compileLiteRtModel(await readAssetBytes(sceneClassifierAsset));
+}
+
+/** Each surface is its own WebGL context, so a `<Canvas>` needs a CPU copy. */
+function snapshotSurface(surface: SkSurface): SkImage {
+  const textureImage = surface.makeImageSnapshot();
+  const image = textureImage.makeNonTextureImage()!;
+  textureImage.dispose();
+  return image;
+}
+
+function chooseFile(): Promise<File | undefined> {
+  const input = Object.assign(document.createElement("input"), {
+    type: "file",
+    accept: "image/*",
+  });
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () => resolve(input.files?.[0]);
+    input.click();
+  });
+}
+
+async function downloadFile(uri: string): Promise<void> {
+  Object.assign(document.createElement("a"), {
+    href: uri,
+    download: "Scenetone.jpg",
+  }).click();
+}
+
+export async function createPreviewServices(): Promise<Services> {
+  const fileStore = await loadBrowserFileStore(getParameter("disk") === "full");
+  const billing = createFakeBilling();
+  await seedPreviewData(billing);
+  billing.mode =
+    BILLING_MODES.find((mode) => mode === getParameter("billing")) ?? "ok";
+
+  return {
+    analytics: {
+      sendEvent: async (event) => console.info("Analytics event", event),
+    },
+    assetReader: { readAssetBytes },
+    billing,
+    camera: createSimulatedCamera(fileStore),
+    deviceLibrary: {
+      requestAddPermission: async () =>
+        getParameter("libraryPermission") !== "denied",
+      addPhoto: async (uri, trigger) =>
+        trigger === "user" ? downloadFile(uri) : undefined,
+    },
+    exportRunner: createInlineExportRunner(),
+    fileStore,
+    imageConverter,
+    imagePicker: {
+      async pickImage() {
+        const file = await chooseFile();
+        return file ? fileStore.createTemporaryFile(file) : null;
+      },
+      recoverPickedImage: async () => null,
+    },
+    keyValueStore: browserKeyValueStore,
+    modelRuntime: { loadModel },
+    shareSheet: { sharePhoto: downloadFile },
+    snapshotSurface,
+    systemLinks: {
+      openAppSettings: async () => alert("A phone opens its settings here."),
+      openSubscriptionManagement: async () =>
+        alert("A phone opens the store's subscriptions here."),
+      openStoreTerms: async () =>
+        alert("A phone opens the store's terms here."),
+    },
+    thermalMonitor: {
+      isStateSerious: () => getParameter("thermal") === "serious",
+      addStateListener: () => () => undefined,
+    },
+  };
+}

@@ -1,0 +1,9 @@
+const { version } = require("../../package.json");
+
+module.exports = {
+  name: "Scenetone",
+  slug: "scenetone",
+  scheme: "scenetone",
+  version,
+  platforms: ["ios", "android"],
+};

@@ -1,0 +1,26 @@
+import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
+import canvasKitWasm from "canvaskit-wasm/bin/full/canvaskit.wasm";
+import { registerRootComponent } from "expo";
+import { Asset } from "expo-asset";
+
+import { loadFonts } from "./loadFonts";
+
+// Skia's browser canvas draws sRGB values but declares them Display P3, which
+// would show the viewfinder more saturated than the saved photo.
+Object.defineProperty(
+  WebGL2RenderingContext.prototype,
+  "drawingBufferColorSpace",
+  { get: () => "srgb", set() {} },
+);
+
+async function main(): Promise<void> {
+  await Promise.all([
+    LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitWasm).uri }),
+    loadFonts(),
+  ]);
+  // Skia reads the global CanvasKit when it is imported, so the app loads after it.
+  const { createPreview } = await import("./createPreview");
+  registerRootComponent(await createPreview());
+}
+
+void main();

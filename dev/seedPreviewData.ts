@@ -1,0 +1,72 @@
+import { ENTITLEMENT_KEY } from "../lib/billing/entitlementStore";
+import type { SceneId } from "../lib/detection/scenes";
+import { getPhotoKey, type Photo } from "../lib/photos/photo";
+import { serializeRecord } from "../lib/storage/storedRecord";
+import { getFreeStyle } from "../lib/styling/styles";
+import { formatLocalDate } from "../lib/usage/dailyLimits";
+import { USAGE_KEY } from "../lib/usage/usageStore";
+import type { FakeBilling } from "./billing.fake";
+import { setItems } from "./browserStorage";
+import { getParameter } from "./previewParameters";
+import { getSampleUri, SAMPLE_NAMES } from "./samplePhotos";
+
+const HOUR_MS = 60 * 60 * 1000;
+const LAPSED_CACHE_AGE_MS = 8 * 24 * HOUR_MS;
+const NEWEST_SEEDED_TIME = Date.UTC(2026, 11, 24, 18, 42);
+/** Coprime with the sample count, so that neighboring photos differ in scene. */
+const SAMPLE_STRIDE = 8;
+
+/** A seeded photo names a sample as it is, so its two sides look the same. */
+function createSeededPhoto(index: number): Photo {
+  const sampleName =
+    SAMPLE_NAMES[(18 + index * SAMPLE_STRIDE) % SAMPLE_NAMES.length];
+  const sceneId = sampleName.split("-")[0] as SceneId;
+  const uri = getSampleUri(sampleName);
+  return {
+    id: `seeded-${index}`,
+    createdAt: new Date(NEWEST_SEEDED_TIME - index * HOUR_MS).toISOString(),
+    source: "camera",
+    sceneId,
+    styleId: getFreeStyle(sceneId).id,
+    burstId: sceneId === "pet" ? `seeded-burst-${index}` : null,
+    styledPath: uri,
+    originalPath: null,
+    unstyledPreviewPath: uri,
+    thumbPath: uri,
+    width: 1200,
+    height: 1600,
+    watermarked: false,
+  };
+}
+
+/** Stores the plan, usage and photos that the URL parameters ask for. */
+export async function seedPreviewData(billing: FakeBilling): Promise<void> {
+  const records = new Map<string, unknown>();
+  const plan = getParameter("plan") ?? "free";
+  if (plan !== "free") billing.ownedProductId = "yearly";
+  if (plan === "unverified")
+    billing.lastVerifiedAt = new Date(Date.now() - LAPSED_CACHE_AGE_MS);
+  records.set(ENTITLEMENT_KEY, await billing.getEntitlement());
+
+  const [captures, imports] = [
+    getParameter("captureCount"),
+    getParameter("importCount"),
+  ];
+  if (captures !== null || imports !== null) {
+    records.set(USAGE_KEY, [
+      {
+        date: formatLocalDate(new Date()),
+        captures: Number(captures),
+        imports: Number(imports),
+      },
+    ]);
+  }
+
+  for (let index = 0; index < Number(getParameter("photoCount")); index++) {
+    const photo = createSeededPhoto(index);
+    records.set(getPhotoKey(photo), photo);
+  }
+  await setItems(
+    [...records].map(([key, value]) => [key, serializeRecord(value)]),
+  );
+}

@@ -1,0 +1,113 @@
+import {
+  AlphaType,
+  ColorType,
+  Skia,
+  type SkImage,
+} from "@shopify/react-native-skia";
+
+import type { Size } from "../lib/imaging/size";
+import { getSampleUri } from "./samplePhotos";
+
+const PHOTO_SIZE: Size = { width: 3024, height: 4032 };
+const FRAME_SCALE = Math.min(2, Math.ceil(devicePixelRatio));
+/** Sideways, as a phone's sensor is mounted. */
+const FRAME_SIZE: Size = {
+  width: 640 * FRAME_SCALE,
+  height: 480 * FRAME_SCALE,
+};
+/** The amplitude of the hand-held drift, as a fraction of the width. */
+const DRIFT = 0.012;
+
+export interface SimulatedSensor {
+  /** Returns an image that needs a clockwise quarter turn. The caller disposes it. */
+  readFrame(zoom: number): SkImage;
+  capturePhoto(zoom: number, isMirrored: boolean): Promise<Blob>;
+}
+
+async function loadSubject(
+  sampleName: string,
+): Promise<ImageBitmap | HTMLVideoElement> {
+  if (sampleName !== "webcam")
+    return createImageBitmap(
+      await (await fetch(getSampleUri(sampleName))).blob(),
+    );
+  const video = document.createElement("video");
+  video.muted = true;
+  video.srcObject = await navigator.mediaDevices.getUserMedia({ video: true });
+  await video.play();
+  return Object.assign(video, {
+    width: video.videoWidth,
+    height: video.videoHeight,
+  });
+}
+
+function createContext({
+  width,
+  height,
+}: Size): OffscreenCanvasRenderingContext2D {
+  return new OffscreenCanvas(width, height).getContext("2d", {
+    willReadFrequently: true,
+  })!;
+}
+
+export async function loadSimulatedSensor(
+  sampleName: string,
+): Promise<SimulatedSensor> {
+  const subject = await loadSubject(sampleName);
+  const frameContext = createContext(FRAME_SIZE);
+
+  /** Draws the upright 3:4 view, which `transform` turns about the canvas's center. */
+  function drawSubject(
+    context: OffscreenCanvasRenderingContext2D,
+    transform: DOMMatrix,
+    zoom: number,
+  ): void {
+    const { width, height } = context.canvas;
+    const viewWidth = Math.min(width, height);
+    const viewHeight = Math.max(width, height);
+    const scale =
+      Math.max(viewWidth / subject.width, viewHeight / subject.height) *
+      (1 + 2 * DRIFT) *
+      zoom;
+    const seconds = performance.now() / 1000;
+    context.setTransform(
+      new DOMMatrix().translate(width / 2, height / 2).multiply(transform),
+    );
+    context.translate(
+      Math.sin(seconds * 0.7) * DRIFT * viewWidth,
+      Math.cos(seconds * 0.5) * DRIFT * viewWidth,
+    );
+    context.scale(scale, scale);
+    context.drawImage(subject, -subject.width / 2, -subject.height / 2);
+  }
+
+  return {
+    readFrame(zoom) {
+      drawSubject(frameContext, new DOMMatrix().rotate(-90), zoom);
+      const { data } = frameContext.getImageData(
+        0,
+        0,
+        FRAME_SIZE.width,
+        FRAME_SIZE.height,
+      );
+      const imageInfo = {
+        ...FRAME_SIZE,
+        colorType: ColorType.RGBA_8888,
+        alphaType: AlphaType.Opaque,
+      };
+      return Skia.Image.MakeImage(
+        imageInfo,
+        Skia.Data.fromBytes(new Uint8Array(data.buffer)),
+        FRAME_SIZE.width * 4,
+      )!;
+    },
+    capturePhoto(zoom, isMirrored) {
+      const context = createContext(PHOTO_SIZE);
+      drawSubject(context, new DOMMatrix().scale(isMirrored ? -1 : 1, 1), zoom);
+      return context.canvas.convertToBlob({
+        type: "image/jpeg",
+        quality: 0.92,
+      });
+    },
+  };
+}
