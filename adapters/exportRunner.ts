@@ -1,3 +1,4 @@
+import { Skia, type SkData, type SkImage } from "@shopify/react-native-skia";
 import {
   createWorkletRuntime,
   runOnRuntimeAsync,
@@ -20,11 +21,23 @@ declare global {
   var exportContext: ExportContext | undefined;
 }
 
+/** Native Skia defers decoding until the pixels are copied or drawn. */
+function decodeImage(data: SkData): SkImage | null {
+  "worklet";
+  const lazyImage = Skia.Image.MakeImageFromEncoded(data);
+  if (lazyImage === null) return null;
+  try {
+    return lazyImage.makeNonTextureImage();
+  } finally {
+    lazyImage.dispose();
+  }
+}
+
 function renderOnExportThread(request: ExportRequest): EncodedImage {
   "worklet";
   // Not in the runtime's `initializer`, which runs on the JS thread: a GPU
   // surface can be used only on the thread that created it.
-  globalThis.exportContext ??= createExportContext();
+  globalThis.exportContext ??= createExportContext(decodeImage);
   return renderExport(globalThis.exportContext, request);
 }
 

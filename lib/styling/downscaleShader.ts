@@ -1,4 +1,5 @@
 import {
+  FilterMode,
   Skia,
   type SkImage,
   type SkRuntimeEffect,
@@ -13,24 +14,36 @@ import { compileEffect, createImageShader, IDENTITY_MATRIX } from "./shaders";
 const MAXIMUM_RADIUS = 64;
 
 // A triangle filter with a radius of one output pixel, so every source pixel
-// contributes at any scale. Each bilinear sample weights 2×2 source pixels.
+// contributes at any scale. Coordinates are source pixels.
 const DOWNSCALE_SHADER_SOURCE = `
 uniform shader image;
 uniform float2 radius;
 
+// Returns the weighted sum of 4x4 pixels, with the total weight as its alpha.
+// Adjacent pixels form pairs, which one bilinear sample weights: xy holds the
+// first pair of columns and rows, and zw the second.
+float4 sumBlock(float2 firstPixel, float2 center) {
+  float4 pixel = firstPixel.xyxy + float4(0, 0, 2, 2);
+  float4 offset = pixel - center.xyxy;
+  float4 nextWeight = max(radius.xyxy - abs(offset + 1), 0);
+  float4 pairWeight = max(radius.xyxy - abs(offset), 0.0001) + nextWeight;
+  float4 point = pixel + nextWeight / pairWeight;
+  float2 totalWeight = pairWeight.xy + pairWeight.zw;
+  float2 fraction = pairWeight.zw / totalWeight;
+  float4 top = mix(image.eval(point.xy), image.eval(point.zy), fraction.x);
+  float4 bottom = mix(image.eval(point.xw), image.eval(point.zw), fraction.x);
+  return mix(top, bottom, fraction.y) * (totalWeight.x * totalWeight.y);
+}
+
 half4 main(float2 center) {
-  float2 origin = floor(center - radius + 0.5) + 0.5;
+  float2 firstPixel = floor(center - radius + 0.5) + 0.5;
   float4 sum = float4(0);
-  for (float row = 0; row < ${MAXIMUM_RADIUS}; row++) {
-    if (row >= radius.y) break;
-    for (float column = 0; column < ${MAXIMUM_RADIUS}; column++) {
-      if (column >= radius.x) break;
-      float2 pixel = origin + 2 * float2(column, row);
-      float2 nextWeight = max(radius - abs(pixel + 1 - center), 0);
-      float2 pairWeight = max(radius - abs(pixel - center), 0.0001) + nextWeight;
-      float3 color = image.eval(pixel + nextWeight / pairWeight).rgb;
-      sum += float4(color, 1) * (pairWeight.x * pairWeight.y);
+  for (float y = 0; y < ${2 * MAXIMUM_RADIUS}; y += 4) {
+    for (float x = 0; x < ${2 * MAXIMUM_RADIUS}; x += 4) {
+      sum += sumBlock(firstPixel + float2(x, y), center);
+      if (x + 4 >= 2 * radius.x) break;
     }
+    if (y + 4 >= 2 * radius.y) break;
   }
   return half4(sum.rgb / sum.a, 1);
 }`;
@@ -53,12 +66,17 @@ export function createDownscaleShader(
   const radius = [matrix[0], matrix[4]].map((scale) =>
     Math.min(1 / scale, MAXIMUM_RADIUS),
   );
-  if (radius.every((value) => value === 1))
-    return createImageShader(image, matrix);
+  if (radius.every((value) => value === 1)) {
+    return createImageShader(image, matrix, FilterMode.Nearest);
+  }
   return runWithDisposal((deferDisposal) =>
     effect.makeShaderWithChildren(
       radius,
-      [deferDisposal(createImageShader(image, IDENTITY_MATRIX))],
+      [
+        deferDisposal(
+          createImageShader(image, IDENTITY_MATRIX, FilterMode.Linear),
+        ),
+      ],
       deferDisposal(Skia.Matrix(matrix)),
     ),
   );

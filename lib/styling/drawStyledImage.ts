@@ -1,8 +1,9 @@
-import type {
-  SkCanvas,
-  SkImage,
-  SkRuntimeEffect,
-  SkShader,
+import {
+  FilterMode,
+  type SkCanvas,
+  type SkImage,
+  type SkRuntimeEffect,
+  type SkShader,
 } from "@shopify/react-native-skia";
 
 import type { Matrix3 } from "../imaging/orientation";
@@ -47,7 +48,9 @@ export function createStyledShader(
       getUniformValues(style, outputSize, grainSeed),
       [
         sourceShader,
-        deferDisposal(createImageShader(style.lut, IDENTITY_MATRIX)),
+        deferDisposal(
+          createImageShader(style.lut, IDENTITY_MATRIX, FilterMode.Linear),
+        ),
       ],
     ),
   );
@@ -61,7 +64,9 @@ export function drawStyledImage(
   "worklet";
   const { image, imageMatrix, outputSize, opacity } = parameters;
   runWithDisposal((deferDisposal) => {
-    const imageShader = deferDisposal(createImageShader(image, imageMatrix));
+    const imageShader = deferDisposal(
+      createImageShader(image, imageMatrix, FilterMode.Linear),
+    );
     const shader = deferDisposal(createStyledShader(imageShader, parameters));
     fillWithShader(canvas, shader, { x: 0, y: 0, ...outputSize }, opacity);
   });

@@ -1,9 +1,9 @@
 import {
-  ColorType,
   FilterMode,
   Skia,
   TileMode,
   type SkCanvas,
+  type SkData,
   type SkImage,
   type SkRect,
   type SkSurface,
@@ -20,36 +20,24 @@ export interface ExportSource {
   isKnownSrgb: boolean;
 }
 
-/** At one byte a pixel, this many fit Skia's 32 MB cache of decoded images. */
-const MAXIMUM_CACHED_GRAY_PIXEL_COUNT = 24e6;
-
 /**
- * Takes ownership of `lazyImage` and returns an image that is decoded only once.
- * A lazy image that exceeds Skia's cache would be decoded again for every tile.
+ * A worklet that returns the upright image in CPU memory, or null if `data` is
+ * not an image. It must not defer decoding, which would repeat for every tile.
  */
-function retainDecodedPixels(lazyImage: SkImage): SkImage | null {
-  "worklet";
-  const { width, height, colorType } = lazyImage.getImageInfo();
-  // CanvasKit's makeNonTextureImage fails on this color type.
-  const isGray = colorType === ColorType.Gray_8;
-  if (isGray && width * height <= MAXIMUM_CACHED_GRAY_PIXEL_COUNT)
-    return lazyImage;
-  return runWithDisposal((deferDisposal) =>
-    deferDisposal(lazyImage).makeNonTextureImage(),
-  );
-}
+export type DecodeImage = (data: SkData) => SkImage | null;
 
 /** The caller disposes `image`. */
-export function decodeSource(bytes: Uint8Array): ExportSource {
+export function decodeSource(
+  bytes: Uint8Array,
+  decodeImage: DecodeImage,
+): ExportSource {
   "worklet";
   // The native fromBytes reads the whole buffer, whatever the view's bounds.
   const isPartialView = bytes.byteLength < bytes.buffer.byteLength;
-  const data = Skia.Data.fromBytes(
-    isPartialView ? new Uint8Array(bytes) : bytes,
+  const exactBytes = isPartialView ? new Uint8Array(bytes) : bytes;
+  const image = runWithDisposal((deferDisposal) =>
+    decodeImage(deferDisposal(Skia.Data.fromBytes(exactBytes))),
   );
-  const lazyImage = Skia.Image.MakeImageFromEncoded(data);
-  data.dispose();
-  const image = lazyImage && retainDecodedPixels(lazyImage);
   if (image === null) {
     throw new Error(`Skia cannot decode sourceBytes of length ${bytes.length}`);
   }

@@ -21,6 +21,7 @@ import type { EncodedImage, ExportRequest } from "./exportRunner";
 import {
   copySourceRegion,
   decodeSource,
+  type DecodeImage,
   type ExportSource,
 } from "./exportSource";
 import { getExportTiles, TILE_SIDE, type ExportTile } from "./exportTiles";
@@ -28,10 +29,11 @@ import { fillWithShader } from "./shaders";
 import { compileStyleEffect } from "./styleShader";
 import { drawWatermark } from "./watermark";
 
-export const JPEG_QUALITY = 92;
+export const JPEG_QUALITY = 95;
 
 /** What successive exports reuse. It belongs to the thread that created it. */
 export interface ExportContext {
+  decodeImage: DecodeImage;
   styleEffect: SkRuntimeEffect;
   downscaleEffect: SkRuntimeEffect;
   cpuSurface: SkSurface;
@@ -53,12 +55,13 @@ function requireResult<Result>(
   return result;
 }
 
-export function createExportContext(): ExportContext {
+export function createExportContext(decodeImage: DecodeImage): ExportContext {
   "worklet";
   const size = { width: TILE_SIDE, height: TILE_SIDE };
   const cpuSurface = Skia.Surface.Make(TILE_SIDE, TILE_SIDE);
   const gpuSurface = Skia.Surface.MakeOffscreen(TILE_SIDE, TILE_SIDE);
   return {
+    decodeImage,
     cpuSurface: requireResult(cpuSurface, "Surface.Make", size),
     gpuSurface: requireResult(gpuSurface, "Surface.MakeOffscreen", size),
     styleEffect: compileStyleEffect(),
@@ -126,7 +129,7 @@ function renderOutputSurface(
   deferDisposal: DeferDisposal,
 ): SkSurface {
   "worklet";
-  const source = decodeSource(request.sourceBytes);
+  const source = decodeSource(request.sourceBytes, context.decodeImage);
   try {
     const sourceSize = {
       width: source.image.width(),

@@ -1,8 +1,8 @@
 import {
-  FilterMode,
   MipmapMode,
   Skia,
   TileMode,
+  type FilterMode,
   type SkCanvas,
   type SkImage,
   type SkRect,
@@ -24,14 +24,18 @@ export function compileEffect(source: string): SkRuntimeEffect {
   return effect;
 }
 
-/** Samples `image` bilinearly, repeating its edge pixels outside its bounds. */
-export function createImageShader(image: SkImage, matrix: Matrix3): SkShader {
+/** Repeats the edge pixels of `image` outside its bounds. */
+export function createImageShader(
+  image: SkImage,
+  matrix: Matrix3,
+  filterMode: FilterMode,
+): SkShader {
   "worklet";
   return runWithDisposal((deferDisposal) =>
     image.makeShaderOptions(
       TileMode.Clamp,
       TileMode.Clamp,
-      FilterMode.Linear,
+      filterMode,
       MipmapMode.None,
       deferDisposal(Skia.Matrix(matrix)),
     ),
@@ -47,6 +51,7 @@ export function fillWithShader(
   "worklet";
   runWithDisposal((deferDisposal) => {
     const paint = deferDisposal(Skia.Paint());
+    paint.setAntiAlias(false);
     paint.setShader(shader);
     paint.setAlphaf(opacity);
     canvas.drawRect(rect, paint);

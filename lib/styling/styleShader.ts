@@ -71,12 +71,19 @@ float3 addGrainAndDither(float3 color, float2 position) {
   findGrainTriangle(position, x, y, weights);
   float4 hashes = hashPoints(float4(x, floor(position.x)), float4(y, floor(position.y)));
   // Normalized weights give a variance of 1 everywhere, which hides the lattice.
-  float grain = dot(hashes.xyz - 0.5, normalize(weights)) * sqrt(12);
+  float latticeNoise = dot(hashes.xyz - 0.5, normalize(weights)) * sqrt(12);
+  // The difference of two uniform values: from -1 to 1, with a variance of 1/6.
+  float pixelNoise = hashes.w - fract(hashes.w * 53);
+
   float luma = dot(color, float3(0.2126, 0.7152, 0.0722));
   float midtoneWeight = 4 * luma * (1 - luma);
-  // The difference of two uniform values is triangular, from -1 to 1 code.
-  float dither = (hashes.w - fract(hashes.w * 53)) / 255;
-  return color + grain * grainDeviation * midtoneWeight + dither;
+  float deviation = grainDeviation * midtoneWeight;
+  // One code, except that pure black and pure white stay exact.
+  float ditherAmplitude = min(1.0 / 255, midtoneWeight / 4);
+  // A fifth of the grain's variance is per pixel, so that large grains do not
+  // look blurred. Where that part exceeds the dither, it replaces it.
+  float pixelAmplitude = max(sqrt(0.2 * 6) * deviation, ditherAmplitude);
+  return color + (sqrt(0.8) * deviation * latticeNoise + pixelAmplitude * pixelNoise);
 }
 
 half4 main(float2 position) {
