@@ -2,8 +2,8 @@ import {
   AlphaType,
   ColorType,
   Skia,
+  type SkCanvas,
   type SkImage,
-  type SkSurface,
 } from "@shopify/react-native-skia";
 import sharp, { type Sharp } from "sharp";
 
@@ -78,17 +78,30 @@ export async function decodeBitmap(bytes: Uint8Array): Promise<Bitmap> {
   };
 }
 
-export function readSurface(surface: SkSurface): Bitmap {
-  const size = { width: surface.width(), height: surface.height() };
+/** Returns what `drawContent` draws on a black surface of `size`. */
+export function renderBitmap(
+  size: Size,
+  drawContent: (canvas: SkCanvas) => void,
+): Bitmap {
+  const surface = Skia.Surface.Make(size.width, size.height)!;
+  surface.getCanvas().clear(Skia.Color("black"));
+  drawContent(surface.getCanvas());
   const pixels = surface
     .getCanvas()
     .readPixels(0, 0, { ...size, ...PIXEL_FORMAT });
+  surface.dispose();
   return { ...size, pixels: new Uint8Array(pixels!) };
 }
 
 export function getPixel({ width, pixels }: Bitmap, x: number, y: number): Rgb {
   const offset = (Math.floor(y) * width + Math.floor(x)) * 4;
   return [pixels[offset], pixels[offset + 1], pixels[offset + 2]];
+}
+
+export function listPixels(bitmap: Bitmap): Rgb[] {
+  return Array.from({ length: bitmap.width * bitmap.height }, (_, index) =>
+    getPixel(bitmap, index % bitmap.width, index / bitmap.width),
+  );
 }
 
 /** Returns the largest difference of any channel. */

@@ -46,40 +46,44 @@ beforeEach(() => {
     });
 });
 
-test("converts, scales, styles and watermarks in an isolated runtime", async () => {
-  const { bytes } = await createExportRunner().runExport(await createRequest());
+describe("createExportRunner", () => {
+  it("converts, scales, styles and watermarks in an isolated runtime", async () => {
+    const { bytes } = await createExportRunner().runExport(
+      await createRequest(),
+    );
 
-  expect(getQuadrantError(await decodeBitmap(bytes))).toBeLessThanOrEqual(4);
-});
-
-test("starts no runtime before the first request", () => {
-  createExportRunner();
-
-  expect(createWorkletRuntime).not.toHaveBeenCalled();
-});
-
-test("reuses one runtime and its GPU surface", async () => {
-  const makeOffscreen = jest.spyOn(Skia.Surface, "MakeOffscreen");
-  const runner = createExportRunner();
-
-  await runner.runExport(await createRequest());
-  await runner.runExport(await createRequest());
-
-  expect(createWorkletRuntime).toHaveBeenCalledTimes(1);
-  expect(makeOffscreen).toHaveBeenCalledTimes(1);
-});
-
-test("runs the next request after one fails", async () => {
-  const runner = createExportRunner();
-  const request = await createRequest();
-
-  await expect(
-    runner.runExport({ ...request, sourceBytes: new Uint8Array(8) }),
-  ).rejects.toMatchObject({
-    message: expect.stringContaining("cannot decode"),
+    expect(getQuadrantError(await decodeBitmap(bytes))).toBeLessThanOrEqual(4);
   });
-  await expect(runner.runExport(request)).resolves.toMatchObject({
-    width: 48,
-    height: 64,
+
+  it("starts no runtime before the first request", () => {
+    createExportRunner();
+
+    expect(createWorkletRuntime).not.toHaveBeenCalled();
+  });
+
+  it("reuses one runtime and its GPU surface", async () => {
+    const makeOffscreen = jest.spyOn(Skia.Surface, "MakeOffscreen");
+    const runner = createExportRunner();
+
+    await runner.runExport(await createRequest());
+    await runner.runExport(await createRequest());
+
+    expect(createWorkletRuntime).toHaveBeenCalledTimes(1);
+    expect(makeOffscreen).toHaveBeenCalledTimes(1);
+  });
+
+  it("runs the next request after one fails", async () => {
+    const runner = createExportRunner();
+    const request = await createRequest();
+
+    await expect(
+      runner.runExport({ ...request, sourceBytes: new Uint8Array(8) }),
+    ).rejects.toMatchObject({
+      message: expect.stringContaining("cannot decode"),
+    });
+    await expect(runner.runExport(request)).resolves.toMatchObject({
+      width: 48,
+      height: 64,
+    });
   });
 });
