@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo } from "react";
+import { useCallback, useLayoutEffect, useMemo } from "react";
 import {
   clamp,
   useAnimatedReaction,
@@ -58,8 +58,9 @@ export function useZoomControl(
     (relativeZoom) => scheduleOnRN(applyZoom, relativeZoom),
     [applyZoom],
   );
-  // Android resets the zoom each time the camera opens.
-  useEffect(() => applyZoom(zoom.get()), [applyZoom, isRunning, zoom]);
+  // Android resets the zoom each time the camera opens. A layout effect precedes
+  // the session's start, so iOS shows no frame from the ultra-wide lens.
+  useLayoutEffect(() => applyZoom(zoom.get()), [applyZoom, isRunning, zoom]);
 
   return {
     minimumZoom: (controller?.minZoom ?? 1) / mainLensZoom,
