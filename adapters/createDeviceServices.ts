@@ -8,6 +8,7 @@ import { camera } from "./camera/camera";
 import { deviceLibrary } from "./deviceLibrary";
 import { createExportRunner } from "./exportRunner";
 import { createFileStore } from "./fileStore";
+import { restrictToForeground } from "./foregroundExportRunner";
 import { imageConverter } from "./imageConverter";
 import { imagePicker } from "./imagePicker";
 import { modelRuntime } from "./modelRuntime";
@@ -23,7 +24,7 @@ export function createDeviceServices(): Services {
     billing,
     camera,
     deviceLibrary,
-    exportRunner: createExportRunner(),
+    exportRunner: restrictToForeground(createExportRunner()),
     fileStore: createFileStore(),
     imageConverter,
     imagePicker,
