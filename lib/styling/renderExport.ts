@@ -11,7 +11,7 @@ import {
 } from "@shopify/react-native-skia";
 
 import { limitLongEdge, type Size } from "../imaging/size";
-import { runWithDisposal, type DeferDisposal } from "./disposal";
+import { runWithDisposal } from "./disposal";
 import {
   compileDownscaleEffect,
   createDownscaleShader,
@@ -55,14 +55,24 @@ function requireResult<Result>(
   return result;
 }
 
+function getSize(bitmap: SkImage | SkSurface): Size {
+  "worklet";
+  return { width: bitmap.width(), height: bitmap.height() };
+}
+
+function createCpuSurface(size: Size): SkSurface {
+  "worklet";
+  const surface = Skia.Surface.Make(size.width, size.height);
+  return requireResult(surface, "Surface.Make", size);
+}
+
 export function createExportContext(decodeImage: DecodeImage): ExportContext {
   "worklet";
   const size = { width: TILE_SIDE, height: TILE_SIDE };
-  const cpuSurface = Skia.Surface.Make(TILE_SIDE, TILE_SIDE);
   const gpuSurface = Skia.Surface.MakeOffscreen(TILE_SIDE, TILE_SIDE);
   return {
     decodeImage,
-    cpuSurface: requireResult(cpuSurface, "Surface.Make", size),
+    cpuSurface: createCpuSurface(size),
     gpuSurface: requireResult(gpuSurface, "Surface.MakeOffscreen", size),
     styleEffect: compileStyleEffect(),
     downscaleEffect: compileDownscaleEffect(),
@@ -122,53 +132,53 @@ function renderTile(
   });
 }
 
-/** Returns the output in CPU memory, having released the decoded source. */
-function renderOutputSurface(
+/** Returns a CPU surface with the whole output, which the caller disposes. */
+function renderTiles(
   context: ExportContext,
   request: ExportRequest,
-  deferDisposal: DeferDisposal,
 ): SkSurface {
   "worklet";
   const source = decodeSource(request.sourceBytes, context.decodeImage);
+  const sourceSize = getSize(source.image);
+  const size = limitLongEdge(sourceSize, request.maximumLongEdge ?? Infinity);
+  let output: SkSurface | undefined;
   try {
-    const sourceSize = {
-      width: source.image.width(),
-      height: source.image.height(),
-    };
-    const size = limitLongEdge(sourceSize, request.maximumLongEdge ?? Infinity);
-    const output = deferDisposal(
-      requireResult(
-        Skia.Surface.Make(size.width, size.height),
-        "Surface.Make",
-        size,
-      ),
-    );
-    // A native canvas cannot be disposed and retains its surface until garbage
-    // collection, which comes sooner for short-lived objects. So none is stored.
+    output = createCpuSurface(size);
     for (const tile of getExportTiles(sourceSize, size)) {
       const { x, y } = tile.outputRect;
       const tileImage = renderTile(context, request, source, size, tile);
+      // A native canvas retains its surface until it is garbage collected,
+      // which happens sooner to a short-lived object, so none is stored.
       output.getCanvas().drawImage(tileImage, x, y);
       tileImage.dispose();
     }
     return output;
+  } catch (error) {
+    output?.dispose();
+    throw error;
   } finally {
     source.image.dispose();
   }
 }
 
-/** Decodes, scales, styles and encodes one photo, synchronously. */
+/**
+ * Decodes, scales, styles and encodes one photo, synchronously. Each stage
+ * releases its input, so at most two full-size buffers exist at a time.
+ */
 export function renderExport(
   context: ExportContext,
   request: ExportRequest,
 ): EncodedImage {
   "worklet";
-  return runWithDisposal((deferDisposal) => {
-    const output = renderOutputSurface(context, request, deferDisposal);
-    const size = { width: output.width(), height: output.height() };
-    if (request.hasWatermark) drawWatermark(output.getCanvas(), size);
-    const snapshot = deferDisposal(output.makeImageSnapshot());
-    const bytes = snapshot.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
-    return { ...size, bytes: requireResult(bytes, "encodeToBytes", size) };
+  const image = runWithDisposal((deferDisposal) => {
+    const output = deferDisposal(renderTiles(context, request));
+    if (request.hasWatermark)
+      drawWatermark(output.getCanvas(), getSize(output));
+    return output.makeImageSnapshot();
   });
+  const size = getSize(image);
+  const bytes = runWithDisposal((deferDisposal) =>
+    deferDisposal(image).encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY),
+  );
+  return { ...size, bytes: requireResult(bytes, "encodeToBytes", size) };
 }
