@@ -1,5 +1,5 @@
-import { useLocales } from "expo-localization";
-import { useEffect, useState, type ReactNode } from "react";
+import { useCalendars, useLocales } from "expo-localization";
+import { useEffect, useMemo, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
@@ -22,16 +22,19 @@ export function LocalizationProvider({
     useAppCore().settingsStore.state,
     (settings) => settings.languageOverride,
   );
-  const systemLanguage = selectLanguage(
-    useLocales().map(({ languageTag }) => languageTag),
+  const locales = useLocales();
+  const [{ uses24hourClock }] = useCalendars();
+  const languageTags = useMemo(
+    () => locales.map(({ languageTag }) => languageTag),
+    [locales],
   );
-  const language = languageOverride ?? systemLanguage;
-  const [i18n] = useState(() => createI18n(language));
+  const language = languageOverride ?? selectLanguage(languageTags);
+  const i18n = useMemo(
+    () => createI18n(language, { languageTags, uses24hourClock }),
+    [language, languageTags, uses24hourClock],
+  );
 
-  useEffect(() => {
-    if (i18n.language !== language) void i18n.changeLanguage(language);
-    onLanguageChange?.(language);
-  }, [i18n, language, onLanguageChange]);
+  useEffect(() => onLanguageChange?.(language), [language, onLanguageChange]);
 
   // I18nManager follows only the system's language and needs a restart.
   return (

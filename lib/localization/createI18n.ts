@@ -3,7 +3,7 @@ import "intl-pluralrules";
 
 import { createInstance, type i18n } from "i18next";
 
-import { DEFAULT_LANGUAGE, type Language } from "./languages";
+import { DEFAULT_LANGUAGE, matchLanguage, type Language } from "./languages";
 import { TRANSLATIONS } from "./translations";
 
 declare module "i18next" {
@@ -26,7 +26,22 @@ const DATE_FORMATS = {
   dateAndTime: { ...DATE_FIELDS, ...TIME_FIELDS },
 };
 
-export function createI18n(language: Language): i18n {
+interface SystemFormats {
+  languageTags?: string[];
+  uses24hourClock?: boolean | null;
+}
+
+/** Dates follow the system's clock setting, and its region for `language` if it has one. */
+export function createI18n(
+  language: Language,
+  { languageTags = [], uses24hourClock = null }: SystemFormats = {},
+): i18n {
+  const dateLocale =
+    languageTags.find((tag) => matchLanguage(tag) === language) ?? language;
+  const clockFields =
+    uses24hourClock === null
+      ? {}
+      : ({ hourCycle: uses24hourClock ? "h23" : "h12" } as const);
   const instance = createInstance();
   void instance.init({
     lng: language,
@@ -41,8 +56,11 @@ export function createI18n(language: Language): i18n {
     interpolation: { escapeValue: false },
   });
   for (const [name, fields] of Object.entries(DATE_FORMATS)) {
-    instance.services.formatter?.addCached(name, (languageTag) => {
-      const formatter = new Intl.DateTimeFormat(languageTag, fields);
+    instance.services.formatter?.addCached(name, () => {
+      const formatter = new Intl.DateTimeFormat(dateLocale, {
+        ...fields,
+        ...clockFields,
+      });
       return (date: Date) => formatter.format(date);
     });
   }

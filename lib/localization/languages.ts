@@ -25,7 +25,7 @@ export const DEFAULT_LANGUAGE: Language = "en";
 
 const TRADITIONAL_CHINESE_TAG = /^zh-(hant|tw|hk|mo)\b/i;
 
-function matchLanguage(languageTag: string): Language | undefined {
+export function matchLanguage(languageTag: string): Language | undefined {
   if (TRADITIONAL_CHINESE_TAG.test(languageTag)) return "zh-Hant";
   const [languageCode] = languageTag.split("-");
   return LANGUAGES.find((language) => language.split("-")[0] === languageCode);
