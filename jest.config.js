@@ -28,6 +28,7 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  globalSetup: "<rootDir>/test/jest/globalSetup.js",
   testTimeout: 60_000,
   projects: [
     createProject("ios", ["<rootDir>/**/*.test.ts?(x)"]),

@@ -40,10 +40,10 @@ export function useShutter(
   const [shotCount, setShotCount] = useState(0);
   // The camera takes one photo at a time; a quick second tap waits for the first.
   const [captureQueue] = useState(() => pLimit(1));
-  const isBurstRequestedRef = useRef(false);
+  const burstControllerRef = useRef<AbortController>(null);
 
   function stopBurst(): void {
-    isBurstRequestedRef.current = false;
+    burstControllerRef.current?.abort();
   }
 
   // The cleanup runs when the camera stops, and when an error unmounts it.
@@ -104,11 +104,12 @@ export function useShutter(
   }
 
   function startBurst(): void {
-    isBurstRequestedRef.current = true;
+    burstControllerRef.current = new AbortController();
+    const { signal } = burstControllerRef.current;
     enqueueCapture(true, () =>
       captureBurst({
         capturePhoto: () => camera.session.capturePhoto("off"),
-        shouldContinue: () => isBurstRequestedRef.current,
+        signal,
         onFrameCaptured(frameCount) {
           void impactAsync(ImpactFeedbackStyle.Light);
           setBurstFrameCount(frameCount);

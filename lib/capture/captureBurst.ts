@@ -5,9 +5,18 @@ const FRAME_INTERVAL_MS = 200;
 
 interface BurstOptions {
   capturePhoto: () => Promise<string>;
-  /** Checked before every frame but the first. */
-  shouldContinue: () => boolean;
+  /** Ends the burst, which always has at least one frame. */
+  signal: AbortSignal;
   onFrameCaptured: (frameCount: number) => void;
+}
+
+/** Resolves early on abort, since Android runs no timers in the background. */
+function waitForNextFrame(signal: AbortSignal): Promise<unknown> {
+  if (signal.aborted) return Promise.resolve();
+  return new Promise((resolve) => {
+    setTimeout(resolve, FRAME_INTERVAL_MS);
+    signal.addEventListener("abort", resolve);
+  });
 }
 
 /**
@@ -16,19 +25,17 @@ interface BurstOptions {
  */
 export async function captureBurst({
   capturePhoto,
-  shouldContinue,
+  signal,
   onFrameCaptured,
 }: BurstOptions): Promise<string[]> {
   const frameUris: string[] = [];
   try {
     do {
-      const interval = new Promise((resolve) =>
-        setTimeout(resolve, FRAME_INTERVAL_MS),
-      );
+      const interval = waitForNextFrame(signal);
       frameUris.push(await capturePhoto());
       onFrameCaptured(frameUris.length);
       await interval;
-    } while (frameUris.length < MAXIMUM_BURST_FRAME_COUNT && shouldContinue());
+    } while (frameUris.length < MAXIMUM_BURST_FRAME_COUNT && !signal.aborted);
   } catch (error) {
     if (frameUris.length === 0) throw error;
     logger.info("A failed capture ended the burst", {

@@ -143,6 +143,7 @@ export function createExportQueue({
         const unsavedFrameCount = unsavedFrames.length - photos.length;
         const resolution = await waitForResolution(error, unsavedFrameCount);
         if (resolution === "discard") break;
+        usageStore.rewriteCounts();
       }
     }
     await discardFiles(fileStore, frameUris);

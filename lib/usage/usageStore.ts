@@ -19,6 +19,8 @@ export interface UsageStore {
   /** Most recently changed first. */
   state: StoreApi<UsageDay[]>;
   changeCount(source: PhotoSource, date: string, delta: 1 | -1): void;
+  /** Repeats the write of `changeCount`, which a full disk may have refused. */
+  rewriteCounts(): void;
 }
 
 export async function loadUsageStore(
@@ -42,5 +44,9 @@ export async function loadUsageStore(
     void setValue([changedDay, ...otherDays].slice(0, RETAINED_DAY_COUNT));
   }
 
-  return { state, changeCount };
+  return {
+    state,
+    changeCount,
+    rewriteCounts: () => void setValue(state.getState()),
+  };
 }

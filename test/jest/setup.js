@@ -17,3 +17,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 130, height: 170 }),
   };
 });
+
+jest.mock("expo-crypto", () => ({
+  getRandomBytes: require("node:crypto").randomBytes,
+}));

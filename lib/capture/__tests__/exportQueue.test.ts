@@ -1,0 +1,192 @@
+import { flushPromises, phone } from "../../../test/testPhone";
+
+/** Fills the disk when the styled file of frame number `frameNumber` is written. */
+function fillDiskAtFrame(frameNumber: number) {
+  let styledFileCount = 0;
+  phone.disk.isFullFor = (target) =>
+    target.startsWith("photos/") && ++styledFileCount >= frameNumber;
+}
+
+async function launchAndSave(capture = phone.createCapture()) {
+  const core = await phone.launchCore();
+  void core.captureSaver.saveCapture(capture);
+  await flushPromises();
+  return core;
+}
+
+function getJobKeys() {
+  return [...phone.disk.records.keys()].filter((key) =>
+    key.includes("export-job"),
+  );
+}
+
+describe("a kill between the shutter and Saved", () => {
+  const STEP_COUNT = 12;
+
+  async function saveUntilKilled(mutationCount: number) {
+    const { captureSaver } = await phone.launchCore();
+    phone.disk.remainingMutationCount = mutationCount;
+    void captureSaver.saveCapture(phone.createCapture());
+    await flushPromises();
+    phone.disk.deleteTemporaryFiles();
+    await phone.launchCore();
+    await flushPromises();
+  }
+
+  it("is tested at every step of a save", async () => {
+    await launchAndSave();
+    expect(phone.disk.mutationCount).toBeLessThanOrEqual(STEP_COUNT);
+  });
+
+  // The first three steps write the count, move the source and store the job.
+  it.each(Array.from({ length: STEP_COUNT - 2 }, (_, index) => index + 3))(
+    "after step %i gives one complete photo, counted once",
+    async (stepCount) => {
+      await saveUntilKilled(stepCount);
+      expect(phone.getStoredPhotos()).toHaveLength(1);
+      expect(phone.getStoredUsage().captures).toBe(1);
+      expect([
+        ...phone.getMissingUris(),
+        ...phone.getUnreferencedUris(),
+        ...getJobKeys(),
+      ]).toEqual([]);
+    },
+  );
+
+  it("before the job is stored leaves no source file", async () => {
+    await saveUntilKilled(2);
+    expect([...phone.disk.files.keys()]).toEqual([]);
+  });
+
+  it("keeps the source of a job that no longer parses", async () => {
+    phone.disk.isFullFor = (target) => target.startsWith("photos/");
+    await launchAndSave();
+    phone.disk.records.set(getJobKeys()[0], "{");
+    await phone.launchCore();
+    await flushPromises();
+    expect(phone.getUnreferencedUris()).toEqual([
+      expect.stringContaining("sources/"),
+    ]);
+  });
+});
+
+describe("a disk that fills on frame 4 of 10", () => {
+  async function saveBurst() {
+    fillDiskAtFrame(4);
+    return (await launchAndSave(phone.createCapture({ frameCount: 10 })))
+      .exportQueue;
+  }
+
+  it("keeps 3 photos, counts once and reports the other 7", async () => {
+    const exportQueue = await saveBurst();
+    expect(phone.getStoredPhotos()).toHaveLength(3);
+    expect(phone.getStoredUsage().captures).toBe(1);
+    expect(exportQueue.failedJobs.getState()).toMatchObject([
+      { failure: "diskFull", unsavedFrameCount: 7 },
+    ]);
+  });
+
+  it("saves the rest under the same burstId on Retry", async () => {
+    const exportQueue = await saveBurst();
+    phone.disk.isFullFor = null;
+    exportQueue.resolveFailedJobs("retry");
+    await flushPromises();
+    const burstIds = phone.getStoredPhotos().map((photo) => photo.burstId);
+    expect(burstIds).toEqual(Array(10).fill(burstIds[0]));
+    expect(phone.getStoredUsage().captures).toBe(1);
+  });
+
+  it("saves the rest at the next launch", async () => {
+    await saveBurst();
+    phone.disk.isFullFor = null;
+    await phone.launchCore();
+    await flushPromises();
+    expect(phone.getStoredPhotos()).toHaveLength(10);
+  });
+
+  it("stays counted on Discard", async () => {
+    (await saveBurst()).resolveFailedJobs("discard");
+    await flushPromises();
+    expect(phone.getStoredUsage().captures).toBe(1);
+  });
+});
+
+describe("a disk too full to store the job", () => {
+  beforeEach(() => {
+    phone.disk.isFullFor = (target) => target !== "scenetone/usage";
+  });
+
+  it("keeps the capture for Retry", async () => {
+    const { exportQueue } = await launchAndSave();
+    phone.disk.isFullFor = null;
+    exportQueue.resolveFailedJobs("retry");
+    await flushPromises();
+    expect(phone.getStoredPhotos()).toHaveLength(1);
+  });
+
+  it("stores on Retry a count that did not fit either", async () => {
+    phone.disk.isFullFor = () => true;
+    const { exportQueue } = await launchAndSave();
+    phone.disk.isFullFor = null;
+    exportQueue.resolveFailedJobs("retry");
+    await flushPromises();
+    expect(phone.getStoredUsage().captures).toBe(1);
+  });
+
+  it("refunds the count and deletes the capture on Discard", async () => {
+    (await launchAndSave()).exportQueue.resolveFailedJobs("discard");
+    await flushPromises();
+    expect(phone.getStoredUsage().captures).toBe(0);
+    expect(phone.getUnreferencedUris()).toEqual([]);
+  });
+});
+
+it.each(["originals/", "previews/", "thumbnails/", "scenetone/photo/"])(
+  "reports no photo if the styled file fits but %s does not",
+  async (prefix) => {
+    phone.seedProPlan();
+    phone.disk.isFullFor = (target) => target.startsWith(prefix);
+    const { noticeStore } = await launchAndSave();
+    expect(noticeStore.state.getState()).toBeNull();
+    expect(phone.getStoredPhotos()).toEqual([]);
+    expect(phone.getUnreferencedUris()).toEqual([
+      expect.stringContaining("sources/"),
+    ]);
+  },
+);
+
+it("does not blame the disk for a source that fails to decode", async () => {
+  phone.camera.photoBytes = new Uint8Array([1, 2, 3]);
+  const { exportQueue } = await launchAndSave();
+  expect(exportQueue.failedJobs.getState()).toMatchObject([
+    { failure: "saveFailed" },
+  ]);
+});
+
+it("saves later captures while a failed one waits", async () => {
+  const { captureSaver } = await launchAndSave(
+    phone.createCapture({
+      frameUris: [phone.disk.createTemporaryFile(new Uint8Array([1]))],
+    }),
+  );
+  expect(await captureSaver.saveCapture(phone.createCapture())).toHaveLength(1);
+});
+
+it("stores the next capture without waiting for a running export", async () => {
+  const { captureSaver, services } = await phone.launchCore();
+  services.exportRunner.runExport = () => new Promise(() => {});
+  void captureSaver.saveCapture(phone.createCapture());
+  void captureSaver.saveCapture(phone.createCapture());
+  await flushPromises();
+  expect(getJobKeys()).toHaveLength(2);
+});
+
+it("reads one source at a time, so a burst needs the memory of one photo", async () => {
+  const { captureSaver, services } = await phone.launchCore();
+  services.exportRunner.runExport = () => new Promise(() => {});
+  const readBytes = jest.spyOn(services.fileStore, "readBytes");
+  void captureSaver.saveCapture(phone.createCapture({ frameCount: 10 }));
+  void captureSaver.saveCapture(phone.createCapture());
+  await flushPromises();
+  expect(readBytes).toHaveBeenCalledTimes(1);
+});

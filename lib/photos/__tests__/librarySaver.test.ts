@@ -1,0 +1,50 @@
+import { flushPromises, phone } from "../../../test/testPhone";
+
+async function launchAndSave(frameCount = 1) {
+  const core = await phone.launchCore();
+  await core.captureSaver.saveCapture(phone.createCapture({ frameCount }));
+  await flushPromises();
+  return core;
+}
+
+it("adds each saved photo to the library by default", async () => {
+  await launchAndSave();
+  const [{ styledPath }] = phone.getStoredPhotos();
+  expect(phone.deviceLibrary.addPhoto.mock.calls).toEqual([
+    [phone.disk.documentsUri + styledPath, "autoSave"],
+  ]);
+});
+
+it("keeps the photo and says so if adding it fails", async () => {
+  phone.deviceLibrary.addPhoto.mockRejectedValue(
+    new Error("Library unavailable"),
+  );
+  const { noticeStore } = await launchAndSave();
+  expect(phone.getStoredPhotos()).toHaveLength(1);
+  expect(noticeStore.state.getState()?.kind).toBe("addToLibraryFailed");
+});
+
+describe("with library access refused", () => {
+  beforeEach(
+    () =>
+      void phone.deviceLibrary.requestAddPermission.mockResolvedValue(false),
+  );
+
+  it("keeps every frame of a burst and leaves the explanation on screen", async () => {
+    const { noticeStore } = await launchAndSave(3);
+    expect(phone.getStoredPhotos()).toHaveLength(3);
+    expect(noticeStore.state.getState()?.kind).toBe("autoSaveDenied");
+  });
+
+  it("turns Auto-save off and does not ask again", async () => {
+    const { settingsStore } = await launchAndSave(3);
+    expect(settingsStore.state.getState().autoSaveToLibrary).toBe(false);
+    expect(phone.deviceLibrary.requestAddPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it("does not let Auto-save be turned on", async () => {
+    const { librarySaver, settingsStore } = await launchAndSave();
+    await librarySaver.setAutoSave(true);
+    expect(settingsStore.state.getState().autoSaveToLibrary).toBe(false);
+  });
+});

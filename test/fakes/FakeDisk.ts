@@ -1,0 +1,121 @@
+import type { FileStore } from "../../lib/storage/fileStore";
+import type { KeyValueStore } from "../../lib/storage/keyValueStore";
+
+/** Android's AsyncStorage cannot read a larger row. */
+const MAXIMUM_ROW_LENGTH = 2_000_000;
+
+/** The files and records of one phone. They outlast a launch of the app. */
+export class FakeDisk {
+  files = new Map<string, Uint8Array>();
+  records = new Map<string, string>();
+  documentsUri = "file:///documents/";
+  /** Decides, from its path or key, whether a write fails for lack of space. */
+  isFullFor: ((target: string) => boolean) | null = null;
+  /** The app is killed instead of making the mutation after this many. */
+  remainingMutationCount = Infinity;
+  mutationCount = 0;
+  private processId = 0;
+  private temporaryFileCount = 0;
+
+  createTemporaryFile(bytes: Uint8Array) {
+    const uri = `file:///cache/${this.temporaryFileCount++}.jpg`;
+    this.files.set(uri, bytes);
+    return uri;
+  }
+
+  /** Does what the phone's file store does when a process starts. */
+  deleteTemporaryFiles() {
+    this.files = new Map(
+      [...this.files].filter(([uri]) => uri.startsWith(this.documentsUri)),
+    );
+  }
+
+  getFile(path: string | null) {
+    return this.files.get(`${this.documentsUri}${path}`);
+  }
+
+  moveDocumentsDirectory(documentsUri: string) {
+    this.files = new Map(
+      [...this.files].map(([uri, bytes]) => [
+        uri.replace(this.documentsUri, documentsUri),
+        bytes,
+      ]),
+    );
+    this.documentsUri = documentsUri;
+  }
+
+  /** Kills the previous process, whose operations then never settle. */
+  startProcess(): { fileStore: FileStore; keyValueStore: KeyValueStore } {
+    const processId = ++this.processId;
+    this.remainingMutationCount = Infinity;
+
+    const runOperation = async <Result>(operation: () => Result) =>
+      processId === this.processId ? operation() : new Promise<never>(() => {});
+
+    const runMutation = async (mutation: () => void, writeTarget?: string) => {
+      if (processId === this.processId && this.remainingMutationCount-- === 0)
+        this.processId++;
+      await runOperation(() => {
+        if (writeTarget && this.isFullFor?.(writeTarget))
+          throw new Error(`ENOSPC: ${writeTarget}`);
+        this.mutationCount++;
+        mutation();
+      });
+    };
+
+    const resolveUri = (path: string) => `${this.documentsUri}${path}`;
+
+    const readFile = (uri: string) => {
+      const bytes = this.files.get(uri);
+      if (!bytes) throw new Error(`ENOENT: ${uri}`);
+      return bytes;
+    };
+
+    const readRow = (key: string) => {
+      const value = this.records.get(key) ?? null;
+      if (value && value.length > MAXIMUM_ROW_LENGTH)
+        throw new Error(`Row too big: ${key}`);
+      return value;
+    };
+
+    return {
+      fileStore: {
+        resolveUri,
+        readBytes: (uri) => runOperation(() => readFile(uri)),
+        getByteCount: (uri) => this.files.get(uri)?.length ?? null,
+        writeBytes: (path, bytes) =>
+          runMutation(
+            () => this.files.set(resolveUri(path), bytes),
+            bytes.length > 0 ? path : undefined,
+          ),
+        copyFile: (uri, path) =>
+          runMutation(
+            () => this.files.set(resolveUri(path), readFile(uri)),
+            path,
+          ),
+        moveFile: (uri, path) =>
+          runMutation(
+            () => this.files.set(resolveUri(path), readFile(uri)).delete(uri),
+            path,
+          ),
+        deleteFile: (uri) => runMutation(() => this.files.delete(uri)),
+        listPaths: (directoryPath) =>
+          runOperation(() =>
+            [...this.files.keys()]
+              .filter((uri) => uri.startsWith(resolveUri(`${directoryPath}/`)))
+              .map((uri) => uri.slice(this.documentsUri.length)),
+          ),
+        getAvailableByteCount: () => (this.isFullFor ? 0 : 64e9),
+      },
+      keyValueStore: {
+        getItem: (key) => runOperation(() => readRow(key)),
+        multiGet: (keys) =>
+          runOperation(() => keys.map((key) => [key, readRow(key)] as const)),
+        getAllKeys: () => runOperation(() => [...this.records.keys()]),
+        setItem: (key, value) =>
+          runMutation(() => this.records.set(key, value), key),
+        removeItem: (key) => runMutation(() => this.records.delete(key)),
+      },
+    };
+  }
+}

@@ -1,0 +1,21 @@
+import { logger } from "../lib/logger";
+import { FakePhone } from "./fakes/FakePhone";
+
+/** A new phone for each test of the importing file, at noon on a fake clock. */
+export let phone: FakePhone;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2027, 2, 10, 12) });
+  jest.spyOn(logger, "info").mockImplementation();
+  jest.spyOn(logger, "error").mockImplementation().mockClear();
+  phone = new FakePhone();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+/** Runs everything that waits for no timer. The fakes do no real I/O. */
+export function flushPromises() {
+  return jest.advanceTimersByTimeAsync(0);
+}
