@@ -115,7 +115,7 @@ export function drawBackdrop(
       ),
     );
     // The layer makes the blur run on the tiny copy instead of on the frame.
-    canvas.saveLayer(blurPaint, bounds);
+    canvas.saveLayer(blurPaint);
     try {
       const frameBounds = {
         x: 0,
