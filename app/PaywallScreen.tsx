@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppCore } from "../components/AppCoreContext";
+import { BenefitList } from "../components/paywall/BenefitList";
 import { PaywallFooter } from "../components/paywall/PaywallFooter";
 import { PaywallHeadline } from "../components/paywall/PaywallHeadline";
 import { PaywallHero, type HeroPhoto } from "../components/paywall/PaywallHero";
@@ -50,9 +51,12 @@ export function PaywallScreen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { isPro, status } = usePlan();
-  // Both are read once, so that the content stays put while the screen closes.
+  // These are read once, so that the content stays put while the screen closes.
   const [pendingCapture] = useState(captureSaver.pendingCapture.getState);
   const [heroPhoto] = useState(() => getHeroPhoto(appCore));
+  const [initialStatus] = useState(status);
+  const isUnverified = initialStatus === "unverified" && status !== "free";
+  const StoreSection = isUnverified ? PurchaseVerification : PurchaseOffer;
 
   useEffect(
     () =>
@@ -104,13 +108,10 @@ export function PaywallScreen({
           <View style={styles.body}>
             <PaywallHeadline
               pendingCapture={pendingCapture}
-              isUnverified={status === "unverified"}
+              isUnverified={isUnverified}
             />
-            {status === "unverified" ? (
-              <PurchaseVerification />
-            ) : (
-              <PurchaseOffer hasPendingCapture={pendingCapture !== null} />
-            )}
+            <BenefitList />
+            <StoreSection hasPendingCapture={pendingCapture !== null} />
           </View>
           {freeStyle && (
             <Button

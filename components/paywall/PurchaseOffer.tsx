@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import type { Product, ProductId } from "../../lib/billing/billing";
 import { useAppCore } from "../AppCoreContext";
 import { Button } from "../ui/Button";
-import { BenefitList } from "./BenefitList";
 import { ProductList, sortProducts } from "./ProductList";
-import { StoreBanner, StorePlaceholder } from "./StoreStatus";
+import { StoreBanner } from "./StoreBanner";
+import { StorePlaceholder } from "./StorePlaceholder";
 import { useStoreRequest } from "./useStoreRequest";
 
 function PurchaseForm({ products }: { products: Product[] }): ReactNode {
@@ -61,11 +61,9 @@ export function PurchaseOffer({
 }: {
   hasPendingCapture: boolean;
 }): ReactNode {
-  const { t } = useTranslation();
   const { billing } = useAppCore().services;
   const { status, runRequest } = useStoreRequest();
   const [products, setProducts] = useState<Product[]>([]);
-  const isUnavailable = status === "unavailable";
 
   const loadProducts = useCallback(
     () =>
@@ -76,24 +74,12 @@ export function PurchaseOffer({
   );
   useEffect(() => void loadProducts(), [loadProducts]);
 
+  if (products.length > 0) return <PurchaseForm products={products} />;
   return (
-    <>
-      <BenefitList />
-      {products.length > 0 ? (
-        <PurchaseForm products={products} />
-      ) : (
-        <>
-          <StorePlaceholder
-            isUnavailable={isUnavailable}
-            hasPendingCapture={hasPendingCapture}
-          />
-          <Button
-            label={t(isUnavailable ? "common.tryAgain" : "paywall.purchase")}
-            isDisabled={!isUnavailable}
-            onPress={loadProducts}
-          />
-        </>
-      )}
-    </>
+    <StorePlaceholder
+      isUnavailable={status === "unavailable"}
+      hasPendingCapture={hasPendingCapture}
+      onRetry={loadProducts}
+    />
   );
 }

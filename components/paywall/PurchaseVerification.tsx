@@ -1,30 +1,28 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { useCallback, useEffect, type ReactNode } from "react";
 
 import { useAppCore } from "../AppCoreContext";
-import { Button } from "../ui/Button";
-import { StoreBanner } from "./StoreStatus";
+import { StorePlaceholder } from "./StorePlaceholder";
 import { useStoreRequest } from "./useStoreRequest";
 
 /** Replaces the offer for a paid user whose cached entitlement has lapsed. */
-export function PurchaseVerification(): ReactNode {
-  const { t } = useTranslation();
+export function PurchaseVerification({
+  hasPendingCapture,
+}: {
+  hasPendingCapture: boolean;
+}): ReactNode {
   const { entitlementStore } = useAppCore();
   const { status, runRequest } = useStoreRequest();
+  const verifyPurchase = useCallback(
+    () => runRequest(entitlementStore.refreshEntitlement),
+    [entitlementStore, runRequest],
+  );
+  useEffect(() => void verifyPurchase(), [verifyPurchase]);
+
   return (
-    <>
-      {status === "unavailable" && (
-        <StoreBanner
-          icon="cloud-offline"
-          tint="warning"
-          message={t("notices.storeUnavailable")}
-        />
-      )}
-      <Button
-        label={t("plan.confirm")}
-        isBusy={status === "running"}
-        onPress={() => runRequest(entitlementStore.refreshEntitlement)}
-      />
-    </>
+    <StorePlaceholder
+      isUnavailable={status !== "running"}
+      hasPendingCapture={hasPendingCapture}
+      onRetry={verifyPurchase}
+    />
   );
 }

@@ -15,14 +15,12 @@ const VARIANT_COLORS = {
     fill: "transparent",
     border: "destructive",
   },
-  disabled: { label: "secondaryText", fill: "mutedFill", border: "mutedFill" },
 } as const;
 
 interface ButtonProps {
   label: string;
   variant?: "primary" | "text" | "destructive";
   isBusy?: boolean;
-  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -30,16 +28,15 @@ export function Button({
   label,
   variant = "primary",
   isBusy = false,
-  isDisabled = false,
   onPress,
 }: ButtonProps): ReactNode {
   const colors = useColors();
-  const variantColors = VARIANT_COLORS[isDisabled ? "disabled" : variant];
+  const variantColors = VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isBusy || isDisabled}
+      disabled={isBusy}
       onPress={onPress}
       style={[
         styles.button,
