@@ -98,7 +98,9 @@ export function CameraView({
           isFlashOn={isFlashOn}
           onFlashChange={setIsFlashOn}
         />
-        <CameraStatusRow camera={camera} />
+        {shutter.burstFrameCount === null && (
+          <CameraStatusRow camera={camera} />
+        )}
         <View
           style={[
             styles.controls,

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   clamp,
@@ -10,7 +10,6 @@ import Animated, {
   withDelay,
   withTiming,
 } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
 
 import { MAXIMUM_ZOOM } from "../../lib/camera/zoom";
 import type { Size } from "../../lib/imaging/size";
@@ -55,17 +54,18 @@ export function ViewfinderFrame({
     .onChange(({ scaleChange }) =>
       zoom.set(clamp(zoom.get() * scaleChange, minimumZoom, maximumZoom)),
     );
-  const tap = Gesture.Tap()
-    .withTestId("viewfinder-tap")
-    .onStart(({ x, y }) => {
-      focusPoint.set({ x, y });
-      focusOpacity.set(1);
-      // Reduce Motion would skip the delay, and with it the ring.
-      focusOpacity.set(
-        withDelay(FOCUS_RING_DURATION_MS, withTiming(0), ReduceMotion.Never),
-      );
-      scheduleOnRN(focusAt, { x: x / size.width, y: y / size.height });
-    });
+
+  function handleTap({
+    nativeEvent: { locationX: x, locationY: y },
+  }: GestureResponderEvent): void {
+    focusPoint.set({ x, y });
+    focusOpacity.set(1);
+    // Reduce Motion would skip the delay, and with it the ring.
+    focusOpacity.set(
+      withDelay(FOCUS_RING_DURATION_MS, withTiming(0), ReduceMotion.Never),
+    );
+    focusAt({ x: x / size.width, y: y / size.height });
+  }
 
   const focusRingStyle = useAnimatedStyle(() => ({
     opacity: focusOpacity.get(),
@@ -77,7 +77,7 @@ export function ViewfinderFrame({
   const blinkStyle = useAnimatedStyle(() => ({ opacity: blinkOpacity.get() }));
 
   return (
-    <GestureDetector gesture={Gesture.Race(pinch, tap)}>
+    <GestureDetector gesture={pinch}>
       <View
         collapsable={false}
         style={[styles.frame, { ...size, direction: "ltr" }]}
@@ -85,7 +85,7 @@ export function ViewfinderFrame({
         {session.plainPreview ?? (
           <LiveImage image={viewfinder.styledFrame} {...size} />
         )}
-        {!session.isRunning && (
+        {camera.isStarting && (
           <View style={[StyleSheet.absoluteFill, styles.starting]}>
             <LoadingPanel label={t("camera.starting")} />
           </View>
@@ -93,6 +93,13 @@ export function ViewfinderFrame({
         <Animated.View style={[styles.focusRing, focusRingStyle]} />
         <Animated.View
           style={[StyleSheet.absoluteFill, styles.blink, blinkStyle]}
+        />
+        {/* A tap gesture would also fire through the controls above it on Android. */}
+        <View
+          testID="focus-area"
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={handleTap}
         />
       </View>
     </GestureDetector>

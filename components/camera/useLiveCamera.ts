@@ -32,6 +32,7 @@ export interface LiveCamera {
   zoom: SharedValue<number>;
   /** Whether the session is running on a visible screen. */
   canCapture: boolean;
+  isStarting: boolean;
   isThrottled: boolean;
   usesPlainPreview: boolean;
   flipCamera: () => void;
@@ -70,6 +71,16 @@ export function useLiveCamera({
   const settings = useViewfinderSettings(style, deviceOrientation, isThrottled);
   const viewfinder = useViewfinder(frameSize, settings, handleSample);
 
+  function handleSessionError(error: Error): void {
+    if (usesPlainPreview || sampleCountRef.current > 0) {
+      onError(error);
+    } else {
+      // A phone that rejects the frame stream may still show a plain preview.
+      logger.error("The camera failed before its first frame", { error });
+      setUsesPlainPreview(true);
+    }
+  }
+
   const session = camera.useSession({
     position,
     // A capture in progress is lost if its session stops.
@@ -80,7 +91,7 @@ export function useLiveCamera({
     usesPlainPreview,
     onFrame: viewfinder.drawFrame,
     onFrameError: logFrameError,
-    onError,
+    onError: handleSessionError,
   });
   const canCapture = session.isRunning && isFocused && isForeground;
 
@@ -114,6 +125,7 @@ export function useLiveCamera({
     viewfinder,
     zoom,
     canCapture,
+    isStarting: isFocused && !session.isRunning,
     isThrottled,
     usesPlainPreview,
     flipCamera,

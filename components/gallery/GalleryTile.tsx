@@ -25,7 +25,6 @@ export function GalleryTile({ photo }: { photo: Photo }): ReactNode {
 
   return (
     <Touchable
-      testID="gallery-tile"
       aria-label={t(isBurst ? "gallery.burstPhoto" : "gallery.photo", {
         scene,
         date: new Date(photo.createdAt),

@@ -92,15 +92,19 @@ export function PhotoPager({
         lastMountedIndex,
       );
       position.set(
-        withTiming(targetIndex, { duration: SETTLE_DURATION_MS }, () =>
-          scheduleOnRN(onIndexChange, targetIndex),
+        withTiming(
+          targetIndex,
+          { duration: SETTLE_DURATION_MS },
+          (isFinished) => {
+            if (isFinished) scheduleOnRN(onIndexChange, targetIndex);
+          },
         ),
       );
     });
 
   return (
     <GestureDetector gesture={swipe}>
-      <View collapsable={false} style={size}>
+      <View collapsable={false} style={[styles.pager, size]}>
         {photos
           .slice(firstMountedIndex, lastMountedIndex + 1)
           .map((photo, offset) => (
@@ -120,5 +124,6 @@ export function PhotoPager({
 }
 
 const styles = StyleSheet.create({
+  pager: { overflow: "hidden" },
   page: { alignItems: "center", justifyContent: "center" },
 });

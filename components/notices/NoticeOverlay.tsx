@@ -6,7 +6,7 @@ import { NoticeToast } from "./NoticeToast";
 import { SaveFailureCard } from "./SaveFailureCard";
 
 /** Clears the top row of controls on every screen. */
-const TOP_OFFSET = 68;
+const TOP_OFFSET = 78;
 
 export function NoticeOverlay(): ReactNode {
   const top = useSafeAreaInsets().top + TOP_OFFSET;

@@ -89,6 +89,7 @@ export function Comparison({
         <Image
           aria-hidden
           source={afterUri}
+          enforceEarlyResizing
           contentFit="contain"
           cachePolicy="none"
           transition={CROSS_FADE_MS}
@@ -108,6 +109,7 @@ export function Comparison({
                 <Image
                   aria-hidden
                   source={beforeUri}
+                  enforceEarlyResizing
                   contentFit="contain"
                   cachePolicy="none"
                   style={StyleSheet.absoluteFill}
@@ -126,7 +128,8 @@ export function Comparison({
         <GestureDetector gesture={drag}>
           <Animated.View
             accessible
-            role="slider"
+            // VoiceOver does not treat role="slider" as adjustable.
+            accessibilityRole="adjustable"
             aria-label={t("comparison.divider")}
             aria-valuemin={0}
             aria-valuemax={100}
