@@ -1,0 +1,166 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Image } from "expo-image";
+
+import {
+  advanceTime,
+  getButton,
+  launchApp,
+  openTab,
+  pressControl,
+} from "../../test/appDriver";
+import { phone } from "../../test/testPhone";
+
+function getTiles() {
+  return screen.getAllByRole("button", { name: /^Photo/ });
+}
+
+function getImageSources(): string[] {
+  return screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source);
+}
+
+async function openNewestPhoto() {
+  await launchApp();
+  await pressControl("Latest photo");
+}
+
+describe("the Gallery", () => {
+  it("mounts under 60 cells and loads only thumbnails for 10,000 photos", async () => {
+    phone.seedPhotos(10_000);
+    await launchApp();
+    await openTab("Gallery");
+    expect(screen.getByText("10,000 photos")).toBeOnTheScreen();
+    expect(getTiles().length).toBeLessThan(60);
+    expect(
+      getImageSources().filter((source) => !source.includes("/thumbnails/")),
+    ).toEqual([]);
+  });
+
+  it("names a tile by its burst, scene and time", async () => {
+    phone.seedPhotos(1, { burstId: "burst" });
+    await launchApp();
+    await openTab("Gallery");
+    expect(
+      getButton(/^Photo from a burst, Food, Mar 10, 2027.*11:59/),
+    ).toBeOnTheScreen();
+  });
+
+  it("loads on Try again after a failed read", async () => {
+    phone.seedPhotos(2);
+    const services = phone.createServices();
+    await launchApp(services);
+    jest
+      .spyOn(services.keyValueStore, "multiGet")
+      .mockRejectedValueOnce(new Error("I/O error"));
+    await openTab("Gallery");
+    await pressControl("Try again");
+    expect(getTiles()).toHaveLength(2);
+  });
+});
+
+describe("Photo Detail", () => {
+  it("shows the styled image alone on request", async () => {
+    phone.seedPhotos(1);
+    await openNewestPhoto();
+    await pressControl("Styled photo only", "radio");
+    expect(screen.queryByRole("adjustable")).toBeNull();
+  });
+
+  it("lets a screen reader move the divider", async () => {
+    phone.seedPhotos(1);
+    await openNewestPhoto();
+    fireEvent(screen.getByRole("adjustable"), "accessibilityAction", {
+      nativeEvent: { actionName: "increment" },
+    });
+    expect(screen.getByRole("adjustable")).toHaveAccessibilityValue({
+      now: 60,
+    });
+  });
+
+  it("lets a screen reader move to the older photo", async () => {
+    phone.seedPhotos(1);
+    await launchApp();
+    await pressControl("Shutter");
+    await pressControl("Latest photo");
+    fireEvent(screen.getByText("General · Clear"), "accessibilityAction", {
+      nativeEvent: { actionName: "older" },
+    });
+    expect(screen.getByText("Food · Fresh")).toBeOnTheScreen();
+  });
+
+  it("saves a photo without an original to the library in one tap", async () => {
+    const [{ styledPath }] = phone.seedPhotos(1, { originalPath: null });
+    await openNewestPhoto();
+    await pressControl("Save to device library");
+    expect(phone.deviceLibrary.addPhoto).toHaveBeenCalledWith(
+      phone.disk.documentsUri + styledPath,
+      "user",
+    );
+  });
+
+  it("offers the original for the library where one was kept", async () => {
+    const [{ originalPath }] = phone.seedPhotos(1);
+    await openNewestPhoto();
+    await pressControl("Save to device library");
+    await pressControl("Save original");
+    expect(phone.deviceLibrary.addPhoto).toHaveBeenCalledWith(
+      phone.disk.documentsUri + originalPath,
+      "user",
+    );
+  });
+
+  it("links to the system settings if library access is refused", async () => {
+    phone.seedPhotos(1, { originalPath: null });
+    phone.deviceLibrary.requestAddPermission.mockResolvedValue(false);
+    await openNewestPhoto();
+    await pressControl("Save to device library");
+    expect(getButton("Open Settings")).toBeOnTheScreen();
+  });
+
+  it("keeps the photo if Delete is cancelled", async () => {
+    phone.seedPhotos(1);
+    await openNewestPhoto();
+    await pressControl("Delete");
+    await pressControl("Cancel");
+    expect(phone.getStoredPhotos()).toHaveLength(1);
+  });
+
+  it("deletes only one photo for a double tap on the confirmation", async () => {
+    phone.seedPhotos(3);
+    await openNewestPhoto();
+    await pressControl("Delete");
+    await pressControl("Delete photo");
+    await pressControl("Delete photo");
+    await advanceTime(300);
+    expect(phone.getStoredPhotos()).toMatchObject([
+      { id: "seeded-2" },
+      { id: "seeded-1" },
+    ]);
+  });
+});
+
+describe("after an update moves the documents directory", () => {
+  beforeEach(async () => {
+    phone.seedPhotos(1);
+    phone.disk.moveDocumentsDirectory("file:///moved/");
+    await openNewestPhoto();
+  });
+
+  it("shows the thumbnail and both sides", () => {
+    expect(
+      getImageSources().map((source) => phone.disk.files.has(source)),
+    ).toEqual([true, true, true]);
+  });
+
+  it("shares the styled file", async () => {
+    await pressControl("Share");
+    expect(phone.shareSheet.sharePhoto).toHaveBeenCalledWith(
+      "file:///moved/photos/Scenetone-seeded-0.jpg",
+    );
+  });
+
+  it("deletes every file", async () => {
+    await pressControl("Delete");
+    await pressControl("Delete photo");
+    expect(phone.disk.files.size).toBe(0);
+  });
+});
