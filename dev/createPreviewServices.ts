@@ -31,6 +31,8 @@ function snapshotSurface(surface: SkSurface): SkImage {
   const textureImage = surface.makeImageSnapshot();
   const image = textureImage.makeNonTextureImage()!;
   textureImage.dispose();
+  if (performance.getEntriesByName("first-frame").length === 0)
+    performance.mark("first-frame");
   return image;
 }
 

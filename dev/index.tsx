@@ -20,7 +20,10 @@ async function main(): Promise<void> {
   ]);
   // Skia reads the global CanvasKit when it is imported, so the app loads after it.
   const { createPreview } = await import("./createPreview");
-  registerRootComponent(await createPreview());
+  const Preview = await createPreview();
+  // The benchmark reads this and the stand-ins' other marks.
+  performance.mark("mount");
+  registerRootComponent(Preview);
 }
 
 void main();

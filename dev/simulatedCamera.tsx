@@ -81,10 +81,13 @@ export function createSimulatedCamera(fileStore: BrowserFileStore): Camera {
             style={StyleSheet.absoluteFill}
           />
         ) : null,
-      capturePhoto: async () =>
-        fileStore.createTemporaryFile(
-          await (await loadingSensor).capturePhoto(zoom.get(), isMirrored),
-        ),
+      async capturePhoto() {
+        performance.mark("capture");
+        const photo = await (
+          await loadingSensor
+        ).capturePhoto(zoom.get(), isMirrored);
+        return fileStore.createTemporaryFile(photo);
+      },
       focusAt: async () => undefined,
     };
   }

@@ -55,6 +55,8 @@ export async function loadSimulatedSensor(
 ): Promise<SimulatedSensor> {
   const subject = await loadSubject(sampleName);
   const frameContext = createContext(FRAME_SIZE);
+  // Encoding 12 MP is too slow for a burst here, so a still subject is encoded once.
+  const encodedPhotos = new Map<string, Promise<Blob>>();
 
   /** Draws the upright 3:4 view, which `transform` turns about the canvas's center. */
   function drawSubject(
@@ -81,6 +83,12 @@ export async function loadSimulatedSensor(
     context.drawImage(subject, -subject.width / 2, -subject.height / 2);
   }
 
+  function encodePhoto(zoom: number, isMirrored: boolean): Promise<Blob> {
+    const context = createContext(PHOTO_SIZE);
+    drawSubject(context, new DOMMatrix().scale(isMirrored ? -1 : 1, 1), zoom);
+    return context.canvas.convertToBlob({ type: "image/jpeg", quality: 0.92 });
+  }
+
   return {
     readFrame(zoom) {
       drawSubject(frameContext, new DOMMatrix().rotate(-90), zoom);
@@ -102,12 +110,10 @@ export async function loadSimulatedSensor(
       )!;
     },
     capturePhoto(zoom, isMirrored) {
-      const context = createContext(PHOTO_SIZE);
-      drawSubject(context, new DOMMatrix().scale(isMirrored ? -1 : 1, 1), zoom);
-      return context.canvas.convertToBlob({
-        type: "image/jpeg",
-        quality: 0.92,
-      });
+      const key = `${zoom} ${isMirrored}`;
+      const photo = encodedPhotos.get(key) ?? encodePhoto(zoom, isMirrored);
+      if (subject instanceof ImageBitmap) encodedPhotos.set(key, photo);
+      return photo;
     },
   };
 }

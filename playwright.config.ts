@@ -1,0 +1,27 @@
+import { defineConfig } from "@playwright/test";
+
+import { findChromium } from "./scripts/findChromium";
+
+const PORT = 8082;
+
+export default defineConfig({
+  testDir: "test/browser",
+  testMatch: "*.spec.ts",
+  outputDir: "output/browser-tests",
+  fullyParallel: true,
+  // The first test waits for Metro to build the bundle.
+  timeout: 240_000,
+  expect: { timeout: 30_000 },
+  reporter: "list",
+  use: {
+    baseURL: `http://localhost:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: `npm run dev -- --port ${PORT}`,
+    port: PORT,
+    env: { CI: "true" },
+    stderr: "ignore",
+  },
+});

@@ -1,0 +1,81 @@
+import type { Browser } from "@playwright/test";
+import { parseArgs } from "node:util";
+import { z } from "zod";
+
+import { LANGUAGES } from "../../lib/localization/languages";
+import { PreviewPage } from "../../test/browser/PreviewPage";
+import { STATE_TOURS } from "../../test/browser/stateTours";
+import { runWithPreview } from "../previewServer";
+import { FAULT_TOURS } from "./faultTours";
+
+const OUTPUT_DIRECTORY = "output/screenshots";
+const ANIMATION_TIMEOUT_MS = 900;
+
+const DEFAULT_VARIANTS = [
+  "390x844_light_en",
+  "320x568_dark_de",
+  "375x667_light_ar",
+  "430x932_dark_hi",
+  "390x844_dark_ja",
+];
+
+const variantSchema = z.tuple([
+  z.coerce.number(),
+  z.coerce.number(),
+  z.enum(["light", "dark"]),
+  z.enum(LANGUAGES),
+]);
+
+async function captureVariant(
+  browser: Browser,
+  baseURL: string,
+  variant: string,
+  deviceScaleFactor: number,
+): Promise<void> {
+  const [width, height, colorScheme, locale] = variantSchema.parse(
+    variant.split(/[x_]/),
+  );
+  for (const { query, runTour } of Object.values({
+    ...STATE_TOURS,
+    ...FAULT_TOURS,
+  })) {
+    const page = await browser.newPage({
+      baseURL,
+      viewport: { width, height },
+      colorScheme,
+      locale,
+      deviceScaleFactor,
+    });
+    const app = new PreviewPage(page, locale);
+    await app.openApp(query);
+    await runTour(app, async (stateName) => {
+      // Timed in the page, so that rendering which blocks it is waited for too.
+      await page.evaluate(
+        (timeoutMs) => new Promise((resolve) => setTimeout(resolve, timeoutMs)),
+        ANIMATION_TIMEOUT_MS,
+      );
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${variant}/${stateName}.png`,
+        animations: "disabled",
+      });
+    });
+    await page.close();
+  }
+  console.log(`Wrote ${OUTPUT_DIRECTORY}/${variant}/`);
+}
+
+async function main(): Promise<void> {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { scale: { type: "string", default: "1" } },
+  });
+  await runWithPreview(async (browser, baseURL) => {
+    for (const variant of positionals.length > 0
+      ? positionals
+      : DEFAULT_VARIANTS) {
+      await captureVariant(browser, baseURL, variant, Number(values.scale));
+    }
+  });
+}
+
+void main();

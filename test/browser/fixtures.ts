@@ -1,0 +1,38 @@
+import { expect, test as baseTest } from "@playwright/test";
+
+import { PreviewPage } from "./PreviewPage";
+
+/** What Chromium and LiteRT report on a machine without a GPU. */
+const SOFTWARE_RENDERER_MESSAGE =
+  /GPU stall due to ReadPixels|No available adapters|Failed to create default WebGPU device/;
+
+/** Reanimated says so in development when Reduce Motion is on. */
+const REDUCED_MOTION_MESSAGE = /Reduced motion setting is enabled/;
+
+/** Every test also fails on a console warning or on a request to another origin. */
+export const test = baseTest.extend<{ app: PreviewPage }>({
+  app: async ({ baseURL, page }, runTest) => {
+    const consoleMessages: string[] = [];
+    const outgoingRequests: string[] = [];
+    page.on("pageerror", (error) => consoleMessages.push(String(error)));
+    page.on("console", (message) => {
+      const isProblem = ["warning", "error"].includes(message.type());
+      const isExpected = [
+        SOFTWARE_RENDERER_MESSAGE,
+        REDUCED_MOTION_MESSAGE,
+      ].some((pattern) => pattern.test(message.text()));
+      if (isProblem && !isExpected) consoleMessages.push(message.text());
+    });
+    page.on("request", (request) => {
+      const isAssetRequest =
+        request.method() === "GET" && new URL(request.url()).origin === baseURL;
+      if (!isAssetRequest)
+        outgoingRequests.push(`${request.method()} ${request.url()}`);
+    });
+
+    await runTest(new PreviewPage(page));
+
+    expect(consoleMessages, "console warnings and errors").toEqual([]);
+    expect(outgoingRequests, "requests that leave the app").toEqual([]);
+  },
+});
