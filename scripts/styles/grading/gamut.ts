@@ -5,7 +5,7 @@ import { getGrayLevel, mapChannels, type Channels } from "../color";
 const MAXIMUM_HEADROOM_SHARE = 0.5;
 
 /** Distance from 0 or 1 within which even a small offset fades out. */
-const OFFSET_KNEE = 0.06;
+const OFFSET_KNEE = 0.03;
 
 /**
  * Scales the distance of `color` from the gray of equal lightness, at constant

@@ -32,23 +32,18 @@ export interface SplitTone {
 /** The output codes for the input codes 0, 64, 128, 191 and 255. */
 export type ToneCurve = [number, number, number, number, number];
 
-export interface ColorGrade extends SplitTone {
+/** The part of a style that is baked into its LUT. */
+export interface Grade extends SplitTone {
   tone: ToneCurve;
-  /** Chroma gain next to gray (`muted`) and at full saturation (`vivid`). */
+  /**
+   * Chroma gain next to gray (`muted`) and at full saturation (`vivid`). A
+   * `vivid` below half of `muted` inverts the order of saturated colors.
+   */
   chroma: { muted: number; vivid: number };
-  /** Skin is in the orange band. */
+  /** Skin lies between the red and orange bands. */
   hues: Partial<Record<HueBand, HueAdjustment>>;
 }
 
-export interface MonochromeGrade {
-  tone: ToneCurve;
-  /** Weights of the channels in linear light. They sum to 1. */
-  channelMix: { red: number; green: number; blue: number };
-}
-
-/** The part of a style that is baked into its LUT. */
-export type Grade = ColorGrade | MonochromeGrade;
-
-export function isMonochrome(grade: Grade): grade is MonochromeGrade {
-  return "channelMix" in grade;
+export function isMonochrome({ chroma }: Grade): boolean {
+  return chroma.muted === 0 && chroma.vivid === 0;
 }

@@ -1,86 +1,54 @@
-import { convertRgbToYiq, interpolatorSplineMonotone, lerp } from "culori";
+import { interpolatorSplineMonotone, lerp } from "culori";
 
-import {
-  createRgb,
-  getChannels,
-  getOklch,
-  mapChannels,
-  type Channels,
-  type ColorTransform,
-} from "../color";
+import { mapChannels, type Channels, type ColorTransform } from "../color";
 import { moveWithinGamut, scaleChroma } from "./gamut";
-import type { ColorGrade, HueAdjustment, HueBand } from "./grade";
+import type { Grade, HueAdjustment, HueBand } from "./grade";
+import {
+  getChromaticWeight,
+  getHueAngle,
+  getSaturation,
+  rotateHue,
+} from "./vectorscope";
 
-const FIRST_KNOT_HUE = 20;
+const RED_HUE_ANGLE = -20;
 
-/** The band at every 30° of OKLCh hue, from `FIRST_KNOT_HUE` round to itself. */
+/** The band at every 30° of hue angle, through a full turn from red. */
 // prettier-ignore
 const KNOT_BANDS: HueBand[] = [
-  "red", "orange", "orange", "yellow", "green", "green", "cyan",
-  "blue", "blue", "purple", "magenta", "magenta", "red",
+  "red", "orange", "yellow", "green", "green", "green", "cyan",
+  "blue", "blue", "purple", "purple", "magenta", "red",
 ];
 
 const IDENTITY_ADJUSTMENT = { rotation: 0, chroma: 1, exposure: 0 };
 
 const DISPLAY_GAMMA = 2.2;
 
-/** Saturation at which a color receives half of its band's `exposure`. */
-const HALF_EXPOSURE_SATURATION = 0.3;
-
-/** Keeps the saturation of near-black noise low. */
-const SATURATION_BLACK_OFFSET = 0.2;
-
 /** Returns the transform for `grade.chroma` and `grade.hues`. */
-export function createHueTransform(grade: ColorGrade): ColorTransform {
-  const getRotation = createHueCurve(grade, "rotation");
-  const getBandGain = createHueCurve(grade, "chroma");
+export function createHueTransform(grade: Grade): ColorTransform {
   const getExposure = createHueCurve(grade, "exposure");
+  const getBandGain = createHueCurve(grade, "chroma");
+  const getRotation = createHueCurve(grade, "rotation");
+  const { muted, vivid } = grade.chroma;
   return (color) => {
-    const hue = getOklch(color).h;
-    const saturation = getSaturation(color);
-    const gain = lerp(grade.chroma.muted, grade.chroma.vivid, saturation);
-    const exposureShare =
-      saturation ** 2 / (saturation ** 2 + HALF_EXPOSURE_SATURATION ** 2);
-    const scaled = scaleChroma(color, gain * getBandGain(hue));
-    const rotated = rotateHue(scaled, getRotation(hue));
-    return adjustExposure(rotated, getExposure(hue) * exposureShare);
+    const hueAngle = getHueAngle(color);
+    const stops = getExposure(hueAngle) * getChromaticWeight(color);
+    const gain =
+      getBandGain(hueAngle) * lerp(muted, vivid, getSaturation(color));
+    const scaled = scaleChroma(adjustExposure(color, stops), gain);
+    return moveWithinGamut(scaled, rotateHue(scaled, getRotation(hueAngle)));
   };
 }
 
 function createHueCurve(
-  grade: ColorGrade,
+  grade: Grade,
   property: keyof HueAdjustment,
-): (hue: number) => number {
+): (hueAngle: number) => number {
   const spline = interpolatorSplineMonotone(
     KNOT_BANDS.map(
       (band) => grade.hues[band]?.[property] ?? IDENTITY_ADJUSTMENT[property],
     ),
   );
-  return (hue) => spline(((hue - FIRST_KNOT_HUE + 360) % 360) / 360);
-}
-
-/** From 0 for a gray to 1 for an sRGB primary. */
-function getSaturation(color: Channels): number {
-  const maximum = Math.max(...color);
-  const range = maximum - Math.min(...color);
-  return (
-    (range * (1 + SATURATION_BLACK_OFFSET)) /
-    (maximum + SATURATION_BLACK_OFFSET)
-  );
-}
-
-/** Rotates in YIQ, which is linear in the LUT's axes and so stays smooth at the gamut boundary. */
-function rotateHue(color: Channels, degrees: number): Channels {
-  const { y, i, q } = convertRgbToYiq(createRgb(color));
-  const cosine = Math.cos((degrees * Math.PI) / 180);
-  const sine = Math.sin((degrees * Math.PI) / 180);
-  const target = getChannels({
-    mode: "yiq",
-    y,
-    i: i * cosine + q * sine,
-    q: q * cosine - i * sine,
-  });
-  return moveWithinGamut(color, target);
+  return (hueAngle) => spline(((hueAngle - RED_HUE_ANGLE + 360) % 360) / 360);
 }
 
 function adjustExposure(color: Channels, stops: number): Channels {

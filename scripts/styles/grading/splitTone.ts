@@ -1,12 +1,11 @@
 import {
-  convertRgbToYiq,
   easingSmoothstep,
   interpolatorSplineMonotone,
   lerp,
+  unlerp,
 } from "culori";
 
 import {
-  createRgb,
   getChannels,
   getGrayLevel,
   getOklab,
@@ -15,6 +14,7 @@ import {
 } from "../color";
 import { moveWithinGamut } from "./gamut";
 import type { SplitTone, Tint } from "./grade";
+import { getChromaticWeight, getWarmth } from "./vectorscope";
 
 /** A vector in the a–b plane of OKLab. */
 interface ChromaVector {
@@ -24,17 +24,28 @@ interface ChromaVector {
 
 const NO_TINT: Tint = { hue: 0, chroma: 0 };
 
+/** Share of a tint that a saturated color receives. All of it would gray a blue sky. */
+const SATURATED_TINT_SHARE = 0.2;
+
+/** Share of the highlight tint that remains at white. */
+const WHITE_TINT_SHARE = 0.4;
+
 const SKIN_AXIS = getChromaVector({ hue: 62, chroma: 1 });
 
+/** The warmth at which skin protection begins. */
+const UNPROTECTED_WARMTH = -0.015;
+
 /**
- * Range of YIQ's I, a vectorscope's skin line, over which skin protection sets
- * in. A narrower range turns chroma noise on gray surfaces into blotches.
+ * The warmth at which protection is complete, by gray level: skin has the most
+ * chroma in the midtones. Lower values turn chroma noise on gray into blotches.
  */
-const PROTECTION_RANGE = { start: -0.02, end: 0.07 };
+const getProtectedWarmth = interpolatorSplineMonotone([
+  0.03, 0.07, 0.13, 0.13, 0.06,
+]);
 
 /**
  * Returns a function that tints `color` by its lightness. `source` is the same
- * color before grading, and decides how far it is protected as skin.
+ * color before grading, and decides how much of the tint applies.
  */
 export function createSplitToner(
   splitTone: SplitTone,
@@ -44,7 +55,11 @@ export function createSplitToner(
     midtones = NO_TINT,
     highlights = NO_TINT,
   } = splitTone;
-  const knots = [shadows, shadows, midtones, highlights, highlights].map(
+  const whites = {
+    ...highlights,
+    chroma: highlights.chroma * WHITE_TINT_SHARE,
+  };
+  const knots = [shadows, shadows, midtones, highlights, whites].map(
     getChromaVector,
   );
   const splineA = interpolatorSplineMonotone(knots.map(({ a }) => a));
@@ -56,9 +71,10 @@ export function createSplitToner(
       source,
     );
     const tintedGray = getChannels({ ...getOklab(color), ...tint });
+    const share = lerp(1, SATURATED_TINT_SHARE, getChromaticWeight(source));
     const target = mapChannels(
       color,
-      (value, index) => value + tintedGray[index] - grayLevel,
+      (value, index) => value + (tintedGray[index] - grayLevel) * share,
     );
     return moveWithinGamut(color, target);
   };
@@ -74,9 +90,11 @@ function getChromaVector({ hue, chroma }: Tint): ChromaVector {
  * only the component of `tint` that points along `SKIN_AXIS`.
  */
 function protectSkin(tint: ChromaVector, source: Channels): ChromaVector {
-  const { start, end } = PROTECTION_RANGE;
-  const position =
-    (convertRgbToYiq(createRgb(source)).i - start) / (end - start);
+  const position = unlerp(
+    UNPROTECTED_WARMTH,
+    getProtectedWarmth(getGrayLevel(source)),
+    getWarmth(source),
+  );
   const protection = easingSmoothstep(Math.min(1, Math.max(0, position)));
   const skinComponent = Math.max(
     0,
