@@ -48,7 +48,14 @@ function restrictImports(files, directories, packages = []) {
 const PHONE_ONLY = [PHONE_ONLY_PACKAGES, PHONE_ONLY_WORKLET_APIS];
 
 module.exports = defineConfig([
-  globalIgnores(["ios", "android", "output", "dev/dist", "dev/public", "**/.expo"]),
+  globalIgnores([
+    "ios",
+    "android",
+    "output",
+    "dev/dist",
+    "dev/public",
+    "**/.expo",
+  ]),
   expoConfig,
   prettierConfig,
   {

@@ -8,14 +8,15 @@ import { Screen } from "../components/ui/Screen";
 
 export function GalleryScreen(): ReactNode {
   const { t } = useTranslation();
-  const count = useAllPhotos().length;
+  const { photos, status } = useAllPhotos();
+  const count = status === "loaded" ? photos.length : 0;
   return (
     <Screen>
       <LargeTitle
         title={t("tabs.gallery")}
         detail={count > 0 ? t("gallery.photoCount", { count }) : undefined}
       />
-      <GalleryContent />
+      <GalleryContent photos={photos} status={status} />
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export function PhotoDetailScreen({
   const { photoStore, services } = useAppCore();
   const reportFailure = useFailureReporter();
   const [isComparing, setIsComparing] = useState(true);
-  const photos = useAllPhotos();
+  const { photos } = useAllPhotos();
   const index = photos.findIndex(({ id }) => id === route.params.photoId);
 
   // The last photo is gone while the screen animates out.

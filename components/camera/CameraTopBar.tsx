@@ -64,8 +64,9 @@ const styles = StyleSheet.create({
   bar: {
     flex: 1,
     alignItems: "center",
-    gap: 10,
+    gap: 6,
     padding: 12,
+    paddingBottom: 4,
     pointerEvents: "box-none",
   },
   row: {
@@ -73,6 +74,7 @@ const styles = StyleSheet.create({
     alignSelf: "stretch",
     justifyContent: "space-between",
     gap: 6,
+    marginBottom: "auto",
     pointerEvents: "box-none",
   },
   slot: { width: MINIMUM_TOUCH_SIZE },

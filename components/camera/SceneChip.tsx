@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 import { getScene, type SceneId } from "../../lib/detection/scenes";
 import { FIXED_COLORS, LIGHT_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
+import { useIsNarrow } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
 import { Icon, SCENE_ICONS } from "../ui/Icon";
 import { PopIn } from "../ui/PopIn";
@@ -22,6 +23,7 @@ export function SceneChip(): ReactNode {
   const { sceneSelector } = useAppCore();
   const { detectedSceneId, lockedSceneId } = useStore(sceneSelector.state);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isNarrow = useIsNarrow();
   const isLocked = lockedSceneId !== null;
   const scene = getScene(lockedSceneId ?? detectedSceneId);
   const color = isLocked ? "textOnWhite" : "white";
@@ -59,7 +61,7 @@ export function SceneChip(): ReactNode {
           >
             {t(scene.labelKey)}
           </AppText>
-          {!isLocked && (
+          {!isLocked && !isNarrow && (
             <AppText variant="caption" color="secondaryOverPhoto" isCompact>
               {t("scenePicker.auto")}
             </AppText>

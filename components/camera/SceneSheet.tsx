@@ -63,5 +63,5 @@ export function SceneSheet({
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
   fullWidth: { width: "100%", minHeight: 66 },
-  halfWidth: { flexBasis: "45%", flexGrow: 1 },
+  halfWidth: { flexBasis: "45%", flexGrow: 1, gap: 8, paddingEnd: 2 },
 });

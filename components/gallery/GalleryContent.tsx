@@ -1,10 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { useStore } from "zustand";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 
 import type { Photo } from "../../lib/photos/photo";
+import type { PhotoState } from "../../lib/photos/photoStore";
 import { useAppCore } from "../AppCoreContext";
 import { ImportLink } from "../restyle/ImportLink";
 import { useStackNavigation } from "../routes";
@@ -20,11 +20,18 @@ function renderTile({ item }: { item: Photo }): ReactElement {
   return <GalleryTile photo={item} />;
 }
 
-export function GalleryContent(): ReactNode {
+/** FlashList places a cell with `left`, which the app's own language does not mirror. */
+function GridCell({
+  style: { left, ...style },
+  ...viewProps
+}: ViewProps & { style: ViewStyle }): ReactNode {
+  return <View {...viewProps} style={[style, { start: left }]} />;
+}
+
+export function GalleryContent({ photos, status }: PhotoState): ReactNode {
   const { t } = useTranslation();
   const { photoStore } = useAppCore();
   const navigation = useStackNavigation();
-  const { photos, status } = useStore(photoStore.state);
 
   if (status === "failed") {
     return (
@@ -47,6 +54,7 @@ export function GalleryContent(): ReactNode {
         numColumns={COLUMN_COUNT}
         keyExtractor={(photo) => photo.id}
         renderItem={renderTile}
+        CellRendererComponent={GridCell}
         // By default a photo added at the top would be inserted out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.grid}

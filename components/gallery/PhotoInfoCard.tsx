@@ -6,6 +6,7 @@ import { getScene } from "../../lib/detection/scenes";
 import type { Photo } from "../../lib/photos/photo";
 import { getStyle } from "../../lib/styling/styles";
 import { DARK_COLORS, RADIUS } from "../../lib/theme";
+import { useIsNarrow } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { Icon, SCENE_ICONS } from "../ui/Icon";
@@ -32,12 +33,13 @@ export function PhotoInfoCard({
   onStep,
 }: PhotoInfoCardProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const details = [`${photo.width} × ${photo.height}`];
   if (photo.originalPath !== null) details.push(t("detail.originalKept"));
 
   return (
     <Card style={styles.card}>
-      <IconTile icon={SCENE_ICONS[photo.sceneId]} />
+      {!isNarrow && <IconTile icon={SCENE_ICONS[photo.sceneId]} />}
       <View
         accessible
         accessibilityActions={[

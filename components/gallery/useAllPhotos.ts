@@ -1,12 +1,12 @@
 import { useEffect } from "react";
 import { useStore } from "zustand";
 
-import type { Photo } from "../../lib/photos/photo";
+import type { PhotoState } from "../../lib/photos/photoStore";
 import { useAppCore } from "../AppCoreContext";
 
 /** Starts loading every photo record and returns those loaded so far. */
-export function useAllPhotos(): Photo[] {
+export function useAllPhotos(): PhotoState {
   const { photoStore } = useAppCore();
   useEffect(() => void photoStore.loadAllPhotos(), [photoStore]);
-  return useStore(photoStore.state, (state) => state.photos);
+  return useStore(photoStore.state);
 }

@@ -51,7 +51,7 @@ export function NoticeToast(): ReactNode {
   }
   return (
     <PopIn key={notice.kind}>
-      <Card style={styles.failure}>
+      <Card isFloating style={styles.failure}>
         <View style={styles.failureRow}>
           <Icon name="alert-circle" size={24} color="warning" />
           <AppText variant="label" style={styles.failureText}>
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW,
     pointerEvents: "none",
   },
-  failure: { padding: 4, boxShadow: SHADOW },
+  failure: { padding: 4 },
   failureRow: { flexDirection: "row", alignItems: "center", paddingStart: 10 },
   failureText: { flex: 1, paddingStart: 10, paddingVertical: 8 },
 });

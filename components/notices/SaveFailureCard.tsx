@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { SHADOW } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -26,7 +25,7 @@ export function SaveFailureCard(): ReactNode {
   const count = failedJobs.reduce((sum, job) => sum + job.unsavedFrameCount, 0);
   return (
     <PopIn>
-      <Card style={styles.card}>
+      <Card isFloating style={styles.card}>
         <View style={styles.row}>
           <IconTile icon="warning" tint="warning" size={44} />
           <RowTitle
@@ -60,7 +59,7 @@ export function SaveFailureCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 12, padding: 16, boxShadow: SHADOW },
+  card: { gap: 12, padding: 16 },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

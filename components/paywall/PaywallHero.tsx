@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import { LinearGradient } from "expo-linear-gradient";
 import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { logger } from "../../lib/logger";
 import type { PreviewImage } from "../../lib/styling/previewRenderer";
@@ -13,6 +14,8 @@ import { AppSymbol } from "../ui/AppSymbol";
 
 const PREVIEW_LONG_EDGE = 512;
 const FADE_IN_MS = 200;
+const SCREEN_HEIGHT_FRACTION = 0.225;
+const MAXIMUM_HEIGHT = 240;
 
 export interface HeroPhoto {
   unstyledUri: string;
@@ -65,20 +68,27 @@ function StyleCards({ unstyledUri, style }: HeroPhoto): ReactNode {
 }
 
 export function PaywallHero({ photo }: { photo: HeroPhoto | null }): ReactNode {
+  const height = Math.min(
+    MAXIMUM_HEIGHT,
+    useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION,
+  );
   return (
-    <View aria-hidden style={styles.hero}>
+    <View aria-hidden style={[styles.hero, { height }]}>
       <LinearGradient
         colors={[FIXED_COLORS.brandNavy, FIXED_COLORS.brandBlack]}
         style={StyleSheet.absoluteFill}
       />
-      {photo === null ? <AppSymbol size={88} /> : <StyleCards {...photo} />}
+      {photo === null ? (
+        <AppSymbol size={height * 0.44} />
+      ) : (
+        <StyleCards {...photo} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   hero: {
-    height: 200,
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",
@@ -87,8 +97,8 @@ const styles = StyleSheet.create({
   background: { position: "absolute", inset: -60, opacity: 0.8 },
   card: {
     position: "absolute",
-    width: 122,
-    height: 162,
+    height: "82%",
+    aspectRatio: 3 / 4,
     borderRadius: RADIUS.choice,
     borderWidth: 2,
     borderColor: FIXED_COLORS.white,
@@ -97,7 +107,7 @@ const styles = StyleSheet.create({
   },
   leftCard: {
     transform: [
-      { translateX: -84 },
+      { translateX: "-69%" },
       { translateY: 6 },
       { rotate: "-9deg" },
       { scale: 0.9 },
@@ -105,7 +115,7 @@ const styles = StyleSheet.create({
   },
   rightCard: {
     transform: [
-      { translateX: 84 },
+      { translateX: "69%" },
       { translateY: 6 },
       { rotate: "9deg" },
       { scale: 0.9 },

@@ -51,10 +51,9 @@ export function PlanCard(): ReactNode {
 
   function getSubtitle(): string | undefined {
     if (status === "free") return t("plan.freeStyles");
-    if (status === "unverified") return t("paywall.unverifiedTitle");
     if (!entitlement?.productId) return undefined;
     const product = t(`products.${entitlement.productId}`);
-    return entitlement.expiresAt === null
+    return entitlement.expiresAt === null || !isPro
       ? product
       : t("plan.paidUntil", { product, date: new Date(entitlement.expiresAt) });
   }
@@ -85,6 +84,11 @@ export function PlanCard(): ReactNode {
             </Touchable>
           )}
         </View>
+        {status === "unverified" && (
+          <AppText variant="label" color="warning">
+            {t("paywall.unverifiedTitle")}
+          </AppText>
+        )}
         {isPro ? (
           <AppText variant="caption" color="secondaryOverPhoto">
             {t("plan.proBenefits")}

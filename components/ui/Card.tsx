@@ -1,16 +1,31 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { RADIUS } from "../../lib/theme";
+import { RADIUS, SHADOW } from "../../lib/theme";
 import { useColors } from "./appearance";
 
-export function Card({ style, ...viewProps }: ViewProps): ReactNode {
+interface CardProps extends ViewProps {
+  /** Sets the card off from a screen that it covers. */
+  isFloating?: boolean;
+}
+
+export function Card({
+  isFloating = false,
+  style,
+  ...viewProps
+}: CardProps): ReactNode {
   const colors = useColors();
   return (
     <View
       style={[
         styles.card,
-        { backgroundColor: colors.card, borderColor: colors.border },
+        isFloating
+          ? {
+              backgroundColor: colors.raisedCard,
+              borderColor: colors.strongBorder,
+              boxShadow: SHADOW,
+            }
+          : { backgroundColor: colors.card, borderColor: colors.border },
         style,
       ]}
       {...viewProps}

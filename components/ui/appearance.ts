@@ -1,8 +1,11 @@
 import { createContext, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { useColorScheme } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from "../../lib/theme";
+
+const NARROW_WIDTH = 360;
 
 /** True inside a screen that is dark whatever the system's appearance. */
 export const AlwaysDarkContext = createContext(false);
@@ -20,4 +23,9 @@ export function useColors(): Colors {
 export function useLayoutDirection(): "ltr" | "rtl" {
   const { i18n } = useTranslation();
   return i18n.dir(i18n.language);
+}
+
+/** True on the narrowest phones, which omit a few decorative details. */
+export function useIsNarrow(): boolean {
+  return useSafeAreaFrame().width < NARROW_WIDTH;
 }

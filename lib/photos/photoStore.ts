@@ -18,7 +18,7 @@ const BATCH_SIZE = 500;
 /** Holds one marker file, named by photo id, for each unfinished deletion. */
 const DELETION_DIRECTORY = "deletions";
 
-interface PhotoState {
+export interface PhotoState {
   /** Newest first. Complete only once `status` is "loaded". */
   photos: Photo[];
   status: "loading" | "loaded" | "failed";
