@@ -85,7 +85,7 @@ async function main(): Promise<void> {
   const height = GAP + Math.ceil(tiles.length / COLUMN_COUNT) * CELL_HEIGHT;
   await sharp({ create: { width, height, channels: 3, background: "#1c1c1e" } })
     .composite(tiles.flatMap(createOverlays))
-    .jpeg({ quality: 86, chromaSubsampling: "4:4:4", mozjpeg: true })
+    .jpeg({ quality: 80, chromaSubsampling: "4:4:4", mozjpeg: true })
     .toFile(OUTPUT_PATH);
   console.log(`Wrote ${OUTPUT_PATH}.`);
 }

@@ -2,7 +2,7 @@ import type { Grade } from "../grading/grade";
 
 /** The free style of each scene. */
 export const NATURAL_GRADES = {
-  // General: brighter midtones, clean whites, more chroma in muted colors only.
+  // General: brighter midtones, clean whites, more chroma away from skin hues.
   clear: {
     tone: [0, 77, 139, 196, 255],
     chroma: { muted: 1, vivid: 0.98 },
@@ -27,7 +27,7 @@ export const NATURAL_GRADES = {
     },
     midtones: { hue: 75, chroma: 0.003 },
   },
-  // Portrait: open shadows, low contrast across faces, calmer reds.
+  // Portrait: open shadows, a gentle S-curve, calmer reds.
   soft: {
     tone: [0, 77, 139, 198, 254],
     chroma: { muted: 1.1, vivid: 0.94 },
