@@ -44,12 +44,12 @@ float3 applyVignette(float3 color, float2 position) {
   return max(color * exp2(stops), (color + 0.055) * exp2(stops / 2.4) - 0.055);
 }
 
-// Hashes four integer points to uniform values from 0 to 1. It avoids sin(),
+// Hashes three integer points to uniform values from 0 to 1. It avoids sin(),
 // which a phone's GPU computes inaccurately for large arguments.
-float4 hashPoints(float4 x, float4 y) {
-  float4 first = fract(x * 0.137137 + y * 0.071933 + grainSeed);
-  float4 second = fract(x * 0.053629 - y * 0.119471);
-  float4 product = fract((first * 61 + 17) * (second * 47 + 13));
+float3 hashPoints(float3 x, float3 y) {
+  float3 first = fract(x * 0.137137 + y * 0.071933 + grainSeed);
+  float3 second = fract(x * 0.053629 - y * 0.119471);
+  float3 product = fract((first * 61 + 17) * (second * 47 + 13));
   return fract((product * 29 + 11) * (first + second + 1));
 }
 
@@ -65,31 +65,37 @@ void findGrainTriangle(float2 position, out float3 x, out float3 y, out float3 w
   weights = float3(1 - max(offset.x, offset.y), abs(offset.x - offset.y), min(offset.x, offset.y));
 }
 
-// Adds the same value to every channel, which changes only the lightness.
-float3 addGrainAndDither(float3 color, float2 position) {
+// Returns noise with a variance of 1, correlated over about one grain.
+float getLatticeNoise(float2 position) {
   float3 x, y, weights;
   findGrainTriangle(position, x, y, weights);
-  float4 hashes = hashPoints(float4(x, floor(position.x)), float4(y, floor(position.y)));
-  // Normalized weights give a variance of 1 everywhere, which hides the lattice.
-  float latticeNoise = dot(hashes.xyz - 0.5, normalize(weights)) * sqrt(12);
-  // The difference of two uniform values: from -1 to 1, with a variance of 1/6.
-  float pixelNoise = hashes.w - fract(hashes.w * 53);
+  // Normalized weights keep the variance constant, which hides the lattice.
+  return dot(hashPoints(x, y) - 0.5, normalize(weights)) * sqrt(12);
+}
 
+// Returns the difference of two uniform values: from -1 to 1, with a variance of 1/6.
+float getPixelNoise(float2 position) {
+  float hash = hashPoints(floor(position.xxx), floor(position.yyy)).x;
+  return hash - fract(hash * 53);
+}
+
+// Adds the same value to every channel, which changes only the lightness.
+float3 addGrainAndDither(float3 color, float2 position) {
   float luma = dot(color, float3(0.2126, 0.7152, 0.0722));
   float midtoneWeight = 4 * luma * (1 - luma);
   float deviation = grainDeviation * midtoneWeight;
+  if (grainDeviation > 0) color += sqrt(0.8) * deviation * getLatticeNoise(position);
   // One code, except that pure black and pure white stay exact.
   float ditherAmplitude = min(1.0 / 255, midtoneWeight / 4);
   // A fifth of the grain's variance is per pixel, so that large grains do not
   // look blurred. Where that part exceeds the dither, it replaces it.
-  float pixelAmplitude = max(sqrt(0.2 * 6) * deviation, ditherAmplitude);
-  return color + (sqrt(0.8) * deviation * latticeNoise + pixelAmplitude * pixelNoise);
+  return color + max(sqrt(0.2 * 6) * deviation, ditherAmplitude) * getPixelNoise(position);
 }
 
 half4 main(float2 position) {
   float3 color = saturate(image.eval(position).rgb);
   color = applyLut(applyContrast(color));
-  color = applyVignette(color, position);
+  if (vignetteStops > 0) color = applyVignette(color, position);
   return half4(saturate(addGrainAndDither(color, position)), 1);
 }`;
 
