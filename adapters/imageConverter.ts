@@ -6,10 +6,8 @@ import {
 
 import type { ImageConverter } from "../lib/imaging/imageConverter";
 
-const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
-
 export const imageConverter: ImageConverter = {
-  async convertImage(sourceUri, { size, format, quality }) {
+  async convertImage(sourceUri, { size, quality }) {
     const context = ImageManipulator.manipulate(sourceUri);
     let image: ImageRef | undefined;
     try {
@@ -17,7 +15,7 @@ export const imageConverter: ImageConverter = {
         context.resize({ width: size.width, height: size.height });
       image = await context.renderAsync();
       const { uri, width, height } = await image.saveAsync({
-        format: SAVE_FORMATS[format],
+        format: SaveFormat.JPEG,
         compress: quality,
       });
       return { uri, width, height };

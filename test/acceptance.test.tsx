@@ -1,4 +1,3 @@
-import { Image as SkiaImage } from "@shopify/react-native-skia";
 import { screen } from "@testing-library/react-native";
 import { Image } from "expo-image";
 import { useLocales } from "expo-localization";
@@ -16,6 +15,7 @@ import { nodeModelRuntime } from "../scripts/model/nodeModelRuntime";
 import {
   advanceTime,
   getButton,
+  getViewfinderImage,
   importImage,
   launchApp,
   openTab,
@@ -24,7 +24,7 @@ import {
   startBurst,
 } from "./appDriver";
 import {
-  createGreyJpeg,
+  createGrayJpeg,
   decodeImage,
   getImageSize,
   hasWatermark,
@@ -38,14 +38,6 @@ jest.mock("expo-localization", () => ({
 
 function setSystemLanguage(languageTag: string) {
   (useLocales as jest.Mock).mockReturnValue([{ languageTag }]);
-}
-
-/** Returns the image on the viewfinder's canvas, the widest of the screen's canvases. */
-function getViewfinderImage() {
-  return screen
-    .UNSAFE_getAllByType(SkiaImage)
-    .find(({ props }) => props.width === 390)!
-    .props.image.get();
 }
 
 let bundledModel: SceneModel;
@@ -165,7 +157,7 @@ describe("6. Free output", () => {
   const SENSOR_SIZE = { width: 2560, height: 220 };
 
   async function capturePhoto() {
-    phone.camera.photoBytes = createGreyJpeg(SENSOR_SIZE);
+    phone.camera.photoBytes = createGrayJpeg(SENSOR_SIZE);
     await launchApp();
     await pressControl("Shutter");
     const [photo] = phone.getStoredPhotos();
@@ -204,7 +196,7 @@ describe("8. Small import", () => {
   it("saves 800×600 without upscaling", async () => {
     phone.seedProPlan();
     await launchApp();
-    await importImage(createGreyJpeg({ width: 800, height: 600 }));
+    await importImage(createGrayJpeg({ width: 800, height: 600 }));
     await pressControl("Save");
     const [{ styledPath }] = phone.getStoredPhotos();
     expect(getImageSize(phone.disk.getFile(styledPath))).toEqual({

@@ -1,3 +1,4 @@
+import { Image as SkiaImage } from "@shopify/react-native-skia";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState, PixelRatio, type AppStateStatus } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
@@ -82,4 +83,12 @@ export async function startBurst() {
     fireEvent(shutter, "pressOut");
     await advanceTime(200);
   };
+}
+
+/** Returns the image on the viewfinder's canvas, the widest of the screen's canvases. */
+export function getViewfinderImage() {
+  return screen
+    .UNSAFE_getAllByType(SkiaImage)
+    .find(({ props }) => props.width === 390)!
+    .props.image.get();
 }

@@ -15,14 +15,22 @@ export function trackSkiaObjects() {
   const effect = Skia.RuntimeEffect.Make(
     "half4 main(float2 position) { return half4(0); }",
   );
+  const recorder = Skia.PictureRecorder();
+  recorder.beginRecording();
   const factoryMethods: [object, string][] = [
+    [Object.getPrototypeOf(recorder.finishRecordingAsPicture()), "makeShader"],
+    [Object.getPrototypeOf(recorder), "finishRecordingAsPicture"],
+    [Skia, "PictureRecorder"],
+    [Skia.Data, "fromBytes"],
+    [Skia.Image, "MakeImage"],
+    [Skia.Image, "MakeImageFromEncoded"],
     [Skia, "Paint"],
     [Skia, "Matrix"],
     [Skia.ImageFilter, "MakeBlur"],
     [Skia.MaskFilter, "MakeBlur"],
     [Skia.Path, "MakeFromSVGString"],
     [Skia.RuntimeEffect, "Make"],
-    [Skia.Surface, "MakeOffscreen"],
+    [Skia.Surface, "Make"],
     [Object.getPrototypeOf(effect), "makeShaderWithChildren"],
     [Object.getPrototypeOf(surface), "makeImageSnapshot"],
     [Object.getPrototypeOf(surface.makeImageSnapshot()), "makeShaderOptions"],
@@ -45,4 +53,15 @@ export function trackSkiaObjects() {
     });
   }
   return liveObjects;
+}
+
+/** Returns the types of the Skia objects that `callback` creates and does not dispose. */
+export function listLeakedObjects(callback: () => void) {
+  const liveObjects = trackSkiaObjects();
+  try {
+    callback();
+    return [...liveObjects].map((skiaObject) => skiaObject.constructor.name);
+  } finally {
+    jest.restoreAllMocks();
+  }
 }

@@ -9,12 +9,12 @@ const mockContext = {
 
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: () => mockContext },
-  SaveFormat: { JPEG: "jpeg", PNG: "png" },
+  SaveFormat: { JPEG: "jpeg" },
 }));
 
 const SOURCE_URI = "file:///cache/photo.heic";
 const SAVED_FILE = { uri: "file:///cache/copy.jpg", width: 30, height: 40 };
-const OPTIONS = { size: null, format: "jpeg", quality: 0.8 } as const;
+const OPTIONS = { size: null, quality: 0.8 } as const;
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -22,7 +22,7 @@ beforeEach(() => {
 });
 
 describe("imageConverter", () => {
-  it("saves a copy in the requested format and quality", async () => {
+  it("saves a JPEG copy at the requested quality", async () => {
     await expect(
       imageConverter.convertImage(SOURCE_URI, OPTIONS),
     ).resolves.toEqual(SAVED_FILE);

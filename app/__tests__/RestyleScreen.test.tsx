@@ -7,7 +7,7 @@ import {
   launchApp,
   pressControl,
 } from "../../test/appDriver";
-import { createGreyJpeg } from "../../test/fakes/images";
+import { createGrayJpeg } from "../../test/fakes/images";
 import { phone } from "../../test/testPhone";
 
 describe("an import", () => {
@@ -78,7 +78,7 @@ describe("an import", () => {
 
   it("resumes after Android destroyed the activity behind the picker", async () => {
     phone.imagePicker.recoverPickedImage.mockResolvedValueOnce(
-      phone.disk.createTemporaryFile(createGreyJpeg()),
+      phone.disk.createTemporaryFile(createGrayJpeg()),
     );
     await launchApp();
     await pressControl("Save");
@@ -96,7 +96,7 @@ describe("a rejected import", () => {
     ],
     [
       "truncated",
-      () => createGreyJpeg().slice(0, -4),
+      () => createGrayJpeg().slice(0, -4),
       /^Part of the file is missing/,
     ],
   ])(
@@ -142,7 +142,7 @@ describe("restyling a saved photo", () => {
       phone.seedPhotos(1, overrides);
       phone.disk.files.set(
         phone.disk.documentsUri + sourcePath,
-        createGreyJpeg({ width: 20, height: 10 }),
+        createGrayJpeg({ width: 20, height: 10 }),
       );
       await launchApp();
       await pressControl("Latest photo");

@@ -1,5 +1,6 @@
+import { isJpeg } from "../imaging/jpegSegments";
 import { removeJpegMetadata } from "../imaging/removeMetadata";
-import { limitLongEdge } from "../imaging/size";
+import { limitLongEdge, type Size } from "../imaging/size";
 import {
   getPhotoPaths,
   UNSTYLED_PREVIEW_LONG_EDGE,
@@ -15,25 +16,64 @@ import { getSourcePath, type ExportJob } from "./exportJob";
 
 const FREE_LONG_EDGE = 2048;
 const THUMBNAIL_LONG_EDGE = 512;
+const RESIZED_COPY_QUALITY = 0.9;
 
-async function writeThumbnail(
-  photo: Photo,
+async function writeResizedCopy(
+  sourcePath: string,
+  destinationPath: string,
+  size: Size,
   { fileStore, imageConverter }: Services,
 ): Promise<void> {
-  const thumbnail = await imageConverter.convertImage(
-    fileStore.resolveUri(photo.styledPath),
-    {
-      size: limitLongEdge(photo, THUMBNAIL_LONG_EDGE),
-      format: "jpeg",
-      quality: 0.8,
-    },
+  const copy = await imageConverter.convertImage(
+    fileStore.resolveUri(sourcePath),
+    { size, quality: RESIZED_COPY_QUALITY },
   );
   try {
-    await fileStore.moveFile(thumbnail.uri, photo.thumbPath);
+    await fileStore.moveFile(copy.uri, destinationPath);
   } catch (error) {
-    await discardFiles(fileStore, [thumbnail.uri]);
+    await discardFiles(fileStore, [copy.uri]);
     throw error;
   }
+}
+
+/** Writes the unstyled preview of `photo`, and its original if it has one. */
+async function writeUnstyledFiles(
+  photo: Photo,
+  sourceBytes: Uint8Array,
+  services: Services,
+): Promise<void> {
+  const { exportRunner, fileStore } = services;
+  const { originalPath, unstyledPreviewPath } = photo;
+
+  async function renderCopy(
+    path: string,
+    longEdge: number | null,
+  ): Promise<void> {
+    const { bytes } = await renderUnstyledCopy(
+      exportRunner,
+      sourceBytes,
+      longEdge,
+    );
+    await fileStore.writeBytes(path, bytes);
+  }
+
+  if (isJpeg(sourceBytes)) {
+    const previewSize = limitLongEdge(photo, UNSTYLED_PREVIEW_LONG_EDGE);
+    await writeResizedCopy(
+      getSourcePath(photo.id),
+      unstyledPreviewPath,
+      previewSize,
+      services,
+    );
+  } else {
+    // The system's converter would not put transparency on white as the export does.
+    await renderCopy(unstyledPreviewPath, UNSTYLED_PREVIEW_LONG_EDGE);
+  }
+
+  if (originalPath === null) return;
+  const originalBytes = removeJpegMetadata(sourceBytes);
+  if (originalBytes === null) await renderCopy(originalPath, null);
+  else await fileStore.writeBytes(originalPath, originalBytes);
 }
 
 /** Renders one frame of `job` to its files and returns the record that names them. */
@@ -58,20 +98,6 @@ export async function writePhotoFiles(
   });
   await fileStore.writeBytes(paths.styledPath, styled.bytes);
 
-  const preview = await renderUnstyledCopy(
-    exportRunner,
-    sourceBytes,
-    UNSTYLED_PREVIEW_LONG_EDGE,
-  );
-  await fileStore.writeBytes(paths.unstyledPreviewPath, preview.bytes);
-
-  if (job.keepsOriginal) {
-    const originalBytes =
-      removeJpegMetadata(sourceBytes) ??
-      (await renderUnstyledCopy(exportRunner, sourceBytes, null)).bytes;
-    await fileStore.writeBytes(paths.originalPath, originalBytes);
-  }
-
   const photo: Photo = {
     ...frame,
     ...paths,
@@ -84,6 +110,12 @@ export async function writePhotoFiles(
     height: styled.height,
     watermarked: !job.isPro,
   };
-  await writeThumbnail(photo, services);
+  await writeUnstyledFiles(photo, sourceBytes, services);
+  await writeResizedCopy(
+    photo.styledPath,
+    photo.thumbPath,
+    limitLongEdge(photo, THUMBNAIL_LONG_EDGE),
+    services,
+  );
   return photo;
 }

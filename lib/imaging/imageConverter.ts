@@ -7,11 +7,11 @@ export interface ImageFile extends Size {
 /** Decodes with the system's codecs, which include HEIC on a phone. */
 export interface ImageConverter {
   /**
-   * Writes an upright copy of `uri` without EXIF data to a temporary file that
+   * Writes an upright JPEG copy of `uri` without EXIF data to a temporary file that
    * the caller owns. A null `size` keeps the source's size.
    */
   convertImage(
     uri: string,
-    options: { size: Size | null; format: "jpeg" | "png"; quality: number },
+    options: { size: Size | null; quality: number },
   ): Promise<ImageFile>;
 }

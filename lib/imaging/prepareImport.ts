@@ -122,7 +122,7 @@ async function convertToJpeg(
   services: ImportServices,
 ): Promise<string> {
   const converted = await services.imageConverter
-    .convertImage(uri, { size: null, format: "jpeg", quality: 1 })
+    .convertImage(uri, { size: null, quality: 1 })
     .catch((cause: unknown) => {
       throw new ImportError(
         "unsupportedFormat",

@@ -21,7 +21,7 @@ import { USAGE_KEY } from "../../lib/usage/usageStore";
 import { createFakeAnalytics } from "./analytics.fake";
 import { createFakeCamera } from "./camera.fake";
 import { FakeDisk } from "./FakeDisk";
-import { createGreyJpeg } from "./images";
+import { createGrayJpeg } from "./images";
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -95,7 +95,7 @@ export class FakePhone {
       imageConverter: {
         convertImage: async (_uri, { size }) => ({
           ...size!,
-          uri: disk.createTemporaryFile(createGreyJpeg(size!)),
+          uri: disk.createTemporaryFile(createGrayJpeg(size!)),
         }),
       },
       snapshotSurface: (surface) => surface.makeImageSnapshot(),
@@ -127,7 +127,7 @@ export class FakePhone {
     };
   }
 
-  setNextPickedImage(bytes: Uint8Array = createGreyJpeg()) {
+  setNextPickedImage(bytes: Uint8Array = createGrayJpeg()) {
     this.imagePicker.pickImage.mockImplementationOnce(async () =>
       this.disk.createTemporaryFile(bytes),
     );

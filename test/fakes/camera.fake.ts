@@ -8,7 +8,7 @@ import type {
 } from "../../lib/camera/camera";
 import type { OrientedImage } from "../../lib/imaging/orientation";
 import type { FakeDisk } from "./FakeDisk";
-import { createGreyJpeg, decodeImage } from "./images";
+import { createGrayJpeg, decodeImage } from "./images";
 
 export function createFakeCamera(disk: FakeDisk) {
   const state = createStore(() => ({
@@ -20,13 +20,13 @@ export function createFakeCamera(disk: FakeDisk) {
   const fake = {
     state,
     frame: {
-      image: decodeImage(createGreyJpeg({ width: 8, height: 6 })),
+      image: decodeImage(createGrayJpeg({ width: 8, height: 6 })),
       orientation: "left",
       isMirrored: false,
     } as OrientedImage | null,
     /** Frames are drawn on the CPU here, so by default they are few. */
     frameIntervalMs: 1500,
-    photoBytes: createGreyJpeg(),
+    photoBytes: createGrayJpeg(),
     /** The options of the latest render. */
     options: null as unknown as CameraSessionOptions,
     requestPermission: jest.fn(async () => {}),

@@ -13,7 +13,7 @@ export function getImageSize(bytes: Uint8Array | undefined): Size {
   return { width: image.width(), height: image.height() };
 }
 
-export function createGreyJpeg(
+export function createGrayJpeg(
   { width, height }: Size = { width: 6, height: 8 },
 ) {
   const surface = Skia.Surface.Make(width, height)!;
@@ -25,7 +25,7 @@ export function createGreyJpeg(
   return bytes;
 }
 
-/** Whether an export of `createGreyJpeg` has the watermark's bright pixels. */
+/** Whether an export of `createGrayJpeg` has the watermark's bright pixels. */
 export function hasWatermark(bytes: Uint8Array) {
   const pixels = decodeImage(bytes).readPixels() as Uint8Array;
   return pixels.some((value, index) => index % 4 === 0 && value > 160);

@@ -33,7 +33,7 @@ function createSolidStyle(id: StyleId, color: Rgb) {
 
 const IDENTITY_STYLE = createTestStyle();
 const BLACK_STYLE = createSolidStyle("ink", [0, 0, 0]);
-const GREY_STYLE = createSolidStyle("silver", [200, 200, 200]);
+const GRAY_STYLE = createSolidStyle("silver", [200, 200, 200]);
 const FRAME: OrientedImage = {
   image: createSkiaImage(createQuadrantBitmap()),
   orientation: "up",
@@ -109,8 +109,8 @@ describe("the styled frame", () => {
     [250, 200],
   ])("is %i ms into a cross-fade at level %i", (elapsedMs, expectedLevel) => {
     drawFrame(0, { style: BLACK_STYLE });
-    drawFrame(1000, { style: GREY_STYLE });
-    const { styledFrame } = drawFrame(1000 + elapsedMs, { style: GREY_STYLE })!;
+    drawFrame(1000, { style: GRAY_STYLE });
+    const { styledFrame } = drawFrame(1000 + elapsedMs, { style: GRAY_STYLE })!;
     expect(
       Math.abs(getPixel(readImage(styledFrame), 1, 1)[0] - expectedLevel),
     ).toBeLessThan(3);
@@ -170,7 +170,7 @@ describe("a sample", () => {
   it("shows the frame in each thumbnail style", () => {
     const thumbnails = readImage(
       drawFrame(0, {
-        thumbnailStyles: [BLACK_STYLE, GREY_STYLE, IDENTITY_STYLE],
+        thumbnailStyles: [BLACK_STYLE, GRAY_STYLE, IDENTITY_STYLE],
       })!.sample!.thumbnails,
     );
     const greenLevels = [1, 169, 337].map(
@@ -220,7 +220,7 @@ describe("Skia objects", () => {
     const liveObjects = trackSkiaObjects();
     const liveCounts = Array.from({ length: 1000 }, (_, index) => {
       drawFrame(index * 4, {
-        style: index % 4 < 2 ? BLACK_STYLE : GREY_STYLE,
+        style: index % 4 < 2 ? BLACK_STYLE : GRAY_STYLE,
         hasWatermark: true,
       });
       return liveObjects.size;

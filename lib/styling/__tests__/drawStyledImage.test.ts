@@ -14,10 +14,11 @@ import {
   type Rgb,
 } from "../../../test/imageFixtures";
 import { isolateWorklet } from "../../../test/isolateWorklet";
+import { listLeakedObjects } from "../../../test/trackSkiaObjects";
 import { drawStyledImage, type LoadedStyle } from "../drawStyledImage";
 import { IDENTITY_MATRIX } from "../shaders";
 import { compileStyleEffect } from "../styleShader";
-import { getMean, listLeakedObjects } from "./measurements";
+import { getMean } from "./measurements";
 
 const effect = compileStyleEffect();
 const SIZE = { width: 60, height: 80 };

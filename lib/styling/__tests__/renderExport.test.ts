@@ -15,17 +15,13 @@ import {
   renderBitmap,
   type Bitmap,
 } from "../../../test/imageFixtures";
+import { listLeakedObjects } from "../../../test/trackSkiaObjects";
 import { drawStyledImage, type LoadedStyle } from "../drawStyledImage";
 import type { ExportRequest } from "../exportRunner";
 import { TILE_SIDE } from "../exportTiles";
 import { createExportContext, renderExport } from "../renderExport";
 import { IDENTITY_MATRIX } from "../shaders";
-import {
-  convertToOklab,
-  getDeviation,
-  getMean,
-  listLeakedObjects,
-} from "./measurements";
+import { convertToOklab, getDeviation, getMean } from "./measurements";
 
 const context = createExportContext((data) =>
   Skia.Image.MakeImageFromEncoded(data),

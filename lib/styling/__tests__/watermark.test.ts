@@ -4,9 +4,9 @@ import {
   renderBitmap,
 } from "../../../test/imageFixtures";
 import { isolateWorklet } from "../../../test/isolateWorklet";
+import { listLeakedObjects } from "../../../test/trackSkiaObjects";
 import type { Size } from "../../imaging/size";
 import { drawWatermark, getWatermarkRect } from "../watermark";
-import { listLeakedObjects } from "./measurements";
 
 const SIZE = { width: 2048, height: 200 };
 
