@@ -10,6 +10,7 @@ import {
 
 import type { Size } from "../imaging/size";
 import { runWithDisposal } from "./disposal";
+import { SYMBOL_PATHS } from "./symbolPaths";
 
 const SIDE_PER_LONG_EDGE = 0.04;
 const SYMBOL_OPACITY = 0.7;
@@ -20,22 +21,19 @@ const SYMBOL_SIDE = 100;
 const STROKE_WIDTH = 8;
 const SHADOW_SIGMA = 3;
 
-/** The app symbol: four corner brackets around the two halves of a circle. */
 const SYMBOL_PARTS = [
   {
-    svgPath:
-      "M4 30V22A18 18 0 0 1 22 4H30 M70 4H78A18 18 0 0 1 96 22V30 " +
-      "M96 70V78A18 18 0 0 1 78 96H70 M30 96H22A18 18 0 0 1 4 78V70",
+    svgPath: SYMBOL_PATHS.corners,
     paintStyle: PaintStyle.Stroke,
     opacity: 1,
   },
   {
-    svgPath: "M47.8 23.7A26.3 26.3 0 0 0 47.8 76.3Z",
+    svgPath: SYMBOL_PATHS.leftHalf,
     paintStyle: PaintStyle.Fill,
     opacity: 0.6,
   },
   {
-    svgPath: "M52.2 23.7A26.3 26.3 0 0 1 52.2 76.3Z",
+    svgPath: SYMBOL_PATHS.rightHalf,
     paintStyle: PaintStyle.Fill,
     opacity: 1,
   },

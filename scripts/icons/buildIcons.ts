@@ -1,6 +1,8 @@
 import path from "node:path";
 import sharp from "sharp";
 
+import { SYMBOL_PATHS } from "../../lib/styling/symbolPaths";
+
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../assets/images");
 
 /** The symbol's side as a fraction of the visible icon's side. */
@@ -39,11 +41,10 @@ function drawSymbol(scale: number, colors: SymbolColors): string {
   return `
     <g transform="translate(50 50) scale(${scale}) translate(-50 -50)">
       <path
-        d="M4 30V22A18 18 0 0 1 22 4H30 M70 4H78A18 18 0 0 1 96 22V30
-           M96 70V78A18 18 0 0 1 78 96H70 M30 96H22A18 18 0 0 1 4 78V70"
+        d="${SYMBOL_PATHS.corners}"
         fill="none" stroke="${colors.corners}" stroke-width="8" stroke-linecap="round" />
-      <path d="M47.8 23.7A26.3 26.3 0 0 0 47.8 76.3Z" fill="${colors.leftHalf}" />
-      <path d="M52.2 23.7A26.3 26.3 0 0 1 52.2 76.3Z" fill="${colors.rightHalf}" />
+      <path d="${SYMBOL_PATHS.leftHalf}" fill="${colors.leftHalf}" />
+      <path d="${SYMBOL_PATHS.rightHalf}" fill="${colors.rightHalf}" />
     </g>`;
 }
 
