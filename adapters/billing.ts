@@ -58,15 +58,6 @@ async function restorePurchases(): Promise<Entitlement> {
 }
 
 async function purchaseProduct(productId: ProductId): Promise<PurchaseResult> {
-  // Both stores would sell a subscription to an account that owns lifetime.
-  const entitlement = await getEntitlement();
-  if (
-    entitlement.productId === productId ||
-    entitlement.productId === "lifetime"
-  ) {
-    return { status: "purchased", entitlement };
-  }
-
   const result = await StoreBilling.purchaseProduct(
     STORE_PRODUCT_IDS[productId],
   );

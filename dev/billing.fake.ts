@@ -29,8 +29,8 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const PERIOD_DAYS = { monthly: 30, yearly: 365, lifetime: null };
 
 const PRODUCTS: Product[] = [
-  { id: "monthly", displayPrice: "$1.99", price: 1.99 },
   { id: "yearly", displayPrice: "$12.99", price: 12.99 },
+  { id: "monthly", displayPrice: "$1.99", price: 1.99 },
   { id: "lifetime", displayPrice: "$24.99", price: 24.99 },
 ];
 

@@ -2,11 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import {
-  PRODUCT_IDS,
-  type Product,
-  type ProductId,
-} from "../../lib/billing/billing";
+import type { Product, ProductId } from "../../lib/billing/billing";
 import { getYearlySaving } from "../../lib/billing/getYearlySaving";
 import { AppText } from "../ui/AppText";
 import { ChoiceCard, RadioMark } from "../ui/ChoiceCard";
@@ -16,13 +12,6 @@ interface ProductListProps {
   products: Product[];
   selectedProductId: ProductId;
   onSelect: (productId: ProductId) => void;
-}
-
-/** Returns `products` in the order in which the Paywall lists them. */
-export function sortProducts(products: Product[]): Product[] {
-  return PRODUCT_IDS.flatMap((productId) =>
-    products.filter(({ id }) => id === productId),
-  );
 }
 
 export function ProductList({

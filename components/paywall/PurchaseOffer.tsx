@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Product, ProductId } from "../../lib/billing/billing";
 import { useAppCore } from "../AppCoreContext";
 import { Button } from "../ui/Button";
-import { ProductList, sortProducts } from "./ProductList";
+import { ProductList } from "./ProductList";
 import { StoreBanner } from "./StoreBanner";
 import { StorePlaceholder } from "./StorePlaceholder";
 import { useStoreRequest } from "./useStoreRequest";
@@ -66,10 +66,7 @@ export function PurchaseOffer({
   const [products, setProducts] = useState<Product[]>([]);
 
   const loadProducts = useCallback(
-    () =>
-      runRequest(async () =>
-        setProducts(sortProducts(await billing.getProducts())),
-      ),
+    () => runRequest(async () => setProducts(await billing.getProducts())),
     [billing, runRequest],
   );
   useEffect(() => void loadProducts(), [loadProducts]);

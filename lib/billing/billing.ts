@@ -30,6 +30,7 @@ export type PurchaseResult =
 
 /** Every promise rejects if the store is unreachable or refuses. None times out. */
 export interface Billing {
+  /** Resolves to at least one product, in the order of `PRODUCT_IDS`. */
   getProducts(): Promise<Product[]>;
   purchase(productId: ProductId): Promise<PurchaseResult>;
   /** May prompt for the store account, so call it only on the user's request. */
