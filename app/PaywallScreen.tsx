@@ -51,7 +51,7 @@ export function PaywallScreen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { isPro, status } = usePlan();
-  // These are read once, so that the content stays put while the screen closes.
+  // These are read once, so that the content does not change while the screen closes.
   const [pendingCapture] = useState(captureSaver.pendingCapture.getState);
   const [heroPhoto] = useState(() => getHeroPhoto(appCore));
   const [initialStatus] = useState(status);
@@ -76,8 +76,11 @@ export function PaywallScreen({
     [captureSaver, navigation],
   );
   useEffect(() => {
-    if (isPro && isFocused) navigation.goBack();
-  }, [isFocused, isPro, navigation]);
+    if (!isPro || !isFocused) return;
+    // A corrected clock can make the plan valid without a new entitlement.
+    captureSaver.savePendingCaptureIfPro();
+    navigation.goBack();
+  }, [captureSaver, isFocused, isPro, navigation]);
 
   function handleSaveFree(): void {
     captureSaver.savePendingCaptureInFreeStyle();

@@ -6,7 +6,7 @@ import { PhotoInfoCard } from "../components/gallery/PhotoInfoCard";
 import { PhotoPager } from "../components/gallery/PhotoPager";
 import { PhotoTitleBar } from "../components/gallery/PhotoTitleBar";
 import { useAllPhotos } from "../components/gallery/useAllPhotos";
-import { useFailureReporter } from "../components/notices/useFailureReporter";
+import { useFailureHandlers } from "../components/notices/useFailureHandlers";
 import type { ScreenProps } from "../components/routes";
 import { Comparison } from "../components/styles/Comparison";
 import { MeasuredView } from "../components/ui/MeasuredView";
@@ -21,7 +21,7 @@ export function PhotoDetailScreen({
   route,
 }: ScreenProps<"PhotoDetail">): ReactNode {
   const { photoStore, services } = useAppCore();
-  const reportFailure = useFailureReporter();
+  const createFailureHandler = useFailureHandlers();
   const [isComparing, setIsComparing] = useState(true);
   const { photos } = useAllPhotos();
   const index = photos.findIndex(({ id }) => id === route.params.photoId);
@@ -38,7 +38,9 @@ export function PhotoDetailScreen({
   function handleDelete(): void {
     if (photos.length === 1) navigation.goBack();
     else showPhotoAt(index === photos.length - 1 ? index - 1 : index + 1);
-    photoStore.deletePhoto(currentPhoto).catch(reportFailure("deleteFailed"));
+    photoStore
+      .deletePhoto(currentPhoto)
+      .catch(createFailureHandler("deleteFailed"));
   }
 
   function renderComparison(photo: Photo, pageSize: Size): ReactNode {

@@ -14,15 +14,16 @@ export function RestyleScreen({
   route: { params },
 }: ScreenProps<"Restyle">): ReactNode {
   const { t } = useTranslation();
-  const { isPro, remainingCounts } = usePlan();
+  const { remainingCounts, status } = usePlan();
   const sourceState = useRestyleSource(params);
 
   function getSubtitle(): string | undefined {
-    if (!isPro)
+    if (status === "unverified") return t("paywall.unverifiedTitle");
+    if (status === "free")
       return t("restyle.importsLeft", { count: remainingCounts.import });
-    const lacksOriginal =
-      "photo" in params && params.photo.originalPath === null;
-    return lacksOriginal ? t("restyle.reducedSource") : undefined;
+    const isReducedCopy =
+      sourceState.status === "ready" && sourceState.source.isReducedCopy;
+    return isReducedCopy ? t("restyle.reducedSource") : undefined;
   }
 
   return (

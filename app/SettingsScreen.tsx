@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { useAppCore } from "../components/AppCoreContext";
-import { useFailureReporter } from "../components/notices/useFailureReporter";
+import { useFailureHandlers } from "../components/notices/useFailureHandlers";
 import { useRestorePurchases } from "../components/paywall/useRestorePurchases";
 import { useStackNavigation } from "../components/routes";
 import { LanguageRow } from "../components/settings/LanguageRow";
@@ -24,7 +24,7 @@ export function SettingsScreen(): ReactNode {
     useAppCore();
   const { updateSettings } = settingsStore;
   const navigation = useStackNavigation();
-  const reportFailure = useFailureReporter();
+  const createFailureHandler = useFailureHandlers();
   const settings = useStore(settingsStore.state);
   const { isPro } = usePlan();
   const { isRestoring, restorePurchases } = useRestorePurchases();
@@ -33,7 +33,7 @@ export function SettingsScreen(): ReactNode {
     const productId = entitlementStore.state.getState()?.productId ?? null;
     services.systemLinks
       .openSubscriptionManagement(productId)
-      .catch(reportFailure("linkFailed"));
+      .catch(createFailureHandler("linkFailed"));
   }
 
   return (
@@ -72,7 +72,7 @@ export function SettingsScreen(): ReactNode {
             onChange={(isOn) =>
               librarySaver
                 .setAutoSave(isOn)
-                .catch(reportFailure("libraryAccessDenied"))
+                .catch(createFailureHandler("libraryAccessDenied"))
             }
           />
         </SettingsSection>

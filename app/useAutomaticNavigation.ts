@@ -1,14 +1,14 @@
 import { useEffect } from "react";
 
 import { useAppCore } from "../components/AppCoreContext";
-import { useFailureReporter } from "../components/notices/useFailureReporter";
+import { useFailureHandlers } from "../components/notices/useFailureHandlers";
 import { useStackNavigation } from "../components/routes";
 
 /** Opens the Paywall for a pending capture, and Restyle for a recovered pick. */
 export function useAutomaticNavigation(): void {
   const { captureSaver, services } = useAppCore();
   const navigation = useStackNavigation();
-  const reportFailure = useFailureReporter();
+  const createFailureHandler = useFailureHandlers();
 
   useEffect(() => {
     function openPaywallIfPending(): void {
@@ -23,6 +23,6 @@ export function useAutomaticNavigation(): void {
   useEffect(() => {
     services.imagePicker.recoverPickedImage().then((pickedUri) => {
       if (pickedUri !== null) navigation.navigate("Restyle", { pickedUri });
-    }, reportFailure("pickFailed"));
-  }, [navigation, reportFailure, services]);
+    }, createFailureHandler("pickFailed"));
+  }, [navigation, createFailureHandler, services]);
 }

@@ -2,7 +2,10 @@ import { useEffect } from "react";
 
 import { useAppCore } from "../components/AppCoreContext";
 import { useIsForeground } from "../components/useIsForeground";
+import { getPlanStatus } from "../lib/billing/planStatus";
 import { logger } from "../lib/logger";
+
+const VERIFICATION_RETRY_MS = 15_000;
 
 /** Starts the work that the viewfinder does not wait for. */
 export function useBackgroundTasks(): void {
@@ -18,11 +21,22 @@ export function useBackgroundTasks(): void {
   }, [photoStore]);
 
   useEffect(() => {
-    if (!isForeground) return;
-    entitlementStore
-      .refreshEntitlement()
-      .catch((error: unknown) =>
-        logger.info("Failed to refresh the entitlement", { error }),
+    if (!isForeground) return undefined;
+    function refreshEntitlement(): void {
+      entitlementStore
+        .refreshEntitlement()
+        .catch((error: unknown) =>
+          logger.info("Failed to refresh the entitlement", { error }),
+        );
+    }
+    refreshEntitlement();
+    const timer = setInterval(() => {
+      const status = getPlanStatus(
+        entitlementStore.state.getState(),
+        new Date(),
       );
+      if (status === "unverified") refreshEntitlement();
+    }, VERIFICATION_RETRY_MS);
+    return () => clearInterval(timer);
   }, [entitlementStore, isForeground]);
 }

@@ -21,10 +21,11 @@ export function createNoticeStore(): NoticeStore {
   const state = createStore<{ kind: NoticeKind } | null>(() => null);
 
   function showNotice(kind: NoticeKind): void {
-    const current = state.getState();
-    // The later frames of a burst must not hide a failure before it is read.
-    const isShowingFailure = current !== null && !isSuccessNotice(current.kind);
-    if (kind === "saved" && isShowingFailure) return;
+    // The later frames of a burst must not hide an Auto-save failure before it is read.
+    const currentKind = state.getState()?.kind;
+    const isAutoSaveFailure =
+      currentKind === "autoSaveDenied" || currentKind === "addToLibraryFailed";
+    if (kind === "saved" && isAutoSaveFailure) return;
     state.setState({ kind }, true);
   }
 

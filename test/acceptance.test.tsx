@@ -167,7 +167,7 @@ describe("6. Free output", () => {
   it("gives a free user 2048 px with a watermark and no original", async () => {
     const { photo, styledBytes } = await capturePhoto();
     expect(getImageSize(styledBytes)).toEqual({ width: 2048, height: 176 });
-    expect(hasWatermark(styledBytes)).toBe(true);
+    expect(hasWatermark(decodeImage(styledBytes))).toBe(true);
     expect(photo).toMatchObject({ watermarked: true, originalPath: null });
   });
 
@@ -175,7 +175,7 @@ describe("6. Free output", () => {
     phone.seedProPlan();
     const { photo, styledBytes } = await capturePhoto();
     expect(getImageSize(styledBytes)).toEqual(SENSOR_SIZE);
-    expect(hasWatermark(styledBytes)).toBe(false);
+    expect(hasWatermark(decodeImage(styledBytes))).toBe(false);
     expect(getImageSize(phone.disk.getFile(photo.originalPath))).toEqual(
       SENSOR_SIZE,
     );

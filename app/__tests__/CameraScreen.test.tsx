@@ -8,6 +8,7 @@ import {
 import {
   advanceTime,
   getButton,
+  getViewfinderImage,
   launchApp,
   openTab,
   pressControl,
@@ -207,6 +208,18 @@ describe("a serious thermal state", () => {
   it("asks the camera for 15 fps and says why", () => {
     expect(phone.camera.options.maximumFrameRate).toBe(15);
     expect(screen.getByText(/^Phone is warm/)).toBeOnTheScreen();
+  });
+
+  it("draws only every other frame of 30 a second", async () => {
+    phone.camera.frameIntervalMs = 33;
+    await runAction(() =>
+      phone.camera.state.setState({ isInterrupted: false }),
+    );
+    await advanceTime(33);
+    const firstImage = getViewfinderImage();
+    await advanceTime(33);
+    expect(firstImage).not.toBeNull();
+    expect(getViewfinderImage()).toBe(firstImage);
   });
 
   it("ends 30 s after the phone cools", async () => {

@@ -58,6 +58,12 @@ describe("the Gallery", () => {
 });
 
 describe("Photo Detail", () => {
+  it("compares with the original where one was kept", async () => {
+    const [{ originalPath }] = phone.seedPhotos(1);
+    await openNewestPhoto();
+    expect(getImageSources()).toContain(phone.disk.documentsUri + originalPath);
+  });
+
   it("shows the styled image alone on request", async () => {
     phone.seedPhotos(1);
     await openNewestPhoto();

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Image } from "expo-image";
 import { BackHandler } from "react-native";
 
 import { SLOW_RESPONSE_MS } from "../../dev/billing.fake";
@@ -17,6 +18,7 @@ const STORE_UNAVAILABLE = "Store unavailable, try again";
 const PAID_PHOTO = { styleId: "cinema", watermarked: false };
 
 async function captureLockedStyle() {
+  phone.camera.frame = null;
   await launchApp();
   await pressControl(/^Cinema/, "radio");
   await pressControl("Shutter");
@@ -31,6 +33,27 @@ function delayPurchase() {
   };
 }
 
+describe("with a pending capture", () => {
+  it("shows the photo in the scene's three styles", async () => {
+    await captureLockedStyle();
+    const cards = screen
+      .UNSAFE_getAllByType(Image)
+      .filter(({ props }) => !props.blurRadius);
+    expect(new Set(cards.map(({ props }) => props.source)).size).toBe(3);
+  });
+
+  it("warns that closing discards it", async () => {
+    await captureLockedStyle();
+    expect(screen.getByText("Closing discards the photo.")).toBeOnTheScreen();
+  });
+
+  it("offers no free save at the limit", async () => {
+    phone.seedUsage({ captures: 10 });
+    await captureLockedStyle();
+    expect(screen.queryByRole("button", { name: /for free$/ })).toBeNull();
+  });
+});
+
 describe("success", () => {
   it("buys the selected product, saves the capture and returns to the camera", async () => {
     await captureLockedStyle();
@@ -39,6 +62,14 @@ describe("success", () => {
     expect(phone.billing.ownedProductId).toBe("lifetime");
     expect(phone.getStoredPhotos()).toMatchObject([PAID_PHOTO]);
     expect(getButton("Shutter")).toBeOnTheScreen();
+  });
+
+  it("by a later approval saves the capture", async () => {
+    phone.billing.mode = "pending";
+    await captureLockedStyle();
+    await pressControl("Purchase");
+    await runAction(() => phone.billing.grantProduct("yearly"));
+    expect(phone.getStoredPhotos()).toMatchObject([PAID_PHOTO]);
   });
 
   it("by Restore saves the capture", async () => {
@@ -81,7 +112,7 @@ describe("success", () => {
     expect(screen.getByText("Scenetone Pro")).toBeOnTheScreen();
   });
 
-  it("during a kill is found at the next launch", async () => {
+  it("that the store recorded while the app was not running is found at launch", async () => {
     phone.billing.ownedProductId = "monthly";
     await launchApp();
     expect(screen.getByRole("radio", { name: "Cinema" })).toHaveAccessibleName(
@@ -96,6 +127,16 @@ describe("leaving", () => {
     await pressControl("Close");
     expect(phone.disk.files.size).toBe(0);
     expect(screen.getByText("10 left today")).toBeOnTheScreen();
+  });
+
+  it("before a slow store has answered opens no payment sheet", async () => {
+    await captureLockedStyle();
+    phone.billing.mode = "slow";
+    const purchase = jest.spyOn(phone.billing, "purchase");
+    await pressControl("Purchase");
+    await pressControl("Close");
+    await advanceTime(SLOW_RESPONSE_MS);
+    expect(purchase).not.toHaveBeenCalled();
   });
 
   it("by Android's Back discards the capture", async () => {
@@ -142,7 +183,7 @@ describe("a purchase that does not complete", () => {
 });
 
 describe("products", () => {
-  it("show the store's prices and the yearly saving", async () => {
+  it("show the store's prices and the yearly discount", async () => {
     await captureLockedStyle();
     expect(screen.getByRole("radio", { checked: true })).toHaveTextContent(
       /Yearly.*Save 46%.*\$12\.99\/year/,
@@ -185,6 +226,19 @@ describe("a lapsed cache", () => {
     phone.billing.mode = "ok";
     await pressControl("Try again");
     expect(phone.getStoredPhotos()).toMatchObject([PAID_PHOTO]);
+  });
+
+  it("is confirmed without a tap once the store is reachable", async () => {
+    phone.billing.mode = "ok";
+    await advanceTime(15_000);
+    expect(phone.getStoredPhotos()).toMatchObject([PAID_PHOTO]);
+  });
+
+  it("is also shown on the camera", async () => {
+    await pressControl("Close");
+    expect(
+      screen.getByText("Connect to confirm your purchase"),
+    ).toBeOnTheScreen();
   });
 
   it("offers the products once the store reports that the plan expired", async () => {

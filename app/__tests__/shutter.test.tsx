@@ -32,6 +32,49 @@ describe("a single shot", () => {
     expect(screen.getByText("0 left today")).toBeOnTheScreen();
   });
 
+  it("counts on the date of the press if the capture ends after midnight", async () => {
+    jest.setSystemTime(new Date(2027, 2, 10, 23, 59, 59));
+    phone.camera.captureDurationMs = 1200;
+    await launchApp();
+    await pressControl("Shutter");
+    await advanceTime(1200);
+    expect(phone.getStoredUsage("2027-03-10").captures).toBe(1);
+  });
+
+  it("keeps the style of finger-down", async () => {
+    await launchApp();
+    fireEvent(getButton("Shutter"), "pressIn");
+    await pressControl(/^Cinema/, "radio");
+    await pressControl("Shutter");
+    expect(phone.getStoredPhotos()).toMatchObject([{ styleId: "clear" }]);
+  });
+
+  it("keeps the session active through a tab change", async () => {
+    phone.camera.captureDurationMs = 1000;
+    await launchApp();
+    await pressControl("Shutter");
+    await openTab("Gallery");
+    expect(phone.camera.options.isActive).toBe(true);
+  });
+
+  it("does not trigger the plain preview while it pauses the frames", async () => {
+    Object.assign(phone.camera, { captureDurationMs: 3000, frame: null });
+    await launchApp();
+    await pressControl("Shutter");
+    await advanceTime(2900);
+    expect(phone.camera.options.usesPlainPreview).toBe(false);
+  });
+
+  it("works again 10 s after a capture that never settles", async () => {
+    phone.camera.capturePhoto.mockReturnValueOnce(new Promise(() => {}));
+    phone.camera.frame = null;
+    await launchApp();
+    await pressControl("Shutter");
+    await advanceTime(10_000);
+    await pressControl("Shutter");
+    expect(screen.getByText("Saved")).toBeOnTheScreen();
+  });
+
   it("is not counted if the capture fails", async () => {
     phone.camera.capturePhoto.mockRejectedValueOnce(
       new Error("Capture failed"),
@@ -85,6 +128,15 @@ describe("a burst", () => {
     expect(phone.camera.capturePhoto).toHaveBeenCalledTimes(10);
     expect(phone.getStoredPhotos()).toHaveLength(10);
     expect(phone.getStoredUsage().captures).toBe(10);
+  });
+
+  it("can be taken by a screen reader", async () => {
+    await launchApp();
+    fireEvent(getButton("Shutter"), "accessibilityAction", {
+      nativeEvent: { actionName: "burst" },
+    });
+    await advanceTime(2000);
+    expect(phone.getStoredPhotos()).toHaveLength(10);
   });
 
   it("shows its frame count", async () => {

@@ -5,23 +5,25 @@ import { StyleSheet, View } from "react-native";
 import { MINIMUM_TOUCH_SIZE } from "../../lib/theme";
 import { IconButton } from "../ui/IconButton";
 import { Pill } from "../ui/Pill";
+import { usePlan } from "../usePlan";
 import { SceneChip } from "./SceneChip";
 import type { LiveCamera } from "./useLiveCamera";
 
 interface CameraTopBarProps {
   camera: LiveCamera;
-  isCapturing: boolean;
+  isShutterBusy: boolean;
   isFlashOn: boolean;
   onFlashChange: (isFlashOn: boolean) => void;
 }
 
 export function CameraTopBar({
   camera,
-  isCapturing,
+  isShutterBusy,
   isFlashOn,
   onFlashChange,
 }: CameraTopBarProps): ReactNode {
   const { t } = useTranslation();
+  const { status } = usePlan();
   return (
     <View style={styles.bar}>
       <View style={styles.row}>
@@ -44,12 +46,20 @@ export function CameraTopBar({
             <IconButton
               icon="camera-reverse"
               label={t("camera.flip")}
-              disabled={isCapturing}
+              disabled={isShutterBusy}
               onPress={camera.flipCamera}
             />
           )}
         </View>
       </View>
+      {status === "unverified" && (
+        <Pill
+          icon="cloud-offline"
+          label={t("paywall.unverifiedTitle")}
+          color="warning"
+          fill="strongControlOverPhoto"
+        />
+      )}
       {camera.usesPlainPreview && (
         <Pill icon="color-wand" label={t("camera.plainPreview")} />
       )}

@@ -36,11 +36,11 @@ export function CameraView({
   const [isFlashOn, setIsFlashOn] = useState(false);
   const [isShutterPressed, setIsShutterPressed] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
-  const isBusy = isShutterPressed || isCapturing;
+  const isShutterBusy = isShutterPressed || isCapturing;
   const camera = useLiveCamera({
     frameSize,
     style,
-    isCapturing: isBusy,
+    isShutterBusy,
     onError,
   });
   const shutter = useShutter(
@@ -50,9 +50,9 @@ export function CameraView({
   );
 
   useEffect(() => {
-    sceneSelector.setFrozen(isBusy);
+    sceneSelector.setFrozen(isShutterBusy);
     return () => sceneSelector.setFrozen(false);
-  }, [isBusy, sceneSelector]);
+  }, [isShutterBusy, sceneSelector]);
 
   function renderThumbnail({ order, sceneId }: Style): ReactNode {
     if (camera.usesPlainPreview)
@@ -94,7 +94,7 @@ export function CameraView({
         )}
         <CameraTopBar
           camera={camera}
-          isCapturing={isBusy}
+          isShutterBusy={isShutterBusy}
           isFlashOn={isFlashOn}
           onFlashChange={setIsFlashOn}
         />

@@ -22,7 +22,7 @@ import { useViewfinderSettings } from "./useViewfinderSettings";
 interface LiveCameraOptions {
   frameSize: Size;
   style: Style;
-  isCapturing: boolean;
+  isShutterBusy: boolean;
   onError: (error: Error) => void;
 }
 
@@ -47,7 +47,7 @@ function logFrameError(message: string): void {
 export function useLiveCamera({
   frameSize,
   style,
-  isCapturing,
+  isShutterBusy,
   onError,
 }: LiveCameraOptions): LiveCamera {
   const { sceneSelector, services } = useAppCore();
@@ -59,7 +59,7 @@ export function useLiveCamera({
   const zoom = useSharedValue(1);
   const sampleCountRef = useRef(0);
   const deviceOrientation = camera.useDeviceOrientation();
-  const isThrottled = useThermalThrottling(isCapturing);
+  const isThrottled = useThermalThrottling(isShutterBusy);
 
   const handleSample = useCallback(
     (classifierPixels: Uint8Array) => {
@@ -84,7 +84,7 @@ export function useLiveCamera({
   const session = camera.useSession({
     position,
     // A capture in progress is lost if its session stops.
-    isActive: isForeground && (isFocused || isCapturing),
+    isActive: isForeground && (isFocused || isShutterBusy),
     deviceOrientation,
     zoom,
     maximumFrameRate: isThrottled ? THROTTLED_FRAME_RATE : null,
@@ -98,7 +98,7 @@ export function useLiveCamera({
   const showPlainPreview = useCallback(() => setUsesPlainPreview(true), []);
   usePreviewWatchdog(
     sampleCountRef,
-    canCapture && !usesPlainPreview,
+    canCapture && !isShutterBusy && !usesPlainPreview,
     showPlainPreview,
   );
   // The failure may have been transient, so each return to the app tries again.

@@ -5,7 +5,8 @@ import { useEffect, useRef, useState } from "react";
 import type { FlashMode } from "../../lib/camera/camera";
 import { getActiveStyle } from "../../lib/camera/sceneSelector";
 import { captureBurst } from "../../lib/capture/captureBurst";
-import { classifySaveFailure } from "../../lib/capture/classifySaveFailure";
+import { captureWithTimeout } from "../../lib/capture/captureWithTimeout";
+import { isDiskSpaceLow } from "../../lib/capture/classifySaveFailure";
 import { DEFAULT_SCENE_ID, type SceneId } from "../../lib/detection/scenes";
 import { logger } from "../../lib/logger";
 import { useAppCore } from "../AppCoreContext";
@@ -49,6 +50,13 @@ export function useShutter(
   // The cleanup runs when the camera stops, and when an error unmounts it.
   useEffect(() => stopBurst, [camera.canCapture]);
 
+  function captureFrame(frameFlashMode: FlashMode): Promise<string> {
+    return captureWithTimeout(
+      camera.session.capturePhoto(frameFlashMode),
+      services.fileStore,
+    );
+  }
+
   async function detectScene(photoUri: string): Promise<SceneId> {
     try {
       const preview = await previewRenderer.renderUnstyledPreview(
@@ -68,12 +76,16 @@ export function useShutter(
   ): void {
     const pressedAt = new Date();
     const selection = sceneSelector.state.getState();
+    // The plain preview delivers no frames, so the photo itself is classified,
+    // unless that would replace a style that the user chose.
+    const needsDetection =
+      camera.usesPlainPreview &&
+      !(selection.detectedSceneId in selection.chosenStyles);
     onCapturingChange(true);
     void captureQueue(async () => {
       try {
         const frameUris = await captureFrames();
-        // The plain preview delivers no frames, so the photo itself is classified.
-        const detectedSceneId = camera.usesPlainPreview
+        const detectedSceneId = needsDetection
           ? await detectScene(frameUris[0])
           : selection.detectedSceneId;
         const styleId = getActiveStyle({ ...selection, detectedSceneId }).id;
@@ -85,9 +97,10 @@ export function useShutter(
           pressedAt,
         });
       } catch (error) {
-        const isDiskFull =
-          classifySaveFailure(error, services.fileStore) === "diskFull";
-        noticeStore.showNotice(isDiskFull ? "diskFull" : "captureFailed");
+        logger.error("Failed to capture a photo", { error });
+        noticeStore.showNotice(
+          isDiskSpaceLow(services.fileStore) ? "diskFull" : "captureFailed",
+        );
       } finally {
         setBurstFrameCount(null);
         onCapturingChange(captureQueue.pendingCount > 0);
@@ -98,9 +111,7 @@ export function useShutter(
   function takePhoto(): void {
     void impactAsync(ImpactFeedbackStyle.Medium);
     setShotCount((count) => count + 1);
-    enqueueCapture(false, async () => [
-      await camera.session.capturePhoto(flashMode),
-    ]);
+    enqueueCapture(false, async () => [await captureFrame(flashMode)]);
   }
 
   function startBurst(): void {
@@ -108,7 +119,7 @@ export function useShutter(
     const { signal } = burstControllerRef.current;
     enqueueCapture(true, () =>
       captureBurst({
-        capturePhoto: () => camera.session.capturePhoto("off"),
+        capturePhoto: () => captureFrame("off"),
         signal,
         onFrameCaptured(frameCount) {
           void impactAsync(ImpactFeedbackStyle.Light);

@@ -5,8 +5,8 @@ import { useAppCore } from "../AppCoreContext";
 /** Each change restarts the camera, so throttling ends only after this long. */
 const RECOVERY_DELAY_MS = 30_000;
 
-/** The result does not change while `isCapturing`, since that would lose frames. */
-export function useThermalThrottling(isCapturing: boolean): boolean {
+/** The result does not change while `isShutterBusy`, since that would lose frames. */
+export function useThermalThrottling(isShutterBusy: boolean): boolean {
   const { thermalMonitor } = useAppCore().services;
   const isSerious = useSyncExternalStore(
     thermalMonitor.addStateListener,
@@ -15,13 +15,13 @@ export function useThermalThrottling(isCapturing: boolean): boolean {
   const [isThrottled, setIsThrottled] = useState(isSerious);
 
   useEffect(() => {
-    if (isCapturing || isSerious === isThrottled) return undefined;
+    if (isShutterBusy || isSerious === isThrottled) return undefined;
     const timer = setTimeout(
       () => setIsThrottled(isSerious),
       isSerious ? 0 : RECOVERY_DELAY_MS,
     );
     return () => clearTimeout(timer);
-  }, [isCapturing, isSerious, isThrottled]);
+  }, [isShutterBusy, isSerious, isThrottled]);
 
   return isThrottled;
 }

@@ -4,7 +4,7 @@ import type { ViewfinderSettings } from "../../lib/camera/drawViewfinderFrame";
 import type { Orientation } from "../../lib/imaging/orientation";
 import { getSceneStyles, type Style } from "../../lib/styling/styles";
 import { useAppCore } from "../AppCoreContext";
-import { useFailureReporter } from "../notices/useFailureReporter";
+import { useFailureHandlers } from "../notices/useFailureHandlers";
 import { usePlan } from "../usePlan";
 
 type LoadedStyles = Pick<ViewfinderSettings, "style" | "thumbnailStyles">;
@@ -17,7 +17,7 @@ export function useViewfinderSettings(
 ): ViewfinderSettings | null {
   const { styleLoader } = useAppCore();
   const { isPro } = usePlan();
-  const reportFailure = useFailureReporter();
+  const createFailureHandler = useFailureHandlers();
   const [loadedStyles, setLoadedStyles] = useState<LoadedStyles | null>(null);
 
   useEffect(() => {
@@ -30,11 +30,11 @@ export function useViewfinderSettings(
           style: thumbnailStyles[style.order - 1],
           thumbnailStyles,
         });
-    }, reportFailure("previewFailed"));
+    }, createFailureHandler("previewFailed"));
     return () => {
       isCurrent = false;
     };
-  }, [reportFailure, style, styleLoader]);
+  }, [createFailureHandler, style, styleLoader]);
 
   return useMemo(
     () =>

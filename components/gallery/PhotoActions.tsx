@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { Photo } from "../../lib/photos/photo";
 import { DARK_COLORS, RADIUS, type ColorName } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
-import { useFailureReporter } from "../notices/useFailureReporter";
+import { useFailureHandlers } from "../notices/useFailureHandlers";
 import { useStackNavigation } from "../routes";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -55,7 +55,7 @@ export function PhotoActions({
   const { t } = useTranslation();
   const { eventTracker, librarySaver, services } = useAppCore();
   const navigation = useStackNavigation();
-  const reportFailure = useFailureReporter();
+  const createFailureHandler = useFailureHandlers();
   const [openSheet, setOpenSheet] = useState<"save" | "delete" | null>(null);
   // Android rejects a second share while the first is open.
   const [isSharing, setIsSharing] = useState(false);
@@ -77,7 +77,7 @@ export function PhotoActions({
     eventTracker.trackEvent("photo_shared", photo.styleId);
     await services.shareSheet
       .sharePhoto(services.fileStore.resolveUri(styledPath))
-      .catch(reportFailure("shareFailed"));
+      .catch(createFailureHandler("shareFailed"));
     setIsSharing(false);
   }
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAppCore } from "../AppCoreContext";
 import { Button } from "../ui/Button";
-import { useFailureReporter } from "./useFailureReporter";
+import { useFailureHandlers } from "./useFailureHandlers";
 
 /** Opens the system's settings page for this app. */
 export function OpenSettingsButton({
@@ -13,13 +13,13 @@ export function OpenSettingsButton({
 }): ReactNode {
   const { t } = useTranslation();
   const { systemLinks } = useAppCore().services;
-  const reportFailure = useFailureReporter();
+  const createFailureHandler = useFailureHandlers();
   return (
     <Button
       label={t("common.openSettings")}
       variant={variant}
       onPress={() =>
-        systemLinks.openAppSettings().catch(reportFailure("linkFailed"))
+        systemLinks.openAppSettings().catch(createFailureHandler("linkFailed"))
       }
     />
   );

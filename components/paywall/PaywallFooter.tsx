@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAppCore } from "../AppCoreContext";
-import { useFailureReporter } from "../notices/useFailureReporter";
+import { useFailureHandlers } from "../notices/useFailureHandlers";
 import { useStackNavigation } from "../routes";
 import { AppText } from "../ui/AppText";
 import { Spinner } from "../ui/Spinner";
@@ -14,7 +14,7 @@ export function PaywallFooter(): ReactNode {
   const { t } = useTranslation();
   const { systemLinks } = useAppCore().services;
   const navigation = useStackNavigation();
-  const reportFailure = useFailureReporter();
+  const createFailureHandler = useFailureHandlers();
   const { isRestoring, restorePurchases } = useRestorePurchases();
   return (
     <View style={styles.footer}>
@@ -39,7 +39,9 @@ export function PaywallFooter(): ReactNode {
         <Touchable
           role="link"
           onPress={() =>
-            systemLinks.openStoreTerms().catch(reportFailure("linkFailed"))
+            systemLinks
+              .openStoreTerms()
+              .catch(createFailureHandler("linkFailed"))
           }
         >
           <AppText variant="caption" color="secondaryText">

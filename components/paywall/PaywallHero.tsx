@@ -40,9 +40,9 @@ function StyleCards({ unstyledUri, style }: HeroPhoto): ReactNode {
     ({ id }) => id !== style.id,
   );
   const cards = [
-    { order: leftStyle.order, placement: styles.leftCard },
-    { order: rightStyle.order, placement: styles.rightCard },
-    { order: style.order, placement: null },
+    { id: leftStyle.id, placement: styles.leftCard },
+    { id: rightStyle.id, placement: styles.rightCard },
+    { id: style.id, placement: null },
   ];
   return (
     <>
@@ -53,10 +53,10 @@ function StyleCards({ unstyledUri, style }: HeroPhoto): ReactNode {
         transition={FADE_IN_MS}
         style={styles.background}
       />
-      {cards.map(({ order, placement }) => (
-        <View key={order} style={[styles.card, placement]}>
+      {cards.map(({ id, placement }) => (
+        <View key={id} style={[styles.card, placement]}>
           <Image
-            source={previewUris[order]}
+            source={previewUris[id]}
             cachePolicy="none"
             transition={FADE_IN_MS}
             style={styles.cardImage}

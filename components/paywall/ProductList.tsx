@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Product, ProductId } from "../../lib/billing/billing";
-import { getYearlySaving } from "../../lib/billing/getYearlySaving";
+import { getYearlyDiscount } from "../../lib/billing/getYearlyDiscount";
 import { AppText } from "../ui/AppText";
 import { ChoiceCard, RadioMark } from "../ui/ChoiceCard";
 import { Pill } from "../ui/Pill";
@@ -20,7 +20,7 @@ export function ProductList({
   onSelect,
 }: ProductListProps): ReactNode {
   const { t } = useTranslation();
-  const saving = getYearlySaving(products);
+  const discount = getYearlyDiscount(products);
   return (
     <View role="radiogroup" style={styles.list}>
       {products.map(({ id, displayPrice }) => (
@@ -29,9 +29,9 @@ export function ProductList({
           title={t(`products.${id}`)}
           badge={
             id === "yearly" &&
-            saving !== null && (
+            discount !== null && (
               <Pill
-                label={t("paywall.saving", { saving })}
+                label={t("paywall.discount", { discount })}
                 color="success"
                 fill="successFill"
                 isSmall

@@ -1,4 +1,10 @@
-import { useCallback, useEffect, useState, type ReactNode } from "react";
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Product, ProductId } from "../../lib/billing/billing";
@@ -15,10 +21,22 @@ function PurchaseForm({ products }: { products: Product[] }): ReactNode {
   const { status, runRequest } = useStoreRequest();
   const [productId, setProductId] = useState<ProductId>(products[0].id);
   const [isAwaitingApproval, setIsAwaitingApproval] = useState(false);
+  const attemptControllerRef = useRef<AbortController>(null);
+
+  // On a slow store, the payment sheet must not open after Close or a newer tap.
+  function cancelAttempt(): void {
+    attemptControllerRef.current?.abort();
+  }
+  useEffect(() => cancelAttempt, []);
 
   async function purchaseProduct(): Promise<void> {
+    cancelAttempt();
+    attemptControllerRef.current = new AbortController();
     setIsAwaitingApproval(false);
-    const outcome = await entitlementStore.purchaseProduct(productId);
+    const outcome = await entitlementStore.purchaseProduct(
+      productId,
+      attemptControllerRef.current.signal,
+    );
     setIsAwaitingApproval(outcome === "pending");
     if (outcome === "purchased")
       eventTracker.trackEvent("purchase_completed", null);

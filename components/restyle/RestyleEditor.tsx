@@ -23,7 +23,7 @@ export function RestyleEditor({
   const { isPro } = usePlan();
   const [style, setStyle] = useState(getFreeStyle(source.suggestedSceneId));
   const previewUris = useStylePreviews(source.preview, style.sceneId, !isPro);
-  const { isSaving, savePhoto } = useRestyleSave(source.uri);
+  const { isSaving, savePhoto } = useRestyleSave(source);
 
   return (
     <View style={styles.editor}>
@@ -31,7 +31,7 @@ export function RestyleEditor({
         {(bounds) => (
           <Comparison
             beforeUri={source.preview.uri}
-            afterUri={previewUris[style.order] ?? source.preview.uri}
+            afterUri={previewUris[style.id] ?? source.preview.uri}
             imageSize={source.preview}
             bounds={bounds}
           />
@@ -44,9 +44,9 @@ export function RestyleEditor({
       />
       <StylePicker
         selectedStyle={style}
-        renderThumbnail={({ order }) => (
+        renderThumbnail={({ id }) => (
           <Image
-            source={previewUris[order]}
+            source={previewUris[id]}
             cachePolicy="none"
             transition={250}
             style={StyleSheet.absoluteFill}

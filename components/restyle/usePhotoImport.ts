@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { LibraryAccessError } from "../../lib/photos/libraryAccessError";
 import { useAppCore } from "../AppCoreContext";
-import { useFailureReporter } from "../notices/useFailureReporter";
+import { useFailureHandlers } from "../notices/useFailureHandlers";
 import { useStackNavigation } from "../routes";
 
 interface PhotoImport {
@@ -12,20 +12,22 @@ interface PhotoImport {
 }
 
 export function usePhotoImport(): PhotoImport {
-  const { noticeStore, services } = useAppCore();
+  const { captureSaver, noticeStore, services } = useAppCore();
   const navigation = useStackNavigation();
-  const reportFailure = useFailureReporter();
+  const createFailureHandler = useFailureHandlers();
   const [isPicking, setIsPicking] = useState(false);
 
   async function importPhoto(): Promise<void> {
     setIsPicking(true);
     try {
       const pickedUri = await services.imagePicker.pickImage();
+      // The user can reach the Paywall with the shutter during a slow download.
+      await captureSaver.waitForPendingCapture();
       if (pickedUri !== null) navigation.navigate("Restyle", { pickedUri });
     } catch (error) {
       if (error instanceof LibraryAccessError)
         noticeStore.showNotice("libraryAccessDenied");
-      else reportFailure("pickFailed")(error);
+      else createFailureHandler("pickFailed")(error);
     } finally {
       setIsPicking(false);
     }

@@ -2,21 +2,25 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
 import { classifySaveFailure } from "../../lib/capture/classifySaveFailure";
-import { getSourcePath } from "../../lib/capture/exportJob";
+import { getSourcePath } from "../../lib/capture/jobStorage";
 import { createId } from "../../lib/createId";
 import type { Photo } from "../../lib/photos/photo";
-import { discardFiles } from "../../lib/storage/discardFiles";
+import { discardPaths } from "../../lib/storage/discardFiles";
 import type { StyleId } from "../../lib/styling/styles";
 import { useAppCore } from "../AppCoreContext";
 import { useStackNavigation } from "../routes";
+import type { RestyleSource } from "./useRestyleSource";
 
 interface RestyleSave {
   isSaving: boolean;
   savePhoto: (styleId: StyleId) => Promise<void>;
 }
 
-/** Saves the file at `sourceUri` as a new photo, then opens that photo. */
-export function useRestyleSave(sourceUri: string): RestyleSave {
+/** Saves the source as a new photo, then opens that photo. */
+export function useRestyleSave({
+  uri,
+  isReducedCopy,
+}: RestyleSource): RestyleSave {
   const { captureSaver, noticeStore, services } = useAppCore();
   const navigation = useStackNavigation();
   const isFocused = useIsFocused();
@@ -35,10 +39,10 @@ export function useRestyleSave(sourceUri: string): RestyleSave {
     const pressedAt = new Date();
     const copyPath = getSourcePath(createId());
     try {
-      await fileStore.copyFile(sourceUri, copyPath);
+      await fileStore.copyFile(uri, copyPath);
     } catch (error) {
       noticeStore.showNotice(classifySaveFailure(error, fileStore));
-      await discardFiles(fileStore, [fileStore.resolveUri(copyPath)]);
+      await discardPaths(fileStore, [copyPath]);
       return [];
     }
     return captureSaver.saveCapture({
@@ -46,6 +50,7 @@ export function useRestyleSave(sourceUri: string): RestyleSave {
       styleId,
       frameUris: [fileStore.resolveUri(copyPath)],
       isBurst: false,
+      isReducedCopy,
       pressedAt,
     });
   }

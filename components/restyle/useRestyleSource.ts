@@ -15,6 +15,8 @@ const PREVIEW_LONG_EDGE = 1280;
 export interface RestyleSource {
   uri: string;
   preview: PreviewImage;
+  /** True for a saved photo that has no original. */
+  isReducedCopy: boolean;
   suggestedSceneId: SceneId;
 }
 
@@ -25,22 +27,21 @@ type SourceState =
   | { status: "ready"; source: RestyleSource }
   | { status: "rejected"; reason: RejectionReason };
 
-/** Adds the file that the screen must delete when it closes to `temporaryUris`. */
-async function loadSource(
+async function resolveSourceUri(
   input: RestyleInput,
-  { previewRenderer, sceneClassifier, services }: AppCore,
-  temporaryUris: string[],
+  { services }: AppCore,
+): Promise<string> {
+  return "photo" in input
+    ? services.fileStore.resolveUri(getUnstyledPath(input.photo))
+    : prepareImport(input.pickedUri, services);
+}
+
+async function loadSource(
+  uri: string,
+  input: RestyleInput,
+  { previewRenderer, sceneClassifier }: AppCore,
 ): Promise<RestyleSource> {
-  if ("photo" in input) {
-    const uri = services.fileStore.resolveUri(getUnstyledPath(input.photo));
-    const preview = await previewRenderer.renderUnstyledPreview(
-      uri,
-      PREVIEW_LONG_EDGE,
-    );
-    return { uri, preview, suggestedSceneId: input.photo.sceneId };
-  }
-  const uri = await prepareImport(input.pickedUri, services);
-  temporaryUris.push(uri);
+  const photo = "photo" in input ? input.photo : undefined;
   const preview = await previewRenderer.renderUnstyledPreview(
     uri,
     PREVIEW_LONG_EDGE,
@@ -48,7 +49,10 @@ async function loadSource(
   return {
     uri,
     preview,
-    suggestedSceneId: await sceneClassifier.classifyEncodedImage(preview.bytes),
+    isReducedCopy: photo?.originalPath === null,
+    suggestedSceneId:
+      photo?.sceneId ??
+      (await sceneClassifier.classifyEncodedImage(preview.bytes)),
   };
 }
 
@@ -66,19 +70,25 @@ export function useRestyleSource(input: RestyleInput): SourceState {
   } | null>(null);
 
   useEffect(() => {
-    const temporaryUris: string[] = [];
-    const loading = loadSource(input, appCore, temporaryUris).then(
-      (source) => setResult({ input, state: { status: "ready", source } }),
-      (error: unknown) =>
-        setResult({
-          input,
-          state: { status: "rejected", reason: getRejectionReason(error) },
-        }),
-    );
-    return () => {
-      void loading.then(() =>
-        discardFiles(appCore.services.fileStore, temporaryUris),
+    let sourceUri: string | null = null;
+    const loading = resolveSourceUri(input, appCore)
+      .then((uri) => {
+        sourceUri = uri;
+        return loadSource(uri, input, appCore);
+      })
+      .then(
+        (source) => setResult({ input, state: { status: "ready", source } }),
+        (error: unknown) =>
+          setResult({
+            input,
+            state: { status: "rejected", reason: getRejectionReason(error) },
+          }),
       );
+    return () => {
+      void loading.then(async () => {
+        if ("photo" in input || sourceUri === null) return;
+        await discardFiles(appCore.services.fileStore, [sourceUri]);
+      });
     };
   }, [appCore, input]);
 

@@ -19,10 +19,10 @@ import { usePlan } from "../usePlan";
 
 function QuotaMeter({
   source,
-  remaining,
+  remainingCount,
 }: {
   source: PhotoSource;
-  remaining: number;
+  remainingCount: number;
 }): ReactNode {
   const { t } = useTranslation();
   const limit = DAILY_LIMITS[source];
@@ -30,13 +30,16 @@ function QuotaMeter({
     <View style={styles.meter}>
       <AppText variant="caption" color="secondaryOverPhoto">
         {t(source === "camera" ? "plan.capturesLeft" : "plan.importsLeft", {
-          remaining,
+          remaining: remainingCount,
           limit,
         })}
       </AppText>
       <View style={styles.meterTrack}>
         <View
-          style={[styles.meterFill, { width: `${(100 * remaining) / limit}%` }]}
+          style={[
+            styles.meterFill,
+            { width: `${(100 * remainingCount) / limit}%` },
+          ]}
         />
       </View>
     </View>
@@ -95,8 +98,14 @@ export function PlanCard(): ReactNode {
           </AppText>
         ) : (
           <View style={styles.meters}>
-            <QuotaMeter source="camera" remaining={remainingCounts.camera} />
-            <QuotaMeter source="import" remaining={remainingCounts.import} />
+            <QuotaMeter
+              source="camera"
+              remainingCount={remainingCounts.camera}
+            />
+            <QuotaMeter
+              source="import"
+              remainingCount={remainingCounts.import}
+            />
           </View>
         )}
       </LinearGradient>

@@ -2,23 +2,20 @@ import { useEffect, useState } from "react";
 
 import type { SceneId } from "../../lib/detection/scenes";
 import type { PreviewImage } from "../../lib/styling/previewRenderer";
-import { getSceneStyles, type Style } from "../../lib/styling/styles";
+import { getSceneStyles, type StyleId } from "../../lib/styling/styles";
 import { useAppCore } from "../AppCoreContext";
-import { useFailureReporter } from "../notices/useFailureReporter";
+import { useFailureHandlers } from "../notices/useFailureHandlers";
 
-type PreviewUris = Partial<Record<Style["order"], string>>;
+type PreviewUris = Partial<Record<StyleId, string>>;
 
-/**
- * Returns the URI of `unstyledPreview` in each style of `sceneId`, by style
- * order. The previous scene's image stays until its replacement is rendered.
- */
+/** Renders `unstyledPreview` in each style of `sceneId` and returns the finished URIs. */
 export function useStylePreviews(
   unstyledPreview: PreviewImage | null,
   sceneId: SceneId,
   hasWatermark: boolean,
 ): PreviewUris {
   const { previewRenderer } = useAppCore();
-  const reportFailure = useFailureReporter();
+  const createFailureHandler = useFailureHandlers();
   const [previewUris, setPreviewUris] = useState<PreviewUris>({});
 
   useEffect(() => {
@@ -31,15 +28,23 @@ export function useStylePreviews(
           hasWatermark,
         );
         if (!isCurrent) return;
-        setPreviewUris((uris) => ({ ...uris, [style.order]: uri }));
+        setPreviewUris((uris) => ({ ...uris, [style.id]: uri }));
       }
     }
     if (unstyledPreview !== null)
-      renderPreviews(unstyledPreview).catch(reportFailure("previewFailed"));
+      renderPreviews(unstyledPreview).catch(
+        createFailureHandler("previewFailed"),
+      );
     return () => {
       isCurrent = false;
     };
-  }, [hasWatermark, previewRenderer, reportFailure, sceneId, unstyledPreview]);
+  }, [
+    hasWatermark,
+    previewRenderer,
+    createFailureHandler,
+    sceneId,
+    unstyledPreview,
+  ]);
 
   return previewUris;
 }

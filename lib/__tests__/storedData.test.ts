@@ -1,4 +1,5 @@
 import { flushPromises, phone } from "../../test/testPhone";
+import { loadAppCore } from "../appCore";
 
 /** Exactly what format version 1 stores. Every later release must open it. */
 const VERSION_1_RECORDS = {
@@ -39,6 +40,7 @@ const VERSION_1_RECORDS = {
     isPro: true,
     keepsOriginal: false,
     usageDate: "2027-03-09",
+    resumeCount: 0,
     frames: [{ id: "b", createdAt: "2027-03-09T11:00:00.000Z" }],
   },
 };
@@ -91,3 +93,26 @@ it.each(Object.keys(EXPECTED_VALUES))(
     });
   },
 );
+
+describe("a failed read at launch", () => {
+  it("is repeated", async () => {
+    const services = phone.createServices();
+    jest
+      .spyOn(services.keyValueStore, "multiGet")
+      .mockRejectedValueOnce(new Error("I/O error"));
+    const { settingsStore } = await loadAppCore(services);
+    expect(settingsStore.state.getState().languageOverride).toBe("de");
+  });
+
+  it("never lets defaults replace the stored record", async () => {
+    const services = phone.createServices();
+    jest
+      .spyOn(services.keyValueStore, "multiGet")
+      .mockRejectedValue(new Error("I/O error"));
+    const { settingsStore } = await loadAppCore(services);
+    await settingsStore.updateSettings({ keepOriginals: true });
+    expect(phone.getStoredValue("scenetone/settings")).toEqual(
+      VERSION_1_RECORDS["scenetone/settings"],
+    );
+  });
+});

@@ -1,5 +1,6 @@
 import type { StoreApi } from "zustand/vanilla";
 
+import { logger } from "../logger";
 import type { KeyValueStore } from "../storage/keyValueStore";
 import { loadPersistedState } from "../storage/persistedState";
 import {
@@ -20,8 +21,14 @@ export interface EntitlementStore {
   state: StoreApi<Entitlement | null>;
   refreshEntitlement(): Promise<Entitlement>;
   restorePurchases(): Promise<Entitlement>;
-  /** While a purchase is unresolved, a second call returns the same promise. */
-  purchaseProduct(productId: ProductId): Promise<PurchaseStatus>;
+  /**
+   * `signal` cancels only until the payment sheet opens. While that sheet is open,
+   * a second call gets its result.
+   */
+  purchaseProduct(
+    productId: ProductId,
+    signal?: AbortSignal,
+  ): Promise<PurchaseStatus>;
 }
 
 export async function loadEntitlementStore(
@@ -53,21 +60,33 @@ export async function loadEntitlementStore(
   }
 
   async function runPurchase(productId: ProductId): Promise<PurchaseStatus> {
-    // After a reinstall the account may already own a plan that is not cached.
-    if ((await refreshEntitlement()).isPro) return "alreadyOwned";
     const result = await billing.purchase(productId);
     if (result.status === "purchased") await setValue(result.entitlement);
     return result.status;
   }
 
-  function purchaseProduct(productId: ProductId): Promise<PurchaseStatus> {
+  async function purchaseProduct(
+    productId: ProductId,
+    signal?: AbortSignal,
+  ): Promise<PurchaseStatus> {
+    // After a reinstall the account may already own a plan that is not cached.
+    if ((await refreshEntitlement()).isPro) return "alreadyOwned";
+    if (signal?.aborted) return "cancelled";
     activePurchase ??= runPurchase(productId).finally(() => {
       activePurchase = null;
     });
     return activePurchase;
   }
 
-  billing.addEntitlementListener(setValue);
+  billing.addEntitlementListener((entitlement) => {
+    // A "free" notification may predate a purchase, so the store is asked again.
+    const update = entitlement.isPro
+      ? setValue(entitlement)
+      : refreshEntitlement();
+    update.catch((error: unknown) =>
+      logger.info("Failed to confirm a lost entitlement", { error }),
+    );
+  });
 
   return {
     state,

@@ -9,5 +9,7 @@ export interface Capture {
   /** Temporary files, one for each frame. Whoever holds the capture owns them. */
   frameUris: string[];
   isBurst: boolean;
+  /** Set when restyling a reduced copy, which must not be kept as an original. */
+  isReducedCopy?: boolean;
   pressedAt: Date;
 }

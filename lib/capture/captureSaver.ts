@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { EntitlementStore } from "../billing/entitlementStore";
-import { getPlanStatus } from "../billing/planStatus";
+import { getPlanStatus, type PlanStatus } from "../billing/planStatus";
 import type { Photo } from "../photos/photo";
 import type { SettingsStore } from "../settings/settingsStore";
 import { discardFiles } from "../storage/discardFiles";
@@ -31,8 +31,11 @@ export interface CaptureSaver {
    * or to none if the capture is discarded.
    */
   saveCapture(capture: Capture): Promise<Photo[]>;
+  savePendingCaptureIfPro(): void;
   savePendingCaptureInFreeStyle(): void;
   discardPendingCapture(): void;
+  /** Resolves once the pending capture, if any, is queued or discarded. */
+  waitForPendingCapture(): Promise<void>;
 }
 
 interface CaptureSaverDependencies {
@@ -52,10 +55,8 @@ export function createCaptureSaver({
 }: CaptureSaverDependencies): CaptureSaver {
   const pendingCapture = createStore<PendingCapture | null>(() => null);
 
-  function hasProPlan(): boolean {
-    return (
-      getPlanStatus(entitlementStore.state.getState(), new Date()) === "pro"
-    );
+  function getCurrentPlanStatus(): PlanStatus {
+    return getPlanStatus(entitlementStore.state.getState(), new Date());
   }
 
   async function discardCapture(capture: Capture): Promise<Photo[]> {
@@ -64,15 +65,19 @@ export function createCaptureSaver({
   }
 
   function saveCapture(capture: Capture): Promise<Photo[]> {
-    const isPro = hasProPlan();
+    const planStatus = getCurrentPlanStatus();
+    const isPro = planStatus === "pro";
     const eligibility = checkSaveEligibility(
       capture,
       isPro,
       usageStore.state.getState(),
     );
     if (eligibility === "allowed") {
+      // With the original, an unverified user can restyle at full quality later.
       const keepsOriginal =
-        isPro && settingsStore.state.getState().keepOriginals;
+        planStatus !== "free" &&
+        !capture.isReducedCopy &&
+        settingsStore.state.getState().keepOriginals;
       return exportQueue.enqueueCapture(capture, { isPro, keepsOriginal });
     }
     // The Paywall already shows another photo, which a purchase must save.
@@ -99,13 +104,27 @@ export function createCaptureSaver({
     void handleCapture(pending.capture).then(pending.resolve);
   }
 
-  entitlementStore.state.subscribe(() => {
-    if (hasProPlan()) settlePendingCapture(saveCapture);
-  });
+  function savePendingCaptureIfPro(): void {
+    if (getCurrentPlanStatus() === "pro") settlePendingCapture(saveCapture);
+  }
+
+  function waitForPendingCapture(): Promise<void> {
+    if (pendingCapture.getState() === null) return Promise.resolve();
+    return new Promise((resolve) => {
+      const unsubscribe = pendingCapture.subscribe(() => {
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  entitlementStore.state.subscribe(savePendingCaptureIfPro);
 
   return {
     pendingCapture,
     saveCapture,
+    savePendingCaptureIfPro,
+    waitForPendingCapture,
     savePendingCaptureInFreeStyle: () => settlePendingCapture(saveInFreeStyle),
     discardPendingCapture: () => settlePendingCapture(discardCapture),
   };

@@ -6,17 +6,18 @@ const LOW_DISK_SPACE_BYTES = 150_000_000;
 
 export type SaveFailure = "diskFull" | "saveFailed";
 
-/** Logs `error` and names its cause by the free space, as it carries no code. */
+/** A failed write carries no error code, so only the free space tells its cause. */
+export function isDiskSpaceLow(fileStore: FileStore): boolean {
+  return fileStore.getAvailableByteCount() < LOW_DISK_SPACE_BYTES;
+}
+
+/** Also logs `error`. */
 export function classifySaveFailure(
   error: unknown,
   fileStore: FileStore,
 ): SaveFailure {
-  const availableByteCount = fileStore.getAvailableByteCount();
-  if (availableByteCount < LOW_DISK_SPACE_BYTES) {
-    logger.info("Failed to save a photo on a full disk", {
-      availableByteCount,
-      error,
-    });
+  if (isDiskSpaceLow(fileStore)) {
+    logger.info("Failed to save a photo on a full disk", { error });
     return "diskFull";
   }
   logger.error("Failed to save a photo", { error });

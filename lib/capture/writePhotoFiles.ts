@@ -12,7 +12,8 @@ import { discardFiles } from "../storage/discardFiles";
 import type { LoadedStyle } from "../styling/drawStyledImage";
 import { renderUnstyledCopy } from "../styling/renderUnstyledCopy";
 import { getStyle } from "../styling/styles";
-import { getSourcePath, type ExportJob } from "./exportJob";
+import type { ExportJob } from "./exportJob";
+import { getSourcePath } from "./jobStorage";
 
 const FREE_LONG_EDGE = 2048;
 const THUMBNAIL_LONG_EDGE = 512;

@@ -9,7 +9,11 @@ import {
   type SkSurface,
 } from "@shopify/react-native-skia";
 
-import { getCoverMatrix, type OrientedImage } from "../imaging/orientation";
+import {
+  getCoverMatrix,
+  type Matrix3,
+  type OrientedImage,
+} from "../imaging/orientation";
 
 export const CLASSIFIER_INPUT_SIDE = 224;
 
@@ -17,6 +21,9 @@ const INPUT_SIZE = {
   width: CLASSIFIER_INPUT_SIDE,
   height: CLASSIFIER_INPUT_SIDE,
 };
+
+/** The highest ratio of long edge to short edge in the training photos. */
+const MAXIMUM_ASPECT_RATIO = 3 / 2;
 
 /** The width, in source pixels, that one bilinear sample averages. */
 const BILINEAR_SAMPLE_WIDTH = 2;
@@ -33,6 +40,29 @@ export function createClassifierSurface(): SkSurface {
 }
 
 /**
+ * Returns the matrix that stretches the upright image to the square input. An
+ * image longer than `MAXIMUM_ASPECT_RATIO` is cropped to its centre first.
+ */
+function getStretchMatrix(source: OrientedImage): Matrix3 {
+  "worklet";
+  const { image, orientation } = source;
+  const aspectRatio = Math.min(
+    Math.max(image.width() / image.height(), 1 / MAXIMUM_ASPECT_RATIO),
+    MAXIMUM_ASPECT_RATIO,
+  );
+  const isSideways = orientation === "left" || orientation === "right";
+  const uprightAspectRatio = isSideways ? 1 / aspectRatio : aspectRatio;
+  const coverMatrix = getCoverMatrix(source, {
+    width: CLASSIFIER_INPUT_SIDE * uprightAspectRatio,
+    height: CLASSIFIER_INPUT_SIDE,
+  });
+  // Dividing the first row scales the output's x axis.
+  return coverMatrix.map((value, index) =>
+    index < 3 ? value / uprightAspectRatio : value,
+  );
+}
+
+/**
  * Draws the mean of a grid of sub-pixel offsets, which is a box filter. A
  * camera frame has no mipmaps, so a single bilinear draw would alias.
  */
@@ -42,7 +72,7 @@ function drawSupersampledImage(canvas: SkCanvas, source: OrientedImage): void {
   const downscaleFactor =
     Math.min(image.width(), image.height()) / CLASSIFIER_INPUT_SIDE;
   const gridSide = Math.ceil(downscaleFactor / BILINEAR_SAMPLE_WIDTH);
-  const matrix = Skia.Matrix(getCoverMatrix(source, INPUT_SIZE));
+  const matrix = Skia.Matrix(getStretchMatrix(source));
   const shader = image.makeShaderOptions(
     TileMode.Clamp,
     TileMode.Clamp,
@@ -71,7 +101,7 @@ function drawSupersampledImage(canvas: SkCanvas, source: OrientedImage): void {
   }
 }
 
-/** Returns `source`, upright and unstyled, as 224×224 RGBA bytes. */
+/** Returns `source`, upright and stretched to 224×224, as RGBA bytes. */
 export function readClassifierPixels(
   surface: SkSurface,
   source: OrientedImage,

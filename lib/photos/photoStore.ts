@@ -51,14 +51,20 @@ export function createPhotoStore({
   }));
   const runExclusively = pLimit(1);
 
+  /** Files go first, since removing a record needs free space. */
   async function finishDeletion(
     photoId: string,
     key: string | undefined,
   ): Promise<void> {
-    for (const path of Object.values(getPhotoPaths(photoId))) {
-      await fileStore.deleteFile(fileStore.resolveUri(path));
+    try {
+      await Promise.all(
+        Object.values(getPhotoPaths(photoId)).map((path) =>
+          fileStore.deleteFile(fileStore.resolveUri(path)),
+        ),
+      );
+    } finally {
+      if (key !== undefined) await keyValueStore.removeItem(key);
     }
-    if (key !== undefined) await keyValueStore.removeItem(key);
     await fileStore.deleteFile(
       fileStore.resolveUri(`${DELETION_DIRECTORY}/${photoId}`),
     );
@@ -71,6 +77,8 @@ export function createPhotoStore({
       await finishDeletion(
         photoId,
         keys.find((key) => key.endsWith(`/${photoId}`)),
+      ).catch((error: unknown) =>
+        logger.error("Failed to finish a deletion", { photoId, error }),
       );
     }
   }
@@ -111,11 +119,12 @@ export function createPhotoStore({
   }
 
   async function deletePhoto(photo: Photo): Promise<void> {
-    // The marker is empty so that deleting also works on a full disk.
-    await fileStore.writeBytes(
-      `${DELETION_DIRECTORY}/${photo.id}`,
-      new Uint8Array(),
-    );
+    // A full disk can refuse even an empty marker, and deleting must work there.
+    await fileStore
+      .writeBytes(`${DELETION_DIRECTORY}/${photo.id}`, new Uint8Array())
+      .catch((error: unknown) =>
+        logger.info("Deleting without a marker", { photoId: photo.id, error }),
+      );
     state.setState(({ photos }) => ({
       photos: photos.filter(({ id }) => id !== photo.id),
     }));

@@ -12,3 +12,13 @@ export async function discardFiles(
     logger.error("Failed to delete unreferenced files", { uris, error });
   }
 }
+
+export function discardPaths(
+  fileStore: FileStore,
+  paths: string[],
+): Promise<void> {
+  return discardFiles(
+    fileStore,
+    paths.map((path) => fileStore.resolveUri(path)),
+  );
+}

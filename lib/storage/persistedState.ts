@@ -21,18 +21,21 @@ export async function loadPersistedState<Value>(
   schema: z.ZodType<Value>,
   defaultValue: Value,
 ): Promise<PersistedState<Value>> {
-  const [initialValue = defaultValue] = await readRecords(
-    keyValueStore,
-    [key],
-    schema,
-  ).catch((error: unknown) => {
-    logger.error("Failed to read a stored record", { key, error });
-    return [];
-  });
+  const readRecord = (): Promise<Value[]> =>
+    readRecords(keyValueStore, [key], schema);
+  const storedValues = await readRecord()
+    .catch(readRecord)
+    .catch((error: unknown) => {
+      logger.error("Failed twice to read a stored record", { key, error });
+      return null;
+    });
+  const initialValue = storedValues?.at(0) ?? defaultValue;
   const state = createStore<Value>(() => initialValue);
 
   async function setValue(value: Value): Promise<boolean> {
     state.setState(value, true);
+    // The record may be intact, so a value based on the default must not replace it.
+    if (storedValues === null) return false;
     try {
       await writeRecord(keyValueStore, key, value);
       return true;

@@ -86,8 +86,12 @@ export class FakeDisk {
         writeBytes: (path, bytes) =>
           runMutation(
             () => this.files.set(resolveUri(path), bytes),
-            bytes.length > 0 ? path : undefined,
-          ),
+            path,
+          ).catch((error) => {
+            // A failed write is not atomic.
+            this.files.set(resolveUri(path), bytes.slice(0, 1));
+            throw error;
+          }),
         copyFile: (uri, path) =>
           runMutation(
             () => this.files.set(resolveUri(path), readFile(uri)),

@@ -111,6 +111,14 @@ export class FakePhone {
     return loadAppCore(this.createServices());
   }
 
+  /** Resolves once the save has finished or waits for the user. */
+  async launchAndSaveCapture(capture = this.createCapture()) {
+    const core = await this.launchCore();
+    void core.captureSaver.saveCapture(capture);
+    await jest.advanceTimersByTimeAsync(0);
+    return core;
+  }
+
   createCapture({
     frameCount = 1,
     ...overrides
@@ -193,6 +201,12 @@ export class FakePhone {
       .filter((key) => key.startsWith(PHOTO_KEY_PREFIX))
       .sort()
       .map((key) => this.getStoredValue(key));
+  }
+
+  getJobKeys() {
+    return [...this.disk.records.keys()].filter((key) =>
+      key.includes("export-job"),
+    );
   }
 
   getStoredUsage(date = formatLocalDate(new Date())) {

@@ -33,9 +33,14 @@ export function createFakeCamera(disk: FakeDisk) {
     focusAt: jest.fn<Promise<void>, Parameters<CameraSession["focusAt"]>>(
       async () => {},
     ),
-    capturePhoto: jest.fn(async (_flashMode: string): Promise<string> =>
-      disk.createTemporaryFile(fake.photoBytes),
-    ),
+    captureDurationMs: 0,
+    capturePhoto: jest.fn(async (_flashMode: string): Promise<string> => {
+      if (fake.captureDurationMs > 0)
+        await new Promise((resolve) =>
+          setTimeout(resolve, fake.captureDurationMs),
+        );
+      return disk.createTemporaryFile(fake.photoBytes);
+    }),
   };
 
   const hooks: Camera = {

@@ -25,6 +25,9 @@ it.each(["refreshEntitlement", "restorePurchases"] as const)(
     const { entitlementStore } = await phone.launchCore();
     await expect(entitlementStore[method]()).rejects.toThrow("offline");
     expect(entitlementStore.state.getState()).toEqual(expectedEntitlement);
+    expect(phone.getStoredValue("scenetone/entitlement")).toEqual(
+      expectedEntitlement,
+    );
   },
 );
 

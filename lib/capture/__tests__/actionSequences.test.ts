@@ -82,12 +82,12 @@ const ACTIONS: Record<string, (simulation: Simulation) => void> = {
     core.exportQueue.resolveFailedJobs("discard"),
 };
 
-/** About one step in five is killed, after `killDelay` mutations. */
-const MAXIMUM_KILL_DELAY = 15;
+/** About one step in five is killed, after `mutationCountBeforeKill` mutations. */
+const MAXIMUM_MUTATION_COUNT = 15;
 const stepsArbitrary = array(
   record({
     action: constantFrom(...Object.keys(ACTIONS)),
-    killDelay: integer({ min: 0, max: 80 }),
+    mutationCountBeforeKill: integer({ min: 0, max: 80 }),
   }),
   { maxLength: 40, size: "max" },
 );
@@ -101,15 +101,23 @@ it("loses no photo, names no missing file and exceeds no limit in any sequence",
       imports: INITIAL_USAGE.import,
     });
     await simulation.launchApp();
-    for (const { action, killDelay } of steps) {
-      const isKilled = killDelay <= MAXIMUM_KILL_DELAY;
-      if (isKilled) phone.disk.remainingMutationCount = killDelay;
+    for (const { action, mutationCountBeforeKill } of steps) {
+      const isKilled = mutationCountBeforeKill <= MAXIMUM_MUTATION_COUNT;
+      if (isKilled) phone.disk.remainingMutationCount = mutationCountBeforeKill;
       ACTIONS[action](simulation);
       await flushPromises();
       if (isKilled) await simulation.launchApp();
       await flushPromises();
     }
 
+    phone.disk.isFullFor = null;
+    phone.disk.deleteTemporaryFiles();
+    await simulation.launchApp();
+    await flushPromises();
+    ACTIONS.freeDiskAndRetry(simulation);
+    await flushPromises();
+
+    expect(phone.getUnreferencedUris()).toEqual([]);
     expect(
       phone
         .getStoredPhotos()

@@ -1,5 +1,6 @@
 import { AlphaType, ColorType, Skia } from "@shopify/react-native-skia";
 
+import { isolateWorklet } from "../../../test/isolateWorklet";
 import type { ImageTransform } from "../../imaging/orientation";
 import type { Size } from "../../imaging/size";
 import {
@@ -62,6 +63,42 @@ test.each([
     expect(getRedLevels(pixels)[y * CLASSIFIER_INPUT_SIDE + x]).toBe(255);
   },
 );
+
+test.each(["up", "left"] as const)(
+  "keeps the ends of a 4:3 frame with orientation %s",
+  (orientation) => {
+    const image = createGrayImage({ width: 320, height: 240 }, (x) =>
+      x < 8 ? 255 : 0,
+    );
+    const pixels = readClassifierPixels(createClassifierSurface(), {
+      image,
+      orientation,
+      isMirrored: false,
+    });
+    expect(getRedLevels(pixels)).toContain(255);
+  },
+);
+
+test("crops a panorama to its centre", () => {
+  const image = createGrayImage({ width: 1200, height: 200 }, (x) =>
+    Math.abs(x - 600) > 160 ? 255 : 0,
+  );
+  const pixels = readClassifierPixels(createClassifierSurface(), {
+    ...UPRIGHT,
+    image,
+  });
+  expect(new Set(getRedLevels(pixels))).toEqual(new Set([0]));
+});
+
+test("runs in an isolated worklet runtime", () => {
+  const image = createGrayImage({ width: 640, height: 480 }, () => 255);
+  const surface = isolateWorklet(createClassifierSurface)();
+  const pixels = isolateWorklet(readClassifierPixels)(surface, {
+    ...UPRIGHT,
+    image,
+  });
+  expect(new Set(pixels)).toEqual(new Set([255]));
+});
 
 test("averages one-pixel lines in a full camera frame without aliasing", () => {
   const image = createGrayImage({ width: 1440, height: 1920 }, (x) =>

@@ -73,7 +73,7 @@ describe("numbers", () => {
   ] as const)("uses the percent format of %s", (language, expected) => {
     const { t } = createI18n(language);
 
-    expect(t("paywall.saving", { saving: 0.46 })).toBe(expected);
+    expect(t("paywall.discount", { discount: 0.46 })).toBe(expected);
   });
 });
 

@@ -58,8 +58,10 @@ describe("10,000 photos", () => {
   });
 
   it("are not read to find the newest", async () => {
-    const { photoStore } = await phone.launchCore();
+    const { photoStore, services } = await phone.launchCore();
+    const multiGet = jest.spyOn(services.keyValueStore, "multiGet");
     await photoStore.loadNewestPhoto();
+    expect(multiGet.mock.calls.flat(2)).toHaveLength(1);
     expect(photoStore.state.getState().photos).toMatchObject([
       { id: "seeded-0" },
     ]);
@@ -93,6 +95,22 @@ describe("deletion", () => {
       ]).toEqual([]);
     },
   );
+
+  it("of an undeletable file does not keep the other photos from loading", async () => {
+    const [deletedPhoto, keptPhoto] = phone.seedPhotos(2);
+    const { photoStore, services } = await phone.launchCore();
+    jest
+      .spyOn(services.fileStore, "deleteFile")
+      .mockRejectedValue(new Error("EACCES"));
+    await expect(photoStore.deletePhoto(deletedPhoto)).rejects.toThrow(
+      "EACCES",
+    );
+    await photoStore.loadAllPhotos();
+    expect(photoStore.state.getState()).toEqual({
+      photos: [keptPhoto],
+      status: "loaded",
+    });
+  });
 
   it("works on a full disk", async () => {
     const [photo] = phone.seedPhotos(1);

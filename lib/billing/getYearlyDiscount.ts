@@ -4,7 +4,7 @@ import type { Product } from "./billing";
  * Returns the fraction that yearly saves against 12 monthly payments, rounded
  * to a whole percent, or null if it saves nothing or either product is missing.
  */
-export function getYearlySaving(products: Product[]): number | null {
+export function getYearlyDiscount(products: Product[]): number | null {
   const yearly = products.find((product) => product.id === "yearly");
   const monthly = products.find((product) => product.id === "monthly");
   if (yearly === undefined || monthly === undefined) return null;

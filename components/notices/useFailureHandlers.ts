@@ -5,7 +5,7 @@ import type { NoticeKind } from "../../lib/notices";
 import { useAppCore } from "../AppCoreContext";
 
 /** Returns a factory of rejection handlers that log the error and show a notice. */
-export function useFailureReporter(): (
+export function useFailureHandlers(): (
   kind: NoticeKind,
 ) => (error: unknown) => void {
   const { noticeStore } = useAppCore();

@@ -1,0 +1,70 @@
+import { flushPromises, phone } from "../../../test/testPhone";
+
+describe("a kill between the shutter and Saved", () => {
+  const STEP_COUNT = 12;
+
+  async function saveUntilKilled(mutationCount: number) {
+    const { captureSaver } = await phone.launchCore();
+    phone.disk.remainingMutationCount = mutationCount;
+    void captureSaver.saveCapture(phone.createCapture());
+    await flushPromises();
+    phone.disk.deleteTemporaryFiles();
+    await phone.launchCore();
+    await flushPromises();
+  }
+
+  it("is tested at every step of a save", async () => {
+    await phone.launchAndSaveCapture();
+    expect(phone.disk.mutationCount).toBeLessThanOrEqual(STEP_COUNT);
+  });
+
+  // The first three steps write the count, move the source and store the job.
+  it.each(Array.from({ length: STEP_COUNT - 2 }, (_, index) => index + 3))(
+    "after step %i gives one complete photo, counted once",
+    async (stepCount) => {
+      await saveUntilKilled(stepCount);
+      expect(phone.getStoredPhotos()).toHaveLength(1);
+      expect(phone.getStoredUsage().captures).toBe(1);
+      expect([
+        ...phone.getMissingUris(),
+        ...phone.getUnreferencedUris(),
+        ...phone.getJobKeys(),
+      ]).toEqual([]);
+    },
+  );
+
+  it("before the job is stored leaves no source file", async () => {
+    await saveUntilKilled(2);
+    expect([...phone.disk.files.keys()]).toEqual([]);
+  });
+
+  it("keeps the source of a job that no longer parses", async () => {
+    phone.disk.isFullFor = (target) => target.startsWith("photos/");
+    await phone.launchAndSaveCapture();
+    phone.disk.records.set(phone.getJobKeys()[0], "{");
+    await phone.launchCore();
+    await flushPromises();
+    expect(phone.getUnreferencedUris()).toEqual([
+      expect.stringContaining("sources/"),
+    ]);
+  });
+});
+
+it("asks the user about a job that two launches could not finish", async () => {
+  async function launchWithStalledExport() {
+    const core = await phone.launchCore();
+    core.services.exportRunner.runExport = () => new Promise(() => {});
+    await flushPromises();
+    return core;
+  }
+  void (await launchWithStalledExport()).captureSaver.saveCapture(
+    phone.createCapture(),
+  );
+  await flushPromises();
+  await launchWithStalledExport();
+  await launchWithStalledExport();
+  const { exportQueue } = await launchWithStalledExport();
+  expect(exportQueue.failedJobs.getState()).toMatchObject([
+    { failure: "saveFailed" },
+  ]);
+});
