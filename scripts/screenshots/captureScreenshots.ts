@@ -4,9 +4,9 @@ import { z } from "zod";
 
 import { LANGUAGES } from "../../lib/localization/languages";
 import { PreviewPage } from "../../test/browser/PreviewPage";
-import { STATE_TOURS } from "../../test/browser/stateTours";
+import { STATE_SCENARIOS } from "../../test/browser/stateScenarios";
 import { runWithPreview } from "../previewServer";
-import { FAULT_TOURS } from "./faultTours";
+import { FAULT_SCENARIOS } from "./faultScenarios";
 
 const OUTPUT_DIRECTORY = "output/screenshots";
 const ANIMATION_TIMEOUT_MS = 900;
@@ -35,9 +35,9 @@ async function captureVariant(
   const [width, height, colorScheme, locale] = variantSchema.parse(
     variant.split(/[x_]/),
   );
-  for (const { query, runTour } of Object.values({
-    ...STATE_TOURS,
-    ...FAULT_TOURS,
+  for (const { query, runScenario } of Object.values({
+    ...STATE_SCENARIOS,
+    ...FAULT_SCENARIOS,
   })) {
     const page = await browser.newPage({
       baseURL,
@@ -48,7 +48,7 @@ async function captureVariant(
     });
     const app = new PreviewPage(page, locale);
     await app.openApp(query);
-    await runTour(app, async (stateName) => {
+    await runScenario(app, async (stateName) => {
       // Timed in the page, so that rendering which blocks it is waited for too.
       await page.evaluate(
         (timeoutMs) => new Promise((resolve) => setTimeout(resolve, timeoutMs)),

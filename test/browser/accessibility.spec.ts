@@ -3,7 +3,7 @@ import type axe from "axe-core";
 
 import { MINIMUM_TOUCH_SIZE } from "../../lib/theme";
 import { test } from "./fixtures";
-import { STATE_TOURS } from "./stateTours";
+import { STATE_SCENARIOS } from "./stateScenarios";
 
 const CONTROL_SELECTOR = ["button", "link", "radio", "slider", "switch", "tab"]
   .map((role) => `[role=${role}]`)
@@ -39,11 +39,16 @@ function findSmallTargets(page: Page) {
     );
 }
 
-for (const [tourName, { query, runTour }] of Object.entries(STATE_TOURS)) {
-  test(`every state of "${tourName}" is accessible`, async ({ app, page }) => {
+for (const [scenarioName, { query, runScenario }] of Object.entries(
+  STATE_SCENARIOS,
+)) {
+  test(`every state of "${scenarioName}" is accessible`, async ({
+    app,
+    page,
+  }) => {
     await app.openApp(query);
     await page.addScriptTag({ path: require.resolve("axe-core/axe.min.js") });
-    await runTour(app, async (stateName) => {
+    await runScenario(app, async (stateName) => {
       expect.soft(await findSeriousViolations(page), stateName).toEqual([]);
       expect.soft(await findSmallTargets(page), stateName).toEqual([]);
     });
