@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactNode {
   const navigation = useStackNavigation();
   const createFailureHandler = useFailureHandlers();
   const settings = useStore(settingsStore.state);
-  const { isPro } = usePlan();
+  const hasPaidPlan = usePlan().status !== "free";
   const { isRestoring, restorePurchases } = useRestorePurchases();
 
   function handleManageSubscription(): void {
@@ -46,7 +46,7 @@ export function SettingsScreen(): ReactNode {
             icon="copy"
             title={t("settings.keepOriginals")}
             badge={
-              !isPro && (
+              !hasPaidPlan && (
                 <Pill
                   label={t("settings.proBadge")}
                   color="link"
@@ -56,9 +56,9 @@ export function SettingsScreen(): ReactNode {
               )
             }
             subtitle={t("settings.keepOriginalsHint")}
-            isOn={isPro && settings.keepOriginals}
+            isOn={hasPaidPlan && settings.keepOriginals}
             onChange={(keepOriginals) =>
-              isPro
+              hasPaidPlan
                 ? updateSettings({ keepOriginals })
                 : navigation.navigate("Paywall")
             }

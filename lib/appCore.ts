@@ -16,6 +16,8 @@ import {
   createSceneClassifier,
   type SceneClassifier,
 } from "./detection/sceneClassifier";
+import { DEFAULT_SCENE_ID } from "./detection/scenes";
+import { logger } from "./logger";
 import { createNoticeStore, type NoticeStore } from "./notices";
 import { createLibrarySaver, type LibrarySaver } from "./photos/librarySaver";
 import type { Photo } from "./photos/photo";
@@ -53,6 +55,13 @@ export interface AppCore {
 /** Waits for three small records only: not for the model, the store or the gallery. */
 export async function loadAppCore(services: Services): Promise<AppCore> {
   const { fileStore, keyValueStore } = services;
+  const styleLoader = createStyleLoader(services.assetReader);
+  // The first frame needs these, so they load while the screens mount.
+  styleLoader
+    .loadSceneStyles(DEFAULT_SCENE_ID)
+    .catch((error: unknown) =>
+      logger.error("Failed to preload the default styles", { error }),
+    );
   const noticeStore = createNoticeStore();
   const [settingsStore, usageStore, entitlementStore] = await Promise.all([
     loadSettingsStore(keyValueStore, noticeStore),
@@ -63,7 +72,6 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
   const librarySaver = createLibrarySaver(services, settingsStore, noticeStore);
   const photoStore = createPhotoStore(services);
   const sceneClassifier = createSceneClassifier(services.modelRuntime);
-  const styleLoader = createStyleLoader(services.assetReader);
 
   function handlePhotoSaved(photo: Photo): void {
     noticeStore.showNotice("saved");

@@ -63,8 +63,9 @@ describe("the session", () => {
     expect(phone.camera.requestPermission).toHaveBeenCalledTimes(1);
   });
 
-  it("causes no React render for a frame", async () => {
+  it("causes no React render after its first frame", async () => {
     await launchApp();
+    await advanceTime(phone.camera.frameIntervalMs);
     const { options } = phone.camera;
     await waitForDetection();
     expect(phone.camera.options).toBe(options);

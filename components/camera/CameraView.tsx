@@ -55,7 +55,7 @@ export function CameraView({
   }, [isShutterBusy, sceneSelector]);
 
   function renderThumbnail({ order, sceneId }: Style): ReactNode {
-    if (camera.usesPlainPreview)
+    if (!camera.hasLiveImages)
       return <Icon name={SCENE_ICONS[sceneId]} color="secondaryOverPhoto" />;
     return (
       <LiveImage
@@ -70,7 +70,7 @@ export function CameraView({
 
   return (
     <>
-      {!camera.usesPlainPreview && (
+      {camera.hasLiveImages && (
         <CameraBackdrop image={camera.viewfinder.backdrop} />
       )}
       <View style={styles.content}>

@@ -36,7 +36,7 @@ export function ShutterButton({
   const { burstFrameCount } = shutter;
 
   function handlePressIn(): void {
-    scale.set(withTiming(PRESSED_SCALE, { duration: 70 }));
+    scale.set(PRESSED_SCALE);
     onPressedChange(true);
   }
 

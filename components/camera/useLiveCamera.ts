@@ -33,6 +33,8 @@ export interface LiveCamera {
   /** Whether the session is running on a visible screen. */
   canCapture: boolean;
   isStarting: boolean;
+  /** Whether the backdrop and the thumbnails have images to show. */
+  hasLiveImages: boolean;
   isThrottled: boolean;
   usesPlainPreview: boolean;
   flipCamera: () => void;
@@ -56,6 +58,7 @@ export function useLiveCamera({
   const isForeground = useIsForeground();
   const [position, setPosition] = useState<CameraPosition>("back");
   const [usesPlainPreview, setUsesPlainPreview] = useState(false);
+  const [hasSample, setHasSample] = useState(false);
   const zoom = useSharedValue(1);
   const sampleCountRef = useRef(0);
   const deviceOrientation = camera.useDeviceOrientation();
@@ -63,6 +66,7 @@ export function useLiveCamera({
 
   const handleSample = useCallback(
     (classifierPixels: Uint8Array) => {
+      if (sampleCountRef.current === 0) setHasSample(true);
       sampleCountRef.current += 1;
       void sceneSelector.classifySample(classifierPixels);
     },
@@ -125,6 +129,7 @@ export function useLiveCamera({
     viewfinder,
     zoom,
     canCapture,
+    hasLiveImages: hasSample && !usesPlainPreview,
     isStarting: isFocused && !session.isRunning,
     isThrottled,
     usesPlainPreview,

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from "react";
 
 import type { ViewfinderSettings } from "../../lib/camera/drawViewfinderFrame";
 import type { Orientation } from "../../lib/imaging/orientation";
-import { getSceneStyles, type Style } from "../../lib/styling/styles";
+import type { Style } from "../../lib/styling/styles";
 import { useAppCore } from "../AppCoreContext";
 import { useFailureHandlers } from "../notices/useFailureHandlers";
 import { usePlan } from "../usePlan";
@@ -22,9 +22,7 @@ export function useViewfinderSettings(
 
   useEffect(() => {
     let isCurrent = true;
-    Promise.all(
-      getSceneStyles(style.sceneId).map(({ id }) => styleLoader.loadStyle(id)),
-    ).then((thumbnailStyles) => {
+    styleLoader.loadSceneStyles(style.sceneId).then((thumbnailStyles) => {
       if (isCurrent)
         setLoadedStyles({
           style: thumbnailStyles[style.order - 1],

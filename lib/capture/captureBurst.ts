@@ -11,10 +11,10 @@ interface BurstOptions {
 }
 
 /** Resolves early on abort, since Android runs no timers in the background. */
-function waitForNextFrame(signal: AbortSignal): Promise<unknown> {
+function waitUntil(time: number, signal: AbortSignal): Promise<unknown> {
   if (signal.aborted) return Promise.resolve();
   return new Promise((resolve) => {
-    setTimeout(resolve, FRAME_INTERVAL_MS);
+    setTimeout(resolve, Math.max(0, time - performance.now()));
     signal.addEventListener("abort", resolve);
   });
 }
@@ -29,12 +29,13 @@ export async function captureBurst({
   onFrameCaptured,
 }: BurstOptions): Promise<string[]> {
   const frameUris: string[] = [];
+  const startTime = performance.now();
   try {
     do {
-      const interval = waitForNextFrame(signal);
       frameUris.push(await capturePhoto());
       onFrameCaptured(frameUris.length);
-      await interval;
+      // Times count from the start, so that late timers do not add up.
+      await waitUntil(startTime + frameUris.length * FRAME_INTERVAL_MS, signal);
     } while (frameUris.length < MAXIMUM_BURST_FRAME_COUNT && !signal.aborted);
   } catch (error) {
     if (frameUris.length === 0) throw error;

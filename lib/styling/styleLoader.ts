@@ -5,14 +5,16 @@ import {
   type SkImage,
 } from "@shopify/react-native-skia";
 
+import type { SceneId } from "../detection/scenes";
 import type { AssetReader } from "../services";
 import type { LoadedStyle } from "./drawStyledImage";
 import { LUT_ASSETS } from "./lutAssets";
-import { getStyle, type StyleId } from "./styles";
+import { getSceneStyles, getStyle, type StyleId } from "./styles";
 
 export interface StyleLoader {
   /** Decodes the style's LUT on first use and keeps it (144 kB a style). */
   loadStyle(styleId: StyleId): Promise<LoadedStyle>;
+  loadSceneStyles(sceneId: SceneId): Promise<LoadedStyle[]>;
 }
 
 /** Skia would otherwise defer decoding to the first draw, on the UI thread. */
@@ -36,21 +38,29 @@ function decodeEagerly(pngBytes: Uint8Array): SkImage | null {
 }
 
 export function createStyleLoader(assetReader: AssetReader): StyleLoader {
-  const loadedStyles = new Map<StyleId, LoadedStyle>();
+  const stylesById = new Map<StyleId, Promise<LoadedStyle>>();
 
-  async function loadStyle(styleId: StyleId): Promise<LoadedStyle> {
-    const cachedStyle = loadedStyles.get(styleId);
-    if (cachedStyle !== undefined) return cachedStyle;
+  async function readStyle(styleId: StyleId): Promise<LoadedStyle> {
     const lut = decodeEagerly(
       await assetReader.readAssetBytes(LUT_ASSETS[styleId]),
     );
     if (lut === null)
       throw new Error(`Failed to decode the LUT of styleId "${styleId}"`);
     const { contrast, grain, vignette } = getStyle(styleId);
-    const style = { id: styleId, contrast, grain, vignette, lut };
-    loadedStyles.set(styleId, style);
+    return { id: styleId, contrast, grain, vignette, lut };
+  }
+
+  function loadStyle(styleId: StyleId): Promise<LoadedStyle> {
+    const style = stylesById.get(styleId) ?? readStyle(styleId);
+    stylesById.set(styleId, style);
+    // The caller gets the rejection, and the next call tries again.
+    style.catch(() => stylesById.delete(styleId));
     return style;
   }
 
-  return { loadStyle };
+  return {
+    loadStyle,
+    loadSceneStyles: (sceneId) =>
+      Promise.all(getSceneStyles(sceneId).map(({ id }) => loadStyle(id))),
+  };
 }
