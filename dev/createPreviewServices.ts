@@ -2,11 +2,11 @@ import { loadLiteRt } from "@litertjs/core";
 import type { SkImage, SkSurface } from "@shopify/react-native-skia";
 import { Asset } from "expo-asset";
 
-import { imageConverter } from "../adapters/imageConverter";
 import sceneClassifierAsset from "../assets/models/scene-classifier.tflite";
 import type { SceneModel } from "../lib/detection/modelRuntime";
 import type { Services } from "../lib/services";
 import { BILLING_MODES, createFakeBilling } from "./billing.fake";
+import { createBrowserImageConverter } from "./browserImages";
 import { browserKeyValueStore, loadBrowserFileStore } from "./browserStorage";
 import { createInlineExportRunner } from "./inlineExportRunner";
 import { compileLiteRtModel } from "./liteRtModel";
@@ -76,7 +76,7 @@ export async function createPreviewServices(): Promise<Services> {
     },
     exportRunner: createInlineExportRunner(),
     fileStore,
-    imageConverter,
+    imageConverter: createBrowserImageConverter(fileStore),
     imagePicker: {
       async pickImage() {
         const file = await chooseFile();

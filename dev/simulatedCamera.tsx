@@ -83,9 +83,10 @@ export function createSimulatedCamera(fileStore: BrowserFileStore): Camera {
         ) : null,
       async capturePhoto() {
         performance.mark("capture");
-        const photo = await (
-          await loadingSensor
-        ).capturePhoto(zoom.get(), isMirrored);
+        const photo = (await loadingSensor).capturePhoto(
+          zoom.get(),
+          isMirrored,
+        );
         return fileStore.createTemporaryFile(photo);
       },
       focusAt: async () => undefined,

@@ -6,6 +6,7 @@ import {
 } from "@shopify/react-native-skia";
 
 import type { Size } from "../lib/imaging/size";
+import { createCanvasContext, encodeJpeg, loadBitmap } from "./browserImages";
 import { getSampleUri } from "./samplePhotos";
 
 const PHOTO_SIZE: Size = { width: 3024, height: 4032 };
@@ -21,16 +22,13 @@ const DRIFT = 0.012;
 export interface SimulatedSensor {
   /** Returns an image that needs a clockwise quarter turn. The caller disposes it. */
   readFrame(zoom: number): SkImage;
-  capturePhoto(zoom: number, isMirrored: boolean): Promise<Blob>;
+  capturePhoto(zoom: number, isMirrored: boolean): Blob;
 }
 
 async function loadSubject(
   sampleName: string,
 ): Promise<ImageBitmap | HTMLVideoElement> {
-  if (sampleName !== "webcam")
-    return createImageBitmap(
-      await (await fetch(getSampleUri(sampleName))).blob(),
-    );
+  if (sampleName !== "webcam") return loadBitmap(getSampleUri(sampleName));
   const video = document.createElement("video");
   video.muted = true;
   video.srcObject = await navigator.mediaDevices.getUserMedia({ video: true });
@@ -41,26 +39,17 @@ async function loadSubject(
   });
 }
 
-function createContext({
-  width,
-  height,
-}: Size): OffscreenCanvasRenderingContext2D {
-  return new OffscreenCanvas(width, height).getContext("2d", {
-    willReadFrequently: true,
-  })!;
-}
-
 export async function loadSimulatedSensor(
   sampleName: string,
 ): Promise<SimulatedSensor> {
   const subject = await loadSubject(sampleName);
-  const frameContext = createContext(FRAME_SIZE);
+  const frameContext = createCanvasContext(FRAME_SIZE);
   // Encoding 12 MP is too slow for a burst here, so a still subject is encoded once.
-  const encodedPhotos = new Map<string, Promise<Blob>>();
+  const encodedPhotos = new Map<string, Blob>();
 
   /** Draws the upright 3:4 view, which `transform` turns about the canvas's center. */
   function drawSubject(
-    context: OffscreenCanvasRenderingContext2D,
+    context: CanvasRenderingContext2D,
     transform: DOMMatrix,
     zoom: number,
   ): void {
@@ -83,10 +72,10 @@ export async function loadSimulatedSensor(
     context.drawImage(subject, -subject.width / 2, -subject.height / 2);
   }
 
-  function encodePhoto(zoom: number, isMirrored: boolean): Promise<Blob> {
-    const context = createContext(PHOTO_SIZE);
+  function encodePhoto(zoom: number, isMirrored: boolean): Blob {
+    const context = createCanvasContext(PHOTO_SIZE);
     drawSubject(context, new DOMMatrix().scale(isMirrored ? -1 : 1, 1), zoom);
-    return context.canvas.convertToBlob({ type: "image/jpeg", quality: 0.92 });
+    return encodeJpeg(context, 0.92);
   }
 
   return {
