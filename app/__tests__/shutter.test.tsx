@@ -22,6 +22,14 @@ describe("a single shot", () => {
     expect(announce).toHaveBeenCalledWith("Saved");
   });
 
+  it("marks the gallery thumbnail busy while it is exported", async () => {
+    const services = phone.createServices();
+    services.exportRunner.runExport = () => new Promise(() => {});
+    await launchApp(services);
+    await pressControl("Shutter");
+    expect(getButton("Latest photo")).toBeBusy();
+  });
+
   it("gives one photo and one Paywall for a double tap at 9 captures", async () => {
     phone.seedUsage({ captures: 9 });
     await launchApp();

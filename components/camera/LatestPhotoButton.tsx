@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { FIXED_COLORS, RADIUS } from "../../lib/theme";
@@ -9,12 +9,14 @@ import { useAppCore } from "../AppCoreContext";
 import { useStackNavigation } from "../routes";
 import { Icon } from "../ui/Icon";
 import { PopIn } from "../ui/PopIn";
+import { Spinner } from "../ui/Spinner";
 import { Touchable } from "../ui/Touchable";
 
 export function LatestPhotoButton(): ReactNode {
   const { t } = useTranslation();
-  const { photoStore, services } = useAppCore();
+  const { exportQueue, photoStore, services } = useAppCore();
   const navigation = useStackNavigation();
+  const isSaving = useStore(exportQueue.activeJobCount) > 0;
   const photo = useStore(photoStore.state, ({ photos }) => photos.at(0));
 
   function handlePress(): void {
@@ -25,11 +27,12 @@ export function LatestPhotoButton(): ReactNode {
   return (
     <Touchable
       aria-label={t("camera.latestPhoto")}
+      aria-busy={isSaving}
       style={styles.button}
       onPress={handlePress}
     >
       {photo === undefined ? (
-        <Icon name="images-outline" color="secondaryOverPhoto" />
+        !isSaving && <Icon name="images-outline" color="secondaryOverPhoto" />
       ) : (
         <PopIn
           key={photo.id}
@@ -43,6 +46,11 @@ export function LatestPhotoButton(): ReactNode {
             style={StyleSheet.absoluteFill}
           />
         </PopIn>
+      )}
+      {isSaving && (
+        <View style={[StyleSheet.absoluteFill, styles.progress]}>
+          <Spinner color="white" />
+        </View>
       )}
     </Touchable>
   );
@@ -58,4 +66,5 @@ const styles = StyleSheet.create({
     borderColor: FIXED_COLORS.outlineOverPhoto,
     backgroundColor: FIXED_COLORS.faintWhite,
   },
+  progress: { justifyContent: "center", backgroundColor: FIXED_COLORS.scrim },
 });

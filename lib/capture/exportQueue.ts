@@ -27,6 +27,8 @@ interface FailedJob {
 }
 
 export interface ExportQueue {
+  /** The number of jobs that are saving or queued to save. */
+  activeJobCount: StoreApi<number>;
   /** The jobs that wait for `resolveFailedJobs`. */
   failedJobs: StoreApi<FailedJob[]>;
   /**
@@ -51,6 +53,7 @@ export function createExportQueue({
 }: ExportQueueDependencies): ExportQueue {
   const dependencies = { ...attemptDependencies, runExclusively: pLimit(1) };
   const { services } = dependencies;
+  const activeJobCount = createStore(() => 0);
   const failedJobs = createStore<FailedJob[]>(() => []);
   const recovery = recoverStoredJobs(services).catch((error: unknown) => {
     logger.error("Failed to read the stored export jobs", { error });
@@ -69,6 +72,15 @@ export function createExportQueue({
     });
   }
 
+  async function runAttempt(
+    progress: JobProgress,
+  ): Promise<SaveFailure | null> {
+    activeJobCount.setState((count) => count + 1);
+    const failure = await attemptJob(progress, dependencies);
+    activeJobCount.setState((count) => count - 1);
+    return failure;
+  }
+
   async function runJob(progress: JobProgress): Promise<Photo[]> {
     const { job, unsavedFrames } = progress;
     // Recovery would take the files of a half-stored job for orphans.
@@ -76,13 +88,13 @@ export function createExportQueue({
     let failure =
       job.resumeCount > MAXIMUM_RESUME_COUNT
         ? "saveFailed"
-        : await attemptJob(progress, dependencies);
+        : await runAttempt(progress);
     while (
       failure !== null &&
       (await waitForResolution(failure, unsavedFrames.size)) === "retry"
     ) {
       usageStore.rewriteCounts();
-      failure = await attemptJob(progress, dependencies);
+      failure = await runAttempt(progress);
     }
     await removeJob(progress, services);
     const hasSavedNothing = unsavedFrames.size === job.frames.length;
@@ -108,5 +120,5 @@ export function createExportQueue({
 
   void recovery.then((jobs) => jobs.forEach(runJob));
 
-  return { failedJobs, enqueueCapture, resolveFailedJobs };
+  return { activeJobCount, failedJobs, enqueueCapture, resolveFailedJobs };
 }
