@@ -29,12 +29,11 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   globalSetup: "<rootDir>/test/jest/globalSetup.js",
+  maxWorkers: "100%",
   testTimeout: 60_000,
   projects: [
     createProject("ios", ["<rootDir>/**/*.test.ts?(x)"]),
-    // lib/ and scripts/ contain no platform branch, so they run once.
-    createProject("android", [
-      "<rootDir>/(adapters|app|components|test)/**/*.test.ts?(x)",
-    ]),
+    // Only adapters/ branches on the platform; test/ runs the whole app on it.
+    createProject("android", ["<rootDir>/(adapters|test)/**/*.test.ts?(x)"]),
   ],
 };

@@ -9,6 +9,7 @@ export default defineConfig({
   testMatch: "*.spec.ts",
   outputDir: "output/browser-tests",
   fullyParallel: true,
+  workers: 2,
   // The first test waits for Metro to build the bundle.
   timeout: 240_000,
   expect: { timeout: 30_000 },
