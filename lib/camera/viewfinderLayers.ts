@@ -10,7 +10,7 @@ import { runWithDisposal } from "../styling/disposal";
 import { drawStyledImage, type LoadedStyle } from "../styling/drawStyledImage";
 import { drawWatermark } from "../styling/watermark";
 import type { SurfaceOutput } from "./surfaceOutput";
-import { THUMBNAIL_SIDE, type ViewfinderState } from "./viewfinderState";
+import type { ViewfinderState } from "./viewfinderState";
 
 const CROSS_FADE_MS = 250;
 const BACKDROP_BLUR_SIGMA = 4;
@@ -75,7 +75,8 @@ export function drawThumbnails(
 ): void {
   "worklet";
   const canvas = state.thumbnails.surface.getCanvas();
-  const outputSize = { width: THUMBNAIL_SIDE, height: THUMBNAIL_SIDE };
+  const side = state.thumbnails.size.height;
+  const outputSize = { width: side, height: side };
   const imageMatrix = getCoverMatrix(frame, outputSize);
   canvas.save();
   try {
@@ -88,7 +89,7 @@ export function drawThumbnails(
         style,
         grainSeed: 0,
       });
-      canvas.translate(THUMBNAIL_SIDE, 0);
+      canvas.translate(side, 0);
     }
   } finally {
     canvas.restore();

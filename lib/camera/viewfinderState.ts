@@ -12,9 +12,10 @@ import {
 
 const BACKDROP_SIZE: Size = { width: 48, height: 64 };
 
-/** The three thumbnails are squares of this side, in one row of one image. */
-export const THUMBNAIL_SIDE = 168;
+/** The thumbnails are squares in one row of one image. */
 export const THUMBNAIL_COUNT = 3;
+/** About twice their size on screen, which averages out aliasing. */
+const THUMBNAIL_SIDE_PER_FRAME_WIDTH = 0.29;
 
 /** Mutable, and usable only on the thread that created it. Times are in ms. */
 export interface ViewfinderState {
@@ -30,13 +31,16 @@ export interface ViewfinderState {
 
 export function createViewfinderState(frameSize: Size): ViewfinderState {
   "worklet";
+  const thumbnailSide = Math.ceil(
+    frameSize.width * THUMBNAIL_SIDE_PER_FRAME_WIDTH,
+  );
   return {
     effect: compileStyleEffect(),
     frame: createSurfaceOutput(frameSize),
     backdrop: createSurfaceOutput(BACKDROP_SIZE),
     thumbnails: createSurfaceOutput({
-      width: THUMBNAIL_SIDE * THUMBNAIL_COUNT,
-      height: THUMBNAIL_SIDE,
+      width: thumbnailSide * THUMBNAIL_COUNT,
+      height: thumbnailSide,
     }),
     classifierSurface: createClassifierSurface(),
     crossFade: null,

@@ -173,8 +173,10 @@ describe("a sample", () => {
         thumbnailStyles: [BLACK_STYLE, GRAY_STYLE, IDENTITY_STYLE],
       })!.sample!.thumbnails,
     );
-    const greenLevels = [1, 169, 337].map(
-      (x) => Math.round(getPixel(thumbnails, x, 1)[1] / 10) * 10,
+    const greenLevels = [0, 1, 2].map(
+      (index) =>
+        Math.round(getPixel(thumbnails, index * thumbnails.height, 0)[1] / 10) *
+        10,
     );
     expect(greenLevels).toEqual([0, 200, TOP_LEFT[1]]);
   });
