@@ -1,61 +1,65 @@
-import sharp from "sharp";
+import sharp, { type Region, type Sharp } from "sharp";
 
 import { CLASSIFIER_INPUT_SIDE as SIDE } from "../../../lib/detection/classifierInput";
-import { createMotionBlurKernel, getExposureGain } from "../degradation";
+import type { Size } from "../../../lib/imaging/size";
+import { applyExposure, applyMotionBlur } from "../degradation";
 import type { Random } from "../random";
 
-/** Returns the photo as 224×224 RGB bytes, framed as the app frames it. */
-export function readPlainView(filePath: string): Promise<Uint8Array> {
-  return sharp(filePath).resize(SIDE, SIDE).raw().toBuffer();
-}
+const CROP_COUNT = 4;
 
-/** Returns a random crop with random colour, exposure and motion blur. */
-export async function readAugmentedView(
-  filePath: string,
-  random: Random,
-): Promise<Uint8Array> {
-  const { sampleUniform, sampleBoolean } = random;
-  const { width, height } = await sharp(filePath).metadata();
-  const cropSide = Math.round(Math.min(width, height) * sampleUniform(0.65, 1));
-  return sharp(filePath)
-    .extract({
-      left: Math.floor(sampleUniform(0, width - cropSide)),
-      top: Math.floor(sampleUniform(0, height - cropSide)),
-      width: cropSide,
-      height: cropSide,
-    })
-    .resize(SIDE, SIDE)
-    .flop(sampleBoolean(0.5))
-    .modulate({
-      saturation: sampleUniform(0.7, 1.4),
-      hue: Math.round(sampleUniform(-12, 12)),
-    })
-    .convolve(
-      createMotionBlurKernel(
-        Math.round(sampleUniform(1, 13)),
-        sampleUniform(0, Math.PI),
-      ),
-    )
-    .linear(getExposureGain(sampleUniform(-1.25, 0.5)))
+/** Stretches the whole image to 224×224 RGB bytes, as the app does. */
+function renderView(pipeline: Sharp): Promise<Uint8Array> {
+  return pipeline
+    .resize(SIDE, SIDE, { fit: "fill", kernel: "linear" })
     .raw()
     .toBuffer();
 }
 
-/** Returns a noisy gradient, as a covered lens or a blank wall produces. */
-export function createBlankFrame({ sampleUniform }: Random): Uint8Array {
-  const brightness = 255 * sampleUniform(0, 1) ** 2;
-  const color = [0, 1, 2].map(() => brightness * sampleUniform(0.75, 1.15));
-  const slopeX = sampleUniform(-0.4, 0.4);
-  const slopeY = sampleUniform(-0.4, 0.4);
-  const noiseAmplitude = sampleUniform(0, 8);
-  const bytes = new Uint8ClampedArray(SIDE * SIDE * 3).map((_, index) => {
-    const pixelIndex = Math.floor(index / 3);
-    const x = (pixelIndex % SIDE) / SIDE - 0.5;
-    const y = Math.floor(pixelIndex / SIDE) / SIDE - 0.5;
-    return (
-      color[index % 3] * (1 + slopeX * x + slopeY * y) +
-      sampleUniform(-noiseAmplitude, noiseAmplitude)
-    );
-  });
-  return new Uint8Array(bytes.buffer);
+/** Zooms in, and shortens the long edge further to vary the aspect ratio. */
+function sampleCrop(size: Size, { sampleUniform }: Random): Region {
+  const shortFraction = sampleUniform(0.7, 1);
+  const longFraction = shortFraction * sampleUniform(0.7, 1);
+  const [widthFraction, heightFraction] =
+    size.width > size.height
+      ? [longFraction, shortFraction]
+      : [shortFraction, longFraction];
+  const width = Math.round(size.width * widthFraction);
+  const height = Math.round(size.height * heightFraction);
+  const left = Math.floor(sampleUniform(0, size.width - width));
+  const top = Math.floor(sampleUniform(0, size.height - height));
+  return { left, top, width, height };
+}
+
+function degradeView(
+  rgbBytes: Uint8Array,
+  { sampleUniform, sampleBoolean }: Random,
+): Uint8Array {
+  const blurLength = Math.round(sampleUniform(1, 13));
+  // A pan blurs horizontally, and hand shake in any direction.
+  const blurAngle = sampleBoolean(0.5) ? 0 : sampleUniform(0, Math.PI);
+  const blurredBytes = applyMotionBlur(rgbBytes, blurLength, blurAngle);
+  return applyExposure(blurredBytes, sampleUniform(-1.25, 0.5));
+}
+
+export function readOriginalView(filePath: string): Promise<Uint8Array> {
+  return renderView(sharp(filePath).autoOrient());
+}
+
+/** Returns the mirror image, and random crops with blur and exposure changes. */
+export async function readAugmentedViews(
+  filePath: string,
+  random: Random,
+): Promise<Uint8Array[]> {
+  const { data, info } = await sharp(filePath)
+    .autoOrient()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const views = [await renderView(sharp(data, { raw: info }).flop())];
+  for (let index = 0; index < CROP_COUNT; index++) {
+    const crop = sharp(data, { raw: info })
+      .extract(sampleCrop(info, random))
+      .flop(random.sampleBoolean(0.5));
+    views.push(degradeView(await renderView(crop), random));
+  }
+  return views;
 }

@@ -55,7 +55,7 @@ function readSourceModel(): Buffer {
 }
 
 /** Decodes a finite IEEE 754 half-precision value. */
-export function decodeFloat16(bits: number): number {
+function decodeFloat16(bits: number): number {
   const sign = bits & 0x8000 ? -1 : 1;
   const exponent = (bits >> 10) & 0x1f;
   const fraction = (bits & 0x3ff) / 0x400;

@@ -23,7 +23,7 @@ export type LayerOutputs = Record<string, GraphTensor>;
 type TensorFormat = Pick<GraphTensor, "type" | "quantization">;
 
 /** The side to which the graph resizes its input before the first layer. */
-const WORKING_SIDE = 160;
+const WORKING_SIDE = 176;
 
 /** Maps the bytes 0 to 255 to the range −1 to 1 that the backbone expects. */
 const INPUT_QUANTIZATION = { scales: [1 / 128], zeroPoint: 128 };

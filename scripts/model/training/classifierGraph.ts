@@ -4,17 +4,7 @@ import {
   createInt32Constant,
   type GraphTensor,
 } from "../tflite/graph";
-import type { LayerOutputs } from "./backboneGraph";
-import type { LinearLayer } from "./softmaxRegression";
-
-const POOLED_LAYER_NAMES = [
-  "expanded_conv_3/depthwise",
-  "expanded_conv_6/depthwise",
-  "expanded_conv_10/depthwise",
-  "expanded_conv_12/depthwise",
-  "expanded_conv_13/expand",
-  "expanded_conv_14/depthwise",
-];
+import type { LinearLayer } from "./trainHead";
 
 const SPATIAL_AXES = createInt32Constant("spatial_axes", [1, 2]);
 
@@ -33,11 +23,9 @@ function buildMeanPooling(input: GraphTensor): GraphTensor {
   };
 }
 
-/** Pools early, middle and late layers into one feature vector. */
-export function buildFeatures(layerOutputs: LayerOutputs): GraphTensor {
-  const inputs = POOLED_LAYER_NAMES.map((name) =>
-    buildMeanPooling(layerOutputs[name]),
-  );
+/** Concatenates the spatial mean of every channel of `layerOutputs`. */
+export function buildFeatures(layerOutputs: GraphTensor[]): GraphTensor {
+  const inputs = layerOutputs.map(buildMeanPooling);
   return {
     name: "features",
     type: "float32",
@@ -55,7 +43,7 @@ export function buildProbabilities(
   const weights = createFloat32Constant(
     "head/weights",
     [classCount, features.shape[1]],
-    head.weights.flat(),
+    head.weights.flatMap((row) => [...row]),
   );
   const biases = createFloat32Constant(
     "head/biases",

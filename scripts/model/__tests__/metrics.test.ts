@@ -1,0 +1,46 @@
+import { SCENE_IDS } from "../../../lib/detection/scenes";
+import {
+  computeMetrics,
+  formatConfusionMatrix,
+  type LabelledPrediction,
+} from "../metrics";
+
+const CORRECT_PREDICTIONS: LabelledPrediction[] = SCENE_IDS.map((sceneId) => ({
+  sceneId,
+  expectedSceneId: sceneId,
+  confidence: 0.9,
+}));
+const FOOD_AS_PET: LabelledPrediction = {
+  sceneId: "pet",
+  expectedSceneId: "food",
+  confidence: 0.9,
+};
+
+test("macro recall weights scenes equally, whatever their photo counts", () => {
+  const metrics = computeMetrics([...CORRECT_PREDICTIONS, FOOD_AS_PET]);
+  expect(metrics.macroRecall).toBe(7.5 / 8);
+});
+
+test("a confident error lowers the precision, not the confident rate", () => {
+  const metrics = computeMetrics([...CORRECT_PREDICTIONS, FOOD_AS_PET]);
+  expect(metrics).toMatchObject({
+    confidentRate: 1,
+    confidentPrecision: 7.5 / 8,
+  });
+});
+
+test("an error below 0.6 lowers the confident rate, not the precision", () => {
+  const metrics = computeMetrics([
+    ...CORRECT_PREDICTIONS,
+    { ...FOOD_AS_PET, confidence: 0.5 },
+  ]);
+  expect(metrics).toMatchObject({
+    confidentRate: 7.5 / 8,
+    confidentPrecision: 1,
+  });
+});
+
+test("the confusion matrix counts an error in the expected scene's row", () => {
+  const matrix = formatConfusionMatrix([...CORRECT_PREDICTIONS, FOOD_AS_PET]);
+  expect(matrix.replace(/ +/g, " ")).toContain("food 0 1 0 0 1 0 0 0 50.0%");
+});
