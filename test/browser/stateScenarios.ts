@@ -76,7 +76,7 @@ export const STATE_SCENARIOS: Record<string, StateScenario> = {
       await app.waitForText(t("restyle.rejectedTitle"));
       await onStateReached("restyle-rejected");
       await app.pressButton(t("common.close"));
-      await app.importFile(getSamplePath("travel-2"));
+      await app.importFile(getSamplePath("travel-3"));
       await app.waitForText(t("comparison.after"));
       await onStateReached("restyle");
       await app.pressButton(t("common.save"));
@@ -97,6 +97,7 @@ export const STATE_SCENARIOS: Record<string, StateScenario> = {
       const { t } = app;
       await app.importFile(getSamplePath("travel-3"));
       await app.selectStyle("postcard");
+      await onStateReached("restyle-paid");
       await app.pressButton(t("common.save"));
       await app.waitForText(t("detail.today"));
       await onStateReached("detail");
