@@ -8,18 +8,29 @@ import { USAGE_KEY } from "../lib/usage/usageStore";
 import type { FakeBilling } from "./billing.fake";
 import { setItems } from "./browserStorage";
 import { getParameter } from "./previewParameters";
-import { getSampleUri, SAMPLE_NAMES } from "./samplePhotos";
+import { getSampleUri } from "./samplePhotos";
 
 const HOUR_MS = 60 * 60 * 1000;
 const LAPSED_CACHE_AGE_MS = 8 * 24 * HOUR_MS;
 const NEWEST_SEEDED_TIME = Date.UTC(2026, 11, 24, 18, 42);
-/** Coprime with the sample count, so that neighboring photos differ in scene. */
-const SAMPLE_STRIDE = 8;
+/** Without the portraits, since the Gallery appears in the README. */
+const SEEDED_SAMPLE_NAMES = [
+  "travel-1",
+  "food-3",
+  "pet-3",
+  "event-1",
+  "night-1",
+  "street-1",
+  "food-1",
+  "pet-1",
+  "travel-2",
+  "general-1",
+  "night-2",
+];
 
 /** A seeded photo names a sample as it is, so its two sides look the same. */
 function createSeededPhoto(index: number): Photo {
-  const sampleName =
-    SAMPLE_NAMES[(18 + index * SAMPLE_STRIDE) % SAMPLE_NAMES.length];
+  const sampleName = SEEDED_SAMPLE_NAMES[index % SEEDED_SAMPLE_NAMES.length];
   const sceneId = sampleName.split("-")[0] as SceneId;
   const uri = getSampleUri(sampleName);
   return {
