@@ -159,3 +159,11 @@ it("saves the frames after one that fails to decode", async () => {
     { unsavedFrameCount: 1 },
   ]);
 });
+
+it("orders the photos of a burst as they were captured", async () => {
+  const { captureSaver } = await phone.launchCore();
+  const photos = await captureSaver.saveCapture(
+    phone.createCapture({ frameCount: 3 }),
+  );
+  expect(phone.getStoredPhotos()).toEqual(photos);
+});

@@ -1,4 +1,5 @@
 import { flushPromises, phone } from "../../../test/testPhone";
+import { loadAppCore } from "../../appCore";
 
 describe("a kill between the shutter and Saved", () => {
   const STEP_COUNT = 12;
@@ -67,4 +68,18 @@ it("asks the user about a job that two launches could not finish", async () => {
   expect(exportQueue.failedJobs.getState()).toMatchObject([
     { failure: "saveFailed" },
   ]);
+});
+
+it("does not take a capture made during a slow recovery for an earlier job", async () => {
+  const services = phone.createServices();
+  const { listPaths } = services.fileStore;
+  services.fileStore.listPaths = async (directoryPath) => {
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return listPaths(directoryPath);
+  };
+  phone.disk.isFullFor = (target) => target.startsWith("photos/");
+  const { captureSaver, exportQueue } = await loadAppCore(services);
+  void captureSaver.saveCapture(phone.createCapture());
+  await jest.advanceTimersByTimeAsync(100);
+  expect(exportQueue.failedJobs.getState()).toHaveLength(1);
 });
