@@ -57,7 +57,8 @@ export function CameraStatusRow({ camera }: { camera: LiveCamera }): ReactNode {
   const { isPro, remainingCounts } = usePlan();
   const count = remainingCounts.camera;
   return (
-    <View style={styles.row}>
+    // The watermark is always on the right, so the counter stays on the left.
+    <View style={[styles.row, { direction: "ltr" }]}>
       <View style={styles.side}>
         {!isPro && (
           <Pill
