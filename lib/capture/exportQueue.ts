@@ -91,6 +91,7 @@ export function createExportQueue({
         : await runAttempt(progress);
     while (
       failure !== null &&
+      unsavedFrames.size > 0 &&
       (await waitForResolution(failure, unsavedFrames.size)) === "retry"
     ) {
       usageStore.rewriteCounts();

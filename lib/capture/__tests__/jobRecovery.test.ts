@@ -83,3 +83,15 @@ it("does not take a capture made during a slow recovery for an earlier job", asy
   await jest.advanceTimersByTimeAsync(100);
   expect(exportQueue.failedJobs.getState()).toHaveLength(1);
 });
+
+it("reports no failure on a full disk for a job whose frames are all saved", async () => {
+  const { captureSaver, services } = await phone.launchCore();
+  jest
+    .spyOn(services.keyValueStore, "removeItem")
+    .mockRejectedValue(new Error("ENOSPC"));
+  await captureSaver.saveCapture(phone.createCapture());
+  phone.disk.isFullFor = () => true;
+  const { exportQueue } = await phone.launchCore();
+  await flushPromises();
+  expect(exportQueue.failedJobs.getState()).toEqual([]);
+});
