@@ -1,11 +1,7 @@
-import {
-  AlphaType,
-  ColorType,
-  Skia,
-  type SkImage,
-} from "@shopify/react-native-skia";
+import type { SkImage } from "@shopify/react-native-skia";
 
 import type { Size } from "../lib/imaging/size";
+import { createOpaqueImage } from "../lib/imaging/skiaFactories";
 import { createCanvasContext, encodeJpeg, loadBitmap } from "./browserImages";
 import { getSampleUri } from "./samplePhotos";
 
@@ -87,16 +83,7 @@ export async function loadSimulatedSensor(
         FRAME_SIZE.width,
         FRAME_SIZE.height,
       );
-      const imageInfo = {
-        ...FRAME_SIZE,
-        colorType: ColorType.RGBA_8888,
-        alphaType: AlphaType.Opaque,
-      };
-      return Skia.Image.MakeImage(
-        imageInfo,
-        Skia.Data.fromBytes(new Uint8Array(data.buffer)),
-        FRAME_SIZE.width * 4,
-      )!;
+      return createOpaqueImage(new Uint8Array(data.buffer), FRAME_SIZE);
     },
     capturePhoto(zoom, isMirrored) {
       const key = `${zoom} ${isMirrored}`;

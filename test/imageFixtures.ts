@@ -1,13 +1,12 @@
-import {
-  AlphaType,
-  ColorType,
-  Skia,
-  type SkCanvas,
-  type SkImage,
-} from "@shopify/react-native-skia";
+import { Skia, type SkCanvas, type SkImage } from "@shopify/react-native-skia";
 import sharp, { type Sharp } from "sharp";
 
 import type { Size } from "../lib/imaging/size";
+import {
+  createCpuSurface,
+  createOpaqueImage,
+  OPAQUE_RGBA_FORMAT,
+} from "../lib/imaging/skiaFactories";
 import type { LoadedStyle } from "../lib/styling/drawStyledImage";
 import type { StyleUniforms } from "../lib/styling/styles";
 
@@ -26,11 +25,6 @@ export const QUADRANT_COLORS: Rgb[] = [
   [40, 70, 200],
   [190, 190, 190],
 ];
-
-const PIXEL_FORMAT = {
-  colorType: ColorType.RGBA_8888,
-  alphaType: AlphaType.Opaque,
-};
 
 export function createBitmap(
   { width, height }: Size,
@@ -83,12 +77,12 @@ export function renderBitmap(
   size: Size,
   drawContent: (canvas: SkCanvas) => void,
 ): Bitmap {
-  const surface = Skia.Surface.Make(size.width, size.height)!;
+  const surface = createCpuSurface(size);
   surface.getCanvas().clear(Skia.Color("black"));
   drawContent(surface.getCanvas());
   const pixels = surface
     .getCanvas()
-    .readPixels(0, 0, { ...size, ...PIXEL_FORMAT });
+    .readPixels(0, 0, { ...size, ...OPAQUE_RGBA_FORMAT });
   surface.dispose();
   return { ...size, pixels: new Uint8Array(pixels!) };
 }
@@ -121,12 +115,8 @@ export function getQuadrantError(bitmap: Bitmap): number {
   return Math.max(...errors);
 }
 
-export function createSkiaImage({ width, height, pixels }: Bitmap): SkImage {
-  return Skia.Image.MakeImage(
-    { width, height, ...PIXEL_FORMAT },
-    Skia.Data.fromBytes(pixels),
-    width * 4,
-  )!;
+export function createSkiaImage(bitmap: Bitmap): SkImage {
+  return createOpaqueImage(bitmap.pixels, bitmap);
 }
 
 /** Returns a style that changes nothing but what the arguments specify. */

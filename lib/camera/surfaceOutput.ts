@@ -1,6 +1,7 @@
-import { Skia, type SkImage, type SkSurface } from "@shopify/react-native-skia";
+import type { SkImage, SkSurface } from "@shopify/react-native-skia";
 
 import type { Size } from "../imaging/size";
+import { createGpuSurface } from "../imaging/skiaFactories";
 import type { Services } from "../services";
 
 /** A React render on the JS thread can still read the two previous snapshots. */
@@ -15,12 +16,7 @@ export interface SurfaceOutput {
 
 export function createSurfaceOutput(size: Size): SurfaceOutput {
   "worklet";
-  const surface = Skia.Surface.MakeOffscreen(size.width, size.height);
-  if (surface === null)
-    throw new Error(
-      `MakeOffscreen(${size.width}, ${size.height}) returned null`,
-    );
-  return { surface, size, snapshots: [] };
+  return { surface: createGpuSurface(size), size, snapshots: [] };
 }
 
 /** Returns what has been drawn to `output`, which keeps ownership of the image. */

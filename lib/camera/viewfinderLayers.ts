@@ -2,6 +2,7 @@ import { Skia, TileMode, type SkImage } from "@shopify/react-native-skia";
 
 import {
   getCoverMatrix,
+  isSideways,
   ORIENTATIONS,
   type Orientation,
   type OrientedImage,
@@ -52,10 +53,9 @@ export function drawOrientedWatermark(
 ): void {
   "worklet";
   const quarterTurnCount = ORIENTATIONS.indexOf(deviceOrientation);
-  const photoSize =
-    quarterTurnCount % 2 === 0
-      ? size
-      : { width: size.height, height: size.width };
+  const photoSize = isSideways(deviceOrientation)
+    ? { width: size.height, height: size.width }
+    : size;
   const canvas = surface.getCanvas();
   canvas.save();
   try {

@@ -2,18 +2,20 @@ import {
   AlphaType,
   ColorType,
   FilterMode,
-  MipmapMode,
   Skia,
-  TileMode,
   type SkCanvas,
   type SkSurface,
 } from "@shopify/react-native-skia";
 
 import {
   getCoverMatrix,
+  isSideways,
   type Matrix3,
   type OrientedImage,
 } from "../imaging/orientation";
+import { createGpuSurface, requireResult } from "../imaging/skiaFactories";
+import { runWithDisposal } from "../styling/disposal";
+import { createImageShader } from "../styling/shaders";
 
 export const CLASSIFIER_INPUT_SIDE = 224;
 
@@ -31,12 +33,7 @@ const BILINEAR_SAMPLE_WIDTH = 2;
 /** Callers cache the surface: in a browser, each one is a WebGL context. */
 export function createClassifierSurface(): SkSurface {
   "worklet";
-  const { width, height } = INPUT_SIZE;
-  const surface = Skia.Surface.MakeOffscreen(width, height);
-  if (surface === null) {
-    throw new Error(`MakeOffscreen(${width}, ${height}) returned null`);
-  }
-  return surface;
+  return createGpuSurface(INPUT_SIZE);
 }
 
 /**
@@ -50,8 +47,9 @@ function getStretchMatrix(source: OrientedImage): Matrix3 {
     Math.max(image.width() / image.height(), 1 / MAXIMUM_ASPECT_RATIO),
     MAXIMUM_ASPECT_RATIO,
   );
-  const isSideways = orientation === "left" || orientation === "right";
-  const uprightAspectRatio = isSideways ? 1 / aspectRatio : aspectRatio;
+  const uprightAspectRatio = isSideways(orientation)
+    ? 1 / aspectRatio
+    : aspectRatio;
   const coverMatrix = getCoverMatrix(source, {
     width: CLASSIFIER_INPUT_SIDE * uprightAspectRatio,
     height: CLASSIFIER_INPUT_SIDE,
@@ -72,16 +70,11 @@ function drawSupersampledImage(canvas: SkCanvas, source: OrientedImage): void {
   const downscaleFactor =
     Math.min(image.width(), image.height()) / CLASSIFIER_INPUT_SIDE;
   const gridSide = Math.ceil(downscaleFactor / BILINEAR_SAMPLE_WIDTH);
-  const matrix = Skia.Matrix(getStretchMatrix(source));
-  const shader = image.makeShaderOptions(
-    TileMode.Clamp,
-    TileMode.Clamp,
-    FilterMode.Linear,
-    MipmapMode.None,
-    matrix,
-  );
-  const paint = Skia.Paint();
-  try {
+  runWithDisposal((deferDisposal) => {
+    const shader = deferDisposal(
+      createImageShader(image, getStretchMatrix(source), FilterMode.Linear),
+    );
+    const paint = deferDisposal(Skia.Paint());
     paint.setShader(shader);
     for (let index = 0; index < gridSide * gridSide; index++) {
       const column = index % gridSide;
@@ -96,9 +89,7 @@ function drawSupersampledImage(canvas: SkCanvas, source: OrientedImage): void {
       canvas.drawPaint(paint);
       canvas.restore();
     }
-  } finally {
-    [paint, shader, matrix].forEach((resource) => resource.dispose());
-  }
+  });
 }
 
 /** Returns `source`, upright and stretched to 224×224, as RGBA bytes. */
@@ -114,11 +105,8 @@ export function readClassifierPixels(
     colorType: ColorType.RGBA_8888,
     alphaType: AlphaType.Premul,
   });
-  if (pixels === null) {
-    throw new Error("readPixels returned null for the classifier surface");
-  }
   // readPixels returns a Float32Array only for a floating-point colorType.
-  return pixels as Uint8Array;
+  return requireResult(pixels, "readPixels", INPUT_SIZE) as Uint8Array;
 }
 
 /** Converts RGBA pixels to the packed RGB bytes that the model takes. */

@@ -2,6 +2,7 @@ import { Skia, type SkSurface } from "@shopify/react-native-skia";
 import pLimit from "p-limit";
 
 import { logger } from "../logger";
+import { runWithDisposal } from "../styling/disposal";
 import {
   createClassifierSurface,
   readClassifierPixels,
@@ -14,8 +15,6 @@ import {
   type ScenePrediction,
 } from "./scenePrediction";
 import { DEFAULT_SCENE_ID, type SceneId } from "./scenes";
-
-export type { ScenePrediction };
 
 export interface SceneClassifier {
   /**
@@ -34,21 +33,19 @@ function decodeClassifierPixels(
   surface: SkSurface,
   bytes: Uint8Array,
 ): Uint8Array {
-  const data = Skia.Data.fromBytes(bytes);
-  const image = Skia.Image.MakeImageFromEncoded(data);
-  try {
+  return runWithDisposal((deferDisposal) => {
+    const image = Skia.Image.MakeImageFromEncoded(
+      deferDisposal(Skia.Data.fromBytes(bytes)),
+    );
     if (image === null) {
       throw new Error(`Cannot decode ${bytes.length} bytes as an image`);
     }
     return readClassifierPixels(surface, {
-      image,
+      image: deferDisposal(image),
       orientation: "up",
       isMirrored: false,
     });
-  } finally {
-    image?.dispose();
-    data.dispose();
-  }
+  });
 }
 
 /** Loads the model once, on first use, and runs one inference at a time. */

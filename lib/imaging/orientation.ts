@@ -20,6 +20,12 @@ export interface OrientedImage extends ImageTransform {
 /** A row-major 3×3 matrix, as `Skia.Matrix` and `canvas.concat` accept it. */
 export type Matrix3 = number[];
 
+/** Whether turning such an image upright swaps its width and height. */
+export function isSideways(orientation: Orientation): boolean {
+  "worklet";
+  return orientation === "left" || orientation === "right";
+}
+
 /**
  * Returns the matrix from the pixels of `source` to an output of `outputSize`
  * in which the image is upright, centred and scaled to cover.
@@ -32,10 +38,12 @@ export function getCoverMatrix(
   const width = source.image.width();
   const height = source.image.height();
   const quarterTurnCount = ORIENTATIONS.indexOf(source.orientation);
-  const isSideways = quarterTurnCount % 2 === 1;
+  const [uprightWidth, uprightHeight] = isSideways(source.orientation)
+    ? [height, width]
+    : [width, height];
   const scale = Math.max(
-    outputSize.width / (isSideways ? height : width),
-    outputSize.height / (isSideways ? width : height),
+    outputSize.width / uprightWidth,
+    outputSize.height / uprightHeight,
   );
   const cosine = [1, 0, -1, 0][quarterTurnCount] * scale;
   const sine = [0, 1, 0, -1][quarterTurnCount] * scale;

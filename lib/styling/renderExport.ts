@@ -1,8 +1,5 @@
 import {
-  AlphaType,
-  ColorType,
   ImageFormat,
-  Skia,
   type SkImage,
   type SkRect,
   type SkRuntimeEffect,
@@ -11,6 +8,13 @@ import {
 } from "@shopify/react-native-skia";
 
 import { limitLongEdge, type Size } from "../imaging/size";
+import {
+  createCpuSurface,
+  createGpuSurface,
+  createOpaqueImage,
+  OPAQUE_RGBA_FORMAT,
+  requireResult,
+} from "../imaging/skiaFactories";
 import { runWithDisposal } from "./disposal";
 import {
   compileDownscaleEffect,
@@ -40,40 +44,18 @@ export interface ExportContext {
   gpuSurface: SkSurface;
 }
 
-/** Skia reports a failed allocation, readback or encode by returning null. */
-function requireResult<Result>(
-  result: Result | null,
-  functionName: string,
-  size: Size,
-): Result {
-  "worklet";
-  if (result === null) {
-    throw new Error(
-      `${functionName} returned null for size ${size.width}×${size.height}`,
-    );
-  }
-  return result;
-}
-
 function getSize(bitmap: SkImage | SkSurface): Size {
   "worklet";
   return { width: bitmap.width(), height: bitmap.height() };
 }
 
-function createCpuSurface(size: Size): SkSurface {
-  "worklet";
-  const surface = Skia.Surface.Make(size.width, size.height);
-  return requireResult(surface, "Surface.Make", size);
-}
-
 export function createExportContext(decodeImage: DecodeImage): ExportContext {
   "worklet";
   const size = { width: TILE_SIDE, height: TILE_SIDE };
-  const gpuSurface = Skia.Surface.MakeOffscreen(TILE_SIDE, TILE_SIDE);
   return {
     decodeImage,
     cpuSurface: createCpuSurface(size),
-    gpuSurface: requireResult(gpuSurface, "Surface.MakeOffscreen", size),
+    gpuSurface: createGpuSurface(size),
     styleEffect: compileStyleEffect(),
     downscaleEffect: compileDownscaleEffect(),
   };
@@ -94,17 +76,12 @@ function rasterizeShader(
   } finally {
     canvas.restore();
   }
-  const imageInfo = {
-    width: rect.width,
-    height: rect.height,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Opaque,
-  };
-  const pixels = canvas.readPixels(0, 0, imageInfo) as Uint8Array | null;
-  const data = Skia.Data.fromBytes(requireResult(pixels, "readPixels", rect));
-  const image = Skia.Image.MakeImage(imageInfo, data, rect.width * 4);
-  data.dispose();
-  return requireResult(image, "MakeImage", rect);
+  const size = { width: rect.width, height: rect.height };
+  const pixels = canvas.readPixels(0, 0, {
+    ...size,
+    ...OPAQUE_RGBA_FORMAT,
+  }) as Uint8Array | null;
+  return createOpaqueImage(requireResult(pixels, "readPixels", size), size);
 }
 
 function renderTile(

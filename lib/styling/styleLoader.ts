@@ -1,12 +1,12 @@
-import {
-  AlphaType,
-  ColorType,
-  Skia,
-  type SkImage,
-} from "@shopify/react-native-skia";
+import { Skia, type SkImage } from "@shopify/react-native-skia";
 
 import type { SceneId } from "../detection/scenes";
+import {
+  createOpaqueImage,
+  OPAQUE_RGBA_FORMAT,
+} from "../imaging/skiaFactories";
 import type { AssetReader } from "../services";
+import { runWithDisposal } from "./disposal";
 import type { LoadedStyle } from "./drawStyledImage";
 import { LUT_ASSETS } from "./lutAssets";
 import { getSceneStyles, getStyle, type StyleId } from "./styles";
@@ -19,22 +19,19 @@ export interface StyleLoader {
 
 /** Skia would otherwise defer decoding to the first draw, on the UI thread. */
 function decodeEagerly(pngBytes: Uint8Array): SkImage | null {
-  const lazyImage = Skia.Image.MakeImageFromEncoded(
-    Skia.Data.fromBytes(pngBytes),
-  );
-  if (lazyImage === null) return null;
-  const info = {
-    width: lazyImage.width(),
-    height: lazyImage.height(),
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Opaque,
-  };
-  const pixels = lazyImage.readPixels(0, 0, info) as Uint8Array | null;
-  lazyImage.dispose();
-  return (
-    pixels &&
-    Skia.Image.MakeImage(info, Skia.Data.fromBytes(pixels), info.width * 4)
-  );
+  return runWithDisposal((deferDisposal) => {
+    const lazyImage = Skia.Image.MakeImageFromEncoded(
+      deferDisposal(Skia.Data.fromBytes(pngBytes)),
+    );
+    if (lazyImage === null) return null;
+    deferDisposal(lazyImage);
+    const size = { width: lazyImage.width(), height: lazyImage.height() };
+    const pixels = lazyImage.readPixels(0, 0, {
+      ...size,
+      ...OPAQUE_RGBA_FORMAT,
+    }) as Uint8Array | null;
+    return pixels && createOpaqueImage(pixels, size);
+  });
 }
 
 export function createStyleLoader(assetReader: AssetReader): StyleLoader {

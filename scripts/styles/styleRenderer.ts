@@ -1,15 +1,14 @@
-import {
-  AlphaType,
-  ColorType,
-  Skia,
-  type SkImage,
-  type SkSurface,
-} from "@shopify/react-native-skia";
 import sharp from "sharp";
 
 import type { Size } from "../../lib/imaging/size";
+import {
+  createCpuSurface,
+  createOpaqueImage,
+  OPAQUE_RGBA_FORMAT,
+} from "../../lib/imaging/skiaFactories";
 import { runWithDisposal } from "../../lib/styling/disposal";
 import { drawStyledImage } from "../../lib/styling/drawStyledImage";
+import { IDENTITY_MATRIX } from "../../lib/styling/shaders";
 import type { Style } from "../../lib/styling/styles";
 import { compileStyleEffect } from "../../lib/styling/styleShader";
 import { getLutPath } from "./lutFile";
@@ -18,13 +17,6 @@ import { getLutPath } from "./lutFile";
 export interface Bitmap extends Size {
   pixels: Uint8Array;
 }
-
-const IDENTITY_MATRIX = [1, 0, 0, 0, 1, 0, 0, 0, 1];
-
-const PIXEL_FORMAT = {
-  colorType: ColorType.RGBA_8888,
-  alphaType: AlphaType.Unpremul,
-};
 
 /** Decodes `filePath`, scaled and cropped to cover `size` if that is given. */
 export async function readBitmap(
@@ -48,39 +40,22 @@ export async function renderStyle(
   const size = { width: source.width, height: source.height };
   const lutBitmap = await readBitmap(getLutPath(style.id));
   return runWithDisposal((deferDisposal) => {
-    const canvas = deferDisposal(createSurface(size)).getCanvas();
+    const canvas = deferDisposal(createCpuSurface(size)).getCanvas();
     drawStyledImage(canvas, {
       effect: deferDisposal(compileStyleEffect()),
-      image: deferDisposal(createImage(source)),
+      image: deferDisposal(createOpaqueImage(source.pixels, source)),
       imageMatrix: IDENTITY_MATRIX,
       outputSize: size,
-      style: { ...style, lut: deferDisposal(createImage(lutBitmap)) },
+      style: {
+        ...style,
+        lut: deferDisposal(createOpaqueImage(lutBitmap.pixels, lutBitmap)),
+      },
       grainSeed: 0,
     });
-    const pixels = canvas.readPixels(0, 0, { ...size, ...PIXEL_FORMAT });
+    const pixels = canvas.readPixels(0, 0, { ...size, ...OPAQUE_RGBA_FORMAT });
     if (pixels === null) {
       throw new Error(`readPixels returned null for style "${style.id}"`);
     }
     return { ...size, pixels: new Uint8Array(pixels) };
   });
-}
-
-function createSurface({ width, height }: Size): SkSurface {
-  const surface = Skia.Surface.Make(width, height);
-  if (surface === null) {
-    throw new Error(`Skia.Surface.Make failed for ${width}×${height}`);
-  }
-  return surface;
-}
-
-function createImage({ width, height, pixels }: Bitmap): SkImage {
-  const image = Skia.Image.MakeImage(
-    { width, height, ...PIXEL_FORMAT },
-    Skia.Data.fromBytes(pixels),
-    width * 4,
-  );
-  if (image === null) {
-    throw new Error(`Skia.Image.MakeImage failed for ${width}×${height}`);
-  }
-  return image;
 }

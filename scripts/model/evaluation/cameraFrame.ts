@@ -1,10 +1,4 @@
-import {
-  AlphaType,
-  ColorType,
-  Skia,
-  type SkSurface,
-} from "@shopify/react-native-skia";
-import assert from "node:assert";
+import type { SkSurface } from "@shopify/react-native-skia";
 import sharp, { type Sharp } from "sharp";
 
 import {
@@ -12,6 +6,7 @@ import {
   removeAlphaChannel,
 } from "../../../lib/detection/classifierInput";
 import type { Size } from "../../../lib/imaging/size";
+import { createOpaqueImage } from "../../../lib/imaging/skiaFactories";
 
 export interface CameraFrame extends Size {
   rgbaPixels: Uint8Array;
@@ -45,20 +40,9 @@ export async function readCameraFrame(
 /** Converts `frame` to the model's input with the app's own code. */
 export function preprocessFrame(
   surface: SkSurface,
-  { rgbaPixels, width, height }: CameraFrame,
+  frame: CameraFrame,
 ): Uint8Array {
-  const data = Skia.Data.fromBytes(rgbaPixels);
-  const image = Skia.Image.MakeImage(
-    {
-      width,
-      height,
-      colorType: ColorType.RGBA_8888,
-      alphaType: AlphaType.Opaque,
-    },
-    data,
-    width * 4,
-  );
-  assert(image, `MakeImage returned null for a ${width}×${height} frame`);
+  const image = createOpaqueImage(frame.rgbaPixels, frame);
   try {
     return removeAlphaChannel(
       readClassifierPixels(surface, {
@@ -69,6 +53,5 @@ export function preprocessFrame(
     );
   } finally {
     image.dispose();
-    data.dispose();
   }
 }

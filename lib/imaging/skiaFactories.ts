@@ -1,0 +1,54 @@
+import {
+  AlphaType,
+  ColorType,
+  Skia,
+  type SkImage,
+  type SkSurface,
+} from "@shopify/react-native-skia";
+
+import type { Size } from "./size";
+
+export const OPAQUE_RGBA_FORMAT = {
+  colorType: ColorType.RGBA_8888,
+  alphaType: AlphaType.Opaque,
+};
+
+/** Skia reports a failed allocation, readback or encode by returning null. */
+export function requireResult<Result>(
+  result: Result | null,
+  functionName: string,
+  size: Size,
+): Result {
+  "worklet";
+  if (result === null) {
+    throw new Error(
+      `${functionName} returned null for size ${size.width}×${size.height}`,
+    );
+  }
+  return result;
+}
+
+export function createCpuSurface(size: Size): SkSurface {
+  "worklet";
+  const surface = Skia.Surface.Make(size.width, size.height);
+  return requireResult(surface, "Surface.Make", size);
+}
+
+export function createGpuSurface(size: Size): SkSurface {
+  "worklet";
+  const surface = Skia.Surface.MakeOffscreen(size.width, size.height);
+  return requireResult(surface, "Surface.MakeOffscreen", size);
+}
+
+/** Returns an image in CPU memory, which the caller disposes. */
+export function createOpaqueImage(
+  rgbaPixels: Uint8Array,
+  { width, height }: Size,
+): SkImage {
+  "worklet";
+  const imageInfo = { width, height, ...OPAQUE_RGBA_FORMAT };
+  const data = Skia.Data.fromBytes(rgbaPixels);
+  const image = Skia.Image.MakeImage(imageInfo, data, width * 4);
+  data.dispose();
+  return requireResult(image, "MakeImage", imageInfo);
+}
