@@ -1,4 +1,4 @@
-// Usage: npx tsx --tsconfig scripts/tsconfig.json scripts/styles/buildContactSheet.ts
+// Usage: npm run build:contact-sheet
 import sharp, { type OverlayOptions } from "sharp";
 
 import { SCENE_IDS, type SceneId } from "../../lib/detection/scenes";
