@@ -3,7 +3,7 @@ import {
   type ScenePrediction,
 } from "../../lib/detection/scenePrediction";
 import { SCENE_IDS, type SceneId } from "../../lib/detection/scenes";
-import { computeMean } from "./statistics";
+import { computeMean } from "../statistics";
 
 export interface LabelledPrediction extends ScenePrediction {
   expectedSceneId: SceneId;

@@ -1,5 +1,6 @@
 import { convertRgbToLrgb } from "culori";
 
+import { computeMean } from "../../../scripts/statistics";
 import {
   createBitmap,
   createQuadrantBitmap,
@@ -18,7 +19,6 @@ import { listLeakedObjects } from "../../../test/trackSkiaObjects";
 import { drawStyledImage, type LoadedStyle } from "../drawStyledImage";
 import { IDENTITY_MATRIX } from "../shaders";
 import { compileStyleEffect } from "../styleShader";
-import { getMean } from "./measurements";
 
 const effect = compileStyleEffect();
 const SIZE = { width: 60, height: 80 };
@@ -96,7 +96,7 @@ describe("contrast", () => {
         createTestStyle({ contrast }),
       );
 
-      expect(getMean(listPixels(output).flat())).toBeCloseTo(expected, 0);
+      expect(computeMean(listPixels(output).flat())).toBeCloseTo(expected, 0);
     },
   );
 });
@@ -138,7 +138,8 @@ describe("the vignette", () => {
       );
 
       const gain =
-        linearizeCode(getMean(listPixels(corner).flat())) / linearizeCode(code);
+        linearizeCode(computeMean(listPixels(corner).flat())) /
+        linearizeCode(code);
       expect(Math.log2(gain)).toBeCloseTo(-0.7, 1);
     },
   );

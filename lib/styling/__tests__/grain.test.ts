@@ -1,3 +1,4 @@
+import { computeDeviation, computeMean } from "../../../scripts/statistics";
 import {
   createBitmap,
   createSkiaImage,
@@ -12,12 +13,7 @@ import {
 import { drawStyledImage } from "../drawStyledImage";
 import { IDENTITY_MATRIX } from "../shaders";
 import { compileStyleEffect } from "../styleShader";
-import {
-  convertToOklab,
-  getCorrelation,
-  getDeviation,
-  getMean,
-} from "./measurements";
+import { convertToOklab, getCorrelation } from "./measurements";
 
 const effect = compileStyleEffect();
 const style = createTestStyle();
@@ -51,7 +47,7 @@ function listLightness(bitmap: Bitmap) {
 }
 
 function measureGrain(bitmap: Bitmap) {
-  return getDeviation(listLightness(bitmap));
+  return computeDeviation(listLightness(bitmap));
 }
 
 describe("grain", () => {
@@ -70,8 +66,8 @@ describe("grain", () => {
 
   it("shifts the mean lightness by less than 0.002", () => {
     const shift =
-      getMean(listLightness(renderCrop())) -
-      getMean(listLightness(renderCrop({ grain: 0 })));
+      computeMean(listLightness(renderCrop())) -
+      computeMean(listLightness(renderCrop({ grain: 0 })));
 
     expect(Math.abs(shift)).toBeLessThan(0.002);
   });
@@ -81,8 +77,8 @@ describe("grain", () => {
       convertToOklab,
     );
 
-    expect(getDeviation(colors.map(({ a }) => a))).toBeLessThan(0.001);
-    expect(getDeviation(colors.map(({ b }) => b))).toBeLessThan(0.001);
+    expect(computeDeviation(colors.map(({ a }) => a))).toBeLessThan(0.001);
+    expect(computeDeviation(colors.map(({ b }) => b))).toBeLessThan(0.001);
   });
 
   it.each([13, 242])("has at most 35%% of its peak at code %i", (code) => {

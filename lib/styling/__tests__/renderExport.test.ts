@@ -2,6 +2,7 @@ import { Skia } from "@shopify/react-native-skia";
 import { differenceEuclidean } from "culori";
 import sharp from "sharp";
 
+import { computeDeviation, computeMean } from "../../../scripts/statistics";
 import {
   createBitmap,
   createQuadrantBitmap,
@@ -21,7 +22,7 @@ import type { ExportRequest } from "../exportRunner";
 import { TILE_SIDE } from "../exportTiles";
 import { createExportContext, renderExport } from "../renderExport";
 import { IDENTITY_MATRIX } from "../shaders";
-import { convertToOklab, getDeviation, getMean } from "./measurements";
+import { convertToOklab } from "./measurements";
 
 const context = createExportContext((data) =>
   Skia.Image.MakeImageFromEncoded(data),
@@ -148,8 +149,8 @@ describe("renderExport", () => {
       const output = await exportBitmap(source, { maximumLongEdge });
 
       expect(
-        getDeviation(listPixels(output).flat()) /
-          getDeviation(listPixels(source).flat()),
+        computeDeviation(listPixels(output).flat()) /
+          computeDeviation(listPixels(source).flat()),
       ).toBeLessThan(0.06);
     },
   );
@@ -179,7 +180,7 @@ describe("renderExport", () => {
     const distances = savedColors.map((color, index) =>
       getDistance(color, previewColors[index]),
     );
-    expect(getMean(distances)).toBeLessThanOrEqual(0.005);
+    expect(computeMean(distances)).toBeLessThanOrEqual(0.005);
     expect(distances.filter((distance) => distance > 0.02).length).toBeLessThan(
       distances.length / 100,
     );

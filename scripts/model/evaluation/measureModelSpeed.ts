@@ -5,7 +5,7 @@ import type { SceneModel } from "../../../lib/detection/modelRuntime";
 import { createBlankFrame } from "../blankFrame";
 import { nodeModelRuntime } from "../nodeModelRuntime";
 import { createRandom } from "../random";
-import { computeMedian } from "../statistics";
+import { computeMedian } from "../../statistics";
 
 /** Median times of one inference in LiteRT's WebAssembly build, on one thread. */
 export interface ModelSpeed {

@@ -2,7 +2,7 @@ import assert from "node:assert";
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 
-import { createRange } from "../statistics";
+import { createRange } from "../../statistics";
 import {
   readOperators,
   type StoredOperator,

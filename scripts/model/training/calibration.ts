@@ -1,4 +1,4 @@
-import { computeDeviation, computeMean, createRange } from "../statistics";
+import { computeDeviation, computeMean, createRange } from "../../statistics";
 import { compileGraph } from "../tflite/compileGraph";
 import type { Block } from "./backbone";
 import { buildBackboneGraph } from "./backboneGraph";

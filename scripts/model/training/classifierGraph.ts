@@ -1,4 +1,4 @@
-import { computeSum } from "../statistics";
+import { computeSum } from "../../statistics";
 import {
   createFloat32Constant,
   createInt32Constant,

@@ -1,7 +1,7 @@
 import { getScenePrediction } from "../../../lib/detection/scenePrediction";
 import type { SceneId } from "../../../lib/detection/scenes";
 import { computeMetrics, type LabelledPrediction } from "../metrics";
-import { computeSum, createRange } from "../statistics";
+import { computeSum, createRange } from "../../statistics";
 
 export interface ScoredPhoto {
   /** One regression output per class. */

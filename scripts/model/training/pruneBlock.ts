@@ -1,4 +1,4 @@
-import { computeMean, computeSum, createRange } from "../statistics";
+import { computeMean, computeSum, createRange } from "../../statistics";
 import type { Block, Convolution } from "./backbone";
 import type { ChannelStatistics } from "./calibration";
 
