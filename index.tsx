@@ -1,4 +1,4 @@
-import { createDeviceServices } from "./adapters/createDeviceServices";
+import { initializeDeviceServices } from "./adapters/initializeDeviceServices";
 import { registerPhoneApp } from "./app/registerPhoneApp";
 
-registerPhoneApp(createDeviceServices());
+registerPhoneApp(initializeDeviceServices());

@@ -2,10 +2,10 @@ import { Asset } from "expo-asset";
 import { File } from "expo-file-system";
 import pLimit from "p-limit";
 
-import type { AssetReader } from "../lib/services";
+import type { AssetReader } from "../lib/storage/assetReader";
 
 // On Android, concurrent downloads of one asset overwrite the same cache file.
-const runSerially = pLimit(1);
+const runExclusively = pLimit(1);
 
 async function readAssetBytes(assetId: number): Promise<Uint8Array> {
   // In an Android release build, fromModule marks an image as downloaded and
@@ -21,5 +21,5 @@ async function readAssetBytes(assetId: number): Promise<Uint8Array> {
 }
 
 export const assetReader: AssetReader = {
-  readAssetBytes: (assetId) => runSerially(readAssetBytes, assetId),
+  readAssetBytes: (assetId) => runExclusively(readAssetBytes, assetId),
 };

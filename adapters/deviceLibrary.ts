@@ -1,7 +1,7 @@
 import { Asset, requestPermissionsAsync } from "expo-media-library";
 import { Platform } from "react-native";
 
-import type { DeviceLibrary } from "../lib/services";
+import type { DeviceLibrary } from "../lib/photos/deviceLibrary";
 
 const SCOPED_STORAGE_API_LEVEL = 30;
 

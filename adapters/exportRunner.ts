@@ -9,12 +9,12 @@ import type {
   EncodedImage,
   ExportRequest,
   ExportRunner,
-} from "../lib/styling/exportRunner";
+} from "../lib/rendering/exportRunner";
 import {
   createExportContext,
   renderExport,
   type ExportContext,
-} from "../lib/styling/renderExport";
+} from "../lib/rendering/renderExport";
 
 declare global {
   /** Set only in the export runtime, where captured variables are copies. */

@@ -1,19 +1,24 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
+import { createId } from "../lib/createId";
 import { logger } from "../lib/logger";
-import type { FileStore } from "../lib/storage/fileStore";
+import type {
+  DocumentPath,
+  FileStore,
+  FileUri,
+} from "../lib/storage/fileStore";
 import { DeviceUtilities } from "../modules/device-utilities";
 
 /**
- * What the picker, the manipulator and Android's camera write to the cache
- * directory, which the systems purge only when storage runs low. The iOS camera
- * writes to tmp/, which iOS purges while the app is not running.
+ * Matches the cache entries of `fileStore`, the picker, the manipulator and
+ * Android's camera. The iOS camera writes to tmp/, which iOS purges itself.
  */
 const TEMPORARY_ENTRY_PATTERN =
-  /^(ImagePicker$|ImageManipulator$|VisionCamera_)/;
+  /^(Temporary$|ImagePicker$|ImageManipulator$|VisionCamera_)/;
 
-function deleteTemporaryFiles(): void {
+/** Call it once, at launch. A file left by a killed process may hold a location. */
+export function deleteTemporaryFiles(): void {
   try {
     for (const entry of Paths.cache.list()) {
       if (TEMPORARY_ENTRY_PATTERN.test(entry.name)) entry.delete();
@@ -23,7 +28,7 @@ function deleteTemporaryFiles(): void {
   }
 }
 
-function excludeDocumentsFromBackup(): void {
+export function excludeDocumentsFromBackup(): void {
   // Android's manifest excludes all of the app's data.
   if (Platform.OS !== "ios") return;
   const directoryUri = Paths.document.uri;
@@ -32,15 +37,35 @@ function excludeDocumentsFromBackup(): void {
   });
 }
 
-/** Returns the file at `path`, after creating its parent directories. */
-function prepareDestination(path: string): File {
-  const file = new File(Paths.document, path);
+function createParentDirectories(file: File): File {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
 }
 
-const fileStore: FileStore = {
-  resolveUri: (path) => Paths.join(Paths.document, path),
+function prepareDocumentFile(path: DocumentPath): File {
+  return createParentDirectories(new File(Paths.document, path));
+}
+
+/** Each file has its own directory, so `fileName` need not be unique. */
+function prepareTemporaryFile(fileName: string): File {
+  return createParentDirectories(
+    new File(Paths.cache, "Temporary", createId(), fileName),
+  );
+}
+
+function writeAllBytes(file: File, bytes: Uint8Array): void {
+  file.write(bytes);
+  // On Android, a write that fills the disk truncates the file without throwing.
+  if (file.size !== bytes.length) {
+    throw new Error(
+      `Wrote ${file.size} of ${bytes.length} bytes to ${file.uri}`,
+    );
+  }
+}
+
+/** Each `uri` argument must be percent-encoded. */
+export const fileStore: FileStore = {
+  resolveUri: (path) => Paths.join(Paths.document, path) as FileUri,
 
   readBytes: async (uri) => new File(uri).bytes(),
 
@@ -50,22 +75,24 @@ const fileStore: FileStore = {
   },
 
   async writeBytes(path, bytes) {
-    const file = prepareDestination(path);
-    file.write(bytes);
-    // On Android, a write that fills the disk truncates the file without throwing.
-    if (file.size !== bytes.length) {
-      throw new Error(`Wrote ${file.size} of ${bytes.length} bytes to ${path}`);
-    }
+    writeAllBytes(prepareDocumentFile(path), bytes);
   },
 
   async moveFile(sourceUri, destinationPath) {
-    const destination = prepareDestination(destinationPath);
+    const destination = prepareDocumentFile(destinationPath);
     await new File(sourceUri).move(destination, { overwrite: true });
   },
 
-  async copyFile(sourceUri, destinationPath) {
-    const destination = prepareDestination(destinationPath);
-    await new File(sourceUri).copy(destination, { overwrite: true });
+  async copyToTemporaryFile(sourceUri, fileName) {
+    const destination = prepareTemporaryFile(fileName);
+    await new File(sourceUri).copy(destination);
+    return destination.uri as FileUri;
+  },
+
+  async writeTemporaryFile(bytes, fileName) {
+    const file = prepareTemporaryFile(fileName);
+    writeAllBytes(file, bytes);
+    return file.uri as FileUri;
   },
 
   async deleteFile(uri) {
@@ -79,18 +106,8 @@ const fileStore: FileStore = {
     return directory
       .list()
       .filter((entry) => entry instanceof File)
-      .map((file) => `${directoryPath}/${file.name}`);
+      .map((file) => `${directoryPath}/${file.name}` as const);
   },
 
   getAvailableByteCount: () => Paths.availableDiskSpace,
 };
-
-/**
- * Call it once, at launch: it deletes every temporary image, since one left by a
- * killed process may carry a location. Each `uri` must be percent-encoded.
- */
-export function createFileStore(): FileStore {
-  excludeDocumentsFromBackup();
-  deleteTemporaryFiles();
-  return fileStore;
-}

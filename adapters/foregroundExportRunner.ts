@@ -4,7 +4,7 @@ import type {
   EncodedImage,
   ExportRequest,
   ExportRunner,
-} from "../lib/styling/exportRunner";
+} from "../lib/rendering/exportRunner";
 
 function waitForAppStateChange(): Promise<void> {
   return new Promise((resolve) => {

@@ -5,6 +5,7 @@ import {
 } from "expo-image-manipulator";
 
 import type { ImageConverter } from "../lib/imaging/imageConverter";
+import type { FileUri } from "../lib/storage/fileStore";
 
 export const imageConverter: ImageConverter = {
   async convertImage(sourceUri, { size, quality }) {
@@ -18,7 +19,7 @@ export const imageConverter: ImageConverter = {
         format: SaveFormat.JPEG,
         compress: quality,
       });
-      return { uri, width, height };
+      return { uri: uri as FileUri, width, height };
     } finally {
       image?.release();
       context.release();

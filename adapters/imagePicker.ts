@@ -4,8 +4,11 @@ import {
   launchImageLibraryAsync,
 } from "expo-image-picker";
 
-import { LibraryAccessError } from "../lib/photos/libraryAccessError";
-import type { ImagePicker } from "../lib/services";
+import {
+  LibraryAccessError,
+  type ImagePicker,
+} from "../lib/import/imagePicker";
+import type { FileUri } from "../lib/storage/fileStore";
 
 /**
  * The system pickers need no permission, but an Android content provider can
@@ -17,8 +20,8 @@ function throwPickerError(error: unknown): never {
   throw isAccessDenied ? new LibraryAccessError() : error;
 }
 
-function getImageUri(result: ImagePickerResult): string | null {
-  return result.canceled ? null : result.assets[0].uri;
+function getImageUri(result: ImagePickerResult): FileUri | null {
+  return result.canceled ? null : (result.assets[0].uri as FileUri);
 }
 
 export const imagePicker: ImagePicker = {

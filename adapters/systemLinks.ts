@@ -3,7 +3,7 @@ import { openSettings, openURL } from "expo-linking";
 import { Platform } from "react-native";
 
 import type { ProductId } from "../lib/billing/billing";
-import type { SystemLinks } from "../lib/services";
+import type { SystemLinks } from "../lib/billing/systemLinks";
 import { STORE_PRODUCT_IDS } from "./billing";
 
 const APP_STORE_SUBSCRIPTIONS_URL =

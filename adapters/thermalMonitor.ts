@@ -1,4 +1,4 @@
-import type { ThermalMonitor } from "../lib/services";
+import type { ThermalMonitor } from "../lib/camera/thermalMonitor";
 import { DeviceUtilities } from "../modules/device-utilities";
 
 export const thermalMonitor: ThermalMonitor = {

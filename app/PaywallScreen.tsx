@@ -18,7 +18,7 @@ import { Button } from "../components/ui/Button";
 import { IconButton } from "../components/ui/IconButton";
 import { usePlan } from "../components/usePlan";
 import type { AppCore } from "../lib/appCore";
-import { getFreeStyle, getStyle } from "../lib/styling/styles";
+import { getFreeStyle, getStyle } from "../lib/catalog/styles";
 import { FIXED_COLORS, RADIUS } from "../lib/theme";
 
 /** Returns the pending capture's first frame, or else the newest photo. */

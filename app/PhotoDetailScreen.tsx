@@ -6,9 +6,9 @@ import { PhotoInfoCard } from "../components/gallery/PhotoInfoCard";
 import { PhotoPager } from "../components/gallery/PhotoPager";
 import { PhotoTitleBar } from "../components/gallery/PhotoTitleBar";
 import { useAllPhotos } from "../components/gallery/useAllPhotos";
-import { useFailureHandlers } from "../components/notices/useFailureHandlers";
+import { useFailureHandlerFactory } from "../components/notices/useFailureHandlerFactory";
 import type { ScreenProps } from "../components/routes";
-import { Comparison } from "../components/styles/Comparison";
+import { Comparison } from "../components/styledPhoto/Comparison";
 import { MeasuredView } from "../components/ui/MeasuredView";
 import { Screen } from "../components/ui/Screen";
 import type { Size } from "../lib/imaging/size";
@@ -21,7 +21,7 @@ export function PhotoDetailScreen({
   route,
 }: ScreenProps<"PhotoDetail">): ReactNode {
   const { photoStore, services } = useAppCore();
-  const createFailureHandler = useFailureHandlers();
+  const createFailureHandler = useFailureHandlerFactory();
   const [isComparing, setIsComparing] = useState(true);
   const { photos } = useAllPhotos();
   const index = photos.findIndex(({ id }) => id === route.params.photoId);

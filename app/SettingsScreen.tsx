@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { useAppCore } from "../components/AppCoreContext";
-import { useFailureHandlers } from "../components/notices/useFailureHandlers";
+import { useFailureHandlerFactory } from "../components/notices/useFailureHandlerFactory";
 import { useRestorePurchases } from "../components/paywall/useRestorePurchases";
 import { useStackNavigation } from "../components/routes";
 import { LanguageRow } from "../components/settings/LanguageRow";
@@ -24,7 +24,7 @@ export function SettingsScreen(): ReactNode {
     useAppCore();
   const { updateSettings } = settingsStore;
   const navigation = useStackNavigation();
-  const createFailureHandler = useFailureHandlers();
+  const createFailureHandler = useFailureHandlerFactory();
   const settings = useStore(settingsStore.state);
   const hasPaidPlan = usePlan().status !== "free";
   const { isRestoring, restorePurchases } = useRestorePurchases();

@@ -1,14 +1,14 @@
 import { useEffect } from "react";
 
 import { useAppCore } from "../components/AppCoreContext";
-import { useFailureHandlers } from "../components/notices/useFailureHandlers";
+import { useFailureHandlerFactory } from "../components/notices/useFailureHandlerFactory";
 import { useStackNavigation } from "../components/routes";
 
 /** Opens the Paywall for a pending capture, and Restyle for a recovered pick. */
 export function useAutomaticNavigation(): void {
   const { captureSaver, services } = useAppCore();
   const navigation = useStackNavigation();
-  const createFailureHandler = useFailureHandlers();
+  const createFailureHandler = useFailureHandlerFactory();
 
   useEffect(() => {
     function openPaywallIfPending(): void {

@@ -2,8 +2,8 @@ import { useEffect } from "react";
 
 import { useAppCore } from "../components/AppCoreContext";
 import { useIsForeground } from "../components/useIsForeground";
-import { getPlanStatus } from "../lib/billing/planStatus";
 import { logger } from "../lib/logger";
+import { getPlanStatus } from "../lib/plan/planStatus";
 
 const VERIFICATION_RETRY_MS = 15_000;
 

@@ -8,9 +8,10 @@ import type {
 } from "@react-navigation/native-stack";
 
 import type { Photo } from "../lib/photos/photo";
+import type { FileUri } from "../lib/storage/fileStore";
 
 /** The Restyle screen takes ownership of the temporary file at `pickedUri`. */
-export type RestyleInput = { pickedUri: string } | { photo: Photo };
+export type RestyleInput = { pickedUri: FileUri } | { photo: Photo };
 
 export type TabRoutes = {
   Camera: undefined;

@@ -2,9 +2,9 @@ import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { useStore } from "zustand";
 
-import { getPlanStatus, type PlanStatus } from "../lib/billing/planStatus";
-import type { PhotoSource } from "../lib/photos/photo";
-import { getRemainingCount } from "../lib/usage/dailyLimits";
+import type { PhotoSource } from "../lib/catalog/photoSources";
+import { getRemainingCount } from "../lib/plan/dailyLimits";
+import { getPlanStatus, type PlanStatus } from "../lib/plan/planStatus";
 import { useAppCore } from "./AppCoreContext";
 
 const MINUTE_MS = 60_000;

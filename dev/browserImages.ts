@@ -2,7 +2,7 @@ import { toByteArray } from "base64-js";
 
 import type { ImageConverter } from "../lib/imaging/imageConverter";
 import type { Size } from "../lib/imaging/size";
-import type { BrowserFileStore } from "./browserStorage";
+import type { BrowserFileStore } from "./browserFileStore";
 
 export function createCanvasContext({
   width,

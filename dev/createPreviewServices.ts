@@ -6,8 +6,9 @@ import sceneClassifierAsset from "../assets/models/scene-classifier.tflite";
 import type { SceneModel } from "../lib/detection/modelRuntime";
 import type { Services } from "../lib/services";
 import { BILLING_MODES, createFakeBilling } from "./billing.fake";
+import { loadBrowserFileStore } from "./browserFileStore";
 import { createBrowserImageConverter } from "./browserImages";
-import { browserKeyValueStore, loadBrowserFileStore } from "./browserStorage";
+import { browserKeyValueStore } from "./browserKeyValueStore";
 import { createInlineExportRunner } from "./inlineExportRunner";
 import { compileLiteRtModel } from "./liteRtModel";
 import { getParameter } from "./previewParameters";
@@ -47,13 +48,6 @@ function chooseFile(): Promise<File | undefined> {
   });
 }
 
-async function downloadFile(uri: string): Promise<void> {
-  Object.assign(document.createElement("a"), {
-    href: uri,
-    download: "Scenetone.jpg",
-  }).click();
-}
-
 export async function createPreviewServices(): Promise<Services> {
   const fileStore = await loadBrowserFileStore(getParameter("disk") === "full");
   const billing = createFakeBilling();
@@ -71,8 +65,7 @@ export async function createPreviewServices(): Promise<Services> {
     deviceLibrary: {
       requestAddPermission: async () =>
         getParameter("libraryPermission") !== "denied",
-      addPhoto: async (uri, trigger) =>
-        trigger === "user" ? downloadFile(uri) : undefined,
+      addPhoto: fileStore.downloadFile,
     },
     exportRunner: createInlineExportRunner(),
     fileStore,
@@ -86,7 +79,7 @@ export async function createPreviewServices(): Promise<Services> {
     },
     keyValueStore: browserKeyValueStore,
     modelRuntime: { loadModel },
-    shareSheet: { sharePhoto: downloadFile },
+    shareSheet: { sharePhoto: fileStore.downloadFile },
     snapshotSurface,
     systemLinks: {
       openAppSettings: async () => alert("A phone opens its settings here."),

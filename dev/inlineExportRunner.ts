@@ -1,11 +1,11 @@
 import { Skia } from "@shopify/react-native-skia";
 
-import type { ExportRunner } from "../lib/styling/exportRunner";
+import type { ExportRunner } from "../lib/rendering/exportRunner";
 import {
   createExportContext,
   renderExport,
   type ExportContext,
-} from "../lib/styling/renderExport";
+} from "../lib/rendering/renderExport";
 
 /** Exports on the calling thread, for a browser, Jest and scripts. */
 export function createInlineExportRunner(): ExportRunner {

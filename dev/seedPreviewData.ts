@@ -1,12 +1,13 @@
 import { ENTITLEMENT_KEY } from "../lib/billing/entitlementStore";
-import type { SceneId } from "../lib/detection/scenes";
+import type { SceneId } from "../lib/catalog/scenes";
+import { getFreeStyle } from "../lib/catalog/styles";
 import { getPhotoKey, type Photo } from "../lib/photos/photo";
+import { formatLocalDate } from "../lib/plan/dailyLimits";
+import { USAGE_KEY } from "../lib/plan/usageStore";
+import type { DocumentPath } from "../lib/storage/fileStore";
 import { serializeRecord } from "../lib/storage/storedRecord";
-import { getFreeStyle } from "../lib/styling/styles";
-import { formatLocalDate } from "../lib/usage/dailyLimits";
-import { USAGE_KEY } from "../lib/usage/usageStore";
 import type { FakeBilling } from "./billing.fake";
-import { setItems } from "./browserStorage";
+import { setItems } from "./browserKeyValueStore";
 import { getParameter } from "./previewParameters";
 import { getSampleUri } from "./samplePhotos";
 
@@ -32,7 +33,7 @@ const SEEDED_SAMPLE_NAMES = [
 function createSeededPhoto(index: number): Photo {
   const sampleName = SEEDED_SAMPLE_NAMES[index % SEEDED_SAMPLE_NAMES.length];
   const sceneId = sampleName.split("-")[0] as SceneId;
-  const uri = getSampleUri(sampleName);
+  const uri = getSampleUri(sampleName) as DocumentPath;
   return {
     id: `seeded-${index}`,
     createdAt: new Date(NEWEST_SEEDED_TIME - index * HOUR_MS).toISOString(),

@@ -7,7 +7,7 @@ import type {
   CameraSession,
   CameraSessionOptions,
 } from "../lib/camera/camera";
-import type { BrowserFileStore } from "./browserStorage";
+import type { BrowserFileStore } from "./browserFileStore";
 import { getParameter } from "./previewParameters";
 import { getSampleUri } from "./samplePhotos";
 import { loadSimulatedSensor, type SimulatedSensor } from "./simulatedSensor";

@@ -13,7 +13,7 @@ const FRAME_SIZE: Size = {
   height: 480 * FRAME_SCALE,
 };
 /** The amplitude of the hand-held drift, as a fraction of the width. */
-const DRIFT = 0.012;
+const PAN_AMPLITUDE = 0.012;
 
 export interface SimulatedSensor {
   /** Returns an image that needs a clockwise quarter turn. The caller disposes it. */
@@ -54,15 +54,15 @@ export async function loadSimulatedSensor(
     const viewHeight = Math.max(width, height);
     const scale =
       Math.max(viewWidth / subject.width, viewHeight / subject.height) *
-      (1 + 2 * DRIFT) *
+      (1 + 2 * PAN_AMPLITUDE) *
       zoom;
     const seconds = performance.now() / 1000;
     context.setTransform(
       new DOMMatrix().translate(width / 2, height / 2).multiply(transform),
     );
     context.translate(
-      Math.sin(seconds * 0.7) * DRIFT * viewWidth,
-      Math.cos(seconds * 0.5) * DRIFT * viewWidth,
+      Math.sin(seconds * 0.7) * PAN_AMPLITUDE * viewWidth,
+      Math.cos(seconds * 0.5) * PAN_AMPLITUDE * viewWidth,
     );
     context.scale(scale, scale);
     context.drawImage(subject, -subject.width / 2, -subject.height / 2);

@@ -10,29 +10,29 @@ import {
   createSceneSelector,
   type SceneSelector,
 } from "./camera/sceneSelector";
-import { createCaptureSaver, type CaptureSaver } from "./capture/captureSaver";
-import { createExportQueue, type ExportQueue } from "./capture/exportQueue";
+import { DEFAULT_SCENE_ID } from "./catalog/scenes";
 import {
   createSceneClassifier,
   type SceneClassifier,
 } from "./detection/sceneClassifier";
-import { DEFAULT_SCENE_ID } from "./detection/scenes";
 import { logger } from "./logger";
 import { createNoticeStore, type NoticeStore } from "./notices";
 import { createLibrarySaver, type LibrarySaver } from "./photos/librarySaver";
 import type { Photo } from "./photos/photo";
 import { createPhotoStore, type PhotoStore } from "./photos/photoStore";
+import { loadUsageStore, type UsageStore } from "./plan/usageStore";
+import {
+  createPreviewRenderer,
+  type PreviewRenderer,
+} from "./rendering/previewRenderer";
+import { createStyleLoader, type StyleLoader } from "./rendering/styleLoader";
+import { createCaptureSaver, type CaptureSaver } from "./save/captureSaver";
+import { createExportQueue, type ExportQueue } from "./save/exportQueue";
 import type { Services } from "./services";
 import {
   loadSettingsStore,
   type SettingsStore,
 } from "./settings/settingsStore";
-import {
-  createPreviewRenderer,
-  type PreviewRenderer,
-} from "./styling/previewRenderer";
-import { createStyleLoader, type StyleLoader } from "./styling/styleLoader";
-import { loadUsageStore, type UsageStore } from "./usage/usageStore";
 
 /** The app's state and logic, without its screens. */
 export interface AppCore {

@@ -8,10 +8,10 @@ import {
 } from "react-native-gesture-handler/jest-utils";
 import sharp from "sharp";
 
+import { nodeModelRuntime } from "../dev/nodeModelRuntime";
 import type { SceneModel } from "../lib/detection/modelRuntime";
 import { LANGUAGES } from "../lib/localization/languages";
 import { TRANSLATIONS } from "../lib/localization/translations";
-import { nodeModelRuntime } from "../scripts/model/nodeModelRuntime";
 import {
   advanceTime,
   getButton,
@@ -28,7 +28,7 @@ import {
   decodeImage,
   getImageSize,
   hasWatermark,
-} from "./fakes/images";
+} from "./skiaFixtures";
 import { phone } from "./testPhone";
 
 jest.mock("expo-localization", () => ({

@@ -1,22 +1,18 @@
 import { Skia, type SkCanvas, type SkImage } from "@shopify/react-native-skia";
 import sharp, { type Sharp } from "sharp";
 
+import type { StyleUniforms } from "../lib/catalog/styles";
 import type { Size } from "../lib/imaging/size";
 import {
   createCpuSurface,
   createOpaqueImage,
   OPAQUE_RGBA_FORMAT,
 } from "../lib/imaging/skiaFactories";
-import type { LoadedStyle } from "../lib/styling/drawStyledImage";
-import type { StyleUniforms } from "../lib/styling/styles";
+import type { LoadedStyle } from "../lib/rendering/drawStyledImage";
+import { readBitmap, type Bitmap } from "./bitmap";
 
 /** Channels from 0 to 255. */
 export type Rgb = [number, number, number];
-
-export interface Bitmap extends Size {
-  /** RGBA, row by row. */
-  pixels: Uint8Array;
-}
 
 /** Top left, top right, bottom left and bottom right. */
 export const QUADRANT_COLORS: Rgb[] = [
@@ -60,16 +56,8 @@ export async function encodeBitmap(
 }
 
 /** Returns the stored values, ignoring any ICC profile and orientation. */
-export async function decodeBitmap(bytes: Uint8Array): Promise<Bitmap> {
-  const { data, info } = await sharp(bytes, { ignoreIcc: true })
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return {
-    width: info.width,
-    height: info.height,
-    pixels: new Uint8Array(data),
-  };
+export function decodeBitmap(bytes: Uint8Array): Promise<Bitmap> {
+  return readBitmap(sharp(bytes, { ignoreIcc: true }));
 }
 
 /** Returns what `drawContent` draws on a black surface of `size`. */

@@ -1,6 +1,5 @@
-import { createContext, runInContext, type Context } from "node:vm";
-
 import { Skia } from "@shopify/react-native-skia";
+import { createContext, runInContext, type Context } from "node:vm";
 
 /** The fields that the worklets Babel plugin adds to a worklet. */
 interface CompiledWorklet {

@@ -1,5 +1,5 @@
 import { logger } from "../lib/logger";
-import { FakePhone } from "./fakes/FakePhone";
+import { FakePhone } from "./fakes/phone.fake";
 
 /** A new phone for each test of the importing file, at noon on a fake clock. */
 export let phone: FakePhone;

@@ -16,7 +16,7 @@ beforeEach(() => {
   process.env.EXPO_PUBLIC_ANALYTICS_URL = ANALYTICS_URL;
 });
 
-test("posts the event as JSON to EXPO_PUBLIC_ANALYTICS_URL, without cookies", async () => {
+it("posts the event as JSON to EXPO_PUBLIC_ANALYTICS_URL, without cookies", async () => {
   await analytics.sendEvent(EVENT);
 
   expect(fetchMock).toHaveBeenCalledWith(ANALYTICS_URL, {
@@ -27,7 +27,7 @@ test("posts the event as JSON to EXPO_PUBLIC_ANALYTICS_URL, without cookies", as
   });
 });
 
-test("sends only the four event fields", async () => {
+it("sends only the four event fields", async () => {
   const eventWithExtraField = { ...EVENT, styledPath: "photos/a.jpg" };
 
   await analytics.sendEvent(eventWithExtraField);
@@ -35,7 +35,7 @@ test("sends only the four event fields", async () => {
   expect(JSON.parse(fetchMock.mock.calls[0][1].body)).toEqual(EVENT);
 });
 
-test("sends nothing when EXPO_PUBLIC_ANALYTICS_URL is unset", async () => {
+it("sends nothing when EXPO_PUBLIC_ANALYTICS_URL is unset", async () => {
   delete process.env.EXPO_PUBLIC_ANALYTICS_URL;
 
   await analytics.sendEvent(EVENT);
@@ -43,7 +43,7 @@ test("sends nothing when EXPO_PUBLIC_ANALYTICS_URL is unset", async () => {
   expect(fetchMock).not.toHaveBeenCalled();
 });
 
-test("rejects on an error status", async () => {
+it("rejects on an error status", async () => {
   fetchMock.mockResolvedValue({ ok: false, status: 503 });
 
   await expect(analytics.sendEvent(EVENT)).rejects.toThrow("status 503");

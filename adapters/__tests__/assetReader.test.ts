@@ -42,11 +42,11 @@ beforeEach(() => {
   mockDownload.mockReset().mockImplementation(copyAssetToCache);
 });
 
-test("reads the bytes of a drawable resource", async () => {
+it("reads the bytes of a drawable resource", async () => {
   expect(await assetReader.readAssetBytes(ASSET_ID)).toEqual(LUT_BYTES);
 });
 
-test("keys the cached copy by the asset's hash", async () => {
+it("keys the cached copy by the asset's hash", async () => {
   await assetReader.readAssetBytes(ASSET_ID);
 
   expect(mockDownload).toHaveBeenCalledWith(
@@ -56,7 +56,7 @@ test("keys the cached copy by the asset's hash", async () => {
   );
 });
 
-test("concurrent reads of one asset return intact bytes", async () => {
+it("concurrent reads of one asset return intact bytes", async () => {
   const results = await Promise.all([
     assetReader.readAssetBytes(ASSET_ID),
     assetReader.readAssetBytes(ASSET_ID),
@@ -65,7 +65,7 @@ test("concurrent reads of one asset return intact bytes", async () => {
   expect(results).toEqual([LUT_BYTES, LUT_BYTES]);
 });
 
-test("a failed read does not block the next one", async () => {
+it("a failed read does not block the next one", async () => {
   mockDownload.mockRejectedValueOnce(new Error("ENOSPC"));
 
   await expect(assetReader.readAssetBytes(ASSET_ID)).rejects.toThrow("ENOSPC");

@@ -60,7 +60,7 @@ beforeEach(() => {
 });
 
 describe("getProducts", () => {
-  test("maps the store's products to the app's ids and order", async () => {
+  it("maps the store's products to the app's ids and order", async () => {
     store.getProducts.mockResolvedValue([
       { productId: "scenetone_pro_lifetime", displayPrice: "€50", price: 50 },
       { productId: "scenetone_pro_monthly", displayPrice: "€4", price: 4 },
@@ -74,7 +74,7 @@ describe("getProducts", () => {
     ]);
   });
 
-  test("rejects when the store offers no product", async () => {
+  it("rejects when the store offers no product", async () => {
     store.getProducts.mockResolvedValue([]);
 
     await expect(billing.getProducts()).rejects.toThrow("offers none of");
@@ -82,17 +82,17 @@ describe("getProducts", () => {
 });
 
 describe("getEntitlement", () => {
-  test("is free without a purchase", async () => {
+  it("is free without a purchase", async () => {
     expect(await billing.getEntitlement()).toEqual(FREE_ENTITLEMENT);
   });
 
-  test("reports a subscription with its expiry", async () => {
+  it("reports a subscription with its expiry", async () => {
     store.getActivePurchases.mockResolvedValue([MONTHLY_PURCHASE]);
 
     expect(await billing.getEntitlement()).toEqual(MONTHLY_ENTITLEMENT);
   });
 
-  test("prefers lifetime to a subscription", async () => {
+  it("prefers lifetime to a subscription", async () => {
     store.getActivePurchases.mockResolvedValue([
       MONTHLY_PURCHASE,
       LIFETIME_PURCHASE,
@@ -101,7 +101,7 @@ describe("getEntitlement", () => {
     expect(await billing.getEntitlement()).toEqual(LIFETIME_ENTITLEMENT);
   });
 
-  test("ignores an unknown product", async () => {
+  it("ignores an unknown product", async () => {
     store.getActivePurchases.mockResolvedValue([
       { productId: "tip", expiresAtMs: null },
     ]);
@@ -109,7 +109,7 @@ describe("getEntitlement", () => {
     expect(await billing.getEntitlement()).toEqual(FREE_ENTITLEMENT);
   });
 
-  test("rejects when the store fails", async () => {
+  it("rejects when the store fails", async () => {
     store.getActivePurchases.mockRejectedValue(new Error("responseCode 2"));
 
     await expect(billing.getEntitlement()).rejects.toThrow("responseCode 2");
@@ -117,7 +117,7 @@ describe("getEntitlement", () => {
 });
 
 describe("purchase", () => {
-  test("returns the entitlement of the purchased product", async () => {
+  it("returns the entitlement of the purchased product", async () => {
     store.purchaseProduct.mockImplementation(async (productId) => ({
       status: "purchased",
       purchase: { productId, expiresAtMs: Date.parse(EXPIRES_AT) },
@@ -129,7 +129,7 @@ describe("purchase", () => {
     });
   });
 
-  test.each(["pending", "cancelled"] as const)(
+  it.each(["pending", "cancelled"] as const)(
     "returns the %s status",
     async (status) => {
       store.purchaseProduct.mockResolvedValue({ status });
@@ -138,21 +138,21 @@ describe("purchase", () => {
     },
   );
 
-  test("rejects when the store declines", async () => {
+  it("rejects when the store declines", async () => {
     store.purchaseProduct.mockRejectedValue(new Error("responseCode 3"));
 
     await expect(billing.purchase("yearly")).rejects.toThrow("responseCode 3");
   });
 });
 
-test("restore returns the entitlement of the restored purchases", async () => {
+it("restore returns the entitlement of the restored purchases", async () => {
   store.restorePurchases.mockResolvedValue([LIFETIME_PURCHASE]);
 
   expect(await billing.restore()).toEqual(LIFETIME_ENTITLEMENT);
 });
 
 describe("addEntitlementListener", () => {
-  test("reports the entitlement after onPurchasesChange", async () => {
+  it("reports the entitlement after onPurchasesChange", async () => {
     const listener = jest.fn();
     billing.addEntitlementListener(listener);
     store.getActivePurchases.mockResolvedValue([MONTHLY_PURCHASE]);
@@ -162,7 +162,7 @@ describe("addEntitlementListener", () => {
     expect(listener.mock.calls).toEqual([[MONTHLY_ENTITLEMENT]]);
   });
 
-  test("logs a failed query instead of reporting it", async () => {
+  it("logs a failed query instead of reporting it", async () => {
     const listener = jest.fn();
     billing.addEntitlementListener(listener);
     store.getActivePurchases.mockRejectedValue(new Error("responseCode 2"));
@@ -173,7 +173,7 @@ describe("addEntitlementListener", () => {
     expect(logger.info).toHaveBeenCalledTimes(1);
   });
 
-  test("returns a function that removes the native subscription", () => {
+  it("returns a function that removes the native subscription", () => {
     const unsubscribe = billing.addEntitlementListener(jest.fn());
 
     unsubscribe();

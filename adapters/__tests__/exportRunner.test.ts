@@ -5,7 +5,7 @@ import {
   type WorkletRuntime,
 } from "react-native-worklets";
 
-import type { ExportRequest } from "../../lib/styling/exportRunner";
+import type { ExportRequest } from "../../lib/rendering/exportRunner";
 import {
   createQuadrantBitmap,
   createTestStyle,

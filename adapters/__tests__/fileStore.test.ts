@@ -3,9 +3,13 @@ import { File, Paths } from "expo-file-system";
 import { Platform } from "react-native";
 
 import { logger } from "../../lib/logger";
-import type { FileStore } from "../../lib/storage/fileStore";
+import type { DocumentPath, FileUri } from "../../lib/storage/fileStore";
 import { DeviceUtilities } from "../../modules/device-utilities";
-import { createFileStore } from "../fileStore";
+import {
+  deleteTemporaryFiles,
+  excludeDocumentsFromBackup,
+  fileStore,
+} from "../fileStore";
 
 jest.mock("../../modules/device-utilities", () => ({
   DeviceUtilities: { excludeFromBackup: jest.fn(async () => {}) },
@@ -15,16 +19,14 @@ jest.mock("../../lib/logger");
 const BYTES = new Uint8Array([1, 2, 3]);
 const PATH = "photos/a.jpg";
 
-let fileStore: FileStore;
-
 function createCacheFile(path: string) {
   const file = new File(Paths.cache, path);
   file.create({ intermediates: true });
   file.write(BYTES);
-  return file;
+  return file as File & { uri: FileUri };
 }
 
-function readPath(path: string) {
+function readPath(path: DocumentPath) {
   return fileStore.readBytes(fileStore.resolveUri(path));
 }
 
@@ -33,58 +35,59 @@ beforeEach(() => {
   for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) {
     entry.delete();
   }
-  fileStore = createFileStore();
 });
 
-describe("createFileStore", () => {
-  test("excludes the documents directory from backup on iOS only", () => {
-    const expectedCalls = Platform.OS === "ios" ? [[Paths.document.uri]] : [];
+it("excludes the documents directory from backup on iOS only", () => {
+  const expectedCalls = Platform.OS === "ios" ? [[Paths.document.uri]] : [];
 
-    expect(jest.mocked(DeviceUtilities.excludeFromBackup).mock.calls).toEqual(
-      expectedCalls,
-    );
-  });
+  excludeDocumentsFromBackup();
 
-  test.each([
+  expect(jest.mocked(DeviceUtilities.excludeFromBackup).mock.calls).toEqual(
+    expectedCalls,
+  );
+});
+
+describe("deleteTemporaryFiles", () => {
+  it.each([
     "ImagePicker/a.heic",
     "ImageManipulator/a.jpg",
     "VisionCamera_1.jpg",
   ])("deletes the temporary file %s", (path) => {
     const file = createCacheFile(path);
 
-    createFileStore();
+    deleteTemporaryFiles();
 
     expect(file.exists).toBe(false);
   });
 
-  test("keeps other cache files", () => {
+  it("keeps other cache files", () => {
     const file = createCacheFile("ExponentAsset-c0ffee.png");
 
-    createFileStore();
+    deleteTemporaryFiles();
 
     expect(file.exists).toBe(true);
   });
 
-  test("logs a failed deletion instead of throwing", () => {
+  it("logs a failed deletion instead of throwing", () => {
     createCacheFile("VisionCamera_1.jpg");
     jest.spyOn(File.prototype, "delete").mockImplementationOnce(() => {
       throw new Error("EACCES");
     });
 
-    createFileStore();
+    deleteTemporaryFiles();
 
     expect(logger.error).toHaveBeenCalledTimes(1);
   });
 });
 
 describe("writeBytes", () => {
-  test("creates the parent directories", async () => {
+  it("creates the parent directories", async () => {
     await fileStore.writeBytes("a/b/c.jpg", BYTES);
 
     expect(await readPath("a/b/c.jpg")).toEqual(BYTES);
   });
 
-  test("replaces an existing file", async () => {
+  it("replaces an existing file", async () => {
     await fileStore.writeBytes(PATH, new Uint8Array(10));
 
     await fileStore.writeBytes(PATH, BYTES);
@@ -92,7 +95,7 @@ describe("writeBytes", () => {
     expect(await readPath(PATH)).toEqual(BYTES);
   });
 
-  test("rejects after a short write", async () => {
+  it("rejects after a short write", async () => {
     jest.spyOn(File.prototype, "write").mockImplementationOnce(() => {});
 
     await expect(fileStore.writeBytes(PATH, BYTES)).rejects.toThrow(
@@ -101,30 +104,54 @@ describe("writeBytes", () => {
   });
 });
 
-describe.each([
-  { method: "moveFile", keepsSource: false },
-  { method: "copyFile", keepsSource: true },
-] as const)("$method", ({ method, keepsSource }) => {
-  test("creates the parent directories", async () => {
-    await fileStore[method](createCacheFile("source.jpg").uri, PATH);
+describe("moveFile", () => {
+  it("creates the parent directories", async () => {
+    await fileStore.moveFile(createCacheFile("source.jpg").uri, PATH);
 
     expect(await readPath(PATH)).toEqual(BYTES);
   });
 
-  test("replaces an existing file", async () => {
+  it("replaces an existing file", async () => {
     await fileStore.writeBytes(PATH, new Uint8Array(10));
 
-    await fileStore[method](createCacheFile("source.jpg").uri, PATH);
+    await fileStore.moveFile(createCacheFile("source.jpg").uri, PATH);
 
     expect(await readPath(PATH)).toEqual(BYTES);
   });
 
-  test(`${keepsSource ? "keeps" : "removes"} the source`, async () => {
+  it("removes the source", async () => {
     const source = createCacheFile("source.jpg");
 
-    await fileStore[method](source.uri, PATH);
+    await fileStore.moveFile(source.uri, PATH);
 
-    expect(source.exists).toBe(keepsSource);
+    expect(source.exists).toBe(false);
+  });
+});
+
+describe("a temporary file", () => {
+  it("is a copy under the requested name", async () => {
+    const source = createCacheFile("source.jpg");
+
+    const uri = await fileStore.copyToTemporaryFile(source.uri, "copy.jpg");
+
+    expect(uri).toMatch(/\/copy\.jpg$/);
+    expect(await fileStore.readBytes(uri)).toEqual(await source.bytes());
+  });
+
+  it("does not replace another of the same name", async () => {
+    const uri = await fileStore.writeTemporaryFile(BYTES, "a.jpg");
+
+    await fileStore.writeTemporaryFile(new Uint8Array(10), "a.jpg");
+
+    expect(await fileStore.readBytes(uri)).toEqual(BYTES);
+  });
+
+  it("is deleted by deleteTemporaryFiles", async () => {
+    const uri = await fileStore.writeTemporaryFile(BYTES, "a.jpg");
+
+    deleteTemporaryFiles();
+
+    expect(fileStore.getByteCount(uri)).toBeNull();
   });
 });
 
@@ -135,28 +162,30 @@ describe.each([
   "a%20b.jpg",
   "été写真.jpg",
 ])("the file name %s", (name) => {
-  test("is percent-encoded by resolveUri", () => {
-    expect(fileStore.resolveUri(name)).toBe(
-      Paths.document.uri + encodeURIComponent(name),
+  it("is percent-encoded by resolveUri", () => {
+    expect(fileStore.resolveUri(`photos/${name}`)).toBe(
+      `${Paths.document.uri}photos/${encodeURIComponent(name)}`,
     );
   });
 
-  test("is read from its encoded URI", async () => {
+  it("is read from its encoded URI", async () => {
     createCacheFile(name);
 
     expect(
-      await fileStore.readBytes(Paths.cache.uri + encodeURIComponent(name)),
+      await fileStore.readBytes(
+        (Paths.cache.uri + encodeURIComponent(name)) as FileUri,
+      ),
     ).toEqual(BYTES);
   });
 
-  test("is decoded by listPaths", async () => {
+  it("is decoded by listPaths", async () => {
     await fileStore.writeBytes(`photos/${name}`, BYTES);
 
     expect(await fileStore.listPaths("photos")).toEqual([`photos/${name}`]);
   });
 });
 
-test.each([0, 3])(
+it.each([0, 3])(
   "getByteCount returns %i for a file of that size",
   async (byteCount) => {
     await fileStore.writeBytes(PATH, new Uint8Array(byteCount));
@@ -165,11 +194,11 @@ test.each([0, 3])(
   },
 );
 
-test("getByteCount returns null for a missing file", () => {
+it("getByteCount returns null for a missing file", () => {
   expect(fileStore.getByteCount(fileStore.resolveUri(PATH))).toBeNull();
 });
 
-test("deleteFile removes the file", async () => {
+it("deleteFile removes the file", async () => {
   const file = createCacheFile("a.jpg");
 
   await fileStore.deleteFile(file.uri);
@@ -177,19 +206,19 @@ test("deleteFile removes the file", async () => {
   expect(file.exists).toBe(false);
 });
 
-test("deleteFile resolves for a missing file", async () => {
+it("deleteFile resolves for a missing file", async () => {
   await expect(
     fileStore.deleteFile(fileStore.resolveUri(PATH)),
   ).resolves.toBeUndefined();
 });
 
-test("listPaths omits subdirectories", async () => {
+it("listPaths omits subdirectories", async () => {
   await fileStore.writeBytes(PATH, BYTES);
   await fileStore.writeBytes("photos/nested/b.jpg", BYTES);
 
   expect(await fileStore.listPaths("photos")).toEqual([PATH]);
 });
 
-test("listPaths returns no paths for a missing directory", async () => {
+it("listPaths returns no paths for a missing directory", async () => {
   expect(await fileStore.listPaths("photos")).toEqual([]);
 });

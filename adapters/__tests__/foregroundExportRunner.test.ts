@@ -1,11 +1,10 @@
 import { setImmediate as flushPromises } from "node:timers/promises";
-
 import { AppState, Platform, type AppStateStatus } from "react-native";
 
 import type {
   EncodedImage,
   ExportRequest,
-} from "../../lib/styling/exportRunner";
+} from "../../lib/rendering/exportRunner";
 import { restrictToForeground } from "../foregroundExportRunner";
 
 const REQUEST: ExportRequest = {
@@ -45,18 +44,18 @@ beforeEach(() => {
     });
 });
 
-test("runs a request once in the foreground", async () => {
+it("runs a request once in the foreground", async () => {
   expect(await runExport()).toBe(IMAGE);
   expect(runNativeExport.mock.calls).toEqual([[REQUEST]]);
 });
 
-test("rejects with the error of a request that fails in the foreground", async () => {
+it("rejects with the error of a request that fails in the foreground", async () => {
   runNativeExport.mockRejectedValueOnce(new Error("cannot decode"));
 
   await expect(runExport()).rejects.toThrow("cannot decode");
 });
 
-test("defers a request made in the background until the app returns", async () => {
+it("defers a request made in the background until the app returns", async () => {
   setAppState("background");
 
   const result = runExport();
@@ -67,7 +66,7 @@ test("defers a request made in the background until the app returns", async () =
   expect(await result).toBe(IMAGE);
 });
 
-test("replaces the image of a request that overlapped the background", async () => {
+it("replaces the image of a request that overlapped the background", async () => {
   runNativeExport.mockImplementationOnce(async () => {
     setAppState("background");
     setAppState("active");
@@ -77,7 +76,7 @@ test("replaces the image of a request that overlapped the background", async () 
   expect(await runExport()).toBe(IMAGE);
 });
 
-test("repeats a request that failed in the background once the app returns", async () => {
+it("repeats a request that failed in the background once the app returns", async () => {
   runNativeExport.mockImplementationOnce(async () => {
     setAppState("background");
     throw new Error("readPixels returned null");
@@ -91,7 +90,7 @@ test("repeats a request that failed in the background once the app returns", asy
   expect(await result).toBe(IMAGE);
 });
 
-test("does not repeat a request that a system prompt overlapped", async () => {
+it("does not repeat a request that a system prompt overlapped", async () => {
   runNativeExport.mockImplementationOnce(async () => {
     setAppState("inactive");
     return IMAGE;
@@ -102,7 +101,7 @@ test("does not repeat a request that a system prompt overlapped", async () => {
   expect(runNativeExport).toHaveBeenCalledTimes(1);
 });
 
-test("removes its app state listeners", async () => {
+it("removes its app state listeners", async () => {
   setAppState("background");
   const result = runExport();
   setAppState("active");
@@ -112,7 +111,7 @@ test("removes its app state listeners", async () => {
   expect(appStateListeners.size).toBe(0);
 });
 
-test("runs a request in the background on Android", async () => {
+it("runs a request in the background on Android", async () => {
   jest.replaceProperty(Platform, "OS", "android");
   setAppState("background");
 

@@ -3,7 +3,7 @@ import {
   launchImageLibraryAsync,
 } from "expo-image-picker";
 
-import { LibraryAccessError } from "../../lib/photos/libraryAccessError";
+import { LibraryAccessError } from "../../lib/import/imagePicker";
 import { imagePicker } from "../imagePicker";
 
 jest.mock("expo-image-picker", () => ({
@@ -24,19 +24,19 @@ describe.each([
   ["pickImage", launchPickerMock],
   ["recoverPickedImage", getPendingResultMock],
 ] as const)("%s", (method, nativeMock) => {
-  test("resolves to the picked image's URI", async () => {
+  it("resolves to the picked image's URI", async () => {
     nativeMock.mockResolvedValue({ canceled: false, assets: [ASSET] });
 
     expect(await imagePicker[method]()).toBe(ASSET.uri);
   });
 
-  test("resolves to null when the user cancels", async () => {
+  it("resolves to null when the user cancels", async () => {
     nativeMock.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await imagePicker[method]()).toBeNull();
   });
 
-  test("rejects with LibraryAccessError on a SecurityException", async () => {
+  it("rejects with LibraryAccessError on a SecurityException", async () => {
     nativeMock.mockRejectedValue(
       new Error("Caused by: java.lang.SecurityException: Permission Denial"),
     );
@@ -46,7 +46,7 @@ describe.each([
     );
   });
 
-  test("rejects with any other error unchanged", async () => {
+  it("rejects with any other error unchanged", async () => {
     const error = new Error("Failed to read picked image");
     nativeMock.mockRejectedValue(error);
 
@@ -54,7 +54,7 @@ describe.each([
   });
 });
 
-test("pickImage requests one image without re-encoding", async () => {
+it("pickImage requests one image without re-encoding", async () => {
   launchPickerMock.mockResolvedValue({ canceled: true, assets: null });
 
   await imagePicker.pickImage();
@@ -65,13 +65,13 @@ test("pickImage requests one image without re-encoding", async () => {
   });
 });
 
-test("recoverPickedImage resolves to null when no result is pending", async () => {
+it("recoverPickedImage resolves to null when no result is pending", async () => {
   getPendingResultMock.mockResolvedValue(null);
 
   expect(await imagePicker.recoverPickedImage()).toBeNull();
 });
 
-test("recoverPickedImage rejects when the pending result is an error", async () => {
+it("recoverPickedImage rejects when the pending result is an error", async () => {
   getPendingResultMock.mockResolvedValue({
     code: "ERR_READ",
     message: "Failed to read",

@@ -26,38 +26,38 @@ beforeEach(() => {
   mockRun.mockResolvedValue([new Float32Array(8).buffer]);
 });
 
-test("resolves the bundled model asset", async () => {
+it("resolves the bundled model asset", async () => {
   await modelRuntime.loadModel();
   expect(Asset.fromModule).toHaveBeenCalledWith(
     expect.stringContaining("scene-classifier.tflite"),
   );
 });
 
-test("loads the asset's local file without a delegate", async () => {
+it("loads the asset's local file without a delegate", async () => {
   await modelRuntime.loadModel();
   expect(loadTensorflowModel).toHaveBeenCalledWith({ url: LOCAL_URI }, []);
 });
 
-test("rejects if the asset has no local file", async () => {
+it("rejects if the asset has no local file", async () => {
   mockDownloadAsync.mockResolvedValue({ localUri: null });
   await expect(modelRuntime.loadModel()).rejects.toThrow("no localUri");
 });
 
-test("passes only the viewed bytes of a larger buffer", async () => {
+it("passes only the viewed bytes of a larger buffer", async () => {
   const model = await modelRuntime.loadModel();
   await model.runInference(new Uint8Array(INPUT_BYTE_LENGTH + 4).subarray(4));
   const [[inputBuffer]] = mockRun.mock.calls[0];
   expect(inputBuffer.byteLength).toBe(INPUT_BYTE_LENGTH);
 });
 
-test("rejects an input of the wrong length", async () => {
+it("rejects an input of the wrong length", async () => {
   const model = await modelRuntime.loadModel();
   await expect(model.runInference(new Uint8Array(3))).rejects.toThrow(
     "must be 150528, received 3",
   );
 });
 
-test("returns a copy of the reused output buffer", async () => {
+it("returns a copy of the reused output buffer", async () => {
   const nativeOutput = Float32Array.of(0.25, 0.75);
   mockRun.mockResolvedValue([nativeOutput.buffer]);
   const model = await modelRuntime.loadModel();

@@ -6,7 +6,7 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const PHOTO_URI = "file:///documents/photos/a.jpg";
 
-test("shares the file as a JPEG", async () => {
+it("shares the file as a JPEG", async () => {
   await shareSheet.sharePhoto(PHOTO_URI);
 
   expect(shareAsync).toHaveBeenCalledWith(PHOTO_URI, {

@@ -13,7 +13,7 @@ import { snapshotSurface } from "../snapshotSurface";
 
 const SIZE = { width: 48, height: 64 };
 
-test("gives an isolated viewfinder the frame that it drew", async () => {
+it("gives an isolated viewfinder the frame that it drew", async () => {
   const image = createSkiaImage(createQuadrantBitmap(SIZE));
   const style = createTestStyle();
 
@@ -35,7 +35,7 @@ test("gives an isolated viewfinder the frame that it drew", async () => {
   expect(getQuadrantError(bitmap)).toBeLessThanOrEqual(2);
 });
 
-test("waits for the GPU to finish", () => {
+it("waits for the GPU to finish", () => {
   const { surface } = createSurfaceOutput(SIZE);
   const flush = jest.spyOn(surface, "flush");
 

@@ -14,13 +14,13 @@ jest.mock("../../modules/store-billing", () => ({}));
 
 beforeEach(() => jest.clearAllMocks());
 
-test("openAppSettings opens the app's page in the system settings", async () => {
+it("openAppSettings opens the app's page in the system settings", async () => {
   await systemLinks.openAppSettings();
 
   expect(openSettings).toHaveBeenCalledTimes(1);
 });
 
-test("openSubscriptionManagement links to the active subscription", async () => {
+it("openSubscriptionManagement links to the active subscription", async () => {
   await systemLinks.openSubscriptionManagement("yearly");
 
   expect(openURL).toHaveBeenCalledWith(
@@ -32,7 +32,7 @@ test("openSubscriptionManagement links to the active subscription", async () => 
   );
 });
 
-test.each(["lifetime", null] as const)(
+it.each(["lifetime", null] as const)(
   "openSubscriptionManagement lists all subscriptions for productId %s",
   async (productId) => {
     await systemLinks.openSubscriptionManagement(productId);
@@ -46,7 +46,7 @@ test.each(["lifetime", null] as const)(
   },
 );
 
-test("openStoreTerms opens the store's standard terms", async () => {
+it("openStoreTerms opens the store's standard terms", async () => {
   await systemLinks.openStoreTerms();
 
   expect(openURL).toHaveBeenCalledWith(

@@ -10,7 +10,7 @@ jest.mock("../../modules/device-utilities", () => {
   };
 });
 
-test.each([
+it.each([
   ["nominal", false],
   ["fair", false],
   ["serious", true],
@@ -21,7 +21,7 @@ test.each([
   expect(thermalMonitor.isStateSerious()).toBe(expected);
 });
 
-test("calls the listener on onThermalStateChange", () => {
+it("calls the listener on onThermalStateChange", () => {
   const listener = jest.fn();
   thermalMonitor.addStateListener(listener);
 
@@ -30,7 +30,7 @@ test("calls the listener on onThermalStateChange", () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test("does not call an unsubscribed listener", () => {
+it("does not call an unsubscribed listener", () => {
   const listener = jest.fn();
   const unsubscribe = thermalMonitor.addStateListener(listener);
 

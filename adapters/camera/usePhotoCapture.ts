@@ -9,6 +9,7 @@ import {
 import type { CameraSession, FlashMode } from "../../lib/camera/camera";
 import { selectPhotoSize } from "../../lib/camera/selectPhotoSize";
 import type { Orientation } from "../../lib/imaging/orientation";
+import type { FileUri } from "../../lib/storage/fileStore";
 import { convertDeviceOrientation } from "./convertOrientation";
 
 const CAPTURE_JPEG_QUALITY = 0.95;
@@ -48,7 +49,7 @@ export function usePhotoCapture(
     };
   }, [isRunning]);
 
-  async function capturePhoto(flashMode: FlashMode): Promise<string> {
+  async function capturePhoto(flashMode: FlashMode): Promise<FileUri> {
     // Without an active connection, iOS raises an exception that ends the process.
     if (!isRunningRef.current) {
       throw new Error("capturePhoto was called while isRunning is false");

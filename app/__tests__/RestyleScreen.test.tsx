@@ -1,13 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { LibraryAccessError } from "../../lib/photos/libraryAccessError";
+import { LibraryAccessError } from "../../lib/import/imagePicker";
 import {
   getButton,
   importImage,
   launchApp,
   pressControl,
 } from "../../test/appDriver";
-import { createGrayJpeg } from "../../test/fakes/images";
+import { createGrayJpeg } from "../../test/skiaFixtures";
 import { phone } from "../../test/testPhone";
 
 describe("an import", () => {

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { toByteArray } from "base64-js";
 import { PixelRatio } from "react-native";
 
-import { Comparison } from "../../components/styles/Comparison";
+import { Comparison } from "../../components/styledPhoto/Comparison";
 import {
   advanceTime,
   getViewfinderImage,
@@ -14,7 +14,7 @@ import {
   createGrayJpeg,
   decodeImage,
   hasWatermark,
-} from "../../test/fakes/images";
+} from "../../test/skiaFixtures";
 import { phone } from "../../test/testPhone";
 
 function getRestylePreviewBytes() {

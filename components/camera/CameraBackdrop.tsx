@@ -8,7 +8,7 @@ import { LiveImage } from "./LiveImage";
 import type { Viewfinder } from "./useViewfinder";
 
 /** The image is blurred, so a small canvas scaled by this looks the same. */
-const SCALE = 4;
+const UPSCALE_FACTOR = 4;
 
 /** Continues the styled frame behind the controls. */
 export function CameraBackdrop({
@@ -22,8 +22,8 @@ export function CameraBackdrop({
       <View style={styles.scaled}>
         <LiveImage
           image={image}
-          width={Math.ceil(width / SCALE) + 1}
-          height={Math.ceil(height / SCALE) + 1}
+          width={Math.ceil(width / UPSCALE_FACTOR) + 1}
+          height={Math.ceil(height / UPSCALE_FACTOR) + 1}
         />
       </View>
       <LinearGradient
@@ -42,5 +42,5 @@ export function CameraBackdrop({
 
 const styles = StyleSheet.create({
   backdrop: { alignItems: "center", justifyContent: "center" },
-  scaled: { transform: [{ scale: SCALE }] },
+  scaled: { transform: [{ scale: UPSCALE_FACTOR }] },
 });

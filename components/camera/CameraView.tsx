@@ -5,10 +5,10 @@ import { useStore } from "zustand";
 
 import { getActiveStyle } from "../../lib/camera/sceneSelector";
 import { THUMBNAIL_COUNT } from "../../lib/camera/viewfinderState";
-import type { Style } from "../../lib/styling/styles";
+import type { Style } from "../../lib/catalog/styles";
 import { FIXED_COLORS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
-import { STYLE_THUMBNAIL_SIZE, StylePicker } from "../styles/StylePicker";
+import { STYLE_THUMBNAIL_SIZE, StylePicker } from "../styledPhoto/StylePicker";
 import { Icon, SCENE_ICONS } from "../ui/Icon";
 import { usePlan } from "../usePlan";
 import { CameraBackdrop } from "./CameraBackdrop";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { getScene, type SceneId } from "../../lib/detection/scenes";
+import { getScene, type SceneId } from "../../lib/catalog/scenes";
 import { FIXED_COLORS, LIGHT_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { useIsNarrow } from "../ui/appearance";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getScene, SCENES, type SceneId } from "../../lib/detection/scenes";
+import { getScene, SCENES, type SceneId } from "../../lib/catalog/scenes";
 import { ChoiceCard, RadioMark } from "../ui/ChoiceCard";
 import { Icon, SCENE_ICONS } from "../ui/Icon";
 import { Sheet } from "../ui/Sheet";

@@ -9,9 +9,9 @@ import type {
 } from "../../lib/camera/camera";
 import { THROTTLED_FRAME_RATE } from "../../lib/camera/drawViewfinderFrame";
 import { mapToSensorPoint } from "../../lib/camera/mapToSensorPoint";
+import type { Style } from "../../lib/catalog/styles";
 import type { Size } from "../../lib/imaging/size";
 import { logger } from "../../lib/logger";
-import type { Style } from "../../lib/styling/styles";
 import { useAppCore } from "../AppCoreContext";
 import { useIsForeground } from "../useIsForeground";
 import { usePreviewWatchdog } from "./usePreviewWatchdog";

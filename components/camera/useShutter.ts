@@ -3,12 +3,13 @@ import pLimit from "p-limit";
 import { useEffect, useRef, useState } from "react";
 
 import type { FlashMode } from "../../lib/camera/camera";
+import { captureBurst } from "../../lib/camera/captureBurst";
+import { captureWithTimeout } from "../../lib/camera/captureWithTimeout";
 import { getActiveStyle } from "../../lib/camera/sceneSelector";
-import { captureBurst } from "../../lib/capture/captureBurst";
-import { captureWithTimeout } from "../../lib/capture/captureWithTimeout";
-import { isDiskSpaceLow } from "../../lib/capture/classifySaveFailure";
-import { DEFAULT_SCENE_ID, type SceneId } from "../../lib/detection/scenes";
+import { DEFAULT_SCENE_ID, type SceneId } from "../../lib/catalog/scenes";
 import { logger } from "../../lib/logger";
+import { isDiskSpaceLow } from "../../lib/save/classifySaveFailure";
+import type { FileUri } from "../../lib/storage/fileStore";
 import { useAppCore } from "../AppCoreContext";
 import type { LiveCamera } from "./useLiveCamera";
 
@@ -50,14 +51,14 @@ export function useShutter(
   // The cleanup runs when the camera stops, and when an error unmounts it.
   useEffect(() => stopBurst, [camera.canCapture]);
 
-  function captureFrame(frameFlashMode: FlashMode): Promise<string> {
+  function captureFrame(frameFlashMode: FlashMode): Promise<FileUri> {
     return captureWithTimeout(
       camera.session.capturePhoto(frameFlashMode),
       services.fileStore,
     );
   }
 
-  async function detectScene(photoUri: string): Promise<SceneId> {
+  async function detectScene(photoUri: FileUri): Promise<SceneId> {
     try {
       const preview = await previewRenderer.renderUnstyledPreview(
         photoUri,
@@ -72,7 +73,7 @@ export function useShutter(
 
   function enqueueCapture(
     isBurst: boolean,
-    captureFrames: () => Promise<string[]>,
+    captureFrames: () => Promise<FileUri[]>,
   ): void {
     const pressedAt = new Date();
     const selection = sceneSelector.state.getState();

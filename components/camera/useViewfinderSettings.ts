@@ -1,10 +1,10 @@
 import { useEffect, useMemo, useState } from "react";
 
 import type { ViewfinderSettings } from "../../lib/camera/drawViewfinderFrame";
+import type { Style } from "../../lib/catalog/styles";
 import type { Orientation } from "../../lib/imaging/orientation";
-import type { Style } from "../../lib/styling/styles";
 import { useAppCore } from "../AppCoreContext";
-import { useFailureHandlers } from "../notices/useFailureHandlers";
+import { useFailureHandlerFactory } from "../notices/useFailureHandlerFactory";
 import { usePlan } from "../usePlan";
 
 type LoadedStyles = Pick<ViewfinderSettings, "style" | "thumbnailStyles">;
@@ -17,7 +17,7 @@ export function useViewfinderSettings(
 ): ViewfinderSettings | null {
   const { styleLoader } = useAppCore();
   const { isPro } = usePlan();
-  const createFailureHandler = useFailureHandlers();
+  const createFailureHandler = useFailureHandlerFactory();
   const [loadedStyles, setLoadedStyles] = useState<LoadedStyles | null>(null);
 
   useEffect(() => {

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getScene } from "../../lib/detection/scenes";
+import { getScene } from "../../lib/catalog/scenes";
 import type { Photo } from "../../lib/photos/photo";
 import { FIXED_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { Photo } from "../../lib/photos/photo";
 import { DARK_COLORS, RADIUS, type ColorName } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
-import { useFailureHandlers } from "../notices/useFailureHandlers";
+import { useFailureHandlerFactory } from "../notices/useFailureHandlerFactory";
 import { useStackNavigation } from "../routes";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -55,7 +55,7 @@ export function PhotoActions({
   const { t } = useTranslation();
   const { eventTracker, librarySaver, services } = useAppCore();
   const navigation = useStackNavigation();
-  const createFailureHandler = useFailureHandlers();
+  const createFailureHandler = useFailureHandlerFactory();
   const [openSheet, setOpenSheet] = useState<"save" | "delete" | null>(null);
   // Android rejects a second share while the first is open.
   const [isSharing, setIsSharing] = useState(false);

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getScene } from "../../lib/detection/scenes";
+import { getScene } from "../../lib/catalog/scenes";
+import { getStyle } from "../../lib/catalog/styles";
 import type { Photo } from "../../lib/photos/photo";
-import { getStyle } from "../../lib/styling/styles";
 import { DARK_COLORS, RADIUS } from "../../lib/theme";
 import { useIsNarrow } from "../ui/appearance";
 import { AppText } from "../ui/AppText";

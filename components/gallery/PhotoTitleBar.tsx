@@ -2,7 +2,7 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Photo } from "../../lib/photos/photo";
-import { formatLocalDate } from "../../lib/usage/dailyLimits";
+import { formatLocalDate } from "../../lib/plan/dailyLimits";
 import { TitleBar } from "../ui/TitleBar";
 
 function getRelativeDay(date: Date, now: Date): "today" | "yesterday" | "date" {

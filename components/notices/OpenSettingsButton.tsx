@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAppCore } from "../AppCoreContext";
 import { Button } from "../ui/Button";
-import { useFailureHandlers } from "./useFailureHandlers";
+import { useFailureHandlerFactory } from "./useFailureHandlerFactory";
 
 /** Opens the system's settings page for this app. */
 export function OpenSettingsButton({
@@ -13,7 +13,7 @@ export function OpenSettingsButton({
 }): ReactNode {
   const { t } = useTranslation();
   const { systemLinks } = useAppCore().services;
-  const createFailureHandler = useFailureHandlers();
+  const createFailureHandler = useFailureHandlerFactory();
   return (
     <Button
       label={t("common.openSettings")}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAppCore } from "../AppCoreContext";
-import { useFailureHandlers } from "../notices/useFailureHandlers";
+import { useFailureHandlerFactory } from "../notices/useFailureHandlerFactory";
 import { useStackNavigation } from "../routes";
 import { AppText } from "../ui/AppText";
 import { Spinner } from "../ui/Spinner";
@@ -14,7 +14,7 @@ export function PaywallFooter(): ReactNode {
   const { t } = useTranslation();
   const { systemLinks } = useAppCore().services;
   const navigation = useStackNavigation();
-  const createFailureHandler = useFailureHandlers();
+  const createFailureHandler = useFailureHandlerFactory();
   const { isRestoring, restorePurchases } = useRestorePurchases();
   return (
     <View style={styles.footer}>

@@ -2,9 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { PendingCapture } from "../../lib/capture/captureSaver";
-import { getStyle } from "../../lib/styling/styles";
-import { DAILY_LIMITS } from "../../lib/usage/dailyLimits";
+import { getStyle } from "../../lib/catalog/styles";
+import { DAILY_LIMITS } from "../../lib/plan/dailyLimits";
+import type { PendingCapture } from "../../lib/save/captureSaver";
 import { AppText } from "../ui/AppText";
 
 interface PaywallHeadlineProps {

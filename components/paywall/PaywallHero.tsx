@@ -4,12 +4,13 @@ import { useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
+import { getSceneStyles, type Style } from "../../lib/catalog/styles";
 import { logger } from "../../lib/logger";
-import type { PreviewImage } from "../../lib/styling/previewRenderer";
-import { getSceneStyles, type Style } from "../../lib/styling/styles";
+import type { PreviewImage } from "../../lib/rendering/previewRenderer";
+import type { FileUri } from "../../lib/storage/fileStore";
 import { FIXED_COLORS, RADIUS, SHADOW } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
-import { useStylePreviews } from "../styles/useStylePreviews";
+import { useStylePreviews } from "../styledPhoto/useStylePreviews";
 import { AppSymbol } from "../ui/AppSymbol";
 
 const PREVIEW_LONG_EDGE = 512;
@@ -18,7 +19,7 @@ const SCREEN_HEIGHT_FRACTION = 0.225;
 const MAXIMUM_HEIGHT = 240;
 
 export interface HeroPhoto {
-  unstyledUri: string;
+  unstyledUri: FileUri;
   style: Style;
 }
 

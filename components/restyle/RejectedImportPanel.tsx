@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import {
   MAXIMUM_IMPORT_MEGABYTES,
   MAXIMUM_IMPORT_MEGAPIXELS,
-} from "../../lib/imaging/prepareImport";
+} from "../../lib/import/prepareImport";
 import { Button } from "../ui/Button";
 import { IconTile } from "../ui/IconTile";
 import { MessagePanel } from "../ui/MessagePanel";

@@ -3,10 +3,10 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { getFreeStyle } from "../../lib/styling/styles";
-import { Comparison } from "../styles/Comparison";
-import { StylePicker } from "../styles/StylePicker";
-import { useStylePreviews } from "../styles/useStylePreviews";
+import { getFreeStyle } from "../../lib/catalog/styles";
+import { Comparison } from "../styledPhoto/Comparison";
+import { StylePicker } from "../styledPhoto/StylePicker";
+import { useStylePreviews } from "../styledPhoto/useStylePreviews";
 import { Button } from "../ui/Button";
 import { MeasuredView } from "../ui/MeasuredView";
 import { usePlan } from "../usePlan";

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-import { SCENES, type SceneId } from "../../lib/detection/scenes";
+import { SCENES, type SceneId } from "../../lib/catalog/scenes";
 import { DARK_COLORS, RADIUS } from "../../lib/theme";
 import { useLayoutDirection } from "../ui/appearance";
 import { AppText } from "../ui/AppText";

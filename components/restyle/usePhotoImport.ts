@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import { LibraryAccessError } from "../../lib/photos/libraryAccessError";
+import { LibraryAccessError } from "../../lib/import/imagePicker";
 import { useAppCore } from "../AppCoreContext";
-import { useFailureHandlers } from "../notices/useFailureHandlers";
+import { useFailureHandlerFactory } from "../notices/useFailureHandlerFactory";
 import { useStackNavigation } from "../routes";
 
 interface PhotoImport {
@@ -14,7 +14,7 @@ interface PhotoImport {
 export function usePhotoImport(): PhotoImport {
   const { captureSaver, noticeStore, services } = useAppCore();
   const navigation = useStackNavigation();
-  const createFailureHandler = useFailureHandlers();
+  const createFailureHandler = useFailureHandlerFactory();
   const [isPicking, setIsPicking] = useState(false);
 
   async function importPhoto(): Promise<void> {

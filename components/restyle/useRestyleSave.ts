@@ -1,12 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
-import { classifySaveFailure } from "../../lib/capture/classifySaveFailure";
-import { getSourcePath } from "../../lib/capture/jobStorage";
-import { createId } from "../../lib/createId";
+import type { StyleId } from "../../lib/catalog/styles";
 import type { Photo } from "../../lib/photos/photo";
-import { discardPaths } from "../../lib/storage/discardFiles";
-import type { StyleId } from "../../lib/styling/styles";
+import { classifySaveFailure } from "../../lib/save/classifySaveFailure";
 import { useAppCore } from "../AppCoreContext";
 import { useStackNavigation } from "../routes";
 import type { RestyleSource } from "./useRestyleSource";
@@ -37,18 +34,17 @@ export function useRestyleSave({
   async function saveCopy(styleId: StyleId): Promise<Photo[]> {
     const { fileStore } = services;
     const pressedAt = new Date();
-    const copyPath = getSourcePath(createId());
+    let copyUri;
     try {
-      await fileStore.copyFile(uri, copyPath);
+      copyUri = await fileStore.copyToTemporaryFile(uri, "source.jpg");
     } catch (error) {
       noticeStore.showNotice(classifySaveFailure(error, fileStore));
-      await discardPaths(fileStore, [copyPath]);
       return [];
     }
     return captureSaver.saveCapture({
       source: "import",
       styleId,
-      frameUris: [fileStore.resolveUri(copyPath)],
+      frameUris: [copyUri],
       isBurst: false,
       isReducedCopy,
       pressedAt,

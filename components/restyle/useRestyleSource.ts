@@ -1,19 +1,20 @@
 import { useEffect, useState } from "react";
 
 import type { AppCore } from "../../lib/appCore";
-import type { SceneId } from "../../lib/detection/scenes";
-import { ImportError, prepareImport } from "../../lib/imaging/prepareImport";
+import type { SceneId } from "../../lib/catalog/scenes";
+import { ImportError, prepareImport } from "../../lib/import/prepareImport";
 import { logger } from "../../lib/logger";
 import { getUnstyledPath } from "../../lib/photos/photo";
+import type { PreviewImage } from "../../lib/rendering/previewRenderer";
 import { discardFiles } from "../../lib/storage/discardFiles";
-import type { PreviewImage } from "../../lib/styling/previewRenderer";
+import type { FileUri } from "../../lib/storage/fileStore";
 import { useAppCore } from "../AppCoreContext";
 import type { RestyleInput } from "../routes";
 
 const PREVIEW_LONG_EDGE = 1280;
 
 export interface RestyleSource {
-  uri: string;
+  uri: FileUri;
   preview: PreviewImage;
   /** True for a saved photo that has no original. */
   isReducedCopy: boolean;
@@ -30,14 +31,14 @@ type SourceState =
 async function resolveSourceUri(
   input: RestyleInput,
   { services }: AppCore,
-): Promise<string> {
+): Promise<FileUri> {
   return "photo" in input
     ? services.fileStore.resolveUri(getUnstyledPath(input.photo))
     : prepareImport(input.pickedUri, services);
 }
 
 async function loadSource(
-  uri: string,
+  uri: FileUri,
   input: RestyleInput,
   { previewRenderer, sceneClassifier }: AppCore,
 ): Promise<RestyleSource> {
@@ -70,7 +71,7 @@ export function useRestyleSource(input: RestyleInput): SourceState {
   } | null>(null);
 
   useEffect(() => {
-    let sourceUri: string | null = null;
+    let sourceUri: FileUri | null = null;
     const loading = resolveSourceUri(input, appCore)
       .then((uri) => {
         sourceUri = uri;

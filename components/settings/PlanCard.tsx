@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import type { PhotoSource } from "../../lib/photos/photo";
+import type { PhotoSource } from "../../lib/catalog/photoSources";
+import { DAILY_LIMITS } from "../../lib/plan/dailyLimits";
 import { DARK_COLORS, RADIUS } from "../../lib/theme";
-import { DAILY_LIMITS } from "../../lib/usage/dailyLimits";
 import { useAppCore } from "../AppCoreContext";
 import { useStackNavigation } from "../routes";
 import { AlwaysDarkContext } from "../ui/appearance";

@@ -2,7 +2,7 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import type { SceneId } from "../../lib/detection/scenes";
+import type { SceneId } from "../../lib/catalog/scenes";
 import type { ColorName } from "../../lib/theme";
 import { useColors, useLayoutDirection } from "./appearance";
 

@@ -1,5 +1,8 @@
-import { createDeviceServices } from "../../adapters/createDeviceServices";
+import { initializeDeviceServices } from "../../adapters/initializeDeviceServices";
 import { registerPhoneApp } from "../../app/registerPhoneApp";
 import { createFakeBilling } from "../billing.fake";
 
-registerPhoneApp({ ...createDeviceServices(), billing: createFakeBilling() });
+registerPhoneApp({
+  ...initializeDeviceServices(),
+  billing: createFakeBilling(),
+});

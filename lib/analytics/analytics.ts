@@ -1,5 +1,5 @@
-import type { SceneId } from "../detection/scenes";
-import type { StyleId } from "../styling/styles";
+import type { SceneId } from "../catalog/scenes";
+import type { StyleId } from "../catalog/styles";
 
 export type AnalyticsEventName =
   | "capture_saved"

@@ -1,6 +1,6 @@
+import { getStyle, type StyleId } from "../catalog/styles";
 import { logger } from "../logger";
 import type { SettingsStore } from "../settings/settingsStore";
-import { getStyle, type StyleId } from "../styling/styles";
 import type { Analytics, AnalyticsEventName } from "./analytics";
 
 export interface EventTracker {

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import type { SharedValue } from "react-native-reanimated";
 
 import type { Orientation, OrientedImage } from "../imaging/orientation";
+import type { FileUri } from "../storage/fileStore";
 
 export type CameraPosition = "back" | "front";
 
@@ -48,7 +49,7 @@ export interface CameraSession {
   /** The system's unstyled preview view, if `usesPlainPreview` is set. */
   plainPreview: ReactNode;
   /** Resolves to the URI of a temporary JPEG file that the caller owns. */
-  capturePhoto(flashMode: FlashMode): Promise<string>;
+  capturePhoto(flashMode: FlashMode): Promise<FileUri>;
   focusAt(sensorPoint: NormalizedPoint): Promise<void>;
 }
 

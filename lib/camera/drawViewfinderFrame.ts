@@ -6,8 +6,8 @@ import {
   type Orientation,
   type OrientedImage,
 } from "../imaging/orientation";
-import type { Services } from "../services";
-import type { LoadedStyle } from "../styling/drawStyledImage";
+import type { SnapshotSurface } from "../imaging/snapshotSurface";
+import type { LoadedStyle } from "../rendering/drawStyledImage";
 import { takeSnapshot } from "./surfaceOutput";
 import {
   drawBackdrop,
@@ -41,7 +41,7 @@ interface ViewfinderResult {
 }
 
 /** Returns `frame` as it is upright in the world, not on the portrait screen. */
-function alignWithGravity(
+function applyDeviceOrientation(
   frame: OrientedImage,
   deviceOrientation: Orientation,
 ): OrientedImage {
@@ -58,7 +58,7 @@ export function drawViewfinderFrame(
   state: ViewfinderState,
   frame: OrientedImage,
   settings: ViewfinderSettings,
-  snapshotSurface: Services["snapshotSurface"],
+  snapshotSurface: SnapshotSurface,
   now: number,
 ): ViewfinderResult | null {
   "worklet";
@@ -87,7 +87,7 @@ export function drawViewfinderFrame(
     thumbnails: takeSnapshot(state.thumbnails, snapshotSurface),
     classifierPixels: readClassifierPixels(
       state.classifierSurface,
-      alignWithGravity(frame, deviceOrientation),
+      applyDeviceOrientation(frame, deviceOrientation),
     ),
   };
   return { styledFrame, backdrop, sample };

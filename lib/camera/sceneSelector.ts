@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { SceneId } from "../catalog/scenes";
+import { getFreeStyle, type Style } from "../catalog/styles";
 import {
   debounceScene,
   INITIAL_DEBOUNCE_STATE,
 } from "../detection/debounceScene";
 import type { SceneClassifier } from "../detection/sceneClassifier";
-import type { SceneId } from "../detection/scenes";
 import { logger } from "../logger";
-import { getFreeStyle, type Style } from "../styling/styles";
 
 export interface SceneSelection {
   detectedSceneId: SceneId;

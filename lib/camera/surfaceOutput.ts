@@ -2,7 +2,7 @@ import type { SkImage, SkSurface } from "@shopify/react-native-skia";
 
 import type { Size } from "../imaging/size";
 import { createGpuSurface } from "../imaging/skiaFactories";
-import type { Services } from "../services";
+import type { SnapshotSurface } from "../imaging/snapshotSurface";
 
 /** A React render on the JS thread can still read the two previous snapshots. */
 const RETAINED_SNAPSHOT_COUNT = 3;
@@ -22,7 +22,7 @@ export function createSurfaceOutput(size: Size): SurfaceOutput {
 /** Returns what has been drawn to `output`, which keeps ownership of the image. */
 export function takeSnapshot(
   output: SurfaceOutput,
-  snapshotSurface: Services["snapshotSurface"],
+  snapshotSurface: SnapshotSurface,
 ): SkImage {
   "worklet";
   const snapshot = snapshotSurface(output.surface);

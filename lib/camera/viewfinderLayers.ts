@@ -1,15 +1,18 @@
 import { Skia, TileMode, type SkImage } from "@shopify/react-native-skia";
 
+import { runWithDisposal } from "../imaging/disposal";
 import {
   getCoverMatrix,
-  isSideways,
+  swapsDimensions,
   ORIENTATIONS,
   type Orientation,
   type OrientedImage,
 } from "../imaging/orientation";
-import { runWithDisposal } from "../styling/disposal";
-import { drawStyledImage, type LoadedStyle } from "../styling/drawStyledImage";
-import { drawWatermark } from "../styling/watermark";
+import {
+  drawStyledImage,
+  type LoadedStyle,
+} from "../rendering/drawStyledImage";
+import { drawWatermark } from "../rendering/watermark";
 import type { SurfaceOutput } from "./surfaceOutput";
 import type { ViewfinderState } from "./viewfinderState";
 
@@ -53,7 +56,7 @@ export function drawOrientedWatermark(
 ): void {
   "worklet";
   const quarterTurnCount = ORIENTATIONS.indexOf(deviceOrientation);
-  const photoSize = isSideways(deviceOrientation)
+  const photoSize = swapsDimensions(deviceOrientation)
     ? { width: size.height, height: size.width }
     : size;
   const canvas = surface.getCanvas();

@@ -2,8 +2,8 @@ import type { SkRuntimeEffect, SkSurface } from "@shopify/react-native-skia";
 
 import { createClassifierSurface } from "../detection/classifierInput";
 import type { Size } from "../imaging/size";
-import type { LoadedStyle } from "../styling/drawStyledImage";
-import { compileStyleEffect } from "../styling/styleShader";
+import type { LoadedStyle } from "../rendering/drawStyledImage";
+import { compileStyleEffect } from "../rendering/styleShader";
 import {
   createSurfaceOutput,
   disposeSurfaceOutput,

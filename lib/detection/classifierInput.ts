@@ -7,15 +7,15 @@ import {
   type SkSurface,
 } from "@shopify/react-native-skia";
 
+import { runWithDisposal } from "../imaging/disposal";
 import {
   getCoverMatrix,
-  isSideways,
+  swapsDimensions,
   type Matrix3,
   type OrientedImage,
 } from "../imaging/orientation";
+import { createImageShader } from "../imaging/shaders";
 import { createGpuSurface, requireResult } from "../imaging/skiaFactories";
-import { runWithDisposal } from "../styling/disposal";
-import { createImageShader } from "../styling/shaders";
 
 export const CLASSIFIER_INPUT_SIDE = 224;
 
@@ -47,7 +47,7 @@ function getStretchMatrix(source: OrientedImage): Matrix3 {
     Math.max(image.width() / image.height(), 1 / MAXIMUM_ASPECT_RATIO),
     MAXIMUM_ASPECT_RATIO,
   );
-  const uprightAspectRatio = isSideways(orientation)
+  const uprightAspectRatio = swapsDimensions(orientation)
     ? 1 / aspectRatio
     : aspectRatio;
   const coverMatrix = getCoverMatrix(source, {

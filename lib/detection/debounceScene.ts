@@ -1,5 +1,5 @@
+import { DEFAULT_SCENE_ID, type SceneId } from "../catalog/scenes";
 import { MINIMUM_CONFIDENCE, type ScenePrediction } from "./scenePrediction";
-import { DEFAULT_SCENE_ID, type SceneId } from "./scenes";
 
 const REQUIRED_RUN_COUNT = 3;
 

@@ -1,8 +1,9 @@
 import { Skia, type SkSurface } from "@shopify/react-native-skia";
 import pLimit from "p-limit";
 
+import { DEFAULT_SCENE_ID, type SceneId } from "../catalog/scenes";
+import { runWithDisposal } from "../imaging/disposal";
 import { logger } from "../logger";
-import { runWithDisposal } from "../styling/disposal";
 import {
   createClassifierSurface,
   readClassifierPixels,
@@ -14,7 +15,6 @@ import {
   MINIMUM_CONFIDENCE,
   type ScenePrediction,
 } from "./scenePrediction";
-import { DEFAULT_SCENE_ID, type SceneId } from "./scenes";
 
 export interface SceneClassifier {
   /**
@@ -52,12 +52,12 @@ function decodeClassifierPixels(
 export function createSceneClassifier(
   modelRuntime: ModelRuntime,
 ): SceneClassifier {
-  const runSerially = pLimit(1);
+  const runExclusively = pLimit(1);
   let modelPromise: Promise<SceneModel> | undefined;
   let surface: SkSurface | undefined;
 
   function classifyPixels(rgbaPixels: Uint8Array): Promise<ScenePrediction> {
-    return runSerially(async () => {
+    return runExclusively(async () => {
       modelPromise ??= modelRuntime.loadModel();
       const model = await modelPromise;
       const rgbBytes = removeAlphaChannel(rgbaPixels);

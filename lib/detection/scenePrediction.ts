@@ -1,4 +1,4 @@
-import { SCENES, type SceneId } from "./scenes";
+import { SCENES, type SceneId } from "../catalog/scenes";
 
 /** The lowest confidence at which a prediction may select a scene. */
 export const MINIMUM_CONFIDENCE = 0.6;

@@ -1,7 +1,8 @@
+import type { FileUri } from "../storage/fileStore";
 import type { Size } from "./size";
 
 export interface ImageFile extends Size {
-  uri: string;
+  uri: FileUri;
 }
 
 /** Decodes with the system's codecs, which include HEIC on a phone. */
@@ -11,7 +12,7 @@ export interface ImageConverter {
    * the caller owns. A null `size` keeps the source's size.
    */
   convertImage(
-    uri: string,
+    uri: FileUri,
     options: { size: Size | null; quality: number },
   ): Promise<ImageFile>;
 }

@@ -21,7 +21,7 @@ export interface OrientedImage extends ImageTransform {
 export type Matrix3 = number[];
 
 /** Whether turning such an image upright swaps its width and height. */
-export function isSideways(orientation: Orientation): boolean {
+export function swapsDimensions(orientation: Orientation): boolean {
   "worklet";
   return orientation === "left" || orientation === "right";
 }
@@ -38,7 +38,7 @@ export function getCoverMatrix(
   const width = source.image.width();
   const height = source.image.height();
   const quarterTurnCount = ORIENTATIONS.indexOf(source.orientation);
-  const [uprightWidth, uprightHeight] = isSideways(source.orientation)
+  const [uprightWidth, uprightHeight] = swapsDimensions(source.orientation)
     ? [height, width]
     : [width, height];
   const scale = Math.max(

@@ -2,20 +2,24 @@ import pLimit from "p-limit";
 
 import { logger } from "../logger";
 import type { NoticeStore } from "../notices";
-import type { Services } from "../services";
 import type { SettingsStore } from "../settings/settingsStore";
+import type { DocumentPath, FileStore } from "../storage/fileStore";
+import type { DeviceLibrary } from "./deviceLibrary";
 
 /** Copies photos to the device library. Outcomes are reported as notices. */
 export interface LibrarySaver {
-  saveToLibrary(path: string): Promise<void>;
+  saveToLibrary(path: DocumentPath): Promise<void>;
   /** Does nothing if Auto-save is off. A refusal turns Auto-save off. */
-  autoSaveToLibrary(path: string): Promise<void>;
+  autoSaveToLibrary(path: DocumentPath): Promise<void>;
   /** Turns Auto-save on only if the user grants library access. */
   setAutoSave(isOn: boolean): Promise<void>;
 }
 
 export function createLibrarySaver(
-  { deviceLibrary, fileStore }: Pick<Services, "deviceLibrary" | "fileStore">,
+  {
+    deviceLibrary,
+    fileStore,
+  }: { deviceLibrary: DeviceLibrary; fileStore: FileStore },
   settingsStore: SettingsStore,
   noticeStore: NoticeStore,
 ): LibrarySaver {
@@ -23,13 +27,12 @@ export function createLibrarySaver(
   const runExclusively = pLimit(1);
 
   async function addToLibrary(
-    path: string,
-    trigger: "user" | "autoSave",
+    path: DocumentPath,
   ): Promise<"addedToLibrary" | "libraryAccessDenied" | "addToLibraryFailed"> {
     try {
       if (!(await deviceLibrary.requestAddPermission()))
         return "libraryAccessDenied";
-      await deviceLibrary.addPhoto(fileStore.resolveUri(path), trigger);
+      await deviceLibrary.addPhoto(fileStore.resolveUri(path));
       return "addedToLibrary";
     } catch (error) {
       logger.error("Failed to add a photo to the device library", {
@@ -40,13 +43,13 @@ export function createLibrarySaver(
     }
   }
 
-  async function saveToLibrary(path: string): Promise<void> {
-    noticeStore.showNotice(await addToLibrary(path, "user"));
+  async function saveToLibrary(path: DocumentPath): Promise<void> {
+    noticeStore.showNotice(await addToLibrary(path));
   }
 
-  async function autoSaveToLibrary(path: string): Promise<void> {
+  async function autoSaveToLibrary(path: DocumentPath): Promise<void> {
     if (!settingsStore.state.getState().autoSaveToLibrary) return;
-    const outcome = await addToLibrary(path, "autoSave");
+    const outcome = await addToLibrary(path);
     if (outcome === "libraryAccessDenied") {
       await settingsStore.updateSettings({ autoSaveToLibrary: false });
       noticeStore.showNotice("autoSaveDenied");

@@ -1,20 +1,21 @@
 import { z } from "zod";
 
-import { SCENE_IDS } from "../detection/scenes";
-import { STYLE_IDS } from "../styling/styles";
+import { PHOTO_SOURCES } from "../catalog/photoSources";
+import { SCENE_IDS } from "../catalog/scenes";
+import { STYLE_IDS } from "../catalog/styles";
+import { documentPathSchema, type DocumentPath } from "../storage/fileStore";
 
-/** Paths are relative to the documents directory; see `FileStore`. */
 export const photoSchema = z.object({
   id: z.string(),
   createdAt: z.iso.datetime(),
-  source: z.enum(["camera", "import"]),
+  source: z.enum(PHOTO_SOURCES),
   sceneId: z.enum(SCENE_IDS),
   styleId: z.enum(STYLE_IDS),
   burstId: z.string().nullable(),
-  styledPath: z.string(),
-  originalPath: z.string().nullable(),
-  unstyledPreviewPath: z.string(),
-  thumbPath: z.string(),
+  styledPath: documentPathSchema,
+  originalPath: documentPathSchema.nullable(),
+  unstyledPreviewPath: documentPathSchema,
+  thumbPath: documentPathSchema,
   width: z.int().positive(),
   height: z.int().positive(),
   watermarked: z.boolean(),
@@ -22,13 +23,11 @@ export const photoSchema = z.object({
 
 export type Photo = z.infer<typeof photoSchema>;
 
-export type PhotoSource = Photo["source"];
-
 export type PhotoIdentity = Pick<Photo, "id" | "createdAt">;
 
 type PhotoPaths = Record<
   "styledPath" | "originalPath" | "unstyledPreviewPath" | "thumbPath",
-  string
+  DocumentPath
 >;
 
 export const UNSTYLED_PREVIEW_LONG_EDGE = 2048;
@@ -51,6 +50,6 @@ export function getPhotoPaths(photoId: string): PhotoPaths {
 }
 
 /** Returns the path of the best unstyled version of `photo`. */
-export function getUnstyledPath(photo: Photo): string {
+export function getUnstyledPath(photo: Photo): DocumentPath {
   return photo.originalPath ?? photo.unstyledPreviewPath;
 }

@@ -2,7 +2,7 @@ import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { logger } from "../logger";
-import type { Services } from "../services";
+import type { PersistentStorage } from "../storage/persistentStorage";
 import { listKeys, readRecords, writeRecord } from "../storage/storedRecord";
 import {
   getPhotoKey,
@@ -44,7 +44,7 @@ function insertPhotos(photos: Photo[], additions: Photo[]): Photo[] {
 export function createPhotoStore({
   fileStore,
   keyValueStore,
-}: Pick<Services, "fileStore" | "keyValueStore">): PhotoStore {
+}: PersistentStorage): PhotoStore {
   const state = createStore<PhotoState>(() => ({
     photos: [],
     status: "loading",

@@ -1,10 +1,10 @@
 import { logger } from "../logger";
-import type { FileStore } from "./fileStore";
+import type { DocumentPath, FileStore, FileUri } from "./fileStore";
 
 /** Deletes files that nothing refers to any more. A failure is only logged. */
 export async function discardFiles(
   fileStore: FileStore,
-  uris: string[],
+  uris: FileUri[],
 ): Promise<void> {
   try {
     await Promise.all(uris.map((uri) => fileStore.deleteFile(uri)));
@@ -15,7 +15,7 @@ export async function discardFiles(
 
 export function discardPaths(
   fileStore: FileStore,
-  paths: string[],
+  paths: DocumentPath[],
 ): Promise<void> {
   return discardFiles(
     fileStore,

@@ -1,22 +1,39 @@
+import { z } from "zod";
+
+export const documentPathSchema = z.templateLiteral([
+  z.string(),
+  "/",
+  z.string(),
+]);
+
 /**
- * The app's private files. A `path` is relative to the documents directory,
- * whose location changes between launches, so only paths are stored. A `uri` is
- * absolute and may name a temporary file outside that directory.
+ * `<directory>/<file name>`, relative to the documents directory. Records store
+ * only this form, since iOS moves that directory on an update.
+ */
+export type DocumentPath = z.infer<typeof documentPathSchema>;
+
+/** An absolute URI with its scheme. It is valid for one launch. */
+export type FileUri = `${string}:${string}`;
+
+/**
+ * The app's private files. Methods that create a file also create its parent
+ * directories and replace an existing file. A write is not atomic.
  *
- * Methods that create a file also create its parent directories and replace an
- * existing file. They are not atomic.
+ * The caller owns each temporary file. The next launch deletes any that remain.
  */
 export interface FileStore {
-  resolveUri(path: string): string;
-  readBytes(uri: string): Promise<Uint8Array>;
+  resolveUri(path: DocumentPath): FileUri;
+  readBytes(uri: FileUri): Promise<Uint8Array>;
   /** Returns null if the file does not exist. */
-  getByteCount(uri: string): number | null;
-  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
-  moveFile(sourceUri: string, destinationPath: string): Promise<void>;
-  copyFile(sourceUri: string, destinationPath: string): Promise<void>;
+  getByteCount(uri: FileUri): number | null;
+  writeBytes(path: DocumentPath, bytes: Uint8Array): Promise<void>;
+  /** A rename, which normally succeeds on a full disk. */
+  moveFile(sourceUri: FileUri, destinationPath: DocumentPath): Promise<void>;
+  copyToTemporaryFile(sourceUri: FileUri, fileName: string): Promise<FileUri>;
+  writeTemporaryFile(bytes: Uint8Array, fileName: string): Promise<FileUri>;
   /** Does nothing if the file does not exist. */
-  deleteFile(uri: string): Promise<void>;
-  /** Returns the paths of the files in `directoryPath`; none if it is missing. */
-  listPaths(directoryPath: string): Promise<string[]>;
+  deleteFile(uri: FileUri): Promise<void>;
+  /** Returns the paths of the files in `directory`; none if it is missing. */
+  listPaths(directory: string): Promise<DocumentPath[]>;
   getAvailableByteCount(): number;
 }

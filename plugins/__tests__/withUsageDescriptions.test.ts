@@ -25,7 +25,7 @@ function applyPlugin(germanLocale: object) {
   return withUsageDescriptions({ name: "App", slug: "app" });
 }
 
-test("passes only a locale's permission prompts, and only to iOS", () => {
+it("passes only a locale's permission prompts, and only to iOS", () => {
   const config = applyPlugin({
     gallery: { title: "Galerie" },
     permissions: { camera: "Kamera", addToLibrary: "Sichern", denied: "Aus" },
@@ -40,7 +40,7 @@ test("passes only a locale's permission prompts, and only to iOS", () => {
   });
 });
 
-test("uses English in Info.plist", () => {
+it("uses English in Info.plist", () => {
   const config = applyPlugin({
     permissions: { camera: "Kamera", addToLibrary: "Sichern" },
   });
@@ -48,7 +48,7 @@ test("uses English in Info.plist", () => {
   expect(config.ios?.infoPlist?.NSCameraUsageDescription).toBe("Camera");
 });
 
-test("escapes quotes and backslashes for InfoPlist.strings", () => {
+it("escapes quotes and backslashes for InfoPlist.strings", () => {
   const config = applyPlugin({
     permissions: { camera: 'a "b" \\', addToLibrary: "Sichern" },
   });
@@ -59,7 +59,7 @@ test("escapes quotes and backslashes for InfoPlist.strings", () => {
   );
 });
 
-test("throws when a locale lacks a prompt", () => {
+it("throws when a locale lacks a prompt", () => {
   expect(() => applyPlugin({ permissions: { camera: "Kamera" } })).toThrow(
     "addToLibrary",
   );

@@ -1,7 +1,7 @@
 import path from "node:path";
 import sharp from "sharp";
 
-import { SYMBOL_PATHS } from "../../lib/styling/symbolPaths";
+import { SYMBOL_PATHS } from "../../lib/rendering/symbolPaths";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../assets/images");
 

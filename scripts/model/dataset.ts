@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import { SCENE_IDS, type SceneId } from "../../lib/detection/scenes";
+import { SCENE_IDS, type SceneId } from "../../lib/catalog/scenes";
 
 export interface LabelledPhoto {
   filePath: string;

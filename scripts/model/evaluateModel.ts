@@ -1,13 +1,17 @@
 import type { SkSurface } from "@shopify/react-native-skia";
 import { statSync } from "node:fs";
 
+import {
+  BUNDLED_MODEL_PATH,
+  nodeModelRuntime,
+} from "../../dev/nodeModelRuntime";
+import { DEFAULT_SCENE_ID } from "../../lib/catalog/scenes";
 import { createClassifierSurface } from "../../lib/detection/classifierInput";
 import type { SceneModel } from "../../lib/detection/modelRuntime";
 import {
   getScenePrediction,
   MINIMUM_CONFIDENCE,
 } from "../../lib/detection/scenePrediction";
-import { DEFAULT_SCENE_ID } from "../../lib/detection/scenes";
 import { loadSkia } from "../headless/skia";
 import { createBlankFrame } from "./blankFrame";
 import {
@@ -30,7 +34,6 @@ import {
   formatPercentage,
   type LabelledPrediction,
 } from "./metrics";
-import { BUNDLED_MODEL_PATH, nodeModelRuntime } from "./nodeModelRuntime";
 import { createRandom } from "./random";
 
 /** Differs from the training seed, so that the blank frames are unseen. */

@@ -1,8 +1,8 @@
+import { SCENE_IDS, type SceneId } from "../../lib/catalog/scenes";
 import {
   MINIMUM_CONFIDENCE,
   type ScenePrediction,
 } from "../../lib/detection/scenePrediction";
-import { SCENE_IDS, type SceneId } from "../../lib/detection/scenes";
 import { computeMean } from "../statistics";
 
 export interface LabelledPrediction extends ScenePrediction {

@@ -1,5 +1,6 @@
 import { writeFileSync } from "node:fs";
 
+import { BUNDLED_MODEL_PATH } from "../../dev/nodeModelRuntime";
 import {
   listPhotos,
   readPhotoSources,
@@ -7,7 +8,6 @@ import {
   type LabelledPhoto,
 } from "./dataset";
 import { formatConfusionMatrix, formatMetrics } from "./metrics";
-import { BUNDLED_MODEL_PATH } from "./nodeModelRuntime";
 import { createRandom, type Random } from "./random";
 import { compileGraph } from "./tflite/compileGraph";
 import type { GraphTensor } from "./tflite/graph";

@@ -1,10 +1,12 @@
+import type { Bitmap } from "../../test/bitmap";
+
 // Usage: npm run build:contact-sheet
 import sharp, { type OverlayOptions } from "sharp";
 
-import { SCENE_IDS, type SceneId } from "../../lib/detection/scenes";
-import { getSceneStyles } from "../../lib/styling/styles";
+import { SCENE_IDS, type SceneId } from "../../lib/catalog/scenes";
+import { getSceneStyles } from "../../lib/catalog/styles";
 import { loadSkia } from "../headless/skia";
-import { readBitmap, renderStyle, type Bitmap } from "./styleRenderer";
+import { readBitmap, renderStyle, } from "./styleRenderer";
 
 interface Tile {
   label: string;

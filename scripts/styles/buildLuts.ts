@@ -1,5 +1,5 @@
 // Usage: npm run build:luts [-- <photo directory>]
-import { STYLE_IDS } from "../../lib/styling/styles";
+import { STYLE_IDS } from "../../lib/catalog/styles";
 import { loadSkia } from "../headless/skia";
 import { GRADES } from "./grades";
 import { createGradeTransform } from "./grading/gradeTransform";

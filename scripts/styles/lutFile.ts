@@ -1,8 +1,7 @@
 import path from "node:path";
-
 import sharp from "sharp";
 
-import type { StyleId } from "../../lib/styling/styles";
+import type { StyleId } from "../../lib/catalog/styles";
 import { LUT_SIZE, type Lut } from "./lut";
 
 const LUT_DIRECTORY = path.resolve(__dirname, "../../assets/luts");

@@ -1,16 +1,16 @@
 import sharp from "sharp";
 
+import type { Style } from "../../lib/catalog/styles";
+import { runWithDisposal } from "../../lib/imaging/disposal";
+import { IDENTITY_MATRIX } from "../../lib/imaging/shaders";
 import type { Size } from "../../lib/imaging/size";
 import {
   createCpuSurface,
   createOpaqueImage,
   OPAQUE_RGBA_FORMAT,
 } from "../../lib/imaging/skiaFactories";
-import { runWithDisposal } from "../../lib/styling/disposal";
-import { drawStyledImage } from "../../lib/styling/drawStyledImage";
-import { IDENTITY_MATRIX } from "../../lib/styling/shaders";
-import type { Style } from "../../lib/styling/styles";
-import { compileStyleEffect } from "../../lib/styling/styleShader";
+import { drawStyledImage } from "../../lib/rendering/drawStyledImage";
+import { compileStyleEffect } from "../../lib/rendering/styleShader";
 import { getLutPath } from "./lutFile";
 
 /** Opaque sRGB pixels, four bytes each. */

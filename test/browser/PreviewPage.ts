@@ -2,10 +2,10 @@ import type { Locator, Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 import path from "node:path";
 
+import type { SceneId } from "../../lib/catalog/scenes";
+import type { StyleId } from "../../lib/catalog/styles";
 import { createI18n } from "../../lib/localization/createI18n";
 import type { Language } from "../../lib/localization/languages";
-import type { SceneId } from "../../lib/detection/scenes";
-import type { StyleId } from "../../lib/styling/styles";
 
 type Role = Parameters<Page["getByRole"]>[0];
 type PickedFile = string | { name: string; mimeType: string; buffer: Buffer };

@@ -7,8 +7,9 @@ import type {
   CameraSessionOptions,
 } from "../../lib/camera/camera";
 import type { OrientedImage } from "../../lib/imaging/orientation";
-import type { FakeDisk } from "./FakeDisk";
-import { createGrayJpeg, decodeImage } from "./images";
+import type { FileUri } from "../../lib/storage/fileStore";
+import { createGrayJpeg, decodeImage } from "../skiaFixtures";
+import type { FakeDisk } from "./disk.fake";
 
 export function createFakeCamera(disk: FakeDisk) {
   const state = createStore(() => ({
@@ -34,7 +35,7 @@ export function createFakeCamera(disk: FakeDisk) {
       async () => {},
     ),
     captureDurationMs: 0,
-    capturePhoto: jest.fn(async (_flashMode: string): Promise<string> => {
+    capturePhoto: jest.fn(async (_flashMode: string): Promise<FileUri> => {
       if (fake.captureDurationMs > 0)
         await new Promise((resolve) =>
           setTimeout(resolve, fake.captureDurationMs),

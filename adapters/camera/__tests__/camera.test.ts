@@ -9,11 +9,11 @@ import {
   createDevice,
   photoOutput,
   visionCamera,
-} from "./mockVisionCamera";
+} from "./visionCamera.fake";
 
 jest.mock(
   "react-native-vision-camera",
-  () => jest.requireActual("./mockVisionCamera").visionCamera,
+  () => jest.requireActual("./visionCamera.fake").visionCamera,
 );
 jest.mock("../useFrameStream", () => ({ useFrameStream: () => "frameOutput" }));
 
@@ -78,7 +78,7 @@ beforeEach(() => {
   visionCamera.useCamera.mockReturnValue(controller);
 });
 
-test("usePermission reports an undecided permission as requestable", () => {
+it("usePermission reports an undecided permission as requestable", () => {
   visionCamera.useCameraPermission.mockReturnValue({
     hasPermission: false,
     canRequestPermission: true,
@@ -90,7 +90,7 @@ test("usePermission reports an undecided permission as requestable", () => {
   });
 });
 
-test.each([
+it.each([
   [undefined, "up"],
   [NATIVE_CLOCKWISE, "left"],
 ])("useDeviceOrientation converts %s to %s", (orientation, expected) => {
@@ -100,7 +100,7 @@ test.each([
 });
 
 describe("the configuration", () => {
-  test("filters the back camera by lens on iOS only", () => {
+  it("filters the back camera by lens on iOS only", () => {
     renderSession();
 
     expect(visionCamera.useCameraDevice).toHaveBeenCalledWith(
@@ -109,14 +109,14 @@ describe("the configuration", () => {
     );
   });
 
-  test("uses the front camera of a phone that has no other", () => {
+  it("uses the front camera of a phone that has no other", () => {
     mockDevices([FRONT_DEVICE]);
 
     expect(renderSession().result.current.canFlip).toBe(false);
     expect(getCameraProps().device).toBe(FRONT_DEVICE);
   });
 
-  test.each([
+  it.each([
     ["back", "off"],
     ["front", "on"],
   ] as const)("of the %s camera has mirrorMode %s", (position, expected) => {
@@ -125,7 +125,7 @@ describe("the configuration", () => {
     expect(getCameraProps().mirrorMode).toBe(expected);
   });
 
-  test.each([
+  it.each([
     [false, "frameOutput"],
     [true, "previewOutput"],
   ])("with usesPlainPreview %s has the %s", (usesPlainPreview, expected) => {
@@ -134,7 +134,7 @@ describe("the configuration", () => {
     expect(getCameraProps().outputs).toEqual([photoOutput, expected]);
   });
 
-  test("requests standard dynamic range on iOS only", () => {
+  it("requests standard dynamic range on iOS only", () => {
     renderSession();
 
     expect(getCameraProps().constraints).toEqual(
@@ -142,19 +142,19 @@ describe("the configuration", () => {
     );
   });
 
-  test("requests a supported maximumFrameRate", () => {
+  it("requests a supported maximumFrameRate", () => {
     renderSession({ maximumFrameRate: 15 });
 
     expect(getRequestedFrameRate()).toBe(15);
   });
 
-  test("omits an unsupported maximumFrameRate", () => {
+  it("omits an unsupported maximumFrameRate", () => {
     renderSession({ maximumFrameRate: 5 });
 
     expect(getRequestedFrameRate()).toBeUndefined();
   });
 
-  test("restores the frame rate explicitly on iOS only", () => {
+  it("restores the frame rate explicitly on iOS only", () => {
     renderSession({ maximumFrameRate: 15 }).rerender({
       maximumFrameRate: null,
     });
@@ -162,7 +162,7 @@ describe("the configuration", () => {
     expect(getRequestedFrameRate()).toBe(Platform.select({ ios: 30 }));
   });
 
-  test("requests JPEG photos of the selected size", () => {
+  it("requests JPEG photos of the selected size", () => {
     renderSession();
 
     expect(visionCamera.usePhotoOutput.mock.lastCall?.[0]).toMatchObject({
@@ -171,7 +171,7 @@ describe("the configuration", () => {
     });
   });
 
-  test("keeps the identity of the photo size between renders", () => {
+  it("keeps the identity of the photo size between renders", () => {
     renderSession().rerender({});
 
     const [[first], [second]] = visionCamera.usePhotoOutput.mock.calls;
@@ -180,7 +180,7 @@ describe("the configuration", () => {
 });
 
 describe("isRunning", () => {
-  test.each<[boolean, SessionEvent[]]>([
+  it.each<[boolean, SessionEvent[]]>([
     [false, []],
     [true, ["onStarted"]],
     [false, ["onStarted", "onStopped"]],
@@ -195,7 +195,7 @@ describe("isRunning", () => {
     expect(result.current.isRunning).toBe(expected);
   });
 
-  test("is false from a flip until the other camera is configured", () => {
+  it("is false from a flip until the other camera is configured", () => {
     const { result, rerender } = startSession();
 
     rerender({ position: "front" });
@@ -207,13 +207,13 @@ describe("isRunning", () => {
 });
 
 describe("capturePhoto", () => {
-  test("resolves to a file URI", async () => {
+  it("resolves to a file URI", async () => {
     const uri = await startSession().result.current.capturePhoto("off");
 
     expect(uri).toBe("file:///cache/photo.jpg");
   });
 
-  test("passes the flash mode", async () => {
+  it("passes the flash mode", async () => {
     await startSession().result.current.capturePhoto("on");
 
     expect(photoOutput.capturePhotoToFile).toHaveBeenCalledWith(
@@ -222,13 +222,13 @@ describe("capturePhoto", () => {
     );
   });
 
-  test("follows the device's orientation", () => {
+  it("follows the device's orientation", () => {
     renderSession().rerender({ deviceOrientation: "left" });
 
     expect(photoOutput.outputOrientation).toBe(NATIVE_CLOCKWISE);
   });
 
-  test("of an earlier render rejects after deactivation", async () => {
+  it("of an earlier render rejects after deactivation", async () => {
     const { result, rerender } = startSession();
     const { capturePhoto } = result.current;
 
@@ -237,7 +237,7 @@ describe("capturePhoto", () => {
     await expect(capturePhoto("off")).rejects.toThrow("isRunning is false");
   });
 
-  test("rejects after unmount", async () => {
+  it("rejects after unmount", async () => {
     const { result, unmount } = startSession();
     const { capturePhoto } = result.current;
 
@@ -250,13 +250,13 @@ describe("capturePhoto", () => {
 describe("focusAt", () => {
   const point = { x: 0.25, y: 0.75 };
 
-  test("meters at the sensor point", async () => {
+  it("meters at the sensor point", async () => {
     await renderSession().result.current.focusAt(point);
 
     expect(controller.focusTo).toHaveBeenCalledWith(point, {});
   });
 
-  test("does nothing on a fixed-focus camera", async () => {
+  it("does nothing on a fixed-focus camera", async () => {
     await renderSession({ position: "front" }).result.current.focusAt(point);
 
     expect(controller.focusTo).not.toHaveBeenCalled();

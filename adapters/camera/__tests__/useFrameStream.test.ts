@@ -127,7 +127,7 @@ describe("an active stream", () => {
     renderFrameStream();
   });
 
-  test("requests the pixel format that Skia imports on the GPU", () => {
+  it("requests the pixel format that Skia imports on the GPU", () => {
     expect(useFrameOutput).toHaveBeenLastCalledWith(
       expect.objectContaining({
         pixelFormat: Platform.select({ ios: "yuv", android: "native" }),
@@ -135,13 +135,13 @@ describe("an active stream", () => {
     );
   });
 
-  test("makes no Skia call on the camera's thread", () => {
+  it("makes no Skia call on the camera's thread", () => {
     deliverFrame();
 
     expect(makeImage).not.toHaveBeenCalled();
   });
 
-  test("draws a frame once, with its transform", () => {
+  it("draws a frame once, with its transform", () => {
     const { image } = deliverFrame();
 
     refreshDisplay();
@@ -152,7 +152,7 @@ describe("an active stream", () => {
     ]);
   });
 
-  test("gives a mirrored frame the rotation that precedes its mirroring", () => {
+  it("gives a mirrored frame the rotation that precedes its mirroring", () => {
     deliverFrame(createFrame({ orientation: "right", isMirrored: true }));
 
     refreshDisplay();
@@ -163,7 +163,7 @@ describe("an active stream", () => {
     });
   });
 
-  test("releases the image, the buffer and the frame after drawing", () => {
+  it("releases the image, the buffer and the frame after drawing", () => {
     const { releases } = deliverFrame();
     drawFrame.mockImplementationOnce(() => releases.push("drawn"));
 
@@ -172,7 +172,7 @@ describe("an active stream", () => {
     expect(releases).toEqual(["drawn", "image", "buffer", "frame"]);
   });
 
-  test("disposes a frame that arrives while another is pending", () => {
+  it("disposes a frame that arrives while another is pending", () => {
     deliverFrame();
 
     expect(deliverFrame().releases).toEqual(["frame"]);
@@ -193,17 +193,17 @@ describe("an active stream", () => {
       return frame;
     }
 
-    test("releases what it acquired", () => {
+    it("releases what it acquired", () => {
       expect(processFailingFrame().releases).toEqual(expectedReleases);
     });
 
-    test("reports the error", () => {
+    it("reports the error", () => {
       processFailingFrame();
 
       expect(reportError.mock.calls).toEqual([["Error: native failure"]]);
     });
 
-    test("draws the next frame", () => {
+    it("draws the next frame", () => {
       processFailingFrame();
 
       const { image } = deliverFrame();
@@ -215,19 +215,19 @@ describe("an active stream", () => {
 });
 
 describe("an inactive stream", () => {
-  test("disposes a frame that arrives before the first activation", () => {
+  it("disposes a frame that arrives before the first activation", () => {
     renderFrameStream(false);
 
     expect(deliverFrame().releases).toEqual(["frame"]);
   });
 
-  test("disposes a frame that arrives after deactivation", () => {
+  it("disposes a frame that arrives after deactivation", () => {
     renderFrameStream().rerender(false);
 
     expect(deliverFrame().releases).toEqual(["frame"]);
   });
 
-  test("disposes the frame that was pending at deactivation", () => {
+  it("disposes the frame that was pending at deactivation", () => {
     const { rerender } = renderFrameStream();
     const { releases } = deliverFrame();
 
@@ -236,7 +236,7 @@ describe("an inactive stream", () => {
     expect(releases).toEqual(["frame"]);
   });
 
-  test("disposes the frame that was pending at unmount", () => {
+  it("disposes the frame that was pending at unmount", () => {
     const { unmount } = renderFrameStream();
     const { releases } = deliverFrame();
 
@@ -245,14 +245,14 @@ describe("an inactive stream", () => {
     expect(releases).toEqual(["frame"]);
   });
 
-  test("disposes an accepted frame that reaches the UI thread after unmount", () => {
+  it("disposes an accepted frame that reaches the UI thread after unmount", () => {
     const { unmount } = renderFrameStream();
     jest.spyOn(canAcceptFrame, "setBlocking").mockImplementationOnce(unmount);
 
     expect(deliverFrame().releases).toEqual(["frame"]);
   });
 
-  test("draws again after reactivation", () => {
+  it("draws again after reactivation", () => {
     const { rerender } = renderFrameStream();
     deliverFrame();
     rerender(false);

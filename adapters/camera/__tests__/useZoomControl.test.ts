@@ -5,7 +5,7 @@ import type { CameraController } from "react-native-vision-camera";
 
 import { logger } from "../../../lib/logger";
 import { useZoomControl } from "../useZoomControl";
-import { createController, createDevice } from "./mockVisionCamera";
+import { createController, createDevice } from "./visionCamera.fake";
 
 /** An iOS virtual device, which switches to its second lens at a zoom of 2. */
 function createDualLensController(...lensTypes: string[]) {
@@ -37,13 +37,13 @@ function renderZoomControl(
   return { ...hook, startSession, zoom };
 }
 
-test("has no zoom range without a controller", () => {
+it("has no zoom range without a controller", () => {
   const { result } = renderZoomControl(undefined);
 
   expect(result.current).toEqual({ minimumZoom: 1, maximumZoom: 1 });
 });
 
-test("reports the range relative to the main lens", () => {
+it("reports the range relative to the main lens", () => {
   const { result } = renderZoomControl(
     createDualLensController("ultra-wide-angle", "wide-angle"),
   );
@@ -51,7 +51,7 @@ test("reports the range relative to the main lens", () => {
   expect(result.current).toEqual({ minimumZoom: 0.5, maximumZoom: 8 });
 });
 
-test.each([
+it.each([
   [["ultra-wide-angle", "wide-angle"], 2],
   [["wide-angle", "telephoto"], 1],
 ])("selects the main lens of %j with a zoom of %d", (lensTypes, expected) => {
@@ -62,7 +62,7 @@ test.each([
   expect(controller.setZoom).toHaveBeenLastCalledWith(expected);
 });
 
-test("sets the zoom before the session starts", () => {
+it("sets the zoom before the session starts", () => {
   const controller = createController();
 
   const { startSession } = renderZoomControl(controller);
@@ -72,7 +72,7 @@ test("sets the zoom before the session starts", () => {
   );
 });
 
-test.each([
+it.each([
   [0.1, 1],
   [100, 16],
 ])("clamps a zoom of %d to %d", (zoom, expected) => {
@@ -83,7 +83,7 @@ test.each([
   expect(controller.setZoom).toHaveBeenLastCalledWith(expected);
 });
 
-test("applies a change of the shared value", async () => {
+it("applies a change of the shared value", async () => {
   const controller = createController();
 
   renderZoomControl(controller).zoom.set(3);
@@ -91,7 +91,7 @@ test("applies a change of the shared value", async () => {
   await waitFor(() => expect(controller.setZoom).toHaveBeenLastCalledWith(3));
 });
 
-test("applies the zoom again when the camera opens", () => {
+it("applies the zoom again when the camera opens", () => {
   const controller = createController();
   const { rerender } = renderZoomControl(controller, 3);
   controller.setZoom.mockClear();
@@ -101,7 +101,7 @@ test("applies the zoom again when the camera opens", () => {
   expect(controller.setZoom).toHaveBeenCalledWith(3);
 });
 
-test("logs a cancelled request", async () => {
+it("logs a cancelled request", async () => {
   const logInfo = jest.spyOn(logger, "info").mockImplementation();
   const controller = createController();
   controller.setZoom.mockRejectedValueOnce(new Error("Camera is not active"));

@@ -13,8 +13,8 @@ import {
 } from "../../../test/imageFixtures";
 import { isolateWorklet } from "../../../test/isolateWorklet";
 import { trackSkiaObjects } from "../../../test/trackSkiaObjects";
+import type { StyleId } from "../../catalog/styles";
 import type { OrientedImage } from "../../imaging/orientation";
-import type { StyleId } from "../../styling/styles";
 import {
   drawViewfinderFrame,
   type ViewfinderSettings,

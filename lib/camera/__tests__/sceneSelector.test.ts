@@ -1,5 +1,5 @@
-import type { SceneId } from "../../detection/scenes";
-import { getStyle } from "../../styling/styles";
+import type { SceneId } from "../../catalog/scenes";
+import { getStyle } from "../../catalog/styles";
 import {
   createSceneSelector,
   getActiveStyle,

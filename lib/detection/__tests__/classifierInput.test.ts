@@ -30,7 +30,7 @@ function getRedLevels(rgbaPixels: Uint8Array) {
   return rgbaPixels.filter((_, index) => index % 4 === 0);
 }
 
-test.each([
+it.each([
   { width: 640, height: 480 },
   { width: 1280, height: 40 },
   { width: 1, height: 1 },
@@ -44,7 +44,7 @@ test.each([
   expect(new Set(pixels)).toEqual(new Set([255]));
 });
 
-test.each([
+it.each([
   { orientation: "up", isMirrored: false, x: 50, y: 50 },
   { orientation: "left", isMirrored: false, x: 170, y: 50 },
   { orientation: "down", isMirrored: false, x: 170, y: 170 },
@@ -64,7 +64,7 @@ test.each([
   },
 );
 
-test.each(["up", "left"] as const)(
+it.each(["up", "left"] as const)(
   "keeps the ends of a 4:3 frame with orientation %s",
   (orientation) => {
     const image = createGrayImage({ width: 320, height: 240 }, (x) =>
@@ -79,7 +79,7 @@ test.each(["up", "left"] as const)(
   },
 );
 
-test("crops a panorama to its centre", () => {
+it("crops a panorama to its centre", () => {
   const image = createGrayImage({ width: 1200, height: 200 }, (x) =>
     Math.abs(x - 600) > 160 ? 255 : 0,
   );
@@ -90,7 +90,7 @@ test("crops a panorama to its centre", () => {
   expect(new Set(getRedLevels(pixels))).toEqual(new Set([0]));
 });
 
-test("runs in an isolated worklet runtime", () => {
+it("runs in an isolated worklet runtime", () => {
   const image = createGrayImage({ width: 640, height: 480 }, () => 255);
   const surface = isolateWorklet(createClassifierSurface)();
   const pixels = isolateWorklet(readClassifierPixels)(surface, {
@@ -100,7 +100,7 @@ test("runs in an isolated worklet runtime", () => {
   expect(new Set(pixels)).toEqual(new Set([255]));
 });
 
-test("averages one-pixel lines in a full camera frame without aliasing", () => {
+it("averages one-pixel lines in a full camera frame without aliasing", () => {
   const image = createGrayImage({ width: 1440, height: 1920 }, (x) =>
     x % 3 === 0 ? 255 : 0,
   );
@@ -114,7 +114,7 @@ test("averages one-pixel lines in a full camera frame without aliasing", () => {
   expect(Math.max(...errors)).toBeLessThan(40);
 });
 
-test("leaves nothing of the previous frame on a reused surface", () => {
+it("leaves nothing of the previous frame on a reused surface", () => {
   const surface = createClassifierSurface();
   const size = { width: 640, height: 480 };
   readClassifierPixels(surface, {
@@ -128,7 +128,7 @@ test("leaves nothing of the previous frame on a reused surface", () => {
   expect(new Set(getRedLevels(pixels))).toEqual(new Set([0]));
 });
 
-test("removeAlphaChannel keeps red, green and blue in order", () => {
+it("removeAlphaChannel keeps red, green and blue in order", () => {
   const rgbBytes = removeAlphaChannel(
     Uint8Array.of(1, 2, 3, 255, 4, 5, 6, 255),
   );

@@ -9,38 +9,38 @@ function getSceneAfter(predictions: ScenePrediction[]) {
   return predictions.reduce(debounceScene, INITIAL_DEBOUNCE_STATE).sceneId;
 }
 
-test("starts on General", () => {
+it("starts on General", () => {
   expect(getSceneAfter([])).toBe("general");
 });
 
-test("keeps the scene after two confident runs", () => {
+it("keeps the scene after two confident runs", () => {
   expect(getSceneAfter([FOOD, FOOD])).toBe("general");
 });
 
-test("changes the scene after three confident runs", () => {
+it("changes the scene after three confident runs", () => {
   expect(getSceneAfter([FOOD, FOOD, FOOD])).toBe("food");
 });
 
-test("counts a confidence of exactly 0.6", () => {
+it("counts a confidence of exactly 0.6", () => {
   const prediction = { ...FOOD, confidence: 0.6 };
   expect(getSceneAfter([prediction, prediction, prediction])).toBe("food");
 });
 
-test("restarts the count after a run below 0.6", () => {
+it("restarts the count after a run below 0.6", () => {
   expect(getSceneAfter([FOOD, FOOD, UNCERTAIN_FOOD, FOOD, FOOD])).toBe(
     "general",
   );
 });
 
-test("restarts the count after a run of another scene", () => {
+it("restarts the count after a run of another scene", () => {
   expect(getSceneAfter([FOOD, FOOD, PET, FOOD, FOOD])).toBe("general");
 });
 
-test("keeps the last scene while no run is confident", () => {
+it("keeps the last scene while no run is confident", () => {
   const uncertainRuns = [UNCERTAIN_FOOD, UNCERTAIN_FOOD, UNCERTAIN_FOOD];
   expect(getSceneAfter([PET, PET, PET, ...uncertainRuns])).toBe("pet");
 });
 
-test("changes from one detected scene to another", () => {
+it("changes from one detected scene to another", () => {
   expect(getSceneAfter([PET, PET, PET, FOOD, FOOD, FOOD])).toBe("food");
 });

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
-import { nodeModelRuntime } from "../../../scripts/model/nodeModelRuntime";
+import { nodeModelRuntime } from "../../../dev/nodeModelRuntime";
 import { logger } from "../../logger";
 import type { SceneModel } from "../modelRuntime";
 import { createSceneClassifier } from "../sceneClassifier";
@@ -29,13 +29,13 @@ function createFailingRuntime(error: Error) {
 }
 
 describe("model loading", () => {
-  test("does not start before the first classification", () => {
+  it("does not start before the first classification", () => {
     const runtime = createFakeRuntime(async () => CONFIDENT_FOOD);
     createSceneClassifier(runtime);
     expect(runtime.loadModel).not.toHaveBeenCalled();
   });
 
-  test("happens once", async () => {
+  it("happens once", async () => {
     const runtime = createFakeRuntime(async () => CONFIDENT_FOOD);
     const classifier = createSceneClassifier(runtime);
     await classifier.classifyPixels(BLACK_PIXELS);
@@ -43,7 +43,7 @@ describe("model loading", () => {
     expect(runtime.loadModel).toHaveBeenCalledTimes(1);
   });
 
-  test("is not repeated for every frame after a failure", async () => {
+  it("is not repeated for every frame after a failure", async () => {
     const runtime = createFailingRuntime(new Error("Invalid model"));
     const classifier = createSceneClassifier(runtime);
     await Promise.allSettled([
@@ -55,7 +55,7 @@ describe("model loading", () => {
 });
 
 describe("classifyPixels", () => {
-  test("returns the most probable scene", async () => {
+  it("returns the most probable scene", async () => {
     const classifier = createSceneClassifier(
       createFakeRuntime(async () => CONFIDENT_FOOD),
     );
@@ -65,7 +65,7 @@ describe("classifyPixels", () => {
     });
   });
 
-  test("runs one inference at a time", async () => {
+  it("runs one inference at a time", async () => {
     const events: string[] = [];
     const classifier = createSceneClassifier(
       createFakeRuntime(async () => {
@@ -82,7 +82,7 @@ describe("classifyPixels", () => {
     expect(events).toEqual(["start", "end", "start", "end"]);
   });
 
-  test("rejects if the model fails to load", async () => {
+  it("rejects if the model fails to load", async () => {
     const classifier = createSceneClassifier(
       createFailingRuntime(new Error("Invalid model")),
     );
@@ -91,7 +91,7 @@ describe("classifyPixels", () => {
     );
   });
 
-  test.each([
+  it.each([
     ["NaN", Float32Array.of(0, 1, 0, 0, 0, 0, 0, NaN)],
     ["too few classes", Float32Array.of(0, 1)],
   ])("rejects if the model returns %s", async (_, output) => {
@@ -103,7 +103,7 @@ describe("classifyPixels", () => {
     );
   });
 
-  test("continues after a failed inference", async () => {
+  it("continues after a failed inference", async () => {
     const runInference = jest
       .fn()
       .mockRejectedValueOnce(new Error("Inference failed"))
@@ -117,7 +117,7 @@ describe("classifyPixels", () => {
 });
 
 describe("classifyEncodedImage", () => {
-  test("returns General below a confidence of 0.6", async () => {
+  it("returns General below a confidence of 0.6", async () => {
     const classifier = createSceneClassifier(
       createFakeRuntime(async () => UNCERTAIN_FOOD),
     );
@@ -126,7 +126,7 @@ describe("classifyEncodedImage", () => {
     ).toBe("general");
   });
 
-  test("returns General if the model fails", async () => {
+  it("returns General if the model fails", async () => {
     const classifier = createSceneClassifier(
       createFailingRuntime(new Error("Invalid model")),
     );
@@ -135,14 +135,14 @@ describe("classifyEncodedImage", () => {
     ).toBe("general");
   });
 
-  test("logs a model failure", async () => {
+  it("logs a model failure", async () => {
     const error = new Error("Out of memory");
     const classifier = createSceneClassifier(createFailingRuntime(error));
     await classifier.classifyEncodedImage(readSamplePhoto("food-2"));
     expect(logger.error).toHaveBeenCalledWith(expect.any(String), { error });
   });
 
-  test("returns General for bytes that are not an image", async () => {
+  it("returns General for bytes that are not an image", async () => {
     const classifier = createSceneClassifier(
       createFakeRuntime(async () => CONFIDENT_FOOD),
     );
@@ -153,7 +153,7 @@ describe("classifyEncodedImage", () => {
 });
 
 describe("with the bundled model", () => {
-  test.each([
+  it.each([
     ["food-2", "food"],
     ["pet-1", "pet"],
   ])("classifies %s as %s", async (name, expectedSceneId) => {
@@ -163,7 +163,7 @@ describe("with the bundled model", () => {
     );
   });
 
-  test.each([
+  it.each([
     ["a covered lens", 0],
     ["a blank wall", 200],
   ])("is confident that %s is General", async (_, level) => {

@@ -2,19 +2,19 @@ import { createI18n } from "../createI18n";
 import { LANGUAGES } from "../languages";
 import { TRANSLATIONS } from "../translations";
 
-test.each(LANGUAGES)("returns the %s texts synchronously", (language) => {
+it.each(LANGUAGES)("returns the %s texts synchronously", (language) => {
   expect(createI18n(language).t("gallery.emptyTitle")).toBe(
     TRANSLATIONS[language].gallery.emptyTitle,
   );
 });
 
-test("reports only Arabic as right-to-left", () => {
+it("reports only Arabic as right-to-left", () => {
   const i18n = createI18n("en");
 
   expect(LANGUAGES.filter((tag) => i18n.dir(tag) === "rtl")).toEqual(["ar"]);
 });
 
-test("does not HTML-escape interpolated values", () => {
+it("does not HTML-escape interpolated values", () => {
   const { t } = createI18n("es");
 
   expect(t("paywall.prices.monthly", { price: "S/ 7.90" })).toBe("S/ 7.90/mes");
@@ -23,7 +23,7 @@ test("does not HTML-escape interpolated values", () => {
 describe("dates", () => {
   const date = new Date(2025, 9, 5, 18, 42);
 
-  test.each([
+  it.each([
     ["en", "Oct 5, 2025"],
     ["de", "5. Okt. 2025"],
     ["ja", "2025年10月5日"],
@@ -32,14 +32,14 @@ describe("dates", () => {
   });
 
   // The type of space before "PM" depends on the ICU version.
-  test.each([
+  it.each([
     ["en", /^6:42\sPM$/],
     ["de", /^18:42$/],
   ] as const)("formats a time in the hour cycle of %s", (language, pattern) => {
     expect(createI18n(language).t("detail.time", { date })).toMatch(pattern);
   });
 
-  test("formats a date with its time", () => {
+  it("formats a date with its time", () => {
     expect(createI18n("de").t("gallery.photo", { scene: "Nacht", date })).toBe(
       "Foto, Nacht, 5. Okt. 2025, 18:42",
     );
@@ -47,7 +47,7 @@ describe("dates", () => {
 });
 
 describe("numbers", () => {
-  test.each([
+  it.each([
     ["en", "123,456 photos"],
     ["de", "123.456 Fotos"],
     ["hi", "1,23,456 फ़ोटो"],
@@ -57,7 +57,7 @@ describe("numbers", () => {
     expect(t("gallery.photoCount", { count: 123_456 })).toBe(expected);
   });
 
-  test.each([
+  it.each([
     ["en", "0.5×"],
     ["fr", "0,5×"],
   ] as const)("uses the decimal separator of %s", (language, expected) => {
@@ -66,7 +66,7 @@ describe("numbers", () => {
     expect(t("camera.zoomFactor", { zoom: 0.5 })).toBe(expected);
   });
 
-  test.each([
+  it.each([
     ["en", "Save 46%"],
     ["de", "Spare 46\u00a0%"],
     ["tr", "%46 tasarruf"],
@@ -92,7 +92,7 @@ describe("without a native Intl.PluralRules, as on Hermes", () => {
     Object.assign(Intl, { PluralRules: NativePluralRules });
   });
 
-  test.each([
+  it.each([
     ["en", 1, "1 photo is waiting."],
     ["en", 2, "2 photos are waiting."],
     ["fr", 0, "0 photo en attente."],
@@ -115,12 +115,12 @@ describe("without a native Intl.PluralRules, as on Hermes", () => {
 describe("system formats", () => {
   const date = new Date(2027, 9, 5, 18, 42);
 
-  test("orders a date by the system's region", () => {
+  it("orders a date by the system's region", () => {
     const { t } = createI18n("en", { languageTags: ["de-DE", "en-GB"] });
     expect(t("detail.date", { date })).toBe("5 Oct 2027");
   });
 
-  test("follows the system's 24-hour clock", () => {
+  it("follows the system's 24-hour clock", () => {
     const { t } = createI18n("en", { uses24hourClock: true });
     expect(t("detail.time", { date })).toBe("18:42");
   });

@@ -1,11 +1,11 @@
 import { LANGUAGES, selectLanguage } from "../languages";
 
 describe("selectLanguage", () => {
-  test.each(LANGUAGES)("selects %s for its own tag", (language) => {
+  it.each(LANGUAGES)("selects %s for its own tag", (language) => {
     expect(selectLanguage([language])).toBe(language);
   });
 
-  test.each([
+  it.each([
     ["de-AT", "de"],
     ["es-419", "es"],
     ["ar-EG", "ar"],
@@ -13,41 +13,41 @@ describe("selectLanguage", () => {
     expect(selectLanguage([languageTag])).toBe(expected);
   });
 
-  test.each(["zh-TW", "zh-HK", "zh-MO", "zh-Hant-TW", "zh-Hant-CN"])(
+  it.each(["zh-TW", "zh-HK", "zh-MO", "zh-Hant-TW", "zh-Hant-CN"])(
     "selects zh-Hant for %s",
     (languageTag) => {
       expect(selectLanguage([languageTag])).toBe("zh-Hant");
     },
   );
 
-  test.each(["zh", "zh-CN", "zh-SG", "zh-Hans-HK", "zh-Hans-TW"])(
+  it.each(["zh", "zh-CN", "zh-SG", "zh-Hans-HK", "zh-Hans-TW"])(
     "selects zh-Hans for %s",
     (languageTag) => {
       expect(selectLanguage([languageTag])).toBe("zh-Hans");
     },
   );
 
-  test.each(["pt", "pt-PT", "pt-AO"])("selects pt-BR for %s", (languageTag) => {
+  it.each(["pt", "pt-PT", "pt-AO"])("selects pt-BR for %s", (languageTag) => {
     expect(selectLanguage([languageTag])).toBe("pt-BR");
   });
 
-  test("selects the first of several supported languages", () => {
+  it("selects the first of several supported languages", () => {
     expect(selectLanguage(["ja-JP", "en-US", "de-DE"])).toBe("ja");
   });
 
-  test("prefers a later supported language to the default", () => {
+  it("prefers a later supported language to the default", () => {
     expect(selectLanguage(["nl-BE", "fr-BE"])).toBe("fr");
   });
 
-  test("does not match a language code by its prefix", () => {
+  it("does not match a language code by its prefix", () => {
     expect(selectLanguage(["kok-IN", "hi-IN"])).toBe("hi");
   });
 
-  test("defaults to English when no language is supported", () => {
+  it("defaults to English when no language is supported", () => {
     expect(selectLanguage(["nl-NL", "sv-SE"])).toBe("en");
   });
 
-  test("defaults to English for an empty list", () => {
+  it("defaults to English for an empty list", () => {
     expect(selectLanguage([])).toBe("en");
   });
 });

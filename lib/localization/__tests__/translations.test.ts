@@ -52,19 +52,19 @@ describe.each(LANGUAGES)("%s", (language) => {
       .sort();
   }
 
-  test("is imported from the file named after its tag", () => {
+  it("is imported from the file named after its tag", () => {
     const filePath = path.join(LOCALES_DIRECTORY, `${language}.json`);
 
     expect(translation).toEqual(JSON.parse(readFileSync(filePath, "utf8")));
   });
 
-  test("has exactly the English keys, with each of its plural forms", () => {
+  it("has exactly the English keys, with each of its plural forms", () => {
     const keys = entries.map(([key]) => key);
 
     expect(keys.sort()).toEqual(listExpectedKeys(language).sort());
   });
 
-  test("has the English placeholders and formats", () => {
+  it("has the English placeholders and formats", () => {
     const actual = entries.flatMap(([key, text]) =>
       listRequiredPlaceholders(key, text),
     );
@@ -75,11 +75,11 @@ describe.each(LANGUAGES)("%s", (language) => {
     expect(actual).toEqual(expected);
   });
 
-  test("has no empty text", () => {
+  it("has no empty text", () => {
     expect(entries.filter(([, text]) => text.trim() === "")).toEqual([]);
   });
 
-  test.each(["scenes", "styles"] as const)(
+  it.each(["scenes", "styles"] as const)(
     "has no duplicate name in %s",
     (section) => {
       const names = Object.values(translation[section]);
@@ -89,7 +89,7 @@ describe.each(LANGUAGES)("%s", (language) => {
   );
 });
 
-test("assets/locales has one JSON file per supported language", () => {
+it("assets/locales has one JSON file per supported language", () => {
   const fileNames = readdirSync(LOCALES_DIRECTORY).filter((fileName) =>
     fileName.endsWith(".json"),
   );

@@ -24,28 +24,28 @@ function readSourceFromManifest(manifest: string) {
   return readPhotoSources(directory, [{ filePath, sceneId: "food" }])[0];
 }
 
-test("resolves a dataset's root to the split inside it", () => {
+it("resolves a dataset's root to the split inside it", () => {
   const splitDirectory = path.join(directory, "train");
   mkdirSync(splitDirectory);
   expect(resolveSplitDirectory(directory, "train")).toBe(splitDirectory);
 });
 
-test("resolves a split's own directory to itself", () => {
+it("resolves a split's own directory to itself", () => {
   expect(resolveSplitDirectory(directory, "train")).toBe(directory);
 });
 
-test("rejects a scene without photos", () => {
+it("rejects a scene without photos", () => {
   mkdirSync(path.join(directory, "general"));
   expect(() => listPhotos(directory)).toThrow("general contains no JPEG file");
 });
 
-test("reads a source after a quoted field that contains a comma", () => {
+it("reads a source after a quoted field that contains a comma", () => {
   const manifest =
     'file,title,source_dataset\r\nfood/a.jpg,"Rice, fried",COCO\r\n';
   expect(readSourceFromManifest(manifest)).toBe("COCO");
 });
 
-test("rejects a photo that the manifest omits", () => {
+it("rejects a photo that the manifest omits", () => {
   expect(() => readSourceFromManifest("file,source_dataset\n")).toThrow(
     "has no source_dataset for",
   );

@@ -4,7 +4,7 @@ function getRedIndex(x: number, y: number) {
   return (y * 224 + x) * 3;
 }
 
-test.each([
+it.each([
   { angle: 0, endX: 104, endY: 100 },
   { angle: Math.PI / 2, endX: 100, endY: 104 },
 ])(
@@ -18,15 +18,15 @@ test.each([
   },
 );
 
-test("blur does not darken the edges", () => {
+it("blur does not darken the edges", () => {
   const rgbBytes = new Uint8Array(224 * 224 * 3).fill(200);
   expect(new Set(applyMotionBlur(rgbBytes, 3, 1))).toEqual(new Set([200]));
 });
 
-test("one stop less halves linear light, not the encoded value", () => {
+it("one stop less halves linear light, not the encoded value", () => {
   expect([...applyExposure(Uint8Array.of(255), -1)]).toEqual([186]);
 });
 
-test("overexposure clips at 255", () => {
+it("overexposure clips at 255", () => {
   expect([...applyExposure(Uint8Array.of(250), 1)]).toEqual([255]);
 });

@@ -1,4 +1,4 @@
-import { SCENE_IDS } from "../../../lib/detection/scenes";
+import { SCENE_IDS } from "../../../lib/catalog/scenes";
 import {
   computeMetrics,
   formatConfusionMatrix,
@@ -16,12 +16,12 @@ const FOOD_AS_PET: LabelledPrediction = {
   confidence: 0.9,
 };
 
-test("macro recall weights scenes equally, whatever their photo counts", () => {
+it("macro recall weights scenes equally, whatever their photo counts", () => {
   const metrics = computeMetrics([...CORRECT_PREDICTIONS, FOOD_AS_PET]);
   expect(metrics.macroRecall).toBe(7.5 / 8);
 });
 
-test("a confident error lowers the precision, not the confident rate", () => {
+it("a confident error lowers the precision, not the confident rate", () => {
   const metrics = computeMetrics([...CORRECT_PREDICTIONS, FOOD_AS_PET]);
   expect(metrics).toMatchObject({
     confidentRate: 1,
@@ -29,7 +29,7 @@ test("a confident error lowers the precision, not the confident rate", () => {
   });
 });
 
-test("an error below 0.6 lowers the confident rate, not the precision", () => {
+it("an error below 0.6 lowers the confident rate, not the precision", () => {
   const metrics = computeMetrics([
     ...CORRECT_PREDICTIONS,
     { ...FOOD_AS_PET, confidence: 0.5 },
@@ -40,7 +40,7 @@ test("an error below 0.6 lowers the confident rate, not the precision", () => {
   });
 });
 
-test("the confusion matrix counts an error in the expected scene's row", () => {
+it("the confusion matrix counts an error in the expected scene's row", () => {
   const matrix = formatConfusionMatrix([...CORRECT_PREDICTIONS, FOOD_AS_PET]);
   expect(matrix.replace(/ +/g, " ")).toContain("food 0 1 0 0 1 0 0 0 50.0%");
 });

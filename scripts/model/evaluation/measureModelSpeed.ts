@@ -1,11 +1,11 @@
 import { readFileSync } from "node:fs";
 
 import { compileLiteRtModel } from "../../../dev/liteRtModel";
+import { nodeModelRuntime } from "../../../dev/nodeModelRuntime";
 import type { SceneModel } from "../../../lib/detection/modelRuntime";
-import { createBlankFrame } from "../blankFrame";
-import { nodeModelRuntime } from "../nodeModelRuntime";
-import { createRandom } from "../random";
 import { computeMedian } from "../../statistics";
+import { createBlankFrame } from "../blankFrame";
+import { createRandom } from "../random";
 
 /** Median times of one inference in LiteRT's WebAssembly build, on one thread. */
 export interface ModelSpeed {

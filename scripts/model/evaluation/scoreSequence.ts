@@ -1,9 +1,9 @@
+import { DEFAULT_SCENE_ID, type SceneId } from "../../../lib/catalog/scenes";
 import {
   debounceScene,
   INITIAL_DEBOUNCE_STATE,
 } from "../../../lib/detection/debounceScene";
 import type { ScenePrediction } from "../../../lib/detection/scenePrediction";
-import { DEFAULT_SCENE_ID, type SceneId } from "../../../lib/detection/scenes";
 
 export const RUNS_PER_SECOND = 5;
 

@@ -1,7 +1,7 @@
 import { loadAndCompile } from "@litertjs/core";
 
 import { runLiteRtModel } from "../../../dev/liteRtModel";
-import { loadLiteRtInNode } from "../nodeModelRuntime";
+import { loadLiteRtInNode } from "../../../dev/nodeModelRuntime";
 import type { GraphTensor } from "./graph";
 import { writeModel } from "./writeModel";
 

@@ -1,4 +1,4 @@
-import { DEFAULT_SCENE_ID, SCENE_IDS } from "../../../lib/detection/scenes";
+import { DEFAULT_SCENE_ID, SCENE_IDS } from "../../../lib/catalog/scenes";
 import { createBlankFrame } from "../blankFrame";
 import type { LabelledPhoto } from "../dataset";
 import type { Random } from "../random";

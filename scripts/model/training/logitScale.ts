@@ -1,7 +1,7 @@
+import type { SceneId } from "../../../lib/catalog/scenes";
 import { getScenePrediction } from "../../../lib/detection/scenePrediction";
-import type { SceneId } from "../../../lib/detection/scenes";
-import { computeMetrics, type LabelledPrediction } from "../metrics";
 import { computeSum, createRange } from "../../statistics";
+import { computeMetrics, type LabelledPrediction } from "../metrics";
 
 export interface ScoredPhoto {
   /** One regression output per class. */

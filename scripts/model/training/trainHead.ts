@@ -1,6 +1,6 @@
-import { SCENE_IDS } from "../../../lib/detection/scenes";
-import type { LabelledPrediction } from "../metrics";
+import { SCENE_IDS } from "../../../lib/catalog/scenes";
 import { computeDeviation, computeSum, createRange } from "../../statistics";
+import type { LabelledPrediction } from "../metrics";
 import type { Example } from "./examples";
 import { FOLD_COUNT } from "./folds";
 import { computeDotProduct } from "./linearAlgebra";

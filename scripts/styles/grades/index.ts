@@ -1,4 +1,4 @@
-import type { StyleId } from "../../../lib/styling/styles";
+import type { StyleId } from "../../../lib/catalog/styles";
 import type { Grade } from "../grading/grade";
 import { CINEMATIC_GRADES } from "./cinematic";
 import { EDITORIAL_GRADES } from "./editorial";

@@ -1,12 +1,12 @@
 import { averageNumber } from "culori";
 
 import { MAXIMUM_CODE } from "../color";
-import { measureInputs, type ColorRule } from "./rule";
 import {
   measureClipping,
   measureJacobian,
   measureSecondDifference,
 } from "./cubeMetrics";
+import { measureInputs, type ColorRule } from "./rule";
 import { SKIN_RULES } from "./skinRules";
 import { FOLIAGE, GRADIENTS, SKY } from "./swatches";
 import {

@@ -1,9 +1,10 @@
+import type { Bitmap } from "../../../test/bitmap";
 import { readdir } from "node:fs/promises";
 import path from "node:path";
 
-import type { Style } from "../../../lib/styling/styles";
+import type { Style } from "../../../lib/catalog/styles";
 import { getOklab, MAXIMUM_CODE } from "../color";
-import { readBitmap, renderStyle, type Bitmap } from "../styleRenderer";
+import { readBitmap, renderStyle, } from "../styleRenderer";
 
 /** The OKLab L, a and b of every pixel of a set of photos. */
 export type OklabPixels = Float32Array;

@@ -1,4 +1,4 @@
-import { STYLES, type Style } from "../../../lib/styling/styles";
+import { STYLES, type Style } from "../../../lib/catalog/styles";
 import { GRADES } from "../grades";
 import { isMonochrome } from "../grading/grade";
 import type { Bitmap } from "../styleRenderer";

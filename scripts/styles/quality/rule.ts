@@ -1,4 +1,4 @@
-import type { Style, StyleId } from "../../../lib/styling/styles";
+import type { Style, StyleId } from "../../../lib/catalog/styles";
 import type { ColorTransform } from "../color";
 import { GRADES } from "../grades";
 import { isMonochrome } from "../grading/grade";

@@ -1,4 +1,4 @@
-import { STYLES, type Style } from "../../../lib/styling/styles";
+import { STYLES, type Style } from "../../../lib/catalog/styles";
 import { readLut } from "../lutFile";
 import { COLOR_RULES } from "./colorRules";
 import { isRuleApplicable, type ColorRule } from "./rule";

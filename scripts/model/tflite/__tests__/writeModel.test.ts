@@ -23,13 +23,13 @@ const SUM: GraphTensor = {
   operator: { name: "ADD", inputs: [DEQUANTIZED, OFFSETS] },
 };
 
-test("LiteRT runs a written model", async () => {
+it("LiteRT runs a written model", async () => {
   const runGraph = await compileGraph([SUM]);
   const [output] = await runGraph(Uint8Array.of(12, 4));
   expect([...output]).toEqual([101, 197]);
 });
 
-test("writes each operator once, after those it depends on", () => {
+it("writes each operator once, after those it depends on", () => {
   const operators = readOperators(Buffer.from(writeModel([SUM, DEQUANTIZED])));
   expect(operators.map(({ output }) => output.name)).toEqual([
     "dequantized",
@@ -37,7 +37,7 @@ test("writes each operator once, after those it depends on", () => {
   ]);
 });
 
-test("a constant reads back as it was written", () => {
+it("a constant reads back as it was written", () => {
   const [, addition] = readOperators(Buffer.from(writeModel([SUM])));
   expect(addition.inputs[1]).toEqual({
     name: "offsets",

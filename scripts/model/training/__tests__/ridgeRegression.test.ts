@@ -12,7 +12,7 @@ const EXACT_WEIGHTS = [
   [expect.closeTo(-1), expect.closeTo(2)],
 ];
 
-test("fits independent examples exactly without a penalty", () => {
+it("fits independent examples exactly without a penalty", () => {
   const weights = solveRidgeRegression(
     [accumulateNormalEquations(EXAMPLES, 2)],
     0,
@@ -20,7 +20,7 @@ test("fits independent examples exactly without a penalty", () => {
   expect(weights.map((row) => [...row])).toEqual(EXACT_WEIGHTS);
 });
 
-test("fits examples split into parts as it fits their union", () => {
+it("fits examples split into parts as it fits their union", () => {
   const parts = EXAMPLES.map((example) =>
     accumulateNormalEquations([example], 2),
   );
@@ -29,7 +29,7 @@ test("fits examples split into parts as it fits their union", () => {
   );
 });
 
-test("weighs the penalty against the total weight of all batches", () => {
+it("weighs the penalty against the total weight of all batches", () => {
   const examples = Array.from({ length: 300 }, () => ({
     features: Float32Array.of(1),
     classIndex: 0,

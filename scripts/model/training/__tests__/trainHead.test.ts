@@ -16,7 +16,7 @@ const EXAMPLES = createRange(5).flatMap((foldIndex) =>
   createRange(8).map((classIndex) => createExample(classIndex, foldIndex)),
 );
 
-test("the head classifies features that are not standardized", () => {
+it("the head classifies features that are not standardized", () => {
   const { head } = trainHead(EXAMPLES);
   const features = new Float64Array(createExample(3, 0).features);
   const logits = head.weights.map(
@@ -25,13 +25,13 @@ test("the head classifies features that are not standardized", () => {
   expect(logits.indexOf(Math.max(...logits))).toBe(3);
 });
 
-test("cross-validation scores no augmented view", () => {
+it("cross-validation scores no augmented view", () => {
   const augmentedView = { ...createExample(0, 0), isOriginal: false };
   const { heldOutPredictions } = trainHead([...EXAMPLES, augmentedView]);
   expect(heldOutPredictions).toHaveLength(EXAMPLES.length);
 });
 
-test("cross-validation learns nothing from the held-out fold", () => {
+it("cross-validation learns nothing from the held-out fold", () => {
   // Only feature 8, which no other example has, separates this one from Food.
   const petExample = createExample(4, 0, 1);
   petExample.features[8] = 11;
@@ -41,7 +41,7 @@ test("cross-validation learns nothing from the held-out fold", () => {
   );
 });
 
-test("confidence is scaled to just above the 0.6 threshold", () => {
+it("confidence is scaled to just above the 0.6 threshold", () => {
   const [{ confidence }] = trainHead(EXAMPLES).heldOutPredictions;
   expect(confidence).toBeGreaterThanOrEqual(0.6);
   expect(confidence).toBeLessThan(0.7);

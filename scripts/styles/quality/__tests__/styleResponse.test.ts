@@ -1,4 +1,4 @@
-import { getStyle } from "../../../../lib/styling/styles";
+import { getStyle } from "../../../../lib/catalog/styles";
 import { MAXIMUM_CODE, type Channels } from "../../color";
 import { readLut } from "../../lutFile";
 import { renderStyle } from "../../styleRenderer";

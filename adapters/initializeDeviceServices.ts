@@ -1,0 +1,45 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import type { Services } from "../lib/services";
+import { analytics } from "./analytics";
+import { assetReader } from "./assetReader";
+import { billing } from "./billing";
+import { camera } from "./camera/camera";
+import { deviceLibrary } from "./deviceLibrary";
+import { createExportRunner } from "./exportRunner";
+import {
+  deleteTemporaryFiles,
+  excludeDocumentsFromBackup,
+  fileStore,
+} from "./fileStore";
+import { restrictToForeground } from "./foregroundExportRunner";
+import { imageConverter } from "./imageConverter";
+import { imagePicker } from "./imagePicker";
+import { modelRuntime } from "./modelRuntime";
+import { shareSheet } from "./shareSheet";
+import { snapshotSurface } from "./snapshotSurface";
+import { systemLinks } from "./systemLinks";
+import { thermalMonitor } from "./thermalMonitor";
+
+/** Call it once per process. */
+export function initializeDeviceServices(): Services {
+  excludeDocumentsFromBackup();
+  deleteTemporaryFiles();
+  return {
+    analytics,
+    assetReader,
+    billing,
+    camera,
+    deviceLibrary,
+    exportRunner: restrictToForeground(createExportRunner()),
+    fileStore,
+    imageConverter,
+    imagePicker,
+    keyValueStore: AsyncStorage,
+    modelRuntime,
+    shareSheet,
+    snapshotSurface,
+    systemLinks,
+    thermalMonitor,
+  };
+}

@@ -1,0 +1,59 @@
+import {
+  MipmapMode,
+  Skia,
+  TileMode,
+  type FilterMode,
+  type SkCanvas,
+  type SkImage,
+  type SkRect,
+  type SkRuntimeEffect,
+  type SkShader,
+} from "@shopify/react-native-skia";
+
+import { runWithDisposal } from "./disposal";
+import type { Matrix3 } from "./orientation";
+
+export const IDENTITY_MATRIX: Matrix3 = [1, 0, 0, 0, 1, 0, 0, 0, 1];
+
+export function compileEffect(source: string): SkRuntimeEffect {
+  "worklet";
+  const effect = Skia.RuntimeEffect.Make(source);
+  if (effect === null) {
+    throw new Error(`Skia.RuntimeEffect.Make rejected source: ${source}`);
+  }
+  return effect;
+}
+
+/** Repeats the edge pixels of `image` outside its bounds. */
+export function createImageShader(
+  image: SkImage,
+  matrix: Matrix3,
+  filterMode: FilterMode,
+): SkShader {
+  "worklet";
+  return runWithDisposal((deferDisposal) =>
+    image.makeShaderOptions(
+      TileMode.Clamp,
+      TileMode.Clamp,
+      filterMode,
+      MipmapMode.None,
+      deferDisposal(Skia.Matrix(matrix)),
+    ),
+  );
+}
+
+export function fillWithShader(
+  canvas: SkCanvas,
+  shader: SkShader,
+  rect: SkRect,
+  opacity = 1,
+): void {
+  "worklet";
+  runWithDisposal((deferDisposal) => {
+    const paint = deferDisposal(Skia.Paint());
+    paint.setAntiAlias(false);
+    paint.setShader(shader);
+    paint.setAlphaf(opacity);
+    canvas.drawRect(rect, paint);
+  });
+}

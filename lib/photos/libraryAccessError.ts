@@ -1,6 +1,0 @@
-export class LibraryAccessError extends Error {
-  constructor() {
-    super("The system denied access to the photo library");
-    this.name = "LibraryAccessError";
-  }
-}

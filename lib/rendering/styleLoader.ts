@@ -1,0 +1,63 @@
+import { Skia, type SkImage } from "@shopify/react-native-skia";
+
+import { LUT_ASSETS } from "../catalog/lutAssets";
+import type { SceneId } from "../catalog/scenes";
+import { getSceneStyles, getStyle, type StyleId } from "../catalog/styles";
+import { runWithDisposal } from "../imaging/disposal";
+import {
+  createOpaqueImage,
+  OPAQUE_RGBA_FORMAT,
+} from "../imaging/skiaFactories";
+import type { AssetReader } from "../storage/assetReader";
+import type { LoadedStyle } from "./drawStyledImage";
+
+export interface StyleLoader {
+  /** Decodes the style's LUT on first use and keeps it (144 kB a style). */
+  loadStyle(styleId: StyleId): Promise<LoadedStyle>;
+  loadSceneStyles(sceneId: SceneId): Promise<LoadedStyle[]>;
+}
+
+/** Skia would otherwise defer decoding to the first draw, on the UI thread. */
+function decodeEagerly(pngBytes: Uint8Array): SkImage | null {
+  return runWithDisposal((deferDisposal) => {
+    const lazyImage = Skia.Image.MakeImageFromEncoded(
+      deferDisposal(Skia.Data.fromBytes(pngBytes)),
+    );
+    if (lazyImage === null) return null;
+    deferDisposal(lazyImage);
+    const size = { width: lazyImage.width(), height: lazyImage.height() };
+    const pixels = lazyImage.readPixels(0, 0, {
+      ...size,
+      ...OPAQUE_RGBA_FORMAT,
+    }) as Uint8Array | null;
+    return pixels && createOpaqueImage(pixels, size);
+  });
+}
+
+export function createStyleLoader(assetReader: AssetReader): StyleLoader {
+  const stylesById = new Map<StyleId, Promise<LoadedStyle>>();
+
+  async function readStyle(styleId: StyleId): Promise<LoadedStyle> {
+    const lut = decodeEagerly(
+      await assetReader.readAssetBytes(LUT_ASSETS[styleId]),
+    );
+    if (lut === null)
+      throw new Error(`Failed to decode the LUT of styleId "${styleId}"`);
+    const { contrast, grain, vignette } = getStyle(styleId);
+    return { id: styleId, contrast, grain, vignette, lut };
+  }
+
+  function loadStyle(styleId: StyleId): Promise<LoadedStyle> {
+    const style = stylesById.get(styleId) ?? readStyle(styleId);
+    stylesById.set(styleId, style);
+    // The caller gets the rejection, and the next call tries again.
+    style.catch(() => stylesById.delete(styleId));
+    return style;
+  }
+
+  return {
+    loadStyle,
+    loadSceneStyles: (sceneId) =>
+      Promise.all(getSceneStyles(sceneId).map(({ id }) => loadStyle(id))),
+  };
+}

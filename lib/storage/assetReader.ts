@@ -1,0 +1,3 @@
+export interface AssetReader {
+  readAssetBytes(assetId: number): Promise<Uint8Array>;
+}
