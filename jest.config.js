@@ -4,6 +4,7 @@ const ESM_PACKAGE_PATTERNS = [
   "@litertjs",
   "@react-navigation",
   "@shopify",
+  "d3-random",
   "nanoid",
   "p-limit",
   "standard-navigation",

@@ -1,5 +1,7 @@
+import { parse } from "csv-parse/sync";
 import { existsSync, readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
+import { z } from "zod";
 
 import { SCENE_IDS, type SceneId } from "../../lib/catalog/scenes";
 
@@ -8,8 +10,9 @@ export interface LabelledPhoto {
   sceneId: SceneId;
 }
 
-/** Matches a comma that an even number of quotes follows. */
-const CSV_SEPARATOR_PATTERN = /,(?=(?:[^"]*"[^"]*")*[^"]*$)/;
+const manifestSchema = z.array(
+  z.object({ file: z.string(), source_dataset: z.string() }),
+);
 
 /** Accepts the root directory of a dataset or the split's own directory. */
 export function resolveSplitDirectory(
@@ -42,21 +45,13 @@ export function readPhotoSources(
   photos: LabelledPhoto[],
 ): string[] {
   const manifestPath = path.join(splitDirectory, "manifest.csv");
-  const [header, ...rows] = readFileSync(manifestPath, "utf8")
-    .trim()
-    .split(/\r?\n/)
-    .map((line) => line.split(CSV_SEPARATOR_PATTERN));
-  const fileColumn = header.indexOf("file");
-  const sourceColumn = header.indexOf("source_dataset");
-  if (fileColumn < 0 || sourceColumn < 0) {
-    throw new Error(
-      `${manifestPath} must have the columns file and source_dataset`,
-    );
-  }
+  const rows = manifestSchema.parse(
+    parse(readFileSync(manifestPath), { columns: true }),
+  );
   const sources = new Map(
     rows.map((row) => [
-      path.join(splitDirectory, row[fileColumn]),
-      row[sourceColumn],
+      path.join(splitDirectory, row.file),
+      row.source_dataset,
     ]),
   );
   return photos.map(({ filePath }) => {

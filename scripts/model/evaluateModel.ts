@@ -1,5 +1,7 @@
 import type { SkSurface } from "@shopify/react-native-skia";
+import { randomLcg } from "d3-random";
 import { statSync } from "node:fs";
+import * as statistics from "simple-statistics";
 
 import {
   BUNDLED_MODEL_PATH,
@@ -34,7 +36,6 @@ import {
   formatPercentage,
   type LabelledPrediction,
 } from "./metrics";
-import { createRandom } from "./random";
 
 /** Differs from the training seed, so that the blank frames are unseen. */
 const SEED = 20_011;
@@ -86,10 +87,10 @@ async function reportAccuracy(
 }
 
 async function reportBlankFrames(model: SceneModel): Promise<void> {
-  const random = createRandom(SEED);
+  const randomSource = randomLcg(SEED);
   let generalCount = 0;
   for (let index = 0; index < BLANK_FRAME_COUNT; index++) {
-    const output = await model.runInference(createBlankFrame(random));
+    const output = await model.runInference(createBlankFrame(randomSource));
     const { sceneId, confidence } = getScenePrediction(output);
     if (sceneId === DEFAULT_SCENE_ID && confidence >= MINIMUM_CONFIDENCE) {
       generalCount += 1;
@@ -106,11 +107,18 @@ async function reportHandHeldSequence(
   photos: LabelledPhoto[],
 ): Promise<void> {
   console.log(`\nSimulating ${photos.length} hand-held shots`);
-  const random = createRandom(SEED);
+  const randomSource = randomLcg(SEED);
   const shots: Shot[] = [];
-  for (const { filePath, sceneId } of random.shuffleItems(photos)) {
+  for (const { filePath, sceneId } of statistics.shuffle(
+    photos,
+    randomSource,
+  )) {
     const predictions = [];
-    for await (const input of simulateHandHeldShot(surface, filePath, random)) {
+    for await (const input of simulateHandHeldShot(
+      surface,
+      filePath,
+      randomSource,
+    )) {
       predictions.push(getScenePrediction(await model.runInference(input)));
     }
     shots.push({ expectedSceneId: sceneId, predictions });

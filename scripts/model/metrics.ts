@@ -1,9 +1,10 @@
+import * as statistics from "simple-statistics";
+
 import { SCENE_IDS, type SceneId } from "../../lib/catalog/scenes";
 import {
   MINIMUM_CONFIDENCE,
   type ScenePrediction,
 } from "../../lib/detection/scenePrediction";
-import { computeMean } from "../statistics";
 
 export interface LabelledPrediction extends ScenePrediction {
   expectedSceneId: SceneId;
@@ -42,13 +43,13 @@ export function computeMetrics(predictions: LabelledPrediction[]): Metrics {
     return groups.map((group) => group.filter(predicate).length / group.length);
   }
   const recalls = computeRates(isCorrect);
-  const confidentRate = computeMean(computeRates(isConfident));
-  const confidentCorrectRate = computeMean(
+  const confidentRate = statistics.mean(computeRates(isConfident));
+  const confidentCorrectRate = statistics.mean(
     computeRates((item) => isConfident(item) && isCorrect(item)),
   );
   return {
     recalls,
-    macroRecall: computeMean(recalls),
+    macroRecall: statistics.mean(recalls),
     confidentRate,
     confidentPrecision: confidentCorrectRate / confidentRate,
   };

@@ -1,4 +1,6 @@
+import { randomLcg } from "d3-random";
 import { writeFileSync } from "node:fs";
+import * as statistics from "simple-statistics";
 
 import { BUNDLED_MODEL_PATH } from "../../dev/nodeModelRuntime";
 import {
@@ -8,7 +10,6 @@ import {
   type LabelledPhoto,
 } from "./dataset";
 import { formatConfusionMatrix, formatMetrics } from "./metrics";
-import { createRandom, type Random } from "./random";
 import { compileGraph } from "./tflite/compileGraph";
 import type { GraphTensor } from "./tflite/graph";
 import { writeModel } from "./tflite/writeModel";
@@ -29,16 +30,20 @@ const FIRST_POOLED_BLOCK_INDEX = 3;
 /** Prunes and quantizes the backbone on a sample of `photos`. */
 async function buildFeatureExtractor(
   photos: LabelledPhoto[],
-  random: Random,
+  randomSource: () => number,
 ): Promise<GraphTensor> {
-  const sample = random.shuffleItems(photos).slice(0, CALIBRATION_PHOTO_COUNT);
+  const sample = statistics.sample(
+    photos,
+    CALIBRATION_PHOTO_COUNT,
+    randomSource,
+  );
   const images = await Promise.all(
     sample.map(({ filePath }) => readOriginalView(filePath)),
   );
   const blocks = readBackbone();
-  const statistics = await measureActivations(blocks, images);
+  const activations = await measureActivations(blocks, images);
   const prunedBlocks = blocks.map((block) =>
-    pruneBlock(block, statistics[block.depthwise.name].channels),
+    pruneBlock(block, activations[block.depthwise.name].channels),
   );
   const ranges = await measureActivations(prunedBlocks, images);
   const layerOutputs = buildBackboneGraph(prunedBlocks, ranges);
@@ -57,10 +62,10 @@ async function main(): Promise<void> {
   const splitDirectory = resolveSplitDirectory(directory, "train");
   const photos = listPhotos(splitDirectory);
   const foldIndices = assignFolds(readPhotoSources(splitDirectory, photos));
-  const random = createRandom(SEED);
+  const randomSource = randomLcg(SEED);
 
   console.log("Pruning and quantizing the backbone");
-  const features = await buildFeatureExtractor(photos, random);
+  const features = await buildFeatureExtractor(photos, randomSource);
 
   console.log(
     `Extracting ${features.shape[1]} features from ${photos.length} photos`,
@@ -70,7 +75,7 @@ async function main(): Promise<void> {
     runBackbone,
     photos,
     foldIndices,
-    random,
+    randomSource,
   );
 
   console.log(`Fitting the head to ${examples.length} examples`);

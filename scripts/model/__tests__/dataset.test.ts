@@ -39,10 +39,9 @@ it("rejects a scene without photos", () => {
   expect(() => listPhotos(directory)).toThrow("general contains no JPEG file");
 });
 
-it("reads a source after a quoted field that contains a comma", () => {
-  const manifest =
-    'file,title,source_dataset\r\nfood/a.jpg,"Rice, fried",COCO\r\n';
-  expect(readSourceFromManifest(manifest)).toBe("COCO");
+it("unquotes a source that contains a comma", () => {
+  const manifest = 'file,source_dataset\r\nfood/a.jpg,"COCO, 2017"\r\n';
+  expect(readSourceFromManifest(manifest)).toBe("COCO, 2017");
 });
 
 it("rejects a photo that the manifest omits", () => {

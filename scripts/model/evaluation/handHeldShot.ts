@@ -1,14 +1,10 @@
 import type { SkSurface } from "@shopify/react-native-skia";
+import { randomUniform } from "d3-random";
 import sharp from "sharp";
 
+import { readBitmap, type Bitmap } from "../../../test/bitmap";
 import { applyExposure, applyMotionBlur } from "../degradation";
-import type { Random } from "../random";
-import {
-  preprocessFrame,
-  readCameraFrame,
-  renderFrame,
-  type CameraFrame,
-} from "./cameraFrame";
+import { preprocessFrame, readCameraFrame } from "./cameraFrame";
 import { RUNS_PER_SECOND } from "./scoreSequence";
 
 const SHOT_SECONDS = 4;
@@ -23,21 +19,22 @@ const MAXIMUM_STEADY_BLUR_LENGTH = 5;
 const EXPOSURE_JITTER_STOPS = 0.2;
 
 /** Returns a sine wave from 0 to 1 with a period of 2 to 5 seconds. */
-function createDrift({ sampleUniform }: Random): (seconds: number) => number {
-  const period = sampleUniform(2, 5);
-  const phase = sampleUniform(0, 1);
+function createDrift(randomSource: () => number): (seconds: number) => number {
+  const createUniform = randomUniform.source(randomSource);
+  const period = createUniform(2, 5)();
+  const phase = createUniform(0, 1)();
   return (seconds) =>
     (1 + Math.sin(2 * Math.PI * (seconds / period + phase))) / 2;
 }
 
 /** `x` and `y` run from 0, at the photo's top left, to 1. */
 function cropView(
-  { rgbaPixels, width, height }: CameraFrame,
+  { pixels, width, height }: Bitmap,
   x: number,
   y: number,
-): Promise<CameraFrame> {
-  return renderFrame(
-    sharp(rgbaPixels, { raw: { width, height, channels: 4 } }).extract({
+): Promise<Bitmap> {
+  return readBitmap(
+    sharp(pixels, { raw: { width, height, channels: 4 } }).extract({
       left: Math.floor(x * width * (1 - VIEW_FRACTION)),
       top: Math.floor(y * height * (1 - VIEW_FRACTION)),
       width: Math.floor(width * VIEW_FRACTION),
@@ -50,24 +47,27 @@ function cropView(
 export async function* simulateHandHeldShot(
   surface: SkSurface,
   filePath: string,
-  random: Random,
+  randomSource: () => number,
 ): AsyncGenerator<Uint8Array> {
-  const { sampleUniform } = random;
+  const createUniform = randomUniform.source(randomSource);
   const photo = await readCameraFrame(filePath, PHOTO_SHORT_EDGE);
-  const getDriftX = createDrift(random);
-  const getDriftY = createDrift(random);
+  const getDriftX = createDrift(randomSource);
+  const getDriftY = createDrift(randomSource);
   for (let index = 0; index < SHOT_SECONDS * RUNS_PER_SECOND; index++) {
     const seconds = index / RUNS_PER_SECOND;
     const frame = await cropView(photo, getDriftX(seconds), getDriftY(seconds));
     const blurLength =
       INITIAL_BLUR_LENGTHS.at(index) ??
-      Math.round(sampleUniform(1, MAXIMUM_STEADY_BLUR_LENGTH));
+      Math.round(createUniform(1, MAXIMUM_STEADY_BLUR_LENGTH)());
     const blurredBytes = applyMotionBlur(
       preprocessFrame(surface, frame),
       blurLength,
-      sampleUniform(0, Math.PI),
+      createUniform(0, Math.PI)(),
     );
-    const stops = sampleUniform(-EXPOSURE_JITTER_STOPS, EXPOSURE_JITTER_STOPS);
+    const stops = createUniform(
+      -EXPOSURE_JITTER_STOPS,
+      EXPOSURE_JITTER_STOPS,
+    )();
     yield applyExposure(blurredBytes, stops);
   }
 }

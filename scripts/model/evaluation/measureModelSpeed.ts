@@ -1,11 +1,11 @@
+import { randomLcg } from "d3-random";
 import { readFileSync } from "node:fs";
+import * as statistics from "simple-statistics";
 
 import { compileLiteRtModel } from "../../../dev/liteRtModel";
 import { nodeModelRuntime } from "../../../dev/nodeModelRuntime";
 import type { SceneModel } from "../../../lib/detection/modelRuntime";
-import { computeMedian } from "../../statistics";
 import { createBlankFrame } from "../blankFrame";
-import { createRandom } from "../random";
 
 /** Median times of one inference in LiteRT's WebAssembly build, on one thread. */
 export interface ModelSpeed {
@@ -18,7 +18,7 @@ const RUN_COUNT = 200;
 
 /** Alternates the models, so that a change in system load affects all alike. */
 async function measureMedianTimes(models: SceneModel[]): Promise<number[]> {
-  const rgbBytes = createBlankFrame(createRandom(1));
+  const rgbBytes = createBlankFrame(randomLcg(1));
   const durations = models.map((): number[] => []);
   for (let runIndex = 0; runIndex < RUN_COUNT; runIndex++) {
     for (const [modelIndex, model] of models.entries()) {
@@ -27,7 +27,7 @@ async function measureMedianTimes(models: SceneModel[]): Promise<number[]> {
       durations[modelIndex].push(performance.now() - startTime);
     }
   }
-  return durations.map(computeMedian);
+  return durations.map(statistics.median);
 }
 
 /** `baselinePath` names a .tflite file with a uint8 [1, 224, 224, 3] input. */

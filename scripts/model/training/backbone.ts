@@ -1,8 +1,9 @@
+import { Float16Array } from "@petamoriken/float16";
 import assert from "node:assert";
 import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 
-import { createRange } from "../../statistics";
+import { createRange } from "../createRange";
 import {
   readOperators,
   type StoredOperator,
@@ -54,16 +55,6 @@ function readSourceModel(): Buffer {
   return bytes;
 }
 
-/** Decodes a finite IEEE 754 half-precision value. */
-function decodeFloat16(bits: number): number {
-  const sign = bits & 0x8000 ? -1 : 1;
-  const exponent = (bits >> 10) & 0x1f;
-  const fraction = (bits & 0x3ff) / 0x400;
-  return exponent === 0
-    ? sign * fraction * 2 ** -14
-    : sign * (1 + fraction) * 2 ** (exponent - 15);
-}
-
 /** Reads the float16 constant that a DEQUANTIZE operator converts to `tensor`. */
 function readWeights(
   operators: StoredOperator[],
@@ -72,9 +63,7 @@ function readWeights(
   const operator = operators.find(({ output }) => output === tensor);
   assert(operator, `No operator outputs tensor ${tensor.name}`);
   const [{ bytes }] = operator.inputs;
-  return createRange(bytes.length / 2).map((index) =>
-    decodeFloat16(bytes.readUInt16LE(index * 2)),
-  );
+  return [...new Float16Array(new Uint8Array(bytes).buffer)];
 }
 
 function readConvolution(

@@ -1,4 +1,6 @@
-import { computeDeviation, computeMean, createRange } from "../../statistics";
+import * as statistics from "simple-statistics";
+
+import { createRange } from "../createRange";
 import { compileGraph } from "../tflite/compileGraph";
 import type { Block } from "./backbone";
 import { buildBackboneGraph } from "./backboneGraph";
@@ -26,8 +28,8 @@ function summarizeOutput(
         (index) => values[index * channelCount + channel],
       );
       return {
-        mean: computeMean(channelValues),
-        deviation: computeDeviation(channelValues),
+        mean: statistics.mean(channelValues),
+        deviation: statistics.standardDeviation(channelValues),
       };
     }),
   };
@@ -36,17 +38,17 @@ function summarizeOutput(
 /** Averages the images' extremes, so that one outlier cannot widen the range. */
 function mergeStatistics(images: LayerStatistics[]): LayerStatistics {
   return {
-    minimum: computeMean(images.map(({ minimum }) => minimum)),
-    maximum: computeMean(images.map(({ maximum }) => maximum)),
+    minimum: statistics.mean(images.map(({ minimum }) => minimum)),
+    maximum: statistics.mean(images.map(({ maximum }) => maximum)),
     channels: images[0].channels.map((_, index) => {
       const means = images.map(({ channels }) => channels[index].mean);
       const variances = images.map(
         ({ channels }) => channels[index].deviation ** 2,
       );
       return {
-        mean: computeMean(means),
+        mean: statistics.mean(means),
         deviation: Math.sqrt(
-          computeMean(variances) + computeDeviation(means) ** 2,
+          statistics.mean(variances) + statistics.standardDeviation(means) ** 2,
         ),
       };
     }),

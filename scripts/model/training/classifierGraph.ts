@@ -1,4 +1,5 @@
-import { computeSum } from "../../statistics";
+import * as statistics from "simple-statistics";
+
 import {
   createFloat32Constant,
   createInt32Constant,
@@ -29,7 +30,7 @@ export function buildFeatures(layerOutputs: GraphTensor[]): GraphTensor {
   return {
     name: "features",
     type: "float32",
-    shape: [1, computeSum(inputs.map(({ shape }) => shape[1]))],
+    shape: [1, statistics.sum(inputs.map(({ shape }) => shape[1]))],
     operator: { name: "CONCATENATION", inputs, options: { axis: 1 } },
   };
 }

@@ -1,7 +1,6 @@
 import { DEFAULT_SCENE_ID, SCENE_IDS } from "../../../lib/catalog/scenes";
 import { createBlankFrame } from "../blankFrame";
 import type { LabelledPhoto } from "../dataset";
-import type { Random } from "../random";
 import type { GraphRunner } from "../tflite/compileGraph";
 import { readAugmentedViews, readOriginalView } from "./augmentation";
 import { FOLD_COUNT } from "./folds";
@@ -21,12 +20,12 @@ export async function extractExamples(
   runBackbone: GraphRunner,
   photos: LabelledPhoto[],
   foldIndices: number[],
-  random: Random,
+  randomSource: () => number,
 ): Promise<Example[]> {
   const examples: Example[] = [];
   for (const [photoIndex, { filePath, sceneId }] of photos.entries()) {
     const originalView = await readOriginalView(filePath);
-    const augmentedViews = await readAugmentedViews(filePath, random);
+    const augmentedViews = await readAugmentedViews(filePath, randomSource);
     for (const view of [originalView, ...augmentedViews]) {
       const [features] = await runBackbone(view);
       examples.push({
@@ -38,7 +37,7 @@ export async function extractExamples(
     }
   }
   for (let index = 0; index < BLANK_FRAME_COUNT; index++) {
-    const [features] = await runBackbone(createBlankFrame(random));
+    const [features] = await runBackbone(createBlankFrame(randomSource));
     examples.push({
       features,
       classIndex: SCENE_IDS.indexOf(DEFAULT_SCENE_ID),

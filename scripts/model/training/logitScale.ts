@@ -1,6 +1,8 @@
+import * as statistics from "simple-statistics";
+
 import type { SceneId } from "../../../lib/catalog/scenes";
 import { getScenePrediction } from "../../../lib/detection/scenePrediction";
-import { computeSum, createRange } from "../../statistics";
+import { createRange } from "../createRange";
 import { computeMetrics, type LabelledPrediction } from "../metrics";
 
 export interface ScoredPhoto {
@@ -22,7 +24,7 @@ export function predictScenes(
 ): LabelledPrediction[] {
   return photos.map(({ scores, expectedSceneId }) => {
     const exponentials = scores.map((score) => Math.exp(score * logitScale));
-    const sum = computeSum(exponentials);
+    const sum = statistics.sum(exponentials);
     const probabilities = Float32Array.from(exponentials, (term) => term / sum);
     return { ...getScenePrediction(probabilities), expectedSceneId };
   });

@@ -1,4 +1,6 @@
-import { computeMean, computeSum, createRange } from "../../statistics";
+import * as statistics from "simple-statistics";
+
+import { createRange } from "../createRange";
 import type { Block, Convolution } from "./backbone";
 import type { ChannelStatistics } from "./calibration";
 
@@ -30,7 +32,7 @@ export function pruneBlock(block: Block, channels: ChannelStatistics[]): Block {
     ({ deviation }, index) =>
       deviation * Math.hypot(...filters.map((filter) => filter[index])),
   );
-  const threshold = IMPORTANCE_THRESHOLD * computeMean(importances);
+  const threshold = IMPORTANCE_THRESHOLD * statistics.mean(importances);
   const liveCount = importances.filter((value) => value >= threshold).length;
   const keptCount = Math.ceil(liveCount / CHANNEL_MULTIPLE) * CHANNEL_MULTIPLE;
   const rankedIndices = createRange(channels.length).sort(
@@ -39,7 +41,7 @@ export function pruneBlock(block: Block, channels: ChannelStatistics[]): Block {
   const keptIndices = rankedIndices.slice(0, keptCount);
   const removedIndices = rankedIndices.slice(keptCount);
   const biasOffsets = filters.map((filter) =>
-    computeSum(
+    statistics.sum(
       removedIndices.map((index) => filter[index] * channels[index].mean),
     ),
   );

@@ -1,4 +1,4 @@
-import { createRange } from "../../statistics";
+import { createRange } from "../createRange";
 import {
   computeCholeskyFactor,
   computeDotProduct,

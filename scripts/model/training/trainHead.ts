@@ -1,5 +1,7 @@
+import * as statistics from "simple-statistics";
+
 import { SCENE_IDS } from "../../../lib/catalog/scenes";
-import { computeDeviation, computeSum, createRange } from "../../statistics";
+import { createRange } from "../createRange";
 import type { LabelledPrediction } from "../metrics";
 import type { Example } from "./examples";
 import { FOLD_COUNT } from "./folds";
@@ -52,10 +54,11 @@ function fitStandardization(examples: WeightedExample[]): Standardization {
   const scales = new Float64Array(means.length);
   for (const index of means.keys()) {
     const values = examples.map(({ features }) => features[index]);
-    means[index] = computeSum(
+    means[index] = statistics.sum(
       examples.map(({ weight }, row) => weight * values[row]),
     );
-    scales[index] = 1 / (computeDeviation(values) + DEVIATION_OFFSET);
+    scales[index] =
+      1 / (statistics.standardDeviation(values) + DEVIATION_OFFSET);
   }
   return { means, scales };
 }

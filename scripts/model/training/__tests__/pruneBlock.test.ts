@@ -1,4 +1,4 @@
-import { createRange } from "../../../statistics";
+import { createRange } from "../../createRange";
 import type { Block } from "../backbone";
 import { pruneBlock } from "../pruneBlock";
 
