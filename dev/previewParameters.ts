@@ -11,7 +11,10 @@ const PARAMETER_VALUES = {
   photoCount: ["20", "10000"],
   cameraPermission: ["denied"],
   libraryPermission: ["denied"],
-  camera: ["starting", "noFrames", "error"],
+  camera: ["starting", "noFrames", "interrupted", "error"],
+  orientation: ["left", "down", "right"],
+  tilt: ["-8", "3"],
+  pitch: ["45", "85", "90"],
   thermal: ["serious"],
   disk: ["full"],
 };

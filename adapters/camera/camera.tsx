@@ -6,7 +6,6 @@ import {
   useCameraPermission,
   useOrientation,
   usePreviewOutput,
-  VisionCamera,
   type DeviceFilter,
 } from "react-native-vision-camera";
 
@@ -15,13 +14,20 @@ import type {
   CameraPermission,
   CameraSession,
   CameraSessionOptions,
+  CaptureKeyPhase,
 } from "../../lib/camera/camera";
 import type { Orientation } from "../../lib/imaging/orientation";
+import { DeviceUtilities } from "../../modules/device-utilities";
+import { convertInterruptionReason } from "./convertInterruptionReason";
 import { convertDeviceOrientation } from "./convertOrientation";
 import { useConstraints } from "./useConstraints";
+import { useFocusControl } from "./useFocusControl";
 import { useFrameStream } from "./useFrameStream";
+import { useGravity } from "./useGravity";
+import { useLowLightBoost } from "./useLowLightBoost";
 import { usePhotoCapture } from "./usePhotoCapture";
 import { useSessionStatus } from "./useSessionStatus";
+import { useWakeLock } from "./useWakeLock";
 import { useZoomControl } from "./useZoomControl";
 
 /**
@@ -46,6 +52,16 @@ function usePermission(): CameraPermission {
   };
 }
 
+function addCaptureKeyListener(
+  listener: (phase: CaptureKeyPhase) => void,
+): () => void {
+  const subscription = DeviceUtilities.addListener(
+    "onCaptureKey",
+    ({ phase }) => listener(phase),
+  );
+  return () => subscription.remove();
+}
+
 function useSession(options: CameraSessionOptions): CameraSession {
   const { deviceOrientation, isActive, position, usesPlainPreview } = options;
   const devices = {
@@ -53,7 +69,15 @@ function useSession(options: CameraSessionOptions): CameraSession {
     front: useCameraDevice("front"),
   };
   const device = devices[position] ?? devices.front;
-  const { isReady, listeners } = useSessionStatus(device);
+  const constraints = useConstraints(device, options.maximumFrameRate);
+  // `useCamera` reconfigures exactly when one of these changes.
+  const configurationKey = JSON.stringify([
+    device?.id ?? position,
+    usesPlainPreview,
+    constraints,
+  ]);
+  const { isReady, interruptionReason, listeners } =
+    useSessionStatus(configurationKey);
   const isRunning = isActive && isReady;
 
   const { photoOutput, capturePhoto } = usePhotoCapture(
@@ -66,10 +90,9 @@ function useSession(options: CameraSessionOptions): CameraSession {
     isActive: isActive && !usesPlainPreview,
   });
   const previewOutput = usePreviewOutput();
-  const constraints = useConstraints(device, options.maximumFrameRate);
 
   const controller = useCamera({
-    // Given a position, a phone without that camera reports to `onError`.
+    // `useCamera` calls `onError` if no device has this `position`.
     device: device ?? position,
     isActive,
     outputs: [photoOutput, usesPlainPreview ? previewOutput : frameOutput],
@@ -81,9 +104,17 @@ function useSession(options: CameraSessionOptions): CameraSession {
     onError: options.onError,
   });
 
+  const zoomProperties = useZoomControl(controller, options.zoom, isRunning);
+  const focusAt = useFocusControl(controller);
+  useLowLightBoost(controller, isRunning);
+  useWakeLock(isRunning);
+
   return {
-    ...useZoomControl(controller, options.zoom, isRunning),
+    ...zoomProperties,
     isRunning,
+    interruptionReason:
+      interruptionReason &&
+      convertInterruptionReason(interruptionReason, controller),
     hasFlash: device?.hasFlash ?? false,
     canFlip: devices.back !== undefined && devices.front !== undefined,
     plainPreview: usesPlainPreview ? (
@@ -94,18 +125,14 @@ function useSession(options: CameraSessionOptions): CameraSession {
       />
     ) : null,
     capturePhoto,
-    async focusAt({ x, y }) {
-      if (!device?.supportsFocusMetering) return;
-      await controller?.focusTo(
-        VisionCamera.createNormalizedMeteringPoint(x, y),
-        {},
-      );
-    },
+    focusAt,
   };
 }
 
 export const camera: Camera = {
+  addCaptureKeyListener,
   useDeviceOrientation,
+  useGravity,
   usePermission,
   useSession,
 };

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useRef } from "react";
+import { Platform } from "react-native";
 import {
   CommonResolutions,
   usePhotoOutput,
@@ -55,7 +56,9 @@ export function usePhotoCapture(
       throw new Error("capturePhoto was called while isRunning is false");
     }
     const { filePath } = await photoOutput.capturePhotoToFile(
-      { flashMode },
+      // Android would play the sound in silent mode too. VisionCamera still plays
+      // it in regions where the law requires it.
+      { flashMode, enableShutterSound: Platform.OS === "ios" },
       {},
     );
     return `file://${filePath}`;

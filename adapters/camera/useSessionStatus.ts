@@ -1,9 +1,13 @@
-import { useState } from "react";
-import type { CameraDevice, CameraProps } from "react-native-vision-camera";
+import { useEffect, useState } from "react";
+import type {
+  CameraProps,
+  InterruptionReason,
+} from "react-native-vision-camera";
 
 interface SessionStatus {
-  /** Whether the session is configured for `device`, started and uninterrupted. */
+  /** Whether the session has applied `configurationKey`, started and is uninterrupted. */
   isReady: boolean;
+  interruptionReason: InterruptionReason | null;
   listeners: Pick<
     CameraProps,
     | "onConfigured"
@@ -14,26 +18,35 @@ interface SessionStatus {
   >;
 }
 
-export function useSessionStatus(
-  device: CameraDevice | undefined,
-): SessionStatus {
-  // A change of device reports neither a stop nor, on iOS, a start.
-  const [configuredDevice, setConfiguredDevice] = useState<CameraDevice>();
+/**
+ * `configurationKey` must change exactly when `useCamera` reconfigures, since a
+ * reconfiguration reports only its end, through `onConfigured`.
+ */
+export function useSessionStatus(configurationKey: string): SessionStatus {
+  const [appliedKey, setAppliedKey] = useState<string | null>(null);
   const [isStarted, setIsStarted] = useState(false);
-  const [isInterrupted, setIsInterrupted] = useState(false);
+  const [interruptionReason, setInterruptionReason] =
+    useState<InterruptionReason | null>(null);
+
+  // A return to the applied key, as after two quick flips, also reconfigures.
+  useEffect(() => () => setAppliedKey(null), [configurationKey]);
 
   return {
-    isReady: configuredDevice === device && isStarted && !isInterrupted,
+    isReady:
+      appliedKey === configurationKey &&
+      isStarted &&
+      interruptionReason === null,
+    interruptionReason,
     listeners: {
-      onConfigured: () => setConfiguredDevice(device),
+      onConfigured: () => setAppliedKey(configurationKey),
       onStarted() {
         setIsStarted(true);
-        // A session reconfigured during an interruption never reports its end.
-        setIsInterrupted(false);
+        // `onInterruptionEnded` is not called if the session was reconfigured meanwhile.
+        setInterruptionReason(null);
       },
       onStopped: () => setIsStarted(false),
-      onInterruptionStarted: () => setIsInterrupted(true),
-      onInterruptionEnded: () => setIsInterrupted(false),
+      onInterruptionStarted: setInterruptionReason,
+      onInterruptionEnded: () => setInterruptionReason(null),
     },
   };
 }

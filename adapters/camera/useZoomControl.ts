@@ -21,6 +21,19 @@ function getMainLensZoom(device: CameraDevice): number {
   return hasUltraWideLens ? (device.zoomLensSwitchFactors.at(0) ?? 1) : 1;
 }
 
+/** On Android `zoomLensSwitchFactors` is empty and `minZoom` is the widest lens. */
+function listLensZoomFactors(
+  { device, minZoom }: CameraController,
+  mainLensZoom: number,
+): number[] {
+  const zooms = new Set([
+    minZoom,
+    mainLensZoom,
+    ...device.zoomLensSwitchFactors,
+  ]);
+  return [...zooms].map((zoom) => zoom / mainLensZoom);
+}
+
 /**
  * Applies `zoom`, which is relative to the main lens. The `zoom` option of
  * `useCamera` is not used because it reports to `onError` a request that Android
@@ -30,7 +43,7 @@ export function useZoomControl(
   controller: CameraController | undefined,
   zoom: SharedValue<number>,
   isRunning: boolean,
-): Pick<CameraSession, "minimumZoom" | "maximumZoom"> {
+): Pick<CameraSession, "minimumZoom" | "maximumZoom" | "lensZoomFactors"> {
   const mainLensZoom = useMemo(
     () => (controller ? getMainLensZoom(controller.device) : 1),
     [controller],
@@ -47,7 +60,7 @@ export function useZoomControl(
           ),
         )
         .catch((error: unknown) =>
-          logger.info("A zoom request was cancelled", { relativeZoom, error }),
+          logger.info("A zoom request was canceled", { relativeZoom, error }),
         );
     },
     [controller, mainLensZoom],
@@ -65,5 +78,8 @@ export function useZoomControl(
   return {
     minimumZoom: (controller?.minZoom ?? 1) / mainLensZoom,
     maximumZoom: (controller?.maxZoom ?? 1) / mainLensZoom,
+    lensZoomFactors: controller
+      ? listLensZoomFactors(controller, mainLensZoom)
+      : [1],
   };
 }

@@ -1,84 +1,124 @@
 import { useEffect } from "react";
+import { makeMutable } from "react-native-reanimated";
 import { createStore, useStore } from "zustand";
 
 import type {
   Camera,
+  CameraPermission,
   CameraSession,
   CameraSessionOptions,
+  CaptureKeyPhase,
+  FlashMode,
+  Gravity,
+  InterruptionReason,
+  NormalizedPoint,
 } from "../../lib/camera/camera";
-import type { OrientedImage } from "../../lib/imaging/orientation";
+import type { Orientation, OrientedImage } from "../../lib/imaging/orientation";
 import type { FileUri } from "../../lib/storage/fileStore";
 import { createGrayJpeg, decodeImage } from "../skiaFixtures";
 import type { FakeDisk } from "./disk.fake";
 
-export function createFakeCamera(disk: FakeDisk) {
-  const state = createStore(() => ({
+export class FakeCamera implements Camera {
+  /** A change renders the components that use the camera's hooks. */
+  state = createStore(() => ({
     isGranted: true,
     canRequest: false,
+    deviceOrientation: "up" as Orientation,
+    isStarting: false,
     isInterrupted: false,
+    /** Reported while `isInterrupted`. */
+    interruptionReason: "inUse" as InterruptionReason,
   }));
+  gravity = makeMutable<Gravity | null>({ x: 0, y: -1, z: 0 });
+  lensZoomFactors = { back: [0.5, 1, 2], front: [1] };
+  frame: OrientedImage | null = {
+    image: decodeImage(createGrayJpeg({ width: 8, height: 6 })),
+    orientation: "left",
+    isMirrored: false,
+  };
+  /** Long by default, because Jest draws each frame on the CPU. */
+  frameIntervalMs = 1500;
+  photoBytes = createGrayJpeg();
+  captureDurationMs = 0;
+  /** The options of the latest `useSession` render. */
+  options!: CameraSessionOptions;
+  /** While this is empty, the volume keys change the volume. */
+  captureKeyListeners = new Set<(phase: CaptureKeyPhase) => void>();
 
-  const fake = {
-    state,
-    frame: {
-      image: decodeImage(createGrayJpeg({ width: 8, height: 6 })),
-      orientation: "left",
-      isMirrored: false,
-    } as OrientedImage | null,
-    /** Frames are drawn on the CPU here, so by default they are few. */
-    frameIntervalMs: 1500,
-    photoBytes: createGrayJpeg(),
-    /** The options of the latest render. */
-    options: null as unknown as CameraSessionOptions,
-    requestPermission: jest.fn(async () => {}),
-    focusAt: jest.fn<Promise<void>, Parameters<CameraSession["focusAt"]>>(
-      async () => {},
-    ),
-    captureDurationMs: 0,
-    capturePhoto: jest.fn(async (_flashMode: string): Promise<FileUri> => {
-      if (fake.captureDurationMs > 0)
-        await new Promise((resolve) =>
-          setTimeout(resolve, fake.captureDurationMs),
-        );
-      return disk.createTemporaryFile(fake.photoBytes);
-    }),
+  requestPermission = jest.fn(async () => {});
+  focusAt = jest.fn(async (_sensorPoint: NormalizedPoint) => {});
+  capturePhoto = jest.fn(async (_flashMode: FlashMode): Promise<FileUri> => {
+    if (this.captureDurationMs > 0)
+      await new Promise((resolve) =>
+        setTimeout(resolve, this.captureDurationMs),
+      );
+    return this.disk.createTemporaryFile(this.photoBytes);
+  });
+
+  useDeviceOrientation = useDeviceOrientation.bind(null, this);
+  useGravity = () => this.gravity;
+  usePermission = usePermission.bind(null, this);
+  useSession = useSession.bind(null, this);
+
+  constructor(private disk: FakeDisk) {}
+
+  addCaptureKeyListener = (listener: (phase: CaptureKeyPhase) => void) => {
+    this.captureKeyListeners.add(listener);
+    return () => void this.captureKeyListeners.delete(listener);
   };
 
-  const hooks: Camera = {
-    useDeviceOrientation: () => "up",
-    usePermission: () => ({
-      ...useStore(state),
-      requestPermission: fake.requestPermission,
-    }),
-    useSession(options) {
-      const { isActive, onFrame, position, usesPlainPreview } = options;
-      const isRunning = !useStore(state).isInterrupted && isActive;
+  emitCaptureKey(phase: CaptureKeyPhase) {
+    this.captureKeyListeners.forEach((listener) => listener(phase));
+  }
+}
 
-      useEffect(() => {
-        fake.options = options;
-      });
-      useEffect(() => {
-        if (!isRunning || usesPlainPreview) return undefined;
-        const timer = setInterval(
-          () =>
-            fake.frame &&
-            onFrame({ ...fake.frame, isMirrored: position === "front" }),
-          fake.frameIntervalMs,
-        );
-        return () => clearInterval(timer);
-      }, [isRunning, onFrame, position, usesPlainPreview]);
+function useDeviceOrientation(camera: FakeCamera): Orientation {
+  return useStore(camera.state).deviceOrientation;
+}
 
-      return {
-        isRunning,
-        hasFlash: position === "back",
-        canFlip: true,
-        minimumZoom: 0.5,
-        maximumZoom: 8,
-        plainPreview: null,
-        capturePhoto: fake.capturePhoto,
-        focusAt: fake.focusAt,
-      };
-    },
+function usePermission(camera: FakeCamera): CameraPermission {
+  const { isGranted, canRequest } = useStore(camera.state);
+  return { isGranted, canRequest, requestPermission: camera.requestPermission };
+}
+
+function useSession(
+  camera: FakeCamera,
+  options: CameraSessionOptions,
+): CameraSession {
+  const { isActive, onFrame, position, usesPlainPreview } = options;
+  const { isStarting, isInterrupted, interruptionReason } = useStore(
+    camera.state,
+  );
+  const isRunning = isActive && !isStarting && !isInterrupted;
+
+  useEffect(() => {
+    Object.assign(camera, { options });
+  });
+  useEffect(() => {
+    if (!isRunning || usesPlainPreview) return undefined;
+    const timer = setInterval(
+      () =>
+        camera.frame &&
+        onFrame({ ...camera.frame, isMirrored: position === "front" }),
+      camera.frameIntervalMs,
+    );
+    return () => clearInterval(timer);
+  }, [camera, isRunning, onFrame, position, usesPlainPreview]);
+
+  return {
+    isRunning,
+    interruptionReason: isInterrupted ? interruptionReason : null,
+    hasFlash: position === "back",
+    canFlip: true,
+    minimumZoom: camera.lensZoomFactors[position][0],
+    maximumZoom: 8,
+    lensZoomFactors: camera.lensZoomFactors[position],
+    plainPreview: null,
+    capturePhoto: camera.capturePhoto,
+    focusAt: camera.focusAt,
   };
-  return Object.assign(fake, hooks);
+}
+
+export function createFakeCamera(disk: FakeDisk) {
+  return new FakeCamera(disk);
 }

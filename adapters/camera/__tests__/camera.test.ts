@@ -1,264 +1,226 @@
-import { act, renderHook } from "@testing-library/react-native";
+import { renderHook } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { makeMutable } from "react-native-reanimated";
 
-import type { CameraSessionOptions } from "../../../lib/camera/camera";
-import { camera } from "../camera";
-import {
-  createController,
-  createDevice,
-  photoOutput,
-  visionCamera,
-} from "./visionCamera.fake";
+import { FakeDevice, nativeCamera } from "./nativeCamera.fake";
+import { camera, DeviceUtilities, startSession } from "./sessionDriver";
 
-jest.mock(
-  "react-native-vision-camera",
-  () => jest.requireActual("./visionCamera.fake").visionCamera,
-);
-jest.mock("../useFrameStream", () => ({ useFrameStream: () => "frameOutput" }));
-
-type SessionEvent =
-  | "onConfigured"
-  | "onStarted"
-  | "onStopped"
-  | "onInterruptionStarted"
-  | "onInterruptionEnded";
-
-const BACK_DEVICE = createDevice("back");
-const FRONT_DEVICE = createDevice("front");
 const NATIVE_CLOCKWISE = Platform.select({ ios: "right", android: "left" });
-const controller = createController();
-
-function mockDevices(devices: (typeof BACK_DEVICE)[]) {
-  visionCamera.useCameraDevice.mockImplementation((position) =>
-    devices.find((device) => device.position === position),
-  );
-}
-
-function getCameraProps() {
-  return visionCamera.useCamera.mock.lastCall![0];
-}
 
 function getRequestedFrameRate() {
-  return getCameraProps().constraints?.find((entry) => "fps" in entry)?.fps;
+  const { constraints } = nativeCamera.session.connection;
+  return constraints.find((constraint) => "fps" in constraint)?.fps;
 }
 
-function emitEvents(...events: SessionEvent[]) {
-  events.forEach((event) => act(() => getCameraProps()[event]?.("unknown")));
-}
+it.each([
+  ["not-determined", { isGranted: false, canRequest: true }],
+  ["denied", { isGranted: false, canRequest: false }],
+  ["authorized", { isGranted: true, canRequest: false }],
+])("reports the permission status %s as %j", (status, expected) => {
+  nativeCamera.cameraPermissionStatus = status;
 
-function renderSession(initialProps: Partial<CameraSessionOptions> = {}) {
-  const defaults: CameraSessionOptions = {
-    position: "back",
-    isActive: true,
-    deviceOrientation: "up",
-    zoom: makeMutable(1),
-    maximumFrameRate: null,
-    usesPlainPreview: false,
-    onFrame: jest.fn(),
-    onFrameError: jest.fn(),
-    onError: jest.fn(),
-  };
-  return renderHook(
-    (options: typeof initialProps) =>
-      camera.useSession({ ...defaults, ...options }),
-    { initialProps },
-  );
-}
+  const { result } = renderHook(camera.usePermission);
 
-function startSession() {
-  const session = renderSession();
-  emitEvents("onConfigured", "onStarted");
-  return session;
-}
-
-beforeEach(() => {
-  jest.clearAllMocks();
-  mockDevices([BACK_DEVICE, FRONT_DEVICE]);
-  visionCamera.useCamera.mockReturnValue(controller);
-});
-
-it("usePermission reports an undecided permission as requestable", () => {
-  visionCamera.useCameraPermission.mockReturnValue({
-    hasPermission: false,
-    canRequestPermission: true,
-  });
-
-  expect(renderHook(camera.usePermission).result.current).toMatchObject({
-    isGranted: false,
-    canRequest: true,
-  });
+  expect(result.current).toMatchObject(expected);
 });
 
 it.each([
   [undefined, "up"],
   [NATIVE_CLOCKWISE, "left"],
-])("useDeviceOrientation converts %s to %s", (orientation, expected) => {
-  visionCamera.useOrientation.mockReturnValue(orientation);
+])("reports the native orientation %s as %s", (orientation, expected) => {
+  nativeCamera.orientation = orientation;
 
   expect(renderHook(camera.useDeviceOrientation).result.current).toBe(expected);
 });
 
-describe("the configuration", () => {
-  it("filters the back camera by lens on iOS only", () => {
-    renderSession();
+it("reports capture key phases until the listener is removed", () => {
+  const phases: string[] = [];
+  const unsubscribe = camera.addCaptureKeyListener((phase) =>
+    phases.push(phase),
+  );
 
-    expect(visionCamera.useCameraDevice).toHaveBeenCalledWith(
-      "back",
-      Platform.select({ ios: { physicalDevices: expect.any(Array) } }),
+  DeviceUtilities.emit("onCaptureKey", { phase: "down" });
+  unsubscribe();
+  DeviceUtilities.emit("onCaptureKey", { phase: "up" });
+
+  expect(phases).toEqual(["down"]);
+});
+
+describe("the session's configuration", () => {
+  it("prefers the back camera with the most lenses on iOS only", async () => {
+    const physicalDevices = [{ type: "wide-angle" }, { type: "telephoto" }];
+    nativeCamera.devices.push(
+      new FakeDevice("back", { id: "dual", physicalDevices }),
+    );
+
+    await startSession();
+
+    expect(nativeCamera.session.controller.device.id).toBe(
+      Platform.select({ ios: "dual", android: "back" }),
     );
   });
 
-  it("uses the front camera of a phone that has no other", () => {
-    mockDevices([FRONT_DEVICE]);
+  it("uses the front camera of a phone that has no other", async () => {
+    nativeCamera.devices = [new FakeDevice("front")];
 
-    expect(renderSession().result.current.canFlip).toBe(false);
-    expect(getCameraProps().device).toBe(FRONT_DEVICE);
+    await startSession();
+
+    expect(nativeCamera.session.controller.device.id).toBe("front");
   });
+
+  it.each([
+    [["front"], false],
+    [["back", "front"], true],
+  ] as const)(
+    "with the cameras %j has canFlip %s",
+    async (positions, expected) => {
+      nativeCamera.devices = positions.map(
+        (position) => new FakeDevice(position),
+      );
+
+      const { result } = await startSession();
+
+      expect(result.current.canFlip).toBe(expected);
+    },
+  );
 
   it.each([
     ["back", "off"],
     ["front", "on"],
-  ] as const)("of the %s camera has mirrorMode %s", (position, expected) => {
-    renderSession({ position });
+  ] as const)(
+    "gives the %s camera mirrorMode %s",
+    async (position, mirrorMode) => {
+      await startSession({ position });
 
-    expect(getCameraProps().mirrorMode).toBe(expected);
-  });
+      expect(nativeCamera.session.connection.outputs).toMatchObject([
+        { mirrorMode },
+        { mirrorMode },
+      ]);
+    },
+  );
 
   it.each([
-    [false, "frameOutput"],
-    [true, "previewOutput"],
-  ])("with usesPlainPreview %s has the %s", (usesPlainPreview, expected) => {
-    renderSession({ usesPlainPreview });
+    ["frameOutput", false],
+    ["previewOutput", true],
+  ])(
+    "has the %s if usesPlainPreview is %s",
+    async (expected, usesPlainPreview) => {
+      await startSession({ usesPlainPreview });
 
-    expect(getCameraProps().outputs).toEqual([photoOutput, expected]);
-  });
+      const { outputs } = nativeCamera.session.connection;
+      expect(outputs.map(({ output }) => output)).toEqual([
+        nativeCamera.photoOutput,
+        expected,
+      ]);
+    },
+  );
 
-  it("requests standard dynamic range on iOS only", () => {
-    renderSession();
+  it("requests sRGB on iOS only", async () => {
+    await startSession();
 
-    expect(getCameraProps().constraints).toEqual(
-      Platform.select({ ios: [{ videoDynamicRange: "sdr" }], android: [] }),
+    const constraint = nativeCamera.session.connection.constraints.find(
+      (entry) => "videoDynamicRange" in entry,
+    );
+    expect(constraint?.videoDynamicRange.colorSpace).toBe(
+      Platform.select({ ios: "srgb" }),
     );
   });
 
-  it("requests a supported maximumFrameRate", () => {
-    renderSession({ maximumFrameRate: 15 });
+  it("requests a supported maximumFrameRate", async () => {
+    await startSession({ maximumFrameRate: 15 });
 
     expect(getRequestedFrameRate()).toBe(15);
   });
 
-  it("omits an unsupported maximumFrameRate", () => {
-    renderSession({ maximumFrameRate: 5 });
+  it("omits an unsupported maximumFrameRate", async () => {
+    await startSession({ maximumFrameRate: 5 });
 
     expect(getRequestedFrameRate()).toBeUndefined();
   });
 
-  it("restores the frame rate explicitly on iOS only", () => {
-    renderSession({ maximumFrameRate: 15 }).rerender({
-      maximumFrameRate: null,
-    });
+  it("restores the frame rate explicitly on iOS only", async () => {
+    const { rerender } = await startSession({ maximumFrameRate: 15 });
+
+    rerender({ maximumFrameRate: null });
 
     expect(getRequestedFrameRate()).toBe(Platform.select({ ios: 30 }));
   });
 
-  it("requests JPEG photos of the selected size", () => {
-    renderSession();
+  it("requests JPEG photos of the largest 4:3 size up to 25 MP", async () => {
+    await startSession();
 
-    expect(visionCamera.usePhotoOutput.mock.lastCall?.[0]).toMatchObject({
+    expect(nativeCamera.photoOutput.options).toMatchObject({
       containerFormat: "jpeg",
       targetResolution: { width: 4032, height: 3024 },
     });
   });
 
-  it("keeps the identity of the photo size between renders", () => {
-    renderSession().rerender({});
+  it("is not applied again when the phone turns", async () => {
+    const { rerender } = await startSession();
+    const { connection } = nativeCamera.session;
 
-    const [[first], [second]] = visionCamera.usePhotoOutput.mock.calls;
-    expect(second.targetResolution).toBe(first.targetResolution);
-  });
-});
+    rerender({ deviceOrientation: "left" });
 
-describe("isRunning", () => {
-  it.each<[boolean, SessionEvent[]]>([
-    [false, []],
-    [true, ["onStarted"]],
-    [false, ["onStarted", "onStopped"]],
-    [false, ["onStarted", "onInterruptionStarted"]],
-    [true, ["onStarted", "onInterruptionStarted", "onInterruptionEnded"]],
-    [true, ["onInterruptionStarted", "onConfigured", "onStarted"]],
-  ])("is %s after the events %j", (expected, events) => {
-    const { result } = renderSession();
-
-    emitEvents("onConfigured", ...events);
-
-    expect(result.current.isRunning).toBe(expected);
-  });
-
-  it("is false from a flip until the other camera is configured", () => {
-    const { result, rerender } = startSession();
-
-    rerender({ position: "front" });
-    expect(result.current.isRunning).toBe(false);
-    emitEvents("onConfigured");
-
-    expect(result.current.isRunning).toBe(true);
+    expect(nativeCamera.session.connection).toBe(connection);
   });
 });
 
 describe("capturePhoto", () => {
   it("resolves to a file URI", async () => {
-    const uri = await startSession().result.current.capturePhoto("off");
+    const { result } = await startSession();
 
-    expect(uri).toBe("file:///cache/photo.jpg");
-  });
-
-  it("passes the flash mode", async () => {
-    await startSession().result.current.capturePhoto("on");
-
-    expect(photoOutput.capturePhotoToFile).toHaveBeenCalledWith(
-      { flashMode: "on" },
-      {},
+    expect(await result.current.capturePhoto("off")).toBe(
+      "file:///cache/photo.jpg",
     );
   });
 
-  it("follows the device's orientation", () => {
-    renderSession().rerender({ deviceOrientation: "left" });
+  it("uses the flash mode of each call", async () => {
+    const { result } = await startSession();
 
-    expect(photoOutput.outputOrientation).toBe(NATIVE_CLOCKWISE);
+    await result.current.capturePhoto("on");
+    await result.current.capturePhoto("off");
+
+    expect(nativeCamera.photoOutput.captureSettings).toMatchObject([
+      { flashMode: "on" },
+      { flashMode: "off" },
+    ]);
   });
 
-  it("of an earlier render rejects after deactivation", async () => {
-    const { result, rerender } = startSession();
-    const { capturePhoto } = result.current;
+  it("disables the shutter sound on Android only", async () => {
+    const { result } = await startSession();
 
-    rerender({ isActive: false });
+    await result.current.capturePhoto("off");
 
-    await expect(capturePhoto("off")).rejects.toThrow("isRunning is false");
+    expect(nativeCamera.photoOutput.captureSettings).toMatchObject([
+      { enableShutterSound: Platform.select({ ios: true, android: false }) },
+    ]);
   });
+
+  it("follows the device's orientation", async () => {
+    const { rerender } = await startSession();
+
+    rerender({ deviceOrientation: "left" });
+
+    expect(nativeCamera.photoOutput.outputOrientation).toBe(NATIVE_CLOCKWISE);
+  });
+
+  it.each([{ isActive: false }, { maximumFrameRate: 15 }])(
+    "of an earlier render rejects after a change to %j",
+    async (options) => {
+      const { result, rerender } = await startSession();
+      const { capturePhoto } = result.current;
+
+      rerender(options);
+
+      await expect(capturePhoto("off")).rejects.toThrow("isRunning is false");
+    },
+  );
 
   it("rejects after unmount", async () => {
-    const { result, unmount } = startSession();
+    const { result, unmount } = await startSession();
     const { capturePhoto } = result.current;
 
     unmount();
 
     await expect(capturePhoto("off")).rejects.toThrow("isRunning is false");
-  });
-});
-
-describe("focusAt", () => {
-  const point = { x: 0.25, y: 0.75 };
-
-  it("meters at the sensor point", async () => {
-    await renderSession().result.current.focusAt(point);
-
-    expect(controller.focusTo).toHaveBeenCalledWith(point, {});
-  });
-
-  it("does nothing on a fixed-focus camera", async () => {
-    await renderSession({ position: "front" }).result.current.focusAt(point);
-
-    expect(controller.focusTo).not.toHaveBeenCalled();
   });
 });

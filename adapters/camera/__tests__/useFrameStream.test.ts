@@ -17,7 +17,7 @@ import { isolateWorklet } from "../../../test/isolateWorklet";
 import { useFrameStream } from "../useFrameStream";
 
 jest.mock("react-native-vision-camera", () => ({
-  CommonResolutions: {},
+  CommonResolutions: { FHD_4_3: "FHD", UHD_4_3: "UHD" },
   useFrameOutput: jest.fn(),
 }));
 jest.mock("react-native-reanimated", () => ({
@@ -121,6 +121,26 @@ beforeEach(() => {
   jest.mocked(useFrameCallback).mockReturnValue(drawLoop);
   makeImage.mockImplementation((pointer) => pointer as SkImage);
 });
+
+it.each([
+  ["ios", "16.4", "FHD", false],
+  ["ios", "17.0", "UHD", true],
+  ["android", 36, "FHD", false],
+] as const)(
+  "on %s %s targets %s, with preview-sized buffers %s",
+  (os, version, targetResolution, enablePreviewSizedOutputBuffers) => {
+    const replacedOs = jest.replaceProperty(Platform, "OS", os);
+    jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+
+    renderFrameStream();
+    replacedOs.restore();
+
+    expect(jest.mocked(useFrameOutput).mock.lastCall?.[0]).toMatchObject({
+      targetResolution,
+      enablePreviewSizedOutputBuffers,
+    });
+  },
+);
 
 describe("an active stream", () => {
   beforeEach(() => {

@@ -5,19 +5,20 @@ import type { CameraController } from "react-native-vision-camera";
 
 import { logger } from "../../../lib/logger";
 import { useZoomControl } from "../useZoomControl";
-import { createController, createDevice } from "./visionCamera.fake";
+import { FakeController, FakeDevice } from "./nativeCamera.fake";
 
-/** An iOS virtual device, which switches to its second lens at a zoom of 2. */
-function createDualLensController(...lensTypes: string[]) {
-  return createController({
-    ...createDevice("back"),
-    physicalDevices: lensTypes.map((type) => ({ type })),
-    zoomLensSwitchFactors: [2],
-  });
+function createIosController(
+  lensTypes: string[],
+  zoomLensSwitchFactors: number[],
+) {
+  const physicalDevices = lensTypes.map((type) => ({ type }));
+  return new FakeController(
+    new FakeDevice("back", { physicalDevices, zoomLensSwitchFactors }),
+  );
 }
 
 function renderZoomControl(
-  controller: ReturnType<typeof createController> | undefined,
+  controller: FakeController | undefined,
   initialZoom = 1,
 ) {
   const zoom = makeMutable(initialZoom);
@@ -40,22 +41,54 @@ function renderZoomControl(
 it("has no zoom range without a controller", () => {
   const { result } = renderZoomControl(undefined);
 
-  expect(result.current).toEqual({ minimumZoom: 1, maximumZoom: 1 });
+  expect(result.current).toEqual({
+    minimumZoom: 1,
+    maximumZoom: 1,
+    lensZoomFactors: [1],
+  });
 });
 
 it("reports the range relative to the main lens", () => {
   const { result } = renderZoomControl(
-    createDualLensController("ultra-wide-angle", "wide-angle"),
+    createIosController(["ultra-wide-angle", "wide-angle"], [2]),
   );
 
-  expect(result.current).toEqual({ minimumZoom: 0.5, maximumZoom: 8 });
+  expect(result.current).toMatchObject({ minimumZoom: 0.5, maximumZoom: 8 });
+});
+
+it.each([
+  [[1], [], []],
+  [[0.5, 1], ["ultra-wide-angle", "wide-angle"], [2]],
+  [[1, 2], ["wide-angle", "telephoto"], [2]],
+  [
+    [0.5, 1, 5],
+    ["ultra-wide-angle", "wide-angle", "telephoto"],
+    [2, 10],
+  ],
+])(
+  "lists the factors %j for the iOS lenses %j",
+  (expected, lensTypes, switchFactors) => {
+    const { result } = renderZoomControl(
+      createIosController(lensTypes, switchFactors),
+    );
+
+    expect(result.current.lensZoomFactors).toEqual(expected);
+  },
+);
+
+it("lists an Android minZoom below 1 as the ultra-wide lens", () => {
+  const { result } = renderZoomControl(
+    new FakeController(new FakeDevice("back", { minZoom: 0.6 })),
+  );
+
+  expect(result.current.lensZoomFactors).toEqual([0.6, 1]);
 });
 
 it.each([
   [["ultra-wide-angle", "wide-angle"], 2],
   [["wide-angle", "telephoto"], 1],
 ])("selects the main lens of %j with a zoom of %d", (lensTypes, expected) => {
-  const controller = createDualLensController(...lensTypes);
+  const controller = createIosController(lensTypes, [2]);
 
   renderZoomControl(controller);
 
@@ -63,7 +96,7 @@ it.each([
 });
 
 it("sets the zoom before the session starts", () => {
-  const controller = createController();
+  const controller = new FakeController();
 
   const { startSession } = renderZoomControl(controller);
 
@@ -76,7 +109,7 @@ it.each([
   [0.1, 1],
   [100, 16],
 ])("clamps a zoom of %d to %d", (zoom, expected) => {
-  const controller = createController();
+  const controller = new FakeController();
 
   renderZoomControl(controller, zoom);
 
@@ -84,7 +117,7 @@ it.each([
 });
 
 it("applies a change of the shared value", async () => {
-  const controller = createController();
+  const controller = new FakeController();
 
   renderZoomControl(controller).zoom.set(3);
 
@@ -92,7 +125,7 @@ it("applies a change of the shared value", async () => {
 });
 
 it("applies the zoom again when the camera opens", () => {
-  const controller = createController();
+  const controller = new FakeController();
   const { rerender } = renderZoomControl(controller, 3);
   controller.setZoom.mockClear();
 
@@ -101,9 +134,9 @@ it("applies the zoom again when the camera opens", () => {
   expect(controller.setZoom).toHaveBeenCalledWith(3);
 });
 
-it("logs a cancelled request", async () => {
+it("logs a canceled request", async () => {
   const logInfo = jest.spyOn(logger, "info").mockImplementation();
-  const controller = createController();
+  const controller = new FakeController();
   controller.setZoom.mockRejectedValueOnce(new Error("Camera is not active"));
 
   renderZoomControl(controller);
