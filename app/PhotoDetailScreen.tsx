@@ -8,13 +8,16 @@ import { PhotoTitleBar } from "../components/gallery/PhotoTitleBar";
 import { useAllPhotos } from "../components/gallery/useAllPhotos";
 import { useFailureHandlerFactory } from "../components/notices/useFailureHandlerFactory";
 import type { ScreenProps } from "../components/routes";
-import { Comparison } from "../components/styledPhoto/Comparison";
+import {
+  Comparison,
+  getComparisonSize,
+} from "../components/styledPhoto/Comparison";
+import { ComparisonImage } from "../components/styledPhoto/ComparisonImage";
 import { MeasuredView } from "../components/ui/MeasuredView";
+import { PhotoBackdrop } from "../components/ui/PhotoBackdrop";
 import { Screen } from "../components/ui/Screen";
 import type { Size } from "../lib/imaging/size";
 import { getUnstyledPath, type Photo } from "../lib/photos/photo";
-
-const PHOTO_MARGIN = 12;
 
 export function PhotoDetailScreen({
   navigation,
@@ -47,18 +50,21 @@ export function PhotoDetailScreen({
     const { fileStore } = services;
     return (
       <Comparison
-        beforeUri={
-          isComparing ? fileStore.resolveUri(getUnstyledPath(photo)) : null
+        size={getComparisonSize(photo, pageSize)}
+        before={
+          <ComparisonImage uri={fileStore.resolveUri(getUnstyledPath(photo))} />
         }
-        afterUri={fileStore.resolveUri(photo.styledPath)}
-        imageSize={photo}
-        bounds={{ ...pageSize, width: pageSize.width - 2 * PHOTO_MARGIN }}
+        after={<ComparisonImage uri={fileStore.resolveUri(photo.styledPath)} />}
+        isComparing={isComparing}
       />
     );
   }
 
   return (
     <Screen isAlwaysDark safeEdges={["top", "bottom"]}>
+      <PhotoBackdrop
+        uri={services.fileStore.resolveUri(currentPhoto.thumbPath)}
+      />
       <PhotoTitleBar photo={currentPhoto} />
       <MeasuredView>
         {(size) => (

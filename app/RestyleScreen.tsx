@@ -6,6 +6,7 @@ import { RestyleEditor } from "../components/restyle/RestyleEditor";
 import { useRestyleSource } from "../components/restyle/useRestyleSource";
 import type { ScreenProps } from "../components/routes";
 import { LoadingPanel } from "../components/ui/LoadingPanel";
+import { PhotoBackdrop } from "../components/ui/PhotoBackdrop";
 import { Screen } from "../components/ui/Screen";
 import { TitleBar } from "../components/ui/TitleBar";
 import { usePlan } from "../components/usePlan";
@@ -28,6 +29,9 @@ export function RestyleScreen({
 
   return (
     <Screen isAlwaysDark safeEdges={["top", "bottom"]}>
+      {sourceState.status === "ready" && (
+        <PhotoBackdrop uri={sourceState.source.preview.uri} />
+      )}
       <TitleBar
         title={t("restyle.title")}
         subtitle={getSubtitle()}

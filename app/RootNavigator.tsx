@@ -9,6 +9,7 @@ import {
   useIsDark,
   useLayoutDirection,
 } from "../components/ui/appearance";
+import { DoubleTapGuard } from "../components/ui/DoubleTapGuard";
 import { LicensesScreen } from "./LicensesScreen";
 import { PaywallScreen } from "./PaywallScreen";
 import { PhotoDetailScreen } from "./PhotoDetailScreen";
@@ -38,7 +39,14 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer theme={theme} direction={useLayoutDirection()}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <DoubleTapGuard routeKey={state.routes[state.index].key}>
+            {children}
+          </DoubleTapGuard>
+        )}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen
           name="PhotoDetail"

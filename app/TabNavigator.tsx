@@ -28,7 +28,7 @@ export function TabNavigator(): ReactNode {
 
   function getTabOptions(
     tab: "camera" | "gallery" | "settings",
-    icon: "camera" | "images" | "settings",
+    icon: "camera" | "grid" | "settings",
   ): BottomTabNavigationOptions {
     return {
       title: t(`tabs.${tab}`),
@@ -38,7 +38,7 @@ export function TabNavigator(): ReactNode {
         <Ionicons
           aria-hidden
           name={focused ? icon : `${icon}-outline`}
-          size={24}
+          size={23}
           color={color}
         />
       ),
@@ -70,7 +70,7 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen
         name="Gallery"
         component={GalleryScreen}
-        options={getTabOptions("gallery", "images")}
+        options={getTabOptions("gallery", "grid")}
       />
       <Tab.Screen
         name="Settings"
@@ -82,7 +82,7 @@ export function TabNavigator(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tabBar: { paddingHorizontal: 20, elevation: 0 },
+  tabBar: { elevation: 0 },
   floatingTabBar: {
     position: "absolute",
     borderTopWidth: 0,

@@ -3,6 +3,7 @@ import canvasKitWasm from "canvaskit-wasm/bin/full/canvaskit.wasm";
 import { registerRootComponent } from "expo";
 import { Asset } from "expo-asset";
 
+import { cancelClicksAfterDrags } from "./cancelClicksAfterDrags";
 import { loadFonts } from "./loadFonts";
 
 // Skia's browser canvas draws sRGB values but declares them Display P3, which
@@ -14,6 +15,7 @@ Object.defineProperty(
 );
 
 async function main(): Promise<void> {
+  cancelClicksAfterDrags();
   await Promise.all([
     LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitWasm).uri }),
     loadFonts(),

@@ -28,10 +28,14 @@ export const LIGHT_COLORS = {
   card: WHITE,
   raisedCard: WHITE,
   mutedFill: "#F2F2F7",
+  controlFill: "#E5E5EA",
+  chipFill: WHITE,
+  chipBorder: "#E5E5EA",
   border: "#E5E5EA",
   strongBorder: "#D1D1D6",
   text: "#1C1C1E",
   secondaryText: "#636366",
+  invertedText: WHITE,
   accent: "#0A84FF",
   buttonFill: "#0060DF",
   link: "#0060DF",
@@ -59,10 +63,14 @@ export const DARK_COLORS: Colors = {
   card: "#1C1C1E",
   raisedCard: "#2C2C2E",
   mutedFill: "#2C2C2E",
+  controlFill: FIXED_COLORS.faintWhite,
+  chipFill: FIXED_COLORS.faintWhite,
+  chipBorder: FIXED_COLORS.transparent,
   border: "#2C2C2E",
   strongBorder: "#3A3A3C",
   text: WHITE,
   secondaryText: "#AEAEB2",
+  invertedText: FIXED_COLORS.textOnWhite,
   accent: "#0A84FF",
   buttonFill: "#0060DF",
   link: "#64B1FF",
@@ -86,9 +94,11 @@ export const TYPOGRAPHY = {
   barTitle: { fontSize: 17, lineHeight: 23, fontWeight: "600" },
   control: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
   label: { fontSize: 14, lineHeight: 20, fontWeight: "500" },
+  strongLabel: { fontSize: 14, lineHeight: 20, fontWeight: "600" },
   body: { fontSize: 15, lineHeight: 21, fontWeight: "400" },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: "400" },
   strongCaption: { fontSize: 13, lineHeight: 18, fontWeight: "600" },
+  pill: { fontSize: 12, lineHeight: 16, fontWeight: "600" },
   badge: { fontSize: 11, lineHeight: 16, fontWeight: "600" },
   footnote: { fontSize: 11, lineHeight: 15, fontWeight: "400" },
 } as const;
@@ -102,6 +112,8 @@ export const RADIUS = {
 };
 
 export const MINIMUM_TOUCH_SIZE = 44;
+
+export const CROSS_FADE_MS = 250;
 
 export const SHADOW = "0 4px 16px rgba(0,0,0,0.28)";
 

@@ -22,6 +22,7 @@ import {
   pressControl,
   runAction,
   startBurst,
+  waitForDoubleTapTimeout,
 } from "./appDriver";
 import {
   createGrayJpeg,
@@ -250,6 +251,7 @@ describe("10. Photo detail and delete", () => {
 
   it("empties the Gallery and removes the files on Delete", async () => {
     await pressControl("Delete");
+    await waitForDoubleTapTimeout();
     await pressControl("Delete photo");
     expect(screen.getByText("No photos yet")).toBeOnTheScreen();
     expect([...phone.disk.files.keys()]).toEqual([]);

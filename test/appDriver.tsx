@@ -4,9 +4,10 @@ import { AppState, PixelRatio, type AppStateStatus } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { App } from "../app/App";
+import { DOUBLE_TAP_TIMEOUT_MS } from "../components/ui/useSinglePress";
 import { phone } from "./testPhone";
 
-const METRICS = {
+export const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 54, right: 0, bottom: 34, left: 0 },
 };
@@ -61,6 +62,11 @@ export function getButton(name: string | RegExp) {
 export async function pressControl(name: string | RegExp, role = "button") {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(0);
+}
+
+/** Waits until a sheet that just opened, or a button just pressed, accepts a press. */
+export function waitForDoubleTapTimeout() {
+  return advanceTime(DOUBLE_TAP_TIMEOUT_MS);
 }
 
 export async function openTab(name: string) {

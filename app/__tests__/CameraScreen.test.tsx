@@ -14,6 +14,7 @@ import {
   pressControl,
   runAction,
   setAppState,
+  waitForDoubleTapTimeout,
 } from "../../test/appDriver";
 import { phone } from "../../test/testPhone";
 
@@ -105,6 +106,7 @@ describe("the scene chip", () => {
   it("locks the scene chosen in its picker", async () => {
     await launchApp();
     await pressControl("Choose a scene");
+    await waitForDoubleTapTimeout();
     await pressControl("Night", "radio");
     expect(getButton("Scene: Night, locked")).toBeOnTheScreen();
   });

@@ -7,6 +7,7 @@ import {
   launchApp,
   openTab,
   pressControl,
+  waitForDoubleTapTimeout,
 } from "../../test/appDriver";
 import { phone } from "../../test/testPhone";
 
@@ -106,6 +107,7 @@ describe("Photo Detail", () => {
     const [{ originalPath }] = phone.seedPhotos(1);
     await openNewestPhoto();
     await pressControl("Save to device library");
+    await waitForDoubleTapTimeout();
     await pressControl("Save original");
     expect(phone.deviceLibrary.addPhoto).toHaveBeenCalledWith(
       phone.disk.documentsUri + originalPath,
@@ -124,6 +126,7 @@ describe("Photo Detail", () => {
     phone.seedPhotos(1);
     await openNewestPhoto();
     await pressControl("Delete");
+    await waitForDoubleTapTimeout();
     await pressControl("Cancel");
     expect(phone.getStoredPhotos()).toHaveLength(1);
   });
@@ -132,6 +135,7 @@ describe("Photo Detail", () => {
     phone.seedPhotos(3);
     await openNewestPhoto();
     await pressControl("Delete");
+    await waitForDoubleTapTimeout();
     await pressControl("Delete photo");
     await pressControl("Delete photo");
     await advanceTime(300);
@@ -149,10 +153,10 @@ describe("after an update moves the documents directory", () => {
     await openNewestPhoto();
   });
 
-  it("shows the thumbnail and both sides", () => {
+  it("shows the thumbnail, the backdrop and both sides", () => {
     expect(
       getImageSources().map((source) => phone.disk.files.has(source)),
-    ).toEqual([true, true, true]);
+    ).toEqual([true, true, true, true]);
   });
 
   it("shares the styled file", async () => {
@@ -164,6 +168,7 @@ describe("after an update moves the documents directory", () => {
 
   it("deletes every file", async () => {
     await pressControl("Delete");
+    await waitForDoubleTapTimeout();
     await pressControl("Delete photo");
     expect(phone.disk.files.size).toBe(0);
   });

@@ -6,6 +6,7 @@ import {
   importImage,
   launchApp,
   pressControl,
+  waitForDoubleTapTimeout,
 } from "../../test/appDriver";
 import { createGrayJpeg } from "../../test/skiaFixtures";
 import { phone } from "../../test/testPhone";
@@ -61,6 +62,7 @@ describe("an import", () => {
     await pressControl("Save");
     await pressControl("Close");
     await pressControl("Clear", "radio");
+    await waitForDoubleTapTimeout();
     await pressControl("Save");
     expect(phone.getStoredPhotos()).toMatchObject([{ styleId: "clear" }]);
   });
@@ -72,6 +74,7 @@ describe("an import", () => {
     await pressControl("Save");
     expect(screen.getByText("Not enough space to save")).toBeOnTheScreen();
     phone.disk.isFullFor = null;
+    await waitForDoubleTapTimeout();
     await pressControl("Save");
     expect(phone.getStoredPhotos()).toHaveLength(1);
   });
@@ -176,6 +179,7 @@ it("leaves no temporary file after saves, Paywall closes and abandoned imports",
   await pressControl(/^Paper/, "radio");
   await pressControl("Save");
   await pressControl("Close");
+  await waitForDoubleTapTimeout();
   await pressControl("Save");
   await pressControl("Save with Clear for free");
   expect(phone.getStoredPhotos()).toHaveLength(2);

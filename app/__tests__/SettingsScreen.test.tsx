@@ -5,6 +5,7 @@ import {
   openTab,
   pressControl,
   setAppState,
+  waitForDoubleTapTimeout,
 } from "../../test/appDriver";
 import { phone } from "../../test/testPhone";
 
@@ -66,6 +67,7 @@ describe("the language override", () => {
   it("applies at once", async () => {
     await openSettings();
     await pressControl("Language");
+    await waitForDoubleTapTimeout();
     await pressControl("Deutsch", "radio");
     expect(
       screen.getByRole("heading", { name: "Einstellungen" }),
@@ -75,6 +77,7 @@ describe("the language override", () => {
   it("lays Arabic out from right to left", async () => {
     await openSettings();
     await pressControl("Language");
+    await waitForDoubleTapTimeout();
     await pressControl("العربية", "radio");
     expect(
       screen.UNSAFE_root.findAll(

@@ -19,7 +19,7 @@ import { phone } from "../../test/testPhone";
 
 function getRestylePreviewBytes() {
   return toByteArray(
-    screen.UNSAFE_getByType(Comparison).props.afterUri.split(",")[1],
+    screen.UNSAFE_getByType(Comparison).props.after.props.uri.split(",")[1],
   );
 }
 

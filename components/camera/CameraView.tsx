@@ -8,7 +8,8 @@ import { THUMBNAIL_COUNT } from "../../lib/camera/viewfinderState";
 import type { Style } from "../../lib/catalog/styles";
 import { FIXED_COLORS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
-import { STYLE_THUMBNAIL_SIZE, StylePicker } from "../styledPhoto/StylePicker";
+import { StylePicker } from "../styledPhoto/StylePicker";
+import { useStylePickerLayout } from "../styledPhoto/useStylePickerLayout";
 import { Icon, SCENE_ICONS } from "../ui/Icon";
 import { usePlan } from "../usePlan";
 import { CameraBackdrop } from "./CameraBackdrop";
@@ -32,6 +33,7 @@ export function CameraView({
   const { isPro } = usePlan();
   const { frameSize, controlsHeight, tabBarHeight, overlapsFrame } =
     useCameraLayout();
+  const { cellSize } = useStylePickerLayout();
   const style = useStore(sceneSelector.state, getActiveStyle);
   const [isFlashOn, setIsFlashOn] = useState(false);
   const [isShutterPressed, setIsShutterPressed] = useState(false);
@@ -60,8 +62,8 @@ export function CameraView({
     return (
       <LiveImage
         image={camera.viewfinder.thumbnails}
-        width={STYLE_THUMBNAIL_SIZE}
-        height={STYLE_THUMBNAIL_SIZE}
+        width={cellSize.width}
+        height={cellSize.width}
         cellIndex={order - 1}
         cellCount={THUMBNAIL_COUNT}
       />
@@ -109,7 +111,7 @@ export function CameraView({
         >
           <StylePicker
             selectedStyle={style}
-            renderThumbnail={renderThumbnail}
+            thumbnails={renderThumbnail}
             onSelect={sceneSelector.chooseStyle}
           />
           <View style={styles.shutterRow}>

@@ -9,26 +9,36 @@ import { useFailureHandlerFactory } from "../notices/useFailureHandlerFactory";
 import { useStackNavigation } from "../routes";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
+import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 import { Icon, type IconName } from "../ui/Icon";
 import { Sheet } from "../ui/Sheet";
 import { Touchable, type TouchableProps } from "../ui/Touchable";
+import { useSinglePress } from "../ui/useSinglePress";
 
 interface ActionButtonProps extends TouchableProps {
   icon: IconName;
   label: string;
   color?: ColorName;
   fill?: ColorName;
+  onPress: () => void;
 }
 
 function ActionButton({
   icon,
   label,
   color = "text",
-  fill = "card",
+  fill = "controlFill",
+  onPress,
   ...touchableProps
 }: ActionButtonProps): ReactNode {
+  const handlePress = useSinglePress(onPress);
   return (
-    <Touchable aria-label={label} style={styles.action} {...touchableProps}>
+    <Touchable
+      aria-label={label}
+      style={styles.action}
+      onPress={handlePress}
+      {...touchableProps}
+    >
       <View style={[styles.circle, { backgroundColor: DARK_COLORS[fill] }]}>
         <Icon name={icon} size={24} color={color} />
       </View>
@@ -65,9 +75,7 @@ export function PhotoActions({
     setOpenSheet(null);
   }
 
-  /** Ignores a second tap, which would land while the sheet is closing. */
   function confirmSheet(action: () => void): void {
-    if (openSheet === null) return;
     closeSheet();
     action();
   }
@@ -134,25 +142,14 @@ export function PhotoActions({
           />
         </Sheet>
       )}
-      <Sheet
+      <ConfirmationSheet
         title={t("detail.deleteTitle")}
+        message={t("detail.deleteMessage")}
+        confirmLabel={t("detail.deleteConfirm")}
         visible={openSheet === "delete"}
+        onConfirm={onDelete}
         onClose={closeSheet}
-      >
-        <AppText color="secondaryText" isCentered style={styles.message}>
-          {t("detail.deleteMessage")}
-        </AppText>
-        <Button
-          label={t("detail.deleteConfirm")}
-          variant="destructive"
-          onPress={() => confirmSheet(onDelete)}
-        />
-        <Button
-          label={t("common.cancel")}
-          variant="text"
-          onPress={closeSheet}
-        />
-      </Sheet>
+      />
     </View>
   );
 }
@@ -172,5 +169,4 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: RADIUS.pill,
   },
-  message: { marginBottom: 8 },
 });

@@ -3,14 +3,18 @@ import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { SCENES } from "../../lib/catalog/scenes";
 import { getFreeStyle } from "../../lib/catalog/styles";
-import { Comparison } from "../styledPhoto/Comparison";
+import { Comparison, getComparisonSize } from "../styledPhoto/Comparison";
+import { ComparisonImage } from "../styledPhoto/ComparisonImage";
+import { ComparisonToggle } from "../styledPhoto/ComparisonToggle";
 import { StylePicker } from "../styledPhoto/StylePicker";
 import { useStylePreviews } from "../styledPhoto/useStylePreviews";
 import { Button } from "../ui/Button";
+import { ChipRow } from "../ui/ChipRow";
+import { SCENE_ICONS } from "../ui/Icon";
 import { MeasuredView } from "../ui/MeasuredView";
 import { usePlan } from "../usePlan";
-import { SceneTabs } from "./SceneTabs";
 import { useRestyleSave } from "./useRestyleSave";
 import type { RestyleSource } from "./useRestyleSource";
 
@@ -22,29 +26,43 @@ export function RestyleEditor({
   const { t } = useTranslation();
   const { isPro } = usePlan();
   const [style, setStyle] = useState(getFreeStyle(source.suggestedSceneId));
+  const [isComparing, setIsComparing] = useState(true);
   const previewUris = useStylePreviews(source.preview, style.sceneId, !isPro);
   const { isSaving, savePhoto } = useRestyleSave(source);
 
   return (
     <View style={styles.editor}>
-      <MeasuredView style={styles.preview}>
+      <MeasuredView>
         {(bounds) => (
           <Comparison
-            beforeUri={source.preview.uri}
-            afterUri={previewUris[style.id] ?? source.preview.uri}
-            imageSize={source.preview}
-            bounds={bounds}
+            size={getComparisonSize(source.preview, bounds)}
+            before={<ComparisonImage uri={source.preview.uri} />}
+            after={
+              <ComparisonImage
+                uri={previewUris[style.id] ?? source.preview.uri}
+              />
+            }
+            isComparing={isComparing}
           />
         )}
       </MeasuredView>
-      <SceneTabs
-        selectedSceneId={style.sceneId}
-        suggestedSceneId={source.suggestedSceneId}
+      <ComparisonToggle isComparing={isComparing} onChange={setIsComparing} />
+      <ChipRow
+        label={t("scenePicker.title")}
+        options={SCENES.map(({ id, labelKey }) => ({
+          value: id,
+          label: t(labelKey),
+          icon: SCENE_ICONS[id],
+          isSuggested: id === source.suggestedSceneId,
+        }))}
+        selectedValue={style.sceneId}
+        isDisabled={isSaving}
         onSelect={(sceneId) => setStyle(getFreeStyle(sceneId))}
       />
       <StylePicker
         selectedStyle={style}
-        renderThumbnail={({ id }) => (
+        isDisabled={isSaving}
+        thumbnails={({ id }) => (
           <Image
             source={previewUris[id]}
             cachePolicy="none"
@@ -67,6 +85,5 @@ export function RestyleEditor({
 
 const styles = StyleSheet.create({
   editor: { flex: 1, gap: 12 },
-  preview: { marginHorizontal: 16 },
-  footer: { paddingHorizontal: 24, paddingBottom: 4 },
+  footer: { paddingHorizontal: 16, paddingVertical: 4 },
 });

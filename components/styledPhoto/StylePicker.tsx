@@ -1,78 +1,104 @@
-import { selectionAsync } from "expo-haptics";
+import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { getSceneStyles, type Style } from "../../lib/catalog/styles";
-import { DARK_COLORS, RADIUS } from "../../lib/theme";
+import { FIXED_COLORS, RADIUS } from "../../lib/theme";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
-import { Touchable } from "../ui/Touchable";
+import { PopIn } from "../ui/PopIn";
+import { Radio } from "../ui/Radio";
 import { usePlan } from "../usePlan";
+import {
+  STYLE_CELL_RADIUS,
+  useStylePickerLayout,
+} from "./useStylePickerLayout";
 
-export const STYLE_THUMBNAIL_SIZE = 56;
+const RING_OUTSET = 4;
+const SCRIM_COLORS = [
+  FIXED_COLORS.clearScrim,
+  FIXED_COLORS.scrim,
+  FIXED_COLORS.scrim,
+] as const;
 
 interface StylePickerProps {
   selectedStyle: Style;
-  renderThumbnail: (style: Style) => ReactNode;
+  /**
+   * Either a function that fills one cell, or one layer behind all three that
+   * draws into the rectangles of `useStylePickerLayout`.
+   */
+  thumbnails: ReactNode | ((style: Style) => ReactNode);
+  isDisabled?: boolean;
   onSelect: (style: Style) => void;
 }
 
 /** The three styles of the selected style's scene. Locked ones can be selected too. */
 export function StylePicker({
   selectedStyle,
-  renderThumbnail,
+  thumbnails,
+  isDisabled = false,
   onSelect,
 }: StylePickerProps): ReactNode {
   const { t } = useTranslation();
   const { isPro } = usePlan();
-
-  function handleSelect(style: Style): void {
-    void selectionAsync();
-    onSelect(style);
-  }
+  const { rowSize, cellSize } = useStylePickerLayout();
 
   return (
     <View
       role="radiogroup"
       aria-label={t("stylePicker.title")}
-      style={styles.row}
+      style={[styles.row, rowSize]}
     >
+      {typeof thumbnails !== "function" && (
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          {thumbnails}
+        </View>
+      )}
       {getSceneStyles(selectedStyle.sceneId).map((style) => {
         const isSelected = style.id === selectedStyle.id;
         const isLocked = !isPro && !style.isFree;
         const name = t(style.labelKey);
         return (
           // Keyed by order, so that a scene change does not remount the thumbnails.
-          <Touchable
+          <Radio
             key={style.order}
-            role="radio"
-            aria-checked={isSelected}
             aria-label={
               isLocked ? t("stylePicker.lockedStyle", { style: name }) : name
             }
-            style={styles.option}
-            onPress={() => handleSelect(style)}
+            isSelected={isSelected}
+            disabled={isDisabled}
+            onPress={() => onSelect(style)}
           >
-            <View
-              aria-hidden
-              style={[styles.ring, isSelected && styles.ringSelected]}
-            >
-              <View style={styles.thumbnail}>{renderThumbnail(style)}</View>
+            <View style={[styles.cell, cellSize]}>
+              {typeof thumbnails === "function" && (
+                <View
+                  aria-hidden
+                  style={[StyleSheet.absoluteFill, styles.thumbnail]}
+                >
+                  {thumbnails(style)}
+                </View>
+              )}
+              <LinearGradient colors={SCRIM_COLORS} style={styles.scrim}>
+                <PopIn key={style.id} initialScale={1}>
+                  <AppText
+                    variant="strongCaption"
+                    color="white"
+                    isCentered
+                    isCompact
+                  >
+                    {name}
+                  </AppText>
+                </PopIn>
+              </LinearGradient>
               {isLocked && (
                 <View style={styles.lockBadge}>
-                  <Icon name="lock-closed" size={10} color="white" />
+                  <Icon name="lock-closed" size={11} color="white" />
                 </View>
               )}
             </View>
-            <AppText
-              variant={isSelected ? "strongCaption" : "caption"}
-              color={isSelected ? "white" : "secondaryOverPhoto"}
-              isCompact
-            >
-              {name}
-            </AppText>
-          </Touchable>
+            {isSelected && <View style={styles.ring} />}
+          </Radio>
         );
       })}
     </View>
@@ -82,37 +108,36 @@ export function StylePicker({
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
-    justifyContent: "center",
-    pointerEvents: "box-none",
+    alignSelf: "center",
+    justifyContent: "space-between",
   },
-  option: { width: 88, gap: 2 },
-  ring: {
-    padding: 2,
-    borderRadius: RADIUS.group,
-    borderWidth: 2,
-    borderColor: DARK_COLORS.transparent,
+  cell: {
+    justifyContent: "flex-end",
+    overflow: "hidden",
+    borderRadius: STYLE_CELL_RADIUS,
   },
-  ringSelected: { borderColor: DARK_COLORS.white },
   thumbnail: {
-    width: STYLE_THUMBNAIL_SIZE,
-    height: STYLE_THUMBNAIL_SIZE,
     alignItems: "center",
     justifyContent: "center",
-    overflow: "hidden",
-    borderRadius: RADIUS.button,
-    backgroundColor: DARK_COLORS.faintWhite,
+    backgroundColor: FIXED_COLORS.faintWhite,
   },
+  scrim: { paddingHorizontal: 4, paddingTop: 9, paddingBottom: 3 },
   lockBadge: {
     position: "absolute",
-    top: -3,
-    end: -3,
+    top: 6,
+    end: 6,
     width: 20,
     height: 20,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: DARK_COLORS.outlineOverPhoto,
-    backgroundColor: DARK_COLORS.card,
+    backgroundColor: FIXED_COLORS.controlOverPhoto,
+  },
+  ring: {
+    position: "absolute",
+    inset: -RING_OUTSET,
+    borderRadius: STYLE_CELL_RADIUS + RING_OUTSET,
+    borderWidth: 2,
+    borderColor: FIXED_COLORS.white,
   },
 });

@@ -4,8 +4,10 @@ import { StyleSheet } from "react-native";
 import { RADIUS } from "../../lib/theme";
 import { useColors } from "./appearance";
 import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
 import { Spinner } from "./Spinner";
 import { Touchable } from "./Touchable";
+import { useSinglePress } from "./useSinglePress";
 
 const VARIANT_COLORS = {
   primary: { label: "white", fill: "buttonFill", border: "buttonFill" },
@@ -19,25 +21,28 @@ const VARIANT_COLORS = {
 
 interface ButtonProps {
   label: string;
-  variant?: "primary" | "text" | "destructive";
+  icon?: IconName;
+  variant?: keyof typeof VARIANT_COLORS;
   isBusy?: boolean;
   onPress: () => void;
 }
 
 export function Button({
   label,
+  icon,
   variant = "primary",
   isBusy = false,
   onPress,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const handlePress = useSinglePress(onPress);
   const variantColors = VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isBusy}
-      onPress={onPress}
+      onPress={handlePress}
       style={[
         styles.button,
         variant !== "text" && styles.tallButton,
@@ -50,9 +55,12 @@ export function Button({
       {isBusy ? (
         <Spinner color={variantColors.label} />
       ) : (
-        <AppText variant="control" color={variantColors.label} isCentered>
-          {label}
-        </AppText>
+        <>
+          {icon && <Icon name={icon} color={variantColors.label} />}
+          <AppText variant="control" color={variantColors.label} isCentered>
+            {label}
+          </AppText>
+        </>
       )}
     </Touchable>
   );
@@ -60,7 +68,9 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    flexDirection: "row",
     alignSelf: "stretch",
+    gap: 8,
     paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: RADIUS.button,

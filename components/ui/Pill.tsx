@@ -15,7 +15,7 @@ interface PillProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A short status label. Its default colors are those of a control over a photo. */
+/** A short caption or status. Its default colors are those of a control over a photo. */
 export function Pill({
   label,
   icon,
@@ -34,9 +34,9 @@ export function Pill({
         style,
       ]}
     >
-      {icon && <Icon name={icon} size={isSmall ? 11 : 15} color={color} />}
+      {icon && <Icon name={icon} size={isSmall ? 11 : 13} color={color} />}
       <AppText
-        variant={isSmall ? "badge" : "strongCaption"}
+        variant={isSmall ? "badge" : "pill"}
         color={color}
         isCompact
         numberOfLines={isSmall ? 1 : 2}
@@ -52,12 +52,12 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexShrink: 1,
     alignItems: "center",
-    gap: 6,
+    gap: 5,
     maxWidth: "100%",
-    paddingHorizontal: 12,
-    paddingVertical: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
     borderRadius: RADIUS.group,
     pointerEvents: "none",
   },
-  smallPill: { gap: 4, paddingHorizontal: 8, paddingVertical: 3 },
+  smallPill: { gap: 4, paddingHorizontal: 9, paddingVertical: 3 },
 });

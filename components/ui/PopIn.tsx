@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-const DURATION_MS = 250;
+import { CROSS_FADE_MS } from "../../lib/theme";
 
 /** Fades and scales its children in when it mounts. Change its `key` to repeat. */
 export function PopIn({
@@ -17,7 +17,7 @@ export function PopIn({
 }: ViewProps & { initialScale?: number }): ReactNode {
   const progress = useSharedValue(0);
   useEffect(
-    () => progress.set(withTiming(1, { duration: DURATION_MS })),
+    () => progress.set(withTiming(1, { duration: CROSS_FADE_MS })),
     [progress],
   );
   const animatedStyle = useAnimatedStyle(() => ({

@@ -13,6 +13,8 @@ interface TitleBarProps {
   title: string;
   subtitle?: string;
   exitKind?: keyof typeof EXIT_ICONS;
+  /** An `IconButton` at the end of the bar. */
+  action?: ReactNode;
 }
 
 /** The header of a screen in the stack. */
@@ -20,6 +22,7 @@ export function TitleBar({
   title,
   subtitle,
   exitKind = "back",
+  action,
 }: TitleBarProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -29,7 +32,7 @@ export function TitleBar({
         icon={EXIT_ICONS[exitKind]}
         label={t(`common.${exitKind}`)}
         color="text"
-        fill="card"
+        fill="controlFill"
         onPress={() => navigation.goBack()}
       />
       <View style={styles.titles}>
@@ -48,6 +51,7 @@ export function TitleBar({
           </AppText>
         )}
       </View>
+      <View style={styles.action}>{action}</View>
     </View>
   );
 }
@@ -57,8 +61,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     paddingHorizontal: 12,
-    paddingTop: 4,
-    paddingBottom: 12,
+    paddingTop: 2,
+    paddingBottom: 8,
   },
-  titles: { flex: 1, marginEnd: MINIMUM_TOUCH_SIZE, paddingHorizontal: 8 },
+  titles: { flex: 1, paddingHorizontal: 8 },
+  action: { width: MINIMUM_TOUCH_SIZE },
 });

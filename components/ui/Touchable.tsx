@@ -1,15 +1,17 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from "react-native";
 
 import { MINIMUM_TOUCH_SIZE } from "../../lib/theme";
 
 export interface TouchableProps extends PressableProps {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
 }
 
