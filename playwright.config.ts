@@ -3,6 +3,8 @@ import { defineConfig } from "@playwright/test";
 import { findChromium } from "./scripts/findChromium";
 
 const PORT = 8082;
+/** A running preview to test instead of starting one. */
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 export default defineConfig({
   testDir: "test/browser",
@@ -15,14 +17,16 @@ export default defineConfig({
   expect: { timeout: 30_000 },
   reporter: "list",
   use: {
-    baseURL: `http://localhost:${PORT}`,
+    baseURL: PREVIEW_URL ?? `http://localhost:${PORT}`,
     viewport: { width: 390, height: 844 },
     launchOptions: { executablePath: findChromium() },
   },
-  webServer: {
-    command: `npm run dev -- --port ${PORT}`,
-    port: PORT,
-    env: { CI: "true" },
-    stderr: "ignore",
-  },
+  webServer: PREVIEW_URL
+    ? undefined
+    : {
+        command: `npm run dev -- --port ${PORT}`,
+        port: PORT,
+        env: { CI: "true" },
+        stderr: "ignore",
+      },
 });

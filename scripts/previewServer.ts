@@ -9,10 +9,25 @@ const PORT = 8083;
 const DEV_DIRECTORY = path.join(__dirname, "../dev");
 const EXPO_ARGUMENTS = ["--env-file=expo.env", require.resolve("expo/bin/cli")];
 
-/** Builds the preview for production, serves it and runs `task` with a browser. */
-export async function runWithPreview<Result>(
-  task: (browser: Browser, baseURL: string) => Promise<Result>,
+type PreviewTask<Result> = (
+  browser: Browser,
+  baseURL: string,
+) => Promise<Result>;
+
+async function runWithBrowser<Result>(
+  task: PreviewTask<Result>,
+  baseURL: string,
 ): Promise<Result> {
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  return task(browser, baseURL).finally(() => browser.close());
+}
+
+/** Runs `task` on the preview at `PREVIEW_URL`, or else on a new production build. */
+export async function runWithPreview<Result>(
+  task: PreviewTask<Result>,
+): Promise<Result> {
+  if (process.env.PREVIEW_URL)
+    return runWithBrowser(task, process.env.PREVIEW_URL);
   execFileSync(
     process.execPath,
     [...EXPO_ARGUMENTS, "export", "--platform", "web"],
@@ -25,10 +40,7 @@ export async function runWithPreview<Result>(
   );
   try {
     await once(server.stdout, "data");
-    const browser = await chromium.launch({ executablePath: findChromium() });
-    return await task(browser, `http://localhost:${PORT}`).finally(() =>
-      browser.close(),
-    );
+    return await runWithBrowser(task, `http://localhost:${PORT}`);
   } finally {
     server.kill();
   }

@@ -4,7 +4,8 @@ import { z } from "zod";
 
 import { LANGUAGES } from "../../lib/localization/languages";
 import { PreviewPage } from "../../test/browser/PreviewPage";
-import { STATE_SCENARIOS } from "../../test/browser/stateScenarios";
+import { SCENARIOS } from "../../test/browser/scenarios";
+import type { Scenario } from "../../test/browser/scenarios/scenario";
 import { runWithPreview } from "../previewServer";
 import { FAULT_SCENARIOS } from "./faultScenarios";
 
@@ -26,19 +27,28 @@ const variantSchema = z.tuple([
   z.enum(LANGUAGES),
 ]);
 
+function selectScenarios(namePattern: RegExp): Scenario[] {
+  const scenarios = { ...SCENARIOS, ...FAULT_SCENARIOS };
+  const names = Object.keys(scenarios);
+  const selectedNames = names.filter((name) => namePattern.test(name));
+  if (selectedNames.length === 0)
+    throw new Error(
+      `--scenario ${namePattern} matches none of: ${names.join("; ")}`,
+    );
+  return selectedNames.map((name) => scenarios[name]);
+}
+
 async function captureVariant(
   browser: Browser,
   baseURL: string,
   variant: string,
+  scenarios: Scenario[],
   deviceScaleFactor: number,
 ): Promise<void> {
   const [width, height, colorScheme, locale] = variantSchema.parse(
     variant.split(/[x_]/),
   );
-  for (const { query, runScenario } of Object.values({
-    ...STATE_SCENARIOS,
-    ...FAULT_SCENARIOS,
-  })) {
+  for (const { query, runScenario } of scenarios) {
     const page = await browser.newPage({
       baseURL,
       viewport: { width, height },
@@ -67,13 +77,23 @@ async function captureVariant(
 async function main(): Promise<void> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { scale: { type: "string", default: "1" } },
+    options: {
+      scale: { type: "string", default: "1" },
+      scenario: { type: "string", default: "" },
+    },
   });
+  const scenarios = selectScenarios(new RegExp(values.scenario));
   await runWithPreview(async (browser, baseURL) => {
     for (const variant of positionals.length > 0
       ? positionals
       : DEFAULT_VARIANTS) {
-      await captureVariant(browser, baseURL, variant, Number(values.scale));
+      await captureVariant(
+        browser,
+        baseURL,
+        variant,
+        scenarios,
+        Number(values.scale),
+      );
     }
   });
 }

@@ -1,10 +1,10 @@
 import { getSamplePath } from "../../test/browser/PreviewPage";
-import type { STATE_SCENARIOS } from "../../test/browser/stateScenarios";
+import type { Scenarios } from "../../test/browser/scenarios/scenario";
 
 /** The states that are transient or follow an error, some forced by breaking a browser API. */
-export const FAULT_SCENARIOS: typeof STATE_SCENARIOS = {
-  burst: {
-    query: "sample=pet-2&plan=pro",
+export const FAULT_SCENARIOS: Scenarios = {
+  "camera: burst": {
+    query: "sample=pet-1&plan=pro",
     async runScenario(app, onStateReached) {
       await app.waitForScene("pet");
       await app.page
@@ -18,7 +18,7 @@ export const FAULT_SCENARIOS: typeof STATE_SCENARIOS = {
       await onStateReached("camera-burst");
     },
   },
-  "slow storage": {
+  "faults: slow storage": {
     query: "camera=starting",
     async runScenario(app, onStateReached) {
       await onStateReached("camera-starting");
@@ -28,11 +28,11 @@ export const FAULT_SCENARIOS: typeof STATE_SCENARIOS = {
       await app.openTab("gallery");
       await onStateReached("gallery-loading");
       await app.openTab("camera");
-      await app.importFile(getSamplePath("pet-2"));
+      await app.importFile(getSamplePath("pet-1"));
       await onStateReached("restyle-loading");
     },
   },
-  errors: {
+  "faults: errors": {
     query: "camera=error&photoCount=1",
     async runScenario(app, onStateReached) {
       await onStateReached("camera-error");

@@ -1,17 +1,27 @@
 import type { Locator, Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 import path from "node:path";
+import sharp from "sharp";
 
 import type { SceneId } from "../../lib/catalog/scenes";
 import type { StyleId } from "../../lib/catalog/styles";
 import { createI18n } from "../../lib/localization/createI18n";
 import type { Language } from "../../lib/localization/languages";
+import { readBitmap, type Bitmap } from "../bitmap";
 
+type Point = { x: number; y: number };
 type Role = Parameters<Page["getByRole"]>[0];
 type PickedFile = string | { name: string; mimeType: string; buffer: Buffer };
 
 export function getSamplePath(sampleName: string): string {
   return path.join(__dirname, `../../dev/sample-photos/${sampleName}.jpg`);
+}
+
+/** Waits until `locator` is at rest and takes pointer events, then returns its center. */
+export async function getCenter(locator: Locator): Promise<Point> {
+  await locator.hover();
+  const { x, y, width, height } = (await locator.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
 }
 
 /** Drives the browser preview as a user would, by role and accessible name. */
@@ -31,6 +41,14 @@ export class PreviewPage {
 
   getText(text: string): Locator {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  getGalleryTiles(): Locator {
+    return this.page.getByRole("button", {
+      name: new RegExp(
+        `^${this.t("gallery.photo", { scene: "", date: new Date() }).match(/[\p{L}\p{M}]+/u)}`,
+      ),
+    });
   }
 
   async openApp(query = ""): Promise<void> {
@@ -81,5 +99,28 @@ export class PreviewPage {
       this.pressButton(this.t("common.importPhoto")),
     ]);
     await fileChooser.setFiles(file);
+  }
+
+  async closeSheet(): Promise<void> {
+    const sheet = this.page.getByRole("dialog");
+    await sheet.press("Escape");
+    await sheet.waitFor({ state: "detached" });
+  }
+
+  async dragPointer(start: Point, end: Point): Promise<void> {
+    const { mouse } = this.page;
+    await mouse.move(start.x, start.y);
+    await mouse.down();
+    await mouse.move(end.x, end.y, { steps: 10 });
+    await mouse.up();
+  }
+
+  /** Presses Share in Photo Detail and decodes the file that the preview downloads. */
+  async readSharedPhoto(): Promise<Bitmap> {
+    const [download] = await Promise.all([
+      this.page.waitForEvent("download"),
+      this.pressButton(this.t("detail.share")),
+    ]);
+    return readBitmap(sharp(await download.path()));
   }
 }

@@ -3,7 +3,7 @@ import type axe from "axe-core";
 
 import { MINIMUM_TOUCH_SIZE } from "../../lib/theme";
 import { test } from "./fixtures";
-import { STATE_SCENARIOS } from "./stateScenarios";
+import { SCENARIOS } from "./scenarios";
 
 const CONTROL_SELECTOR = ["button", "link", "radio", "slider", "switch", "tab"]
   .map((role) => `[role=${role}]`)
@@ -40,7 +40,7 @@ function findSmallTargets(page: Page) {
 }
 
 for (const [scenarioName, { query, runScenario }] of Object.entries(
-  STATE_SCENARIOS,
+  SCENARIOS,
 )) {
   test(`every state of "${scenarioName}" is accessible`, async ({
     app,

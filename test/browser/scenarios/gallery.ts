@@ -1,0 +1,20 @@
+import type { Scenarios } from "./scenario";
+
+export const GALLERY_SCENARIOS: Scenarios = {
+  "gallery: empty": {
+    query: "cameraPermission=denied",
+    async runScenario(app, onStateReached) {
+      await app.openTab("gallery");
+      await app.waitForText(app.t("gallery.emptyTitle"));
+      await onStateReached("gallery-empty");
+    },
+  },
+  "gallery: photos": {
+    query: "cameraPermission=denied&photoCount=20",
+    async runScenario(app, onStateReached) {
+      await app.openTab("gallery");
+      await app.getGalleryTiles().first().waitFor();
+      await onStateReached("gallery");
+    },
+  },
+};
