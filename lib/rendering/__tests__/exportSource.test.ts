@@ -10,18 +10,12 @@ import {
   getPixel,
   getQuadrantError,
 } from "../../../test/imageFixtures";
+import { renderUnstyledCopy } from "../renderUnstyledCopy";
 
 const runner = createInlineExportRunner();
 
 async function exportBytes(sourceBytes: Uint8Array) {
-  const { bytes } = await runner.runExport({
-    sourceBytes,
-    style: null,
-    maximumLongEdge: null,
-    hasWatermark: false,
-    grainSeed: 0,
-  });
-  return bytes;
+  return (await renderUnstyledCopy(runner, sourceBytes, null)).bytes;
 }
 
 async function exportQuadrants(configureSource: (image: Sharp) => Sharp) {
