@@ -1,5 +1,4 @@
 import { Directory, File, Paths } from "expo-file-system";
-import { Platform } from "react-native";
 
 import { createId } from "../lib/createId";
 import { logger } from "../lib/logger";
@@ -8,7 +7,6 @@ import type {
   FileStore,
   FileUri,
 } from "../lib/storage/fileStore";
-import { DeviceUtilities } from "../modules/device-utilities";
 
 /**
  * Matches the cache entries of `fileStore`, the picker, the manipulator and
@@ -17,7 +15,7 @@ import { DeviceUtilities } from "../modules/device-utilities";
 const TEMPORARY_ENTRY_PATTERN =
   /^(Temporary$|ImagePicker$|ImageManipulator$|VisionCamera_)/;
 
-/** Call it once, at launch. A file left by a killed process may hold a location. */
+/** Call it once, at launch. An import left by a killed process may contain GPS tags. */
 export function deleteTemporaryFiles(): void {
   try {
     for (const entry of Paths.cache.list()) {
@@ -26,15 +24,6 @@ export function deleteTemporaryFiles(): void {
   } catch (error) {
     logger.error("deleteTemporaryFiles failed", { error });
   }
-}
-
-export function excludeDocumentsFromBackup(): void {
-  // Android's manifest excludes all of the app's data.
-  if (Platform.OS !== "ios") return;
-  const directoryUri = Paths.document.uri;
-  DeviceUtilities.excludeFromBackup(directoryUri).catch((error: unknown) => {
-    logger.error("excludeFromBackup failed", { directoryUri, error });
-  });
 }
 
 function createParentDirectories(file: File): File {

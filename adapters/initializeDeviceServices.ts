@@ -3,15 +3,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Services } from "../lib/services";
 import { analytics } from "./analytics";
 import { assetReader } from "./assetReader";
+import { includeDocumentsInBackup } from "./backup";
 import { billing } from "./billing";
 import { camera } from "./camera/camera";
 import { deviceLibrary } from "./deviceLibrary";
 import { createExportRunner } from "./exportRunner";
-import {
-  deleteTemporaryFiles,
-  excludeDocumentsFromBackup,
-  fileStore,
-} from "./fileStore";
+import { deleteTemporaryFiles, fileStore } from "./fileStore";
 import { restrictToForeground } from "./foregroundExportRunner";
 import { imageConverter } from "./imageConverter";
 import { imagePicker } from "./imagePicker";
@@ -23,7 +20,7 @@ import { thermalMonitor } from "./thermalMonitor";
 
 /** Call it once per process. */
 export function initializeDeviceServices(): Services {
-  excludeDocumentsFromBackup();
+  void includeDocumentsInBackup();
   deleteTemporaryFiles();
   return {
     analytics,

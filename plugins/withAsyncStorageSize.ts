@@ -4,7 +4,7 @@ import {
   withGradleProperties,
 } from "expo/config-plugins";
 
-/** A limit, not an allocation. The default of 6 MB fits about 10,000 photo records. */
+/** The maximum size of the SQLite file. The default, 6 MB, fits about 10,000 photo records. */
 const DATABASE_SIZE_IN_MB = 256;
 
 const withAsyncStorageSize: ConfigPlugin = (config) =>

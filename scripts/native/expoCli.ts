@@ -65,12 +65,14 @@ function queryAutolinking<Result>(command: string, platform: string): Result {
 }
 
 interface AppleModules {
+  configuration?: { buildFromSource: string[] };
   modules: { modules: { class: string }[] }[];
 }
 
 interface GradleProject {
   sourceDir: string;
   modules: { classifier: string }[];
+  packages: string[];
 }
 
 interface AndroidModules {
@@ -99,6 +101,17 @@ export function listLinkedModuleClasses(platform: NativePlatform): string[] {
   return queryAutolinking<AppleModules>("resolve", "apple")
     .modules.flatMap(({ modules }) => modules)
     .map((module) => module.class);
+}
+
+/** Returns the packages that CocoaPods compiles instead of using Expo's binaries. */
+export function listIosSourcePackages(): string[] {
+  const { configuration } = queryAutolinking<AppleModules>("resolve", "apple");
+  return configuration?.buildFromSource ?? [];
+}
+
+/** Returns the qualified `Package` classes, which receive the activity's events. */
+export function listAndroidPackageClasses(): string[] {
+  return listExpoGradleProjects().flatMap(({ packages }) => packages);
 }
 
 /** Returns the Gradle project directory of every autolinked library. */

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import type { Check } from "./check";
-import { PROJECT_ROOT } from "./expoCli";
+import { listIosSourcePackages, PROJECT_ROOT } from "./expoCli";
 
 /** plugins/withUsageDescriptions.ts explains the third, which is never requested. */
 const EXPECTED_USAGE_KEYS = [
@@ -51,6 +51,25 @@ export function createIosChecks(prebuildDirectory: string): Check[] {
           );
           assert.deepEqual(listUsageKeys(stringsPath), EXPECTED_USAGE_KEYS);
         }
+      },
+    },
+    {
+      description: "ios: backups include the records in AsyncStorage",
+      assertCondition() {
+        assert.match(
+          readFileSync(path.join(appDirectory, "Info.plist"), "utf8"),
+          /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s*<false\/>/,
+        );
+      },
+    },
+    {
+      // VisionCamera includes the C++ headers of the RNWorklets pod.
+      description: "ios: Reanimated and Worklets are built from source",
+      assertCondition() {
+        assert.deepEqual(listIosSourcePackages(), [
+          "react-native-reanimated",
+          "react-native-worklets",
+        ]);
       },
     },
   ];
