@@ -1,7 +1,7 @@
 import { Skia, type SkCanvas, type SkImage } from "@shopify/react-native-skia";
 import sharp, { type Sharp } from "sharp";
 
-import type { StyleUniforms } from "../lib/catalog/styles";
+import { getStyle, type Style } from "../lib/catalog/styles";
 import type { Size } from "../lib/imaging/size";
 import {
   createCpuSurface,
@@ -10,6 +10,7 @@ import {
 } from "../lib/imaging/skiaFactories";
 import type { LoadedStyle } from "../lib/rendering/drawStyledImage";
 import { readBitmap, type Bitmap } from "./bitmap";
+import { NEUTRAL_UNIFORMS, NO_CORRECTION } from "./neutralStyle";
 
 /** Channels from 0 to 255. */
 export type Rgb = [number, number, number];
@@ -107,22 +108,25 @@ export function createSkiaImage(bitmap: Bitmap): SkImage {
   return createOpaqueImage(bitmap.pixels, bitmap);
 }
 
-/** Returns a style that changes nothing but what the arguments specify. */
-export function createTestStyle(
-  uniforms: Partial<StyleUniforms> = {},
-  mapColor = (color: Rgb): Rgb => color,
-): LoadedStyle {
-  const atlas = createBitmap({ width: 33 * 33, height: 33 }, (x, y) =>
+/** Returns the 1089×33 atlas of `mapColor`, by default the identity. */
+export function createLutAtlas(mapColor = (color: Rgb): Rgb => color): Bitmap {
+  return createBitmap({ width: 33 * 33, height: 33 }, (x, y) =>
     mapColor(
       [x % 33, y, Math.floor(x / 33)].map((node) => (node * 255) / 32) as Rgb,
     ),
   );
+}
+
+/** Returns a style that changes nothing but what the arguments specify. */
+export function createTestStyle(
+  overrides: Partial<Style> = {},
+  mapColor?: (color: Rgb) => Rgb,
+): LoadedStyle {
   return {
-    id: "clear",
-    contrast: 0,
-    grain: 0,
-    vignette: 0,
-    ...uniforms,
-    lut: createSkiaImage(atlas),
+    ...getStyle("clear"),
+    ...NEUTRAL_UNIFORMS,
+    correction: NO_CORRECTION,
+    ...overrides,
+    lut: createSkiaImage(createLutAtlas(mapColor)),
   };
 }

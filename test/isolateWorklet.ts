@@ -28,9 +28,12 @@ function copyIntoContext(
 ): unknown {
   if (isCompiledWorklet(value)) {
     const __closure = copyIntoContext(value.__closure, context, path);
-    return runInContext(`(${value.__initData.code})`, context).bind({
-      __closure,
-    });
+    const scope: Record<string, unknown> = { __closure };
+    // A recursive worklet calls itself through `_recur`.
+    scope._recur = runInContext(`(${value.__initData.code})`, context).bind(
+      scope,
+    );
+    return scope._recur;
   }
   if (typeof value === "function") {
     return () => {

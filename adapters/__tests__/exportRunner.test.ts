@@ -27,6 +27,7 @@ async function createRequest(): Promise<ExportRequest> {
       createQuadrantBitmap({ width: 96, height: 128 }),
       (image) => image.withIccProfile("p3").jpeg({ quality: 100 }),
     ),
+    settings: { aspectRatio: null },
     style: createTestStyle(),
     maximumLongEdge: 64,
     hasWatermark: true,

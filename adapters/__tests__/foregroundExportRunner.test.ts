@@ -9,6 +9,7 @@ import { restrictToForeground } from "../foregroundExportRunner";
 
 const REQUEST: ExportRequest = {
   sourceBytes: Uint8Array.of(1),
+  settings: { aspectRatio: null },
   style: null,
   maximumLongEdge: null,
   hasWatermark: false,

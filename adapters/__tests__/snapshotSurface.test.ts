@@ -1,6 +1,7 @@
 import { drawViewfinderFrame } from "../../lib/camera/drawViewfinderFrame";
 import { createSurfaceOutput } from "../../lib/camera/surfaceOutput";
 import { createViewfinderState } from "../../lib/camera/viewfinderState";
+import { BLANK_STATISTICS } from "../../lib/correction/imageStatistics";
 import {
   createQuadrantBitmap,
   createSkiaImage,
@@ -27,6 +28,7 @@ it("gives an isolated viewfinder the frame that it drew", async () => {
       deviceOrientation: "up",
       isThrottled: false,
     },
+    BLANK_STATISTICS,
     isolateWorklet(snapshotSurface),
     0,
   );

@@ -9,10 +9,18 @@ import {
   type ViewfinderSettings,
 } from "../../lib/camera/drawViewfinderFrame";
 import {
+  measureSample,
+  type ViewfinderSample,
+} from "../../lib/camera/viewfinderSample";
+import {
   createViewfinderState,
   disposeViewfinderState,
   type ViewfinderState,
 } from "../../lib/camera/viewfinderState";
+import {
+  BLANK_STATISTICS,
+  type ImageStatistics,
+} from "../../lib/correction/imageStatistics";
 import type {
   ImageTransform,
   OrientedImage,
@@ -36,13 +44,14 @@ export interface Viewfinder {
 export function useViewfinder(
   frameSize: Size,
   settings: ViewfinderSettings | null,
-  onSample: (classifierPixels: Uint8Array) => void,
+  onSample: (classifierPixels: Uint8Array, statistics: ImageStatistics) => void,
 ): Viewfinder {
   const { snapshotSurface } = useAppCore().services;
   const styledFrame = useSharedValue<SkImage | null>(null);
   const backdrop = useSharedValue<SkImage | null>(null);
   const thumbnails = useSharedValue<SkImage | null>(null);
   const sharedSettings = useSharedValue(settings);
+  const sharedStatistics = useSharedValue(BLANK_STATISTICS);
   // Read and written on the UI thread only, which owns the surfaces.
   const sharedState = useSharedValue<ViewfinderState | null>(null);
   // The initial value is that of almost every back camera.
@@ -75,11 +84,13 @@ export function useViewfinder(
   }, [backdrop, sharedSettings, sharedState, styledFrame, thumbnails]);
 
   const handleSample = useCallback(
-    (classifierPixels: Uint8Array, transform: ImageTransform) => {
+    (sample: ViewfinderSample, transform: ImageTransform) => {
       frameTransformRef.current = transform;
-      onSample(classifierPixels);
+      const statistics = measureSample(sample);
+      sharedStatistics.set(statistics);
+      onSample(sample.classifierPixels, statistics);
     },
-    [onSample],
+    [onSample, sharedStatistics],
   );
 
   const drawFrame = useCallback(
@@ -93,6 +104,7 @@ export function useViewfinder(
         state,
         frame,
         currentSettings,
+        sharedStatistics.get(),
         snapshotSurface,
         performance.now(),
       );
@@ -101,16 +113,22 @@ export function useViewfinder(
       backdrop.set(result.backdrop);
       if (result.sample === null) return;
       thumbnails.set(result.sample.thumbnails);
-      scheduleOnRN(handleSample, result.sample.classifierPixels, {
-        orientation: frame.orientation,
-        isMirrored: frame.isMirrored,
-      });
+      const { classifierPixels, visibleSize } = result.sample;
+      scheduleOnRN(
+        handleSample,
+        { classifierPixels, visibleSize },
+        {
+          orientation: frame.orientation,
+          isMirrored: frame.isMirrored,
+        },
+      );
     },
     [
       backdrop,
       handleSample,
       sharedSettings,
       sharedState,
+      sharedStatistics,
       snapshotSurface,
       styledFrame,
       surfaceSize,

@@ -1,11 +1,10 @@
 import type { SkImage } from "@shopify/react-native-skia";
 
-import { readClassifierPixels } from "../detection/classifierInput";
 import {
-  ORIENTATIONS,
-  type Orientation,
-  type OrientedImage,
-} from "../imaging/orientation";
+  easeStatistics,
+  type ImageStatistics,
+} from "../correction/imageStatistics";
+import type { Orientation, OrientedImage } from "../imaging/orientation";
 import type { SnapshotSurface } from "../imaging/snapshotSurface";
 import type { LoadedStyle } from "../rendering/drawStyledImage";
 import { takeSnapshot } from "./surfaceOutput";
@@ -15,6 +14,7 @@ import {
   drawStyledFrame,
   drawThumbnails,
 } from "./viewfinderLayers";
+import { readSample, type ViewfinderSample } from "./viewfinderSample";
 import type { ViewfinderState } from "./viewfinderState";
 
 export const THROTTLED_FRAME_RATE = 15;
@@ -37,27 +37,18 @@ interface ViewfinderResult {
   styledFrame: SkImage;
   backdrop: SkImage;
   /** Present at the detection rate. */
-  sample: { thumbnails: SkImage; classifierPixels: Uint8Array } | null;
+  sample: (ViewfinderSample & { thumbnails: SkImage }) | null;
 }
 
-/** Returns `frame` as it is upright in the world, not on the portrait screen. */
-function applyDeviceOrientation(
-  frame: OrientedImage,
-  deviceOrientation: Orientation,
-): OrientedImage {
-  "worklet";
-  // Mirroring comes after rotation, which reverses the direction of a turn.
-  const deviceTurnCount =
-    ORIENTATIONS.indexOf(deviceOrientation) * (frame.isMirrored ? 3 : 1);
-  const turnCount = ORIENTATIONS.indexOf(frame.orientation) + deviceTurnCount;
-  return { ...frame, orientation: ORIENTATIONS[turnCount % 4] };
-}
-
-/** Renders one camera frame at `now`, in ms. Returns null if throttling skips it. */
+/**
+ * Renders one camera frame at `now`, in ms, easing toward the `statistics` of
+ * the latest sample. Returns null if throttling skips the frame.
+ */
 export function drawViewfinderFrame(
   state: ViewfinderState,
   frame: OrientedImage,
   settings: ViewfinderSettings,
+  statistics: ImageStatistics,
   snapshotSurface: SnapshotSurface,
   now: number,
 ): ViewfinderResult | null {
@@ -66,6 +57,11 @@ export function drawViewfinderFrame(
   const frameIntervalMs = isThrottled ? 1000 / THROTTLED_FRAME_RATE : 0;
   if (now - state.lastFrameTime < frameIntervalMs - FRAME_JITTER_MS)
     return null;
+  state.easedStatistics = easeStatistics(
+    state.easedStatistics,
+    statistics,
+    now - state.lastFrameTime,
+  );
   state.lastFrameTime = now;
 
   drawStyledFrame(state, frame, settings.style, now);
@@ -85,10 +81,7 @@ export function drawViewfinderFrame(
   drawThumbnails(state, frame, settings.thumbnailStyles);
   const sample = {
     thumbnails: takeSnapshot(state.thumbnails, snapshotSurface),
-    classifierPixels: readClassifierPixels(
-      state.classifierSurface,
-      applyDeviceOrientation(frame, deviceOrientation),
-    ),
+    ...readSample(state, frame, deviceOrientation),
   };
   return { styledFrame, backdrop, sample };
 }

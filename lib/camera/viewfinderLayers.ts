@@ -1,4 +1,9 @@
-import { Skia, TileMode, type SkImage } from "@shopify/react-native-skia";
+import {
+  Skia,
+  TileMode,
+  type SkImage,
+  type SkSurface,
+} from "@shopify/react-native-skia";
 
 import { runWithDisposal } from "../imaging/disposal";
 import {
@@ -8,16 +13,62 @@ import {
   type Orientation,
   type OrientedImage,
 } from "../imaging/orientation";
+import type { Size } from "../imaging/size";
 import {
   drawStyledImage,
   type LoadedStyle,
 } from "../rendering/drawStyledImage";
+import { createLightMap } from "../rendering/lightMap";
 import { drawWatermark } from "../rendering/watermark";
 import type { SurfaceOutput } from "./surfaceOutput";
 import type { ViewfinderState } from "./viewfinderState";
 
 const CROSS_FADE_MS = 250;
 const BACKDROP_BLUR_SIGMA = 4;
+
+interface StyleLayer {
+  style: LoadedStyle;
+  /** The left edge on the surface. */
+  x: number;
+  opacity: number;
+}
+
+/** Draws `frame` once for each layer. The layers share one light map. */
+function drawStyleLayers(
+  { effects, easedStatistics }: ViewfinderState,
+  surface: SkSurface,
+  frame: OrientedImage,
+  outputSize: Size,
+  layers: StyleLayer[],
+): void {
+  "worklet";
+  const framedImage = {
+    image: frame.image,
+    imageMatrix: getCoverMatrix(frame, outputSize),
+    outputSize,
+  };
+  const canvas = surface.getCanvas();
+  // Skia copies a surface that a snapshot shares, unless the next draw replaces all of it.
+  canvas.clear(Skia.Color("black"));
+  const lightMap = createLightMap(effects, surface, framedImage);
+  const analysis = { statistics: easedStatistics, lightMap };
+  canvas.save();
+  try {
+    for (const { style, x, opacity } of layers) {
+      canvas.translate(x, 0);
+      drawStyledImage(
+        canvas,
+        framedImage,
+        { effects, analysis, style, grainSeed: 0 },
+        opacity,
+      );
+      canvas.translate(-x, 0);
+    }
+  } finally {
+    canvas.restore();
+    lightMap.dispose();
+  }
+}
 
 /** Draws `frame` in `style`: once, or twice while fading from the previous style. */
 export function drawStyledFrame(
@@ -36,17 +87,10 @@ export function drawStyledFrame(
     1,
     (now - state.crossFade.startTime) / CROSS_FADE_MS,
   );
-  const canvas = state.frame.surface.getCanvas();
-  const parameters = {
-    effect: state.effect,
-    image: frame.image,
-    imageMatrix: getCoverMatrix(frame, state.frame.size),
-    outputSize: state.frame.size,
-    grainSeed: 0,
-  };
+  const layers = [{ style, x: 0, opacity }];
   if (opacity < 1)
-    drawStyledImage(canvas, { ...parameters, style: state.crossFade.from });
-  drawStyledImage(canvas, { ...parameters, style, opacity });
+    layers.unshift({ style: state.crossFade.from, x: 0, opacity: 1 });
+  drawStyleLayers(state, state.frame.surface, frame, state.frame.size, layers);
 }
 
 /** Draws the watermark in the corner that will be the saved photo's bottom right. */
@@ -77,26 +121,14 @@ export function drawThumbnails(
   styles: LoadedStyle[],
 ): void {
   "worklet";
-  const canvas = state.thumbnails.surface.getCanvas();
-  const side = state.thumbnails.size.height;
-  const outputSize = { width: side, height: side };
-  const imageMatrix = getCoverMatrix(frame, outputSize);
-  canvas.save();
-  try {
-    for (const style of styles) {
-      drawStyledImage(canvas, {
-        effect: state.effect,
-        image: frame.image,
-        imageMatrix,
-        outputSize,
-        style,
-        grainSeed: 0,
-      });
-      canvas.translate(side, 0);
-    }
-  } finally {
-    canvas.restore();
-  }
+  const { surface, size } = state.thumbnails;
+  const side = size.height;
+  const layers = styles.map((style, index) => ({
+    style,
+    x: index * side,
+    opacity: 1,
+  }));
+  drawStyleLayers(state, surface, frame, { width: side, height: side }, layers);
 }
 
 /** Draws a tiny blurred copy of `styledFrame`, which the screen scales up. */

@@ -1,9 +1,17 @@
-import type { SkRuntimeEffect, SkSurface } from "@shopify/react-native-skia";
+import type { SkSurface } from "@shopify/react-native-skia";
 
+import {
+  BLANK_STATISTICS,
+  type ImageStatistics,
+} from "../correction/imageStatistics";
 import { createClassifierSurface } from "../detection/classifierInput";
 import type { Size } from "../imaging/size";
 import type { LoadedStyle } from "../rendering/drawStyledImage";
-import { compileStyleEffect } from "../rendering/styleShader";
+import {
+  compileStyleEffects,
+  disposeStyleEffects,
+  type StyleEffects,
+} from "../rendering/styleEffects";
 import {
   createSurfaceOutput,
   disposeSurfaceOutput,
@@ -19,11 +27,13 @@ const THUMBNAIL_SIDE_PER_FRAME_WIDTH = 0.29;
 
 /** Mutable, and usable only on the thread that created it. Times are in ms. */
 export interface ViewfinderState {
-  effect: SkRuntimeEffect;
+  effects: StyleEffects;
   frame: SurfaceOutput;
   backdrop: SurfaceOutput;
   thumbnails: SurfaceOutput;
   classifierSurface: SkSurface;
+  /** Follows the measured statistics, so the correction never jumps. */
+  easedStatistics: ImageStatistics;
   crossFade: { from: LoadedStyle; to: LoadedStyle; startTime: number } | null;
   lastFrameTime: number;
   lastSampleTime: number;
@@ -35,7 +45,7 @@ export function createViewfinderState(frameSize: Size): ViewfinderState {
     frameSize.width * THUMBNAIL_SIDE_PER_FRAME_WIDTH,
   );
   return {
-    effect: compileStyleEffect(),
+    effects: compileStyleEffects(),
     frame: createSurfaceOutput(frameSize),
     backdrop: createSurfaceOutput(BACKDROP_SIZE),
     thumbnails: createSurfaceOutput({
@@ -43,6 +53,7 @@ export function createViewfinderState(frameSize: Size): ViewfinderState {
       height: thumbnailSide,
     }),
     classifierSurface: createClassifierSurface(),
+    easedStatistics: BLANK_STATISTICS,
     crossFade: null,
     lastFrameTime: -Infinity,
     lastSampleTime: -Infinity,
@@ -53,5 +64,5 @@ export function disposeViewfinderState(state: ViewfinderState): void {
   "worklet";
   [state.frame, state.backdrop, state.thumbnails].forEach(disposeSurfaceOutput);
   state.classifierSurface.dispose();
-  state.effect.dispose();
+  disposeStyleEffects(state.effects);
 }

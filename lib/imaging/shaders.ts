@@ -1,5 +1,6 @@
 import {
   MipmapMode,
+  processUniforms,
   Skia,
   TileMode,
   type FilterMode,
@@ -8,6 +9,7 @@ import {
   type SkRect,
   type SkRuntimeEffect,
   type SkShader,
+  type Uniforms,
 } from "@shopify/react-native-skia";
 
 import { runWithDisposal } from "./disposal";
@@ -22,6 +24,19 @@ export function compileEffect(source: string): SkRuntimeEffect {
     throw new Error(`Skia.RuntimeEffect.Make rejected source: ${source}`);
   }
   return effect;
+}
+
+/** Throws if `uniforms` lacks a name that `effect` declares. `children` are in declaration order. */
+export function createEffectShader(
+  effect: SkRuntimeEffect,
+  uniforms: Uniforms,
+  children: SkShader[],
+): SkShader {
+  "worklet";
+  return effect.makeShaderWithChildren(
+    processUniforms(effect, uniforms),
+    children,
+  );
 }
 
 /** Repeats the edge pixels of `image` outside its bounds. */

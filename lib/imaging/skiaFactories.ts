@@ -2,6 +2,7 @@ import {
   AlphaType,
   ColorType,
   Skia,
+  type SkCanvas,
   type SkImage,
   type SkSurface,
 } from "@shopify/react-native-skia";
@@ -51,4 +52,21 @@ export function createOpaqueImage(
   const image = Skia.Image.MakeImage(imageInfo, data, width * 4);
   data.dispose();
   return requireResult(image, "MakeImage", imageInfo);
+}
+
+export function getSkiaSize(bitmap: SkImage | SkSurface): Size {
+  "worklet";
+  return { width: bitmap.width(), height: bitmap.height() };
+}
+
+/** Returns the top left `size` of `source` as RGBA bytes. */
+export function readOpaquePixels(
+  source: SkCanvas | SkImage,
+  { width, height }: Size,
+): Uint8Array {
+  "worklet";
+  const imageInfo = { width, height, ...OPAQUE_RGBA_FORMAT };
+  // readPixels returns a Float32Array only for a floating-point colorType.
+  const pixels = source.readPixels(0, 0, imageInfo) as Uint8Array | null;
+  return requireResult(pixels, "readPixels", imageInfo);
 }

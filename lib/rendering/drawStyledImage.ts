@@ -2,76 +2,76 @@ import {
   FilterMode,
   type SkCanvas,
   type SkImage,
-  type SkRuntimeEffect,
   type SkShader,
 } from "@shopify/react-native-skia";
 
-import type { StyleId, StyleUniforms } from "../catalog/styles";
+import type { Style } from "../catalog/styles";
 import { runWithDisposal } from "../imaging/disposal";
-import type { Matrix3 } from "../imaging/orientation";
 import {
+  createEffectShader,
   createImageShader,
   fillWithShader,
   IDENTITY_MATRIX,
 } from "../imaging/shaders";
 import type { Size } from "../imaging/size";
-import { getUniformValues } from "./styleShader";
+import type { ImageAnalysis } from "./analyzeImage";
+import type { FramedImage } from "./lightMap";
+import type { StyleEffects } from "./styleEffects";
+import { getStyleUniforms } from "./styleUniforms";
 
-export interface LoadedStyle extends StyleUniforms {
-  id: StyleId;
+export interface LoadedStyle extends Style {
   /** The decoded 1089×33 atlas, in CPU memory so that any thread can use it. */
   lut: SkImage;
 }
 
-interface StyleParameters {
-  effect: SkRuntimeEffect;
-  /** Size of the whole output, also when the canvas holds only one tile of it. */
-  outputSize: Size;
+export interface Styling {
+  effects: StyleEffects;
+  /** Of the part of the image that the whole output shows. */
+  analysis: ImageAnalysis;
   style: LoadedStyle;
   /** From 0 to 1. */
   grainSeed: number;
 }
 
-export interface StyledImageParameters extends StyleParameters {
-  /** Opaque and in sRGB, as camera frames and exports are. */
-  image: SkImage;
-  /** Maps the pixels of `image` to output pixels. */
-  imageMatrix: Matrix3;
-  /** Defaults to 1. A cross-fade draws the incoming style with less. */
-  opacity?: number;
-}
-
-/** Styles `sourceShader`, whose coordinates are output pixels. */
+/**
+ * Corrects and styles `sourceShader`, whose coordinates are output pixels.
+ * `outputSize` is that of the whole output, also when only one tile is drawn.
+ */
 export function createStyledShader(
   sourceShader: SkShader,
-  { effect, outputSize, style, grainSeed }: StyleParameters,
+  outputSize: Size,
+  { effects, analysis, style, grainSeed }: Styling,
 ): SkShader {
   "worklet";
-  return runWithDisposal((deferDisposal) =>
-    effect.makeShaderWithChildren(
-      getUniformValues(style, outputSize, grainSeed),
-      [
-        sourceShader,
-        deferDisposal(
-          createImageShader(style.lut, IDENTITY_MATRIX, FilterMode.Linear),
-        ),
-      ],
-    ),
-  );
+  return runWithDisposal((deferDisposal) => {
+    const textureShaders = [analysis.lightMap, style.lut].map((image) =>
+      deferDisposal(
+        createImageShader(image, IDENTITY_MATRIX, FilterMode.Linear),
+      ),
+    );
+    return createEffectShader(
+      effects.style,
+      getStyleUniforms(style, analysis, outputSize, grainSeed),
+      [sourceShader, ...textureShaders],
+    );
+  });
 }
 
-/** Fills the rectangle from (0, 0) to `outputSize` with the styled image. */
+/** Fills the rectangle from (0, 0) to `outputSize` with the corrected and styled image. */
 export function drawStyledImage(
   canvas: SkCanvas,
-  parameters: StyledImageParameters,
+  { image, imageMatrix, outputSize }: FramedImage,
+  styling: Styling,
+  opacity = 1,
 ): void {
   "worklet";
-  const { image, imageMatrix, outputSize, opacity } = parameters;
   runWithDisposal((deferDisposal) => {
     const imageShader = deferDisposal(
       createImageShader(image, imageMatrix, FilterMode.Linear),
     );
-    const shader = deferDisposal(createStyledShader(imageShader, parameters));
+    const shader = deferDisposal(
+      createStyledShader(imageShader, outputSize, styling),
+    );
     fillWithShader(canvas, shader, { x: 0, y: 0, ...outputSize }, opacity);
   });
 }

@@ -1,10 +1,13 @@
+import type { RenderSettings } from "../catalog/renderSettings";
 import type { Size } from "../imaging/size";
 import type { LoadedStyle } from "./drawStyledImage";
 
 export interface ExportRequest {
   /** An encoded image in a format that Skia decodes. */
   sourceBytes: Uint8Array;
-  /** Null renders an unstyled copy. */
+  /** The crop is centered, and precedes `maximumLongEdge` and the correction. */
+  settings: Pick<RenderSettings, "aspectRatio">;
+  /** The style of `settings` with its LUT. Null renders an unstyled copy. */
   style: LoadedStyle | null;
   /** Null keeps the source's size. The output is never upscaled. */
   maximumLongEdge: number | null;

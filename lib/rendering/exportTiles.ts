@@ -44,16 +44,16 @@ function splitAxis(sourceLength: number, outputLength: number): Span[] {
   return spans;
 }
 
-/** Returns tiles that cover every output pixel exactly once. */
+/** Returns tiles that scale `cropRect` to `outputSize` and cover every output pixel once. */
 export function getExportTiles(
-  sourceSize: Size,
+  cropRect: SkRect,
   outputSize: Size,
 ): ExportTile[] {
   "worklet";
-  const scaleX = outputSize.width / sourceSize.width;
-  const scaleY = outputSize.height / sourceSize.height;
-  const columns = splitAxis(sourceSize.width, outputSize.width);
-  return splitAxis(sourceSize.height, outputSize.height).flatMap((row) =>
+  const scaleX = outputSize.width / cropRect.width;
+  const scaleY = outputSize.height / cropRect.height;
+  const columns = splitAxis(cropRect.width, outputSize.width);
+  return splitAxis(cropRect.height, outputSize.height).flatMap((row) =>
     columns.map((column) => ({
       outputRect: {
         x: column.outputStart,
@@ -62,8 +62,8 @@ export function getExportTiles(
         height: row.outputLength,
       },
       sourceRect: {
-        x: column.sourceStart,
-        y: row.sourceStart,
+        x: cropRect.x + column.sourceStart,
+        y: cropRect.y + row.sourceStart,
         width: column.sourceLength,
         height: row.sourceLength,
       },

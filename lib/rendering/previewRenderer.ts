@@ -48,6 +48,7 @@ export function createPreviewRenderer(
     async renderStyledPreview(unstyledPreview, styleId, hasWatermark) {
       const image = await exportRunner.runExport({
         sourceBytes: unstyledPreview.bytes,
+        settings: { aspectRatio: null },
         style: await styleLoader.loadStyle(styleId),
         maximumLongEdge: null,
         hasWatermark,

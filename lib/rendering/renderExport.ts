@@ -1,27 +1,23 @@
 import {
   ImageFormat,
-  type SkImage,
   type SkRect,
-  type SkRuntimeEffect,
-  type SkShader,
   type SkSurface,
 } from "@shopify/react-native-skia";
 
+import { getCropRect } from "../imaging/aspectRatio";
 import { runWithDisposal } from "../imaging/disposal";
-import { fillWithShader } from "../imaging/shaders";
-import { limitLongEdge, type Size } from "../imaging/size";
+import { limitLongEdge } from "../imaging/size";
 import {
   createCpuSurface,
-  createGpuSurface,
-  createOpaqueImage,
-  OPAQUE_RGBA_FORMAT,
+  getSkiaSize,
   requireResult,
 } from "../imaging/skiaFactories";
 import {
-  compileDownscaleEffect,
-  createDownscaleShader,
-} from "./downscaleShader";
-import { createStyledShader } from "./drawStyledImage";
+  ANALYZED_LONG_EDGE,
+  analyzeImage,
+  type ImageAnalysis,
+} from "./analyzeImage";
+import type { Styling } from "./drawStyledImage";
 import type { EncodedImage, ExportRequest } from "./exportRunner";
 import {
   copySourceRegion,
@@ -29,118 +25,77 @@ import {
   type DecodeImage,
   type ExportSource,
 } from "./exportSource";
-import { getExportTiles, TILE_SIDE, type ExportTile } from "./exportTiles";
-import { compileStyleEffect } from "./styleShader";
+import {
+  createTileContext,
+  renderTiles,
+  type TileContext,
+} from "./renderTiles";
+import { compileStyleEffects, type StyleEffects } from "./styleEffects";
 import { drawWatermark } from "./watermark";
 
 export const JPEG_QUALITY = 95;
 
 /** What successive exports reuse. It belongs to the thread that created it. */
-export interface ExportContext {
+export interface ExportContext extends TileContext {
   decodeImage: DecodeImage;
-  styleEffect: SkRuntimeEffect;
-  downscaleEffect: SkRuntimeEffect;
-  cpuSurface: SkSurface;
-  gpuSurface: SkSurface;
-}
-
-function getSize(bitmap: SkImage | SkSurface): Size {
-  "worklet";
-  return { width: bitmap.width(), height: bitmap.height() };
+  effects: StyleEffects;
 }
 
 export function createExportContext(decodeImage: DecodeImage): ExportContext {
   "worklet";
-  const size = { width: TILE_SIDE, height: TILE_SIDE };
   return {
+    ...createTileContext(),
     decodeImage,
-    cpuSurface: createCpuSurface(size),
-    gpuSurface: createGpuSurface(size),
-    styleEffect: compileStyleEffect(),
-    downscaleEffect: compileDownscaleEffect(),
+    effects: compileStyleEffects(),
   };
 }
 
-/** Runs the opaque `shader` over `rect` and returns the result in CPU memory. */
-function rasterizeShader(
-  gpuSurface: SkSurface,
-  shader: SkShader,
-  rect: SkRect,
-): SkImage {
-  "worklet";
-  const canvas = gpuSurface.getCanvas();
-  canvas.save();
-  try {
-    canvas.translate(-rect.x, -rect.y);
-    fillWithShader(canvas, shader, rect);
-  } finally {
-    canvas.restore();
-  }
-  const size = { width: rect.width, height: rect.height };
-  const pixels = canvas.readPixels(0, 0, {
-    ...size,
-    ...OPAQUE_RGBA_FORMAT,
-  }) as Uint8Array | null;
-  return createOpaqueImage(requireResult(pixels, "readPixels", size), size);
-}
-
-function renderTile(
-  context: ExportContext,
-  { style, grainSeed }: ExportRequest,
+/** Analyzes a copy whose size does not depend on the output's, so all sizes look alike. */
+function analyzeCrop(
+  effects: StyleEffects,
   source: ExportSource,
-  outputSize: Size,
-  tile: ExportTile,
-): SkImage {
+  cropRect: SkRect,
+): ImageAnalysis {
   "worklet";
+  const size = limitLongEdge(cropRect, ANALYZED_LONG_EDGE);
   return runWithDisposal((deferDisposal) => {
-    const region = deferDisposal(
-      copySourceRegion(context.cpuSurface, source, tile.sourceRect),
+    const surface = deferDisposal(createCpuSurface(size));
+    surface
+      .getCanvas()
+      .scale(size.width / cropRect.width, size.height / cropRect.height);
+    return analyzeImage(
+      effects,
+      deferDisposal(copySourceRegion(surface, source, cropRect)),
     );
-    let shader = deferDisposal(
-      createDownscaleShader(context.downscaleEffect, region, tile.matrix),
-    );
-    if (style !== null) {
-      const effect = context.styleEffect;
-      shader = deferDisposal(
-        createStyledShader(shader, { effect, outputSize, style, grainSeed }),
-      );
-    }
-    return rasterizeShader(context.gpuSurface, shader, tile.outputRect);
   });
 }
 
-/** Returns a CPU surface with the whole output, which the caller disposes. */
-function renderTiles(
+function renderOutput(
   context: ExportContext,
-  request: ExportRequest,
+  { sourceBytes, settings, style, maximumLongEdge, grainSeed }: ExportRequest,
 ): SkSurface {
   "worklet";
-  const source = decodeSource(request.sourceBytes, context.decodeImage);
-  const sourceSize = getSize(source.image);
-  const size = limitLongEdge(sourceSize, request.maximumLongEdge ?? Infinity);
-  let output: SkSurface | undefined;
-  try {
-    output = createCpuSurface(size);
-    for (const tile of getExportTiles(sourceSize, size)) {
-      const { x, y } = tile.outputRect;
-      const tileImage = renderTile(context, request, source, size, tile);
-      // A native canvas retains its surface until it is garbage collected,
-      // which happens sooner to a short-lived object, so none is stored.
-      output.getCanvas().drawImage(tileImage, x, y);
-      tileImage.dispose();
+  const { effects, decodeImage } = context;
+  return runWithDisposal((deferDisposal) => {
+    const source = decodeSource(sourceBytes, decodeImage);
+    const cropRect = getCropRect(
+      getSkiaSize(deferDisposal(source.image)),
+      settings.aspectRatio,
+    );
+    const outputSize = limitLongEdge(cropRect, maximumLongEdge ?? Infinity);
+    let styling: Styling | null = null;
+    if (style !== null) {
+      const analysis = analyzeCrop(effects, source, cropRect);
+      deferDisposal(analysis.lightMap);
+      styling = { effects, analysis, style, grainSeed };
     }
-    return output;
-  } catch (error) {
-    output?.dispose();
-    throw error;
-  } finally {
-    source.image.dispose();
-  }
+    return renderTiles(context, { source, cropRect, outputSize, styling });
+  });
 }
 
 /**
- * Decodes, scales, styles and encodes one photo, synchronously. Each stage
- * releases its input, so at most two full-size buffers exist at a time.
+ * Decodes, crops, scales, styles and encodes one photo, synchronously. Each
+ * stage releases its input, so at most two full-size buffers exist at a time.
  */
 export function renderExport(
   context: ExportContext,
@@ -148,12 +103,12 @@ export function renderExport(
 ): EncodedImage {
   "worklet";
   const image = runWithDisposal((deferDisposal) => {
-    const output = deferDisposal(renderTiles(context, request));
+    const output = deferDisposal(renderOutput(context, request));
     if (request.hasWatermark)
-      drawWatermark(output.getCanvas(), getSize(output));
+      drawWatermark(output.getCanvas(), getSkiaSize(output));
     return output.makeImageSnapshot();
   });
-  const size = getSize(image);
+  const size = getSkiaSize(image);
   const bytes = runWithDisposal((deferDisposal) =>
     deferDisposal(image).encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY),
   );

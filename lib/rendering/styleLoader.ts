@@ -43,8 +43,7 @@ export function createStyleLoader(assetReader: AssetReader): StyleLoader {
     );
     if (lut === null)
       throw new Error(`Failed to decode the LUT of styleId "${styleId}"`);
-    const { contrast, grain, vignette } = getStyle(styleId);
-    return { id: styleId, contrast, grain, vignette, lut };
+    return { ...getStyle(styleId), lut };
   }
 
   function loadStyle(styleId: StyleId): Promise<LoadedStyle> {

@@ -1,26 +1,51 @@
-import type { SkRuntimeEffect } from "@shopify/react-native-skia";
-
-import type { StyleUniforms } from "../catalog/styles";
-import { compileEffect } from "../imaging/shaders";
-import type { Size } from "../imaging/size";
-
-const MAXIMUM_VIGNETTE_STOPS = 0.7;
-const GRAINS_PER_SHORT_EDGE = 1000;
-/** In sRGB values. At middle gray this is 0.02 in OKLab L. */
-const MAXIMUM_GRAIN_DEVIATION = 0.0232;
-/** In pixels. A pixel averages smaller grains, which lowers their deviation. */
-const MINIMUM_RESOLVED_GRAIN_SIZE = 1.25;
+import { GRAIN_SHADER_SOURCE } from "./grainShader";
 
 // Every variable is a float, since a half has 16 bits on a phone's GPU.
-const STYLE_SHADER_SOURCE = `
+export const STYLE_SHADER_SOURCE = `
 uniform shader image;
+uniform shader lightMap;
 uniform shader lut;
 uniform float2 outputSize;
+uniform float2 lightMapScale;
+uniform float blackPoint;
+uniform float levelsGain;
+uniform float3 balanceGains;
+uniform float balanceFadeRate;
+uniform float exposureGain;
+uniform float shadowGain;
+uniform float shadowFadeRate;
+uniform float detailGain;
 uniform float contrast;
+uniform float3 glowColor;
 uniform float vignetteStops;
-uniform float grainDeviation;
-uniform float grainSize;
-uniform float grainSeed;
+
+const float3 LUMA_WEIGHTS = float3(0.2126, 0.7152, 0.0722);
+${GRAIN_SHADER_SOURCE}
+
+// The white balance fades out toward white, so a clipped highlight takes no tint.
+float3 applyLevelsAndBalance(float3 color) {
+  float lowest = min(color.r, min(color.g, color.b));
+  float3 gains = mix(float3(1), balanceGains, min((1 - lowest) * balanceFadeRate, 1));
+  return saturate((color - blackPoint) * levelsGain * gains);
+}
+
+// Returns the gain in linear light for exposure, shadows and clarity. Near a
+// strong edge detailWeight is 0, so the gain depends on luma alone and leaves no halo.
+float getGain(float luma, float localMean, float detailWeight) {
+  float detail = clamp(luma - localMean, -0.1, 0.1) * detailWeight;
+  float darkness = saturate(1 - (luma - detail - blackPoint) * shadowFadeRate);
+  float darknessSquared = darkness * darkness;
+  // From 0 at black to 1 at a darkness of 0.8, and back to 0.
+  float shadowWeight = 12.2 * darknessSquared * darknessSquared * (1 - darkness);
+  return exposureGain * mix(1, shadowGain, shadowWeight) * (1 + detailGain * detail);
+}
+
+// Multiplies linear light, taken as the square, by a gain that falls to 1 at white.
+float3 applyGain(float3 color, float gain) {
+  float3 linear = color * color;
+  float3 level = 0.5 * (linear + max(linear.r, max(linear.g, linear.b)));
+  return color * inversesqrt(mix(float3(1 / gain), float3(1), level));
+}
 
 float3 applyContrast(float3 color) {
   return mix(color, color * color * (3 - 2 * color), contrast);
@@ -44,85 +69,13 @@ float3 applyVignette(float3 color, float2 position) {
   return max(color * exp2(stops), (color + 0.055) * exp2(stops / 2.4) - 0.055);
 }
 
-// Hashes three integer points to uniform values from 0 to 1. It avoids sin(),
-// which a phone's GPU computes inaccurately for large arguments.
-float3 hashPoints(float3 x, float3 y) {
-  float3 first = fract(x * 0.137137 + y * 0.071933 + grainSeed);
-  float3 second = fract(x * 0.053629 - y * 0.119471);
-  float3 product = fract((first * 61 + 17) * (second * 47 + 13));
-  return fract((product * 29 + 11) * (first + second + 1));
-}
-
-// Returns the corners and barycentric weights of the triangle around position.
-// The lattice is equilateral and rotated, so none of its rows follows the pixels.
-void findGrainTriangle(float2 position, out float3 x, out float3 y, out float3 weights) {
-  float2 point = float2x2(1.1448, 0.4419, 0.1507, 1.0668) * position / grainSize;
-  float2 cell = floor(point);
-  float2 offset = point - cell;
-  float isBelowDiagonal = step(offset.y, offset.x);
-  x = cell.x + float3(0, isBelowDiagonal, 1);
-  y = cell.y + float3(0, 1 - isBelowDiagonal, 1);
-  weights = float3(1 - max(offset.x, offset.y), abs(offset.x - offset.y), min(offset.x, offset.y));
-}
-
-// Returns noise with a variance of 1, correlated over about one grain.
-float getLatticeNoise(float2 position) {
-  float3 x, y, weights;
-  findGrainTriangle(position, x, y, weights);
-  // Normalized weights keep the variance constant, which hides the lattice.
-  return dot(hashPoints(x, y) - 0.5, normalize(weights)) * sqrt(12);
-}
-
-// Returns the difference of two uniform values: from -1 to 1, with a variance of 1/6.
-float getPixelNoise(float2 position) {
-  float hash = hashPoints(floor(position.xxx), floor(position.yyy)).x;
-  return hash - fract(hash * 53);
-}
-
-// Adds the same value to every channel, which changes only the lightness.
-float3 addGrainAndDither(float3 color, float2 position) {
-  float luma = dot(color, float3(0.2126, 0.7152, 0.0722));
-  float midtoneWeight = 4 * luma * (1 - luma);
-  float deviation = grainDeviation * midtoneWeight;
-  if (grainDeviation > 0) color += sqrt(0.8) * deviation * getLatticeNoise(position);
-  // One code, except that pure black and pure white stay exact.
-  float ditherAmplitude = min(1.0 / 255, midtoneWeight / 4);
-  // A fifth of the grain's variance is per pixel, so that large grains do not
-  // look blurred. Where that part exceeds the dither, it replaces it.
-  return color + max(sqrt(0.2 * 6) * deviation, ditherAmplitude) * getPixelNoise(position);
-}
-
 half4 main(float2 position) {
   float3 color = saturate(image.eval(position).rgb);
+  float3 light = lightMap.eval(position * lightMapScale).rgb;
+  float gain = getGain(dot(color, LUMA_WEIGHTS), light.r, light.g);
+  color = applyGain(applyLevelsAndBalance(color), gain);
   color = applyLut(applyContrast(color));
+  color += (1 - color) * glowColor * light.b;
   if (vignetteStops > 0) color = applyVignette(color, position);
   return half4(saturate(addGrainAndDither(color, position)), 1);
 }`;
-
-export function compileStyleEffect(): SkRuntimeEffect {
-  "worklet";
-  return compileEffect(STYLE_SHADER_SOURCE);
-}
-
-/** Returns the values in the order in which the shader declares its uniforms. */
-export function getUniformValues(
-  style: StyleUniforms,
-  { width, height }: Size,
-  grainSeed: number,
-): number[] {
-  "worklet";
-  const vignetteStops = style.vignette * MAXIMUM_VIGNETTE_STOPS;
-  const grainSize = Math.min(width, height) / GRAINS_PER_SHORT_EDGE;
-  const resolvedFraction = Math.min(1, grainSize / MINIMUM_RESOLVED_GRAIN_SIZE);
-  const grainDeviation =
-    style.grain * MAXIMUM_GRAIN_DEVIATION * resolvedFraction;
-  return [
-    width,
-    height,
-    style.contrast,
-    vignetteStops,
-    grainDeviation,
-    grainSize,
-    grainSeed,
-  ];
-}

@@ -100,6 +100,7 @@ export async function writePhotoFiles(
 
   const styled = await exportRunner.runExport({
     sourceBytes,
+    settings: { aspectRatio: null },
     style,
     maximumLongEdge: job.isPro ? null : FREE_LONG_EDGE,
     hasWatermark: !job.isPro,

@@ -14,6 +14,7 @@ import {
 import { isolateWorklet } from "../../../test/isolateWorklet";
 import { trackSkiaObjects } from "../../../test/trackSkiaObjects";
 import type { StyleId } from "../../catalog/styles";
+import { BLANK_STATISTICS } from "../../correction/imageStatistics";
 import type { OrientedImage } from "../../imaging/orientation";
 import {
   drawViewfinderFrame,
@@ -65,6 +66,7 @@ function drawFrame(
     state,
     { ...FRAME, ...frame },
     { ...SETTINGS, ...settings },
+    BLANK_STATISTICS,
     (surface: SkSurface) => surface.makeImageSnapshot(),
     now,
   );
@@ -117,7 +119,10 @@ describe("the styled frame", () => {
   });
 
   it("takes one shader pass outside a cross-fade", () => {
-    const makeShader = jest.spyOn(state.effect, "makeShaderWithChildren");
+    const makeShader = jest.spyOn(
+      state.effects.style,
+      "makeShaderWithChildren",
+    );
     drawFrame(0);
     expect(makeShader).toHaveBeenCalledTimes(1);
   });

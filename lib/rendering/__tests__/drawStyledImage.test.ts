@@ -1,11 +1,11 @@
 import { convertRgbToLrgb } from "culori";
 import * as statistics from "simple-statistics";
 
+import { applyStyle, prepareDrawing } from "../../../test/applyStyle";
 import type { Bitmap } from "../../../test/bitmap";
 import {
   createBitmap,
   createQuadrantBitmap,
-  createSkiaImage,
   createTestStyle,
   getColorError,
   getPixel,
@@ -16,29 +16,10 @@ import {
 } from "../../../test/imageFixtures";
 import { isolateWorklet } from "../../../test/isolateWorklet";
 import { listLeakedObjects } from "../../../test/trackSkiaObjects";
-import { IDENTITY_MATRIX } from "../../imaging/shaders";
-import { drawStyledImage, type LoadedStyle } from "../drawStyledImage";
-import { compileStyleEffect } from "../styleShader";
+import { drawStyledImage } from "../drawStyledImage";
+import { compileStyleEffects } from "../styleEffects";
 
-const effect = compileStyleEffect();
 const SIZE = { width: 60, height: 80 };
-
-function createParameters(source: Bitmap, style: LoadedStyle) {
-  return {
-    effect,
-    image: createSkiaImage(source),
-    imageMatrix: IDENTITY_MATRIX,
-    outputSize: { width: source.width, height: source.height },
-    style,
-    grainSeed: 0.5,
-  };
-}
-
-function applyStyle(source: Bitmap, style: LoadedStyle) {
-  return renderBitmap(source, (canvas) =>
-    drawStyledImage(canvas, createParameters(source, style)),
-  );
-}
 
 function createGrayBitmap(code: number) {
   return createBitmap(SIZE, () => [code, code, code]);
@@ -47,37 +28,43 @@ function createGrayBitmap(code: number) {
 describe("drawStyledImage", () => {
   it("runs in an isolated runtime", () => {
     const source = createQuadrantBitmap();
-    const parameters = {
-      ...createParameters(source, createTestStyle()),
-      effect: isolateWorklet(compileStyleEffect)(),
-    };
+    const { framedImage, styling } = prepareDrawing(source, createTestStyle());
+    const effects = isolateWorklet(compileStyleEffects)();
 
     const output = renderBitmap(source, (canvas) =>
-      isolateWorklet(drawStyledImage)(canvas, parameters),
+      isolateWorklet(drawStyledImage)(canvas, framedImage, {
+        ...styling,
+        effects,
+      }),
     );
 
     expect(getQuadrantError(output)).toBeLessThanOrEqual(2);
   });
 
   it("blends with the canvas by opacity", () => {
-    const parameters = createParameters(
+    const { framedImage, styling } = prepareDrawing(
       createGrayBitmap(200),
       createTestStyle(),
     );
 
     const output = renderBitmap(SIZE, (canvas) =>
-      drawStyledImage(canvas, { ...parameters, opacity: 0.25 }),
+      drawStyledImage(canvas, framedImage, styling, 0.25),
     );
 
     expect(getPixel(output, 5, 5)).toEqual([50, 50, 50]);
   });
 
   it("disposes every object that it creates", () => {
-    const parameters = createParameters(createGrayBitmap(0), createTestStyle());
+    const { framedImage, styling } = prepareDrawing(
+      createGrayBitmap(0),
+      createTestStyle(),
+    );
 
     expect(
       listLeakedObjects(() =>
-        renderBitmap(SIZE, (canvas) => drawStyledImage(canvas, parameters)),
+        renderBitmap(SIZE, (canvas) =>
+          drawStyledImage(canvas, framedImage, styling),
+        ),
       ),
     ).toEqual([]);
   });
@@ -131,13 +118,14 @@ describe("the vignette", () => {
   it.each([8, 40, 128, 250])(
     "removes 0.7 stops of linear light from a corner of code %i",
     (code) => {
-      const parameters = {
-        ...createParameters(createGrayBitmap(code), style),
-        outputSize: { width: 3000, height: 4000 },
-      };
+      const { framedImage, styling } = prepareDrawing(
+        createGrayBitmap(code),
+        style,
+      );
+      const outputSize = { width: 3000, height: 4000 };
 
       const corner = renderBitmap({ width: 30, height: 40 }, (canvas) =>
-        drawStyledImage(canvas, parameters),
+        drawStyledImage(canvas, { ...framedImage, outputSize }, styling),
       );
 
       const gain =

@@ -11,7 +11,7 @@ describe.each([
   "getExportTiles for $width×$height limited to $maximumLongEdge",
   ({ maximumLongEdge, ...sourceSize }) => {
     const outputSize = limitLongEdge(sourceSize, maximumLongEdge);
-    const tiles = getExportTiles(sourceSize, outputSize);
+    const tiles = getExportTiles({ x: 0, y: 0, ...sourceSize }, outputSize);
 
     it("covers the output's area", () => {
       const area = tiles.reduce(

@@ -1,9 +1,9 @@
 import * as statistics from "simple-statistics";
 
+import { prepareDrawing } from "../../../test/applyStyle";
 import type { Bitmap } from "../../../test/bitmap";
 import {
   createBitmap,
-  createSkiaImage,
   createTestStyle,
   decodeBitmap,
   encodeBitmap,
@@ -11,12 +11,9 @@ import {
   renderBitmap,
   type Rgb,
 } from "../../../test/imageFixtures";
-import { IDENTITY_MATRIX } from "../../imaging/shaders";
 import { drawStyledImage } from "../drawStyledImage";
-import { compileStyleEffect } from "../styleShader";
 import { convertToOklab, getCorrelation } from "./measurements";
 
-const effect = compileStyleEffect();
 const style = createTestStyle();
 
 /** Renders the bottom right square of a flat photo, by default one of 12 MP. */
@@ -28,18 +25,17 @@ function renderCrop({
   cropSide = 96,
 } = {}) {
   const outputSize = { width: shortEdge, height: (shortEdge * 4) / 3 };
+  const { framedImage, styling } = prepareDrawing(
+    createBitmap({ width: 1, height: 1 }, () => color),
+    { ...style, grain },
+  );
   return renderBitmap({ width: cropSide, height: cropSide }, (canvas) => {
     canvas.translate(cropSide - outputSize.width, cropSide - outputSize.height);
-    drawStyledImage(canvas, {
-      effect,
-      image: createSkiaImage(
-        createBitmap({ width: 1, height: 1 }, () => color),
-      ),
-      imageMatrix: IDENTITY_MATRIX,
-      outputSize,
-      style: { ...style, grain },
-      grainSeed,
-    });
+    drawStyledImage(
+      canvas,
+      { ...framedImage, outputSize },
+      { ...styling, grainSeed },
+    );
   });
 }
 

@@ -3,22 +3,19 @@ import { differenceEuclidean } from "culori";
 import sharp from "sharp";
 import * as statistics from "simple-statistics";
 
+import { applyStyle } from "../../../test/applyStyle";
 import type { Bitmap } from "../../../test/bitmap";
 import {
   createBitmap,
   createQuadrantBitmap,
-  createSkiaImage,
   createTestStyle,
   decodeBitmap,
   encodeBitmap,
   getColorError,
   getPixel,
   listPixels,
-  renderBitmap,
 } from "../../../test/imageFixtures";
 import { listLeakedObjects } from "../../../test/trackSkiaObjects";
-import { IDENTITY_MATRIX } from "../../imaging/shaders";
-import { drawStyledImage, type LoadedStyle } from "../drawStyledImage";
 import type { ExportRequest } from "../exportRunner";
 import { TILE_SIDE } from "../exportTiles";
 import { createExportContext, renderExport } from "../renderExport";
@@ -28,6 +25,7 @@ const context = createExportContext((data) =>
   Skia.Image.MakeImageFromEncoded(data),
 );
 const DEFAULTS = {
+  settings: { aspectRatio: null },
   style: null,
   maximumLongEdge: null,
   hasWatermark: false,
@@ -38,19 +36,6 @@ async function exportBitmap(source: Bitmap, options: Partial<ExportRequest>) {
   const sourceBytes = await encodeBitmap(source, (image) => image.png());
   return decodeBitmap(
     renderExport(context, { ...DEFAULTS, sourceBytes, ...options }).bytes,
-  );
-}
-
-function renderPreview(source: Bitmap, style: LoadedStyle) {
-  return renderBitmap(source, (canvas) =>
-    drawStyledImage(canvas, {
-      effect: context.styleEffect,
-      image: createSkiaImage(source),
-      imageMatrix: IDENTITY_MATRIX,
-      outputSize: source,
-      style,
-      grainSeed: DEFAULTS.grainSeed,
-    }),
   );
 }
 
@@ -110,7 +95,7 @@ describe("renderExport", () => {
       const output = await exportBitmap(source, { style });
 
       expect(
-        getLargestError(output, renderPreview(source, style)),
+        getLargestError(output, applyStyle(source, style)),
       ).toBeLessThanOrEqual(4);
     },
   );
@@ -168,7 +153,7 @@ describe("renderExport", () => {
       { contrast: 0.3, vignette: 0.7 },
       ([red, green, blue]) => [20 + 0.9 * red, green, 0.8 * blue],
     );
-    const previewColors = listPixels(renderPreview(source, style)).map(
+    const previewColors = listPixels(applyStyle(source, style)).map(
       convertToOklab,
     );
 
@@ -188,13 +173,13 @@ describe("renderExport", () => {
 
   it("disposes every object that it creates", async () => {
     const request = {
+      ...DEFAULTS,
       sourceBytes: await encodeBitmap(createQuadrantBitmap(), (image) =>
         image.png(),
       ),
       style: createTestStyle(),
       maximumLongEdge: 32,
       hasWatermark: true,
-      grainSeed: 0,
     };
 
     expect(listLeakedObjects(() => renderExport(context, request))).toEqual([]);

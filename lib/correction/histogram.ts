@@ -1,0 +1,17 @@
+/** Returns the bin index, interpolated, below which each of the ascending `fractions` of the total weight lies. */
+export function getQuantiles(
+  histogram: Float32Array,
+  fractions: number[],
+): number[] {
+  "worklet";
+  const totalWeight = histogram.reduce((sum, weight) => sum + weight, 0);
+  let binIndex = 0;
+  let weightBelow = 0;
+  return fractions.map((fraction) => {
+    const weight = fraction * totalWeight;
+    while (weightBelow + histogram[binIndex] < weight) {
+      weightBelow += histogram[binIndex++];
+    }
+    return binIndex - 0.5 + (weight - weightBelow) / histogram[binIndex];
+  });
+}

@@ -1,0 +1,54 @@
+import { mixValues } from "./interpolation";
+
+export const LUMA_QUANTILE_COUNT = 16;
+
+const EASING_TIME_CONSTANT_MS = 250;
+
+/** What `getCorrection` needs to know about an image. Levels are sRGB values from 0 to 1. */
+export interface ImageStatistics {
+  /** How far haze raises the darkest pixels above black. */
+  hazeLevel: number;
+  /** The highest channel of the brightest pixels. */
+  whiteLevel: number;
+  /** The 95th percentile of the highest channel. */
+  highlightLevel: number;
+  /** The color of the light, as log2(red / blue) in linear light. */
+  warmthStops: number;
+  /** The share of pixels that have the color of dark skin. */
+  darkSkinShare: number;
+  /** Evenly spaced quantiles of luma, in ascending order. */
+  lumaQuantiles: number[];
+}
+
+/** The statistics of a flat gray frame, which no style corrects. */
+export const BLANK_STATISTICS: ImageStatistics = {
+  hazeLevel: 0,
+  whiteLevel: 1,
+  highlightLevel: 1,
+  warmthStops: 0,
+  darkSkinShare: 0,
+  lumaQuantiles: new Array<number>(LUMA_QUANTILE_COUNT).fill(0.5),
+};
+
+/** Moves `current` toward `target` exponentially, independently of the frame rate. */
+export function easeStatistics(
+  current: ImageStatistics,
+  target: ImageStatistics,
+  elapsedMs: number,
+): ImageStatistics {
+  "worklet";
+  const fraction = 1 - Math.exp(-elapsedMs / EASING_TIME_CONSTANT_MS);
+  const easeField = (
+    name: Exclude<keyof ImageStatistics, "lumaQuantiles">,
+  ): number => mixValues(current[name], target[name], fraction);
+  return {
+    hazeLevel: easeField("hazeLevel"),
+    whiteLevel: easeField("whiteLevel"),
+    highlightLevel: easeField("highlightLevel"),
+    warmthStops: easeField("warmthStops"),
+    darkSkinShare: easeField("darkSkinShare"),
+    lumaQuantiles: current.lumaQuantiles.map((luma, index) =>
+      mixValues(luma, target.lumaQuantiles[index], fraction),
+    ),
+  };
+}

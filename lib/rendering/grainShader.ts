@@ -1,0 +1,53 @@
+/** The part of the style shader that defines `addGrainAndDither`. */
+export const GRAIN_SHADER_SOURCE = `
+uniform float grainDeviation;
+uniform float grainSize;
+uniform float grainSeed;
+
+// Hashes three integer points to uniform values from 0 to 1. It avoids sin(),
+// which a phone's GPU computes inaccurately for large arguments.
+float3 hashPoints(float3 x, float3 y) {
+  float3 first = fract(x * 0.137137 + y * 0.071933 + grainSeed);
+  float3 second = fract(x * 0.053629 - y * 0.119471);
+  float3 product = fract((first * 61 + 17) * (second * 47 + 13));
+  return fract((product * 29 + 11) * (first + second + 1));
+}
+
+// Returns the corners and barycentric weights of the triangle around position.
+// The lattice is equilateral and rotated, so none of its rows follows the pixels.
+void findGrainTriangle(float2 position, out float3 x, out float3 y, out float3 weights) {
+  float2 point = float2x2(1.1448, 0.4419, 0.1507, 1.0668) * position / grainSize;
+  float2 cell = floor(point);
+  float2 offset = point - cell;
+  float isBelowDiagonal = step(offset.y, offset.x);
+  x = cell.x + float3(0, isBelowDiagonal, 1);
+  y = cell.y + float3(0, 1 - isBelowDiagonal, 1);
+  weights = float3(1 - max(offset.x, offset.y), abs(offset.x - offset.y), min(offset.x, offset.y));
+}
+
+// Returns noise with a variance of 1, correlated over about one grain.
+float getLatticeNoise(float2 position) {
+  float3 x, y, weights;
+  findGrainTriangle(position, x, y, weights);
+  // Normalized weights keep the variance constant, which hides the lattice.
+  return dot(hashPoints(x, y) - 0.5, normalize(weights)) * sqrt(12);
+}
+
+// Returns the difference of two uniform values: from -1 to 1, with a variance of 1/6.
+float getPixelNoise(float2 position) {
+  float hash = hashPoints(floor(position.xxx), floor(position.yyy)).x;
+  return hash - fract(hash * 53);
+}
+
+// Adds the same value to every channel, which changes only the lightness.
+float3 addGrainAndDither(float3 color, float2 position) {
+  float luma = dot(color, LUMA_WEIGHTS);
+  float midtoneWeight = 4 * luma * (1 - luma);
+  float deviation = grainDeviation * midtoneWeight;
+  if (grainDeviation > 0) color += sqrt(0.8) * deviation * getLatticeNoise(position);
+  // One code, except that pure black and pure white stay exact.
+  float ditherAmplitude = min(1.0 / 255, midtoneWeight / 4);
+  // A fifth of the grain's variance is per pixel, so that large grains do not
+  // look blurred. Where that part exceeds the dither, it replaces it.
+  return color + max(sqrt(0.2 * 6) * deviation, ditherAmplitude) * getPixelNoise(position);
+}`;

@@ -1,0 +1,107 @@
+import type {
+  SkImage,
+  SkRect,
+  SkRuntimeEffect,
+  SkShader,
+  SkSurface,
+} from "@shopify/react-native-skia";
+
+import { runWithDisposal } from "../imaging/disposal";
+import { fillWithShader } from "../imaging/shaders";
+import type { Size } from "../imaging/size";
+import {
+  createCpuSurface,
+  createGpuSurface,
+  createOpaqueImage,
+  readOpaquePixels,
+} from "../imaging/skiaFactories";
+import {
+  compileDownscaleEffect,
+  createDownscaleShader,
+} from "./downscaleShader";
+import { createStyledShader, type Styling } from "./drawStyledImage";
+import { copySourceRegion, type ExportSource } from "./exportSource";
+import { getExportTiles, TILE_SIDE, type ExportTile } from "./exportTiles";
+
+/** What successive calls of `renderTiles` reuse. It belongs to the thread that created it. */
+export interface TileContext {
+  downscaleEffect: SkRuntimeEffect;
+  cpuSurface: SkSurface;
+  gpuSurface: SkSurface;
+}
+
+interface TileJob {
+  source: ExportSource;
+  cropRect: SkRect;
+  outputSize: Size;
+  /** Null only crops and scales. */
+  styling: Styling | null;
+}
+
+export function createTileContext(): TileContext {
+  "worklet";
+  const size = { width: TILE_SIDE, height: TILE_SIDE };
+  return {
+    cpuSurface: createCpuSurface(size),
+    gpuSurface: createGpuSurface(size),
+    downscaleEffect: compileDownscaleEffect(),
+  };
+}
+
+/** Runs the opaque `shader` over `rect` and returns the result in CPU memory. */
+function rasterizeShader(
+  gpuSurface: SkSurface,
+  shader: SkShader,
+  rect: SkRect,
+): SkImage {
+  "worklet";
+  const canvas = gpuSurface.getCanvas();
+  canvas.save();
+  try {
+    canvas.translate(-rect.x, -rect.y);
+    fillWithShader(canvas, shader, rect);
+  } finally {
+    canvas.restore();
+  }
+  return createOpaqueImage(readOpaquePixels(canvas, rect), rect);
+}
+
+function renderTile(
+  context: TileContext,
+  { source, outputSize, styling }: TileJob,
+  tile: ExportTile,
+): SkImage {
+  "worklet";
+  return runWithDisposal((deferDisposal) => {
+    const region = deferDisposal(
+      copySourceRegion(context.cpuSurface, source, tile.sourceRect),
+    );
+    let shader = deferDisposal(
+      createDownscaleShader(context.downscaleEffect, region, tile.matrix),
+    );
+    if (styling !== null) {
+      shader = deferDisposal(createStyledShader(shader, outputSize, styling));
+    }
+    return rasterizeShader(context.gpuSurface, shader, tile.outputRect);
+  });
+}
+
+/** Returns a CPU surface with the whole output, which the caller disposes. */
+export function renderTiles(context: TileContext, job: TileJob): SkSurface {
+  "worklet";
+  const output = createCpuSurface(job.outputSize);
+  try {
+    for (const tile of getExportTiles(job.cropRect, job.outputSize)) {
+      const { x, y } = tile.outputRect;
+      const tileImage = renderTile(context, job, tile);
+      // A native canvas retains its surface until it is garbage collected,
+      // which happens sooner to a short-lived object, so none is stored.
+      output.getCanvas().drawImage(tileImage, x, y);
+      tileImage.dispose();
+    }
+    return output;
+  } catch (error) {
+    output.dispose();
+    throw error;
+  }
+}

@@ -1,0 +1,79 @@
+import type { Uniforms } from "@shopify/react-native-skia";
+
+import type { Glow, Style } from "../catalog/styles";
+import { getCorrection, type Correction } from "../correction/getCorrection";
+import type { ImageStatistics } from "../correction/imageStatistics";
+import { computeSmoothstep } from "../correction/interpolation";
+import type { Size } from "../imaging/size";
+import { getSkiaSize } from "../imaging/skiaFactories";
+import type { ImageAnalysis } from "./analyzeImage";
+
+const MAXIMUM_VIGNETTE_STOPS = 0.7;
+const GRAINS_PER_SHORT_EDGE = 1000;
+/** In sRGB values. At middle gray this is 0.02 in OKLab L. */
+const MAXIMUM_GRAIN_DEVIATION = 0.0232;
+/** In pixels. A pixel averages smaller grains, which lowers their deviation. */
+const MINIMUM_RESOLVED_GRAIN_SIZE = 1.25;
+/** The gain per unit of detail that doubles local contrast at middle gray. */
+const DETAIL_GAIN_PER_CLARITY = 5.3;
+/** The corrected luma at which `shadowStops` has faded out. */
+const SHADOW_END_LUMA = 0.8;
+/** The stops by which one stop of warmth changes each channel, at constant luminance. */
+const CHANNEL_STOPS_PER_WARMTH = [0.33, -0.03, -0.67];
+const SRGB_GAMMA = 2.2;
+
+function getCorrectionUniforms(correction: Correction): Uniforms {
+  "worklet";
+  const levelsGain = 1 / (correction.whitePoint - correction.blackPoint);
+  const exposureGain = 2 ** correction.exposureStops;
+  const warmth = correction.warmthStops / SRGB_GAMMA;
+  // The lowest channel of the brightest white that the light leaves unclipped.
+  const fadeStart = Math.min(2 ** -Math.abs(warmth), 0.9);
+  return {
+    blackPoint: correction.blackPoint,
+    levelsGain,
+    balanceGains: CHANNEL_STOPS_PER_WARMTH.map(
+      (stops) => 2 ** (-stops * warmth),
+    ),
+    balanceFadeRate: 1 / (1 - fadeStart),
+    exposureGain,
+    shadowGain: 2 ** correction.shadowStops,
+    shadowFadeRate: (levelsGain * Math.sqrt(exposureGain)) / SHADOW_END_LUMA,
+  };
+}
+
+/** Fades the glow in an image with large bright areas, so lamps glow and skies do not. */
+function getGlowColor(
+  { strength, tint }: Glow,
+  { lumaQuantiles }: ImageStatistics,
+): number[] {
+  "worklet";
+  const upperLuma = lumaQuantiles[Math.floor(0.85 * lumaQuantiles.length)];
+  const opacity =
+    strength * (1 - 0.85 * computeSmoothstep(0.5, 0.8, upperLuma));
+  return tint.map((channel) => channel * opacity);
+}
+
+export function getStyleUniforms(
+  style: Style,
+  { statistics, lightMap }: ImageAnalysis,
+  { width, height }: Size,
+  grainSeed: number,
+): Uniforms {
+  "worklet";
+  const lightMapSize = getSkiaSize(lightMap);
+  const grainSize = Math.min(width, height) / GRAINS_PER_SHORT_EDGE;
+  const resolvedFraction = Math.min(1, grainSize / MINIMUM_RESOLVED_GRAIN_SIZE);
+  return {
+    ...getCorrectionUniforms(getCorrection(statistics, style)),
+    outputSize: [width, height],
+    lightMapScale: [lightMapSize.width / width, lightMapSize.height / height],
+    detailGain: style.clarity * DETAIL_GAIN_PER_CLARITY,
+    contrast: style.contrast,
+    glowColor: style.glow ? getGlowColor(style.glow, statistics) : [0, 0, 0],
+    vignetteStops: style.vignette * MAXIMUM_VIGNETTE_STOPS,
+    grainDeviation: style.grain * MAXIMUM_GRAIN_DEVIATION * resolvedFraction,
+    grainSize,
+    grainSeed,
+  };
+}

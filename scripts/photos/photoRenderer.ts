@@ -1,0 +1,30 @@
+import path from "node:path";
+import sharp from "sharp";
+
+import type { Style } from "../../lib/catalog/styles";
+import { readBitmap, type Bitmap } from "../../test/bitmap";
+import { createBitmapStyler, type StyleWithAtlas } from "./bitmapStyler";
+
+/** Without `atlas`, the bundled LUT of the style's `id` applies. */
+export type RenderedStyle = Style & Partial<StyleWithAtlas>;
+
+/** Corrects and styles the opaque `source` at its own size, once for each of `styles`. */
+export type RenderStyles = (
+  source: Bitmap,
+  styles: RenderedStyle[],
+) => Promise<Bitmap[]>;
+
+export async function loadAtlas(style: RenderedStyle): Promise<StyleWithAtlas> {
+  const lutPath = path.join(__dirname, `../../assets/luts/${style.id}.png`);
+  return { ...style, atlas: style.atlas ?? (await readBitmap(sharp(lutPath))) };
+}
+
+/**
+ * Renders in this process, which suits tests and thumbnails. For photos, use
+ * `runWithGpuRenderer`. Outside Jest, call `loadSkia` first.
+ */
+export function createCpuRenderer(): RenderStyles {
+  const styleBitmap = createBitmapStyler();
+  return async (source, styles) =>
+    styleBitmap(source, await Promise.all(styles.map(loadAtlas)));
+}
