@@ -1,58 +1,87 @@
+import type { Size } from "../../lib/imaging/size";
 import { imageConverter } from "../imageConverter";
 
-const mockImage = { saveAsync: jest.fn(), release: jest.fn() };
-const mockContext = {
-  resize: jest.fn(),
-  renderAsync: async () => mockImage,
-  release: jest.fn(),
-};
+const SOURCE_URI = "file:///cache/photo.heic";
+const SOURCE_SIZE = { width: 300, height: 400 };
+const OPTIONS = { size: null, quality: 0.8 };
+
+const retainedObjects = new Set<FakeSharedObject>();
+let isDiskFull = false;
+
+class FakeSharedObject {
+  constructor(protected size: Size) {
+    retainedObjects.add(this);
+  }
+
+  release() {
+    retainedObjects.delete(this);
+  }
+}
+
+class FakeImage extends FakeSharedObject {
+  async saveAsync({ format = "png", compress = 1 }) {
+    if (isDiskFull) throw new Error("ENOSPC");
+    return { ...this.size, uri: `file:///cache/${compress}.${format}` };
+  }
+}
+
+class FakeContext extends FakeSharedObject {
+  resize(size: Size) {
+    this.size = size;
+  }
+
+  async renderAsync() {
+    return new FakeImage(this.size);
+  }
+}
+
+const mockCreateContext = () => new FakeContext(SOURCE_SIZE);
 
 jest.mock("expo-image-manipulator", () => ({
-  ImageManipulator: { manipulate: () => mockContext },
+  ImageManipulator: { manipulate: () => mockCreateContext() },
   SaveFormat: { JPEG: "jpeg" },
 }));
 
-const SOURCE_URI = "file:///cache/photo.heic";
-const SAVED_FILE = { uri: "file:///cache/copy.jpg", width: 30, height: 40 };
-const OPTIONS = { size: null, quality: 0.8 } as const;
-
 beforeEach(() => {
-  jest.clearAllMocks();
-  mockImage.saveAsync.mockResolvedValue({ ...SAVED_FILE, base64: null });
+  retainedObjects.clear();
+  isDiskFull = false;
 });
 
-describe("imageConverter", () => {
-  it("saves a JPEG copy at the requested quality", async () => {
-    await expect(
-      imageConverter.convertImage(SOURCE_URI, OPTIONS),
-    ).resolves.toEqual(SAVED_FILE);
-    expect(mockImage.saveAsync).toHaveBeenCalledWith({
-      format: "jpeg",
-      compress: 0.8,
-    });
+it("saves a JPEG copy at the requested quality", async () => {
+  const { uri } = await imageConverter.convertImage(SOURCE_URI, OPTIONS);
+
+  expect(uri).toBe("file:///cache/0.8.jpeg");
+});
+
+it("keeps the source's size if size is null", async () => {
+  const copy = await imageConverter.convertImage(SOURCE_URI, OPTIONS);
+
+  expect(copy).toMatchObject(SOURCE_SIZE);
+});
+
+it("scales the copy to size", async () => {
+  const size = { width: 30, height: 40 };
+
+  const copy = await imageConverter.convertImage(SOURCE_URI, {
+    ...OPTIONS,
+    size,
   });
 
-  it("does not resize if size is null", async () => {
-    await imageConverter.convertImage(SOURCE_URI, OPTIONS);
+  expect(copy).toMatchObject(size);
+});
 
-    expect(mockContext.resize).not.toHaveBeenCalled();
-  });
+it("releases the native bitmaps after saving", async () => {
+  await imageConverter.convertImage(SOURCE_URI, OPTIONS);
 
-  it("passes both edges when resizing", async () => {
-    const size = { width: 30, height: 40 };
+  expect(retainedObjects.size).toBe(0);
+});
 
-    await imageConverter.convertImage(SOURCE_URI, { ...OPTIONS, size });
+it("releases the native bitmaps if saving fails", async () => {
+  isDiskFull = true;
 
-    expect(mockContext.resize).toHaveBeenCalledWith(size);
-  });
+  await expect(
+    imageConverter.convertImage(SOURCE_URI, OPTIONS),
+  ).rejects.toThrow("ENOSPC");
 
-  it("releases the native bitmaps if saving fails", async () => {
-    mockImage.saveAsync.mockRejectedValue(new Error("ENOSPC"));
-
-    await expect(
-      imageConverter.convertImage(SOURCE_URI, OPTIONS),
-    ).rejects.toThrow("ENOSPC");
-    expect(mockImage.release).toHaveBeenCalled();
-    expect(mockContext.release).toHaveBeenCalled();
-  });
+  expect(retainedObjects.size).toBe(0);
 });
