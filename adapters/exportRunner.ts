@@ -17,7 +17,7 @@ import {
 } from "../lib/rendering/renderExport";
 
 declare global {
-  /** Set only in the export runtime, where captured variables are copies. */
+  /** A global of the export runtime, since a worklet cannot assign a captured variable. */
   var exportContext: ExportContext | undefined;
 }
 
@@ -35,8 +35,8 @@ function decodeImage(data: SkData): SkImage | null {
 
 function renderOnExportThread(request: ExportRequest): EncodedImage {
   "worklet";
-  // Not in the runtime's `initializer`, which runs on the JS thread: a GPU
-  // surface can be used only on the thread that created it.
+  // A GPU surface works only on the thread that created it, and the `initializer`
+  // option of `createWorkletRuntime` runs on the JS thread.
   globalThis.exportContext ??= createExportContext(decodeImage);
   return renderExport(globalThis.exportContext, request);
 }

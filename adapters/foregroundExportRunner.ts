@@ -17,8 +17,8 @@ function waitForAppStateChange(): Promise<void> {
 
 /**
  * iOS refuses GPU work in the background, and Skia can then return blank tiles
- * without an error. So there a request waits for the foreground, and runs again,
- * whatever its outcome, if the app entered the background before it settled.
+ * without an error. On iOS, `runExport` therefore waits for the foreground, and
+ * repeats any request during which `AppState` became "background".
  */
 export function restrictToForeground(runner: ExportRunner): ExportRunner {
   if (Platform.OS !== "ios") return runner;

@@ -18,14 +18,14 @@ async function loadModel(): Promise<SceneModel> {
 
   return {
     async runInference(rgbBytes) {
-      // Given another length, the native call silently reuses its last input.
+      // `model.run` silently reuses its previous input if the length differs.
       if (rgbBytes.length !== inputByteLength) {
         throw new Error(
           `rgbBytes.length must be ${inputByteLength}, received ${rgbBytes.length}`,
         );
       }
-      // Both are copied: rgbBytes may be a view of a larger buffer, and the
-      // next run overwrites the output buffer.
+      // `rgbBytes` may be a view of a larger buffer, and the next `model.run`
+      // overwrites `output`, so each is copied.
       const [output] = await model.run([rgbBytes.slice().buffer]);
       return new Float32Array(output).slice();
     },

@@ -31,8 +31,8 @@ import { useWakeLock } from "./useWakeLock";
 import { useZoomControl } from "./useZoomControl";
 
 /**
- * The default back camera has one lens on iOS and all of them on Android. There
- * their type is "unknown", so this filter would prefer a secondary camera.
+ * The default back device on iOS has one lens. On Android it has all of them, each
+ * of `type` "unknown", so this filter would rank a secondary device higher.
  */
 const BACK_CAMERA_FILTER = Platform.select<DeviceFilter>({
   ios: { physicalDevices: ["ultra-wide-angle", "wide-angle", "telephoto"] },
@@ -98,7 +98,7 @@ function useSession(options: CameraSessionOptions): CameraSession {
     outputs: [photoOutput, usesPlainPreview ? previewOutput : frameOutput],
     constraints,
     mirrorMode: device?.position === "front" ? "on" : "off",
-    // The frame output keeps its default, "up", because the interface is portrait.
+    // Only `photoOutput` follows the device; frames stay "up", like the interface.
     orientationSource: "custom",
     ...listeners,
     onError: options.onError,

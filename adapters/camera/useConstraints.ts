@@ -16,8 +16,8 @@ export function useConstraints(
   const [wasLimited, setWasLimited] = useState(false);
   if (maximumFrameRate !== null && !wasLimited) setWasLimited(true);
 
-  // iOS keeps a frame rate after its constraint is removed. None is requested
-  // before the first limit, since a fixed rate shortens exposures in low light.
+  // iOS keeps the last `fps` after its constraint is removed. `fps` is null until
+  // `wasLimited`, since a fixed frame rate shortens exposures in low light.
   const fps =
     maximumFrameRate ?? (isIos && wasLimited ? RESTORED_FRAME_RATE : null);
 
