@@ -16,7 +16,10 @@ function createProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testEnvironment: "<rootDir>/test/jest/environment.js",
-    setupFilesAfterEnv: ["<rootDir>/test/jest/setup.js"],
+    setupFilesAfterEnv: [
+      "<rootDir>/test/jest/setup.js",
+      "<rootDir>/test/loggedErrors.ts",
+    ],
     testMatch,
     modulePathIgnorePatterns: ["<rootDir>/output"],
     transformIgnorePatterns: [

@@ -8,10 +8,7 @@ import { loadAppCore, type AppCore } from "../lib/appCore";
 import type { Services } from "../lib/services";
 import { FIXED_COLORS } from "../lib/theme";
 import { CrashScreen } from "./CrashScreen";
-import {
-  LocalizationProvider,
-  type LocalizationProviderProps,
-} from "./LocalizationProvider";
+import { LocalizationProvider } from "./LocalizationProvider";
 import { RootNavigator } from "./RootNavigator";
 
 /**
@@ -20,12 +17,8 @@ import { RootNavigator } from "./RootNavigator";
  */
 const appCoresByServices = new WeakMap<Services, Promise<AppCore>>();
 
-interface AppProps extends Pick<LocalizationProviderProps, "onLanguageChange"> {
-  services: Services;
-}
-
 /** The entry point supplies `services` and a safe area provider. */
-export function App({ services, onLanguageChange }: AppProps): ReactNode {
+export function App({ services }: { services: Services }): ReactNode {
   const [appCore, setAppCore] = useState<AppCore | null>(null);
 
   useEffect(() => {
@@ -39,7 +32,7 @@ export function App({ services, onLanguageChange }: AppProps): ReactNode {
     <GestureHandlerRootView style={styles.root}>
       {appCore && (
         <AppCoreContext value={appCore}>
-          <LocalizationProvider onLanguageChange={onLanguageChange}>
+          <LocalizationProvider>
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <RootNavigator />
             </ErrorBoundary>

@@ -1,23 +1,18 @@
 import { useCalendars, useLocales } from "expo-localization";
-import { useEffect, useMemo, type ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { useAppCore } from "../components/AppCoreContext";
 import { createI18n } from "../lib/localization/createI18n";
-import { selectLanguage, type Language } from "../lib/localization/languages";
-
-export interface LocalizationProviderProps {
-  /** Called with the initial language too. */
-  onLanguageChange?: (language: Language) => void;
-  children: ReactNode;
-}
+import { selectLanguage } from "../lib/localization/languages";
 
 export function LocalizationProvider({
-  onLanguageChange,
   children,
-}: LocalizationProviderProps): ReactNode {
+}: {
+  children: ReactNode;
+}): ReactNode {
   const languageOverride = useStore(
     useAppCore().settingsStore.state,
     (settings) => settings.languageOverride,
@@ -33,8 +28,6 @@ export function LocalizationProvider({
     () => createI18n(language, { languageTags, uses24hourClock }),
     [language, languageTags, uses24hourClock],
   );
-
-  useEffect(() => onLanguageChange?.(language), [language, onLanguageChange]);
 
   // I18nManager follows only the system's language and needs a restart.
   return (

@@ -19,6 +19,7 @@ import { IconButton } from "../components/ui/IconButton";
 import { usePlan } from "../components/usePlan";
 import type { AppCore } from "../lib/appCore";
 import { getFreeStyle, getStyle } from "../lib/catalog/styles";
+import { checkSaveEligibility } from "../lib/save/checkSaveEligibility";
 import { FIXED_COLORS, RADIUS } from "../lib/theme";
 
 /** Returns the pending capture's first frame, or else the newest photo. */
@@ -27,11 +28,11 @@ function getHeroPhoto({
   photoStore,
   services,
 }: AppCore): HeroPhoto | null {
-  const capture = captureSaver.pendingCapture.getState()?.capture;
+  const capture = captureSaver.pendingCaptures.getState().at(0);
   if (capture)
     return {
       unstyledUri: capture.frameUris[0],
-      style: getStyle(capture.styleId),
+      style: getStyle(capture.renderSettings.styleId),
     };
   const photo = photoStore.state.getState().photos.at(0);
   if (!photo) return null;
@@ -50,9 +51,15 @@ export function PaywallScreen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const { isPro, status } = usePlan();
+  const plan = usePlan();
+  const { status } = plan;
   // These are read once, so that the content does not change while the screen closes.
-  const [pendingCapture] = useState(captureSaver.pendingCapture.getState);
+  const [pendingCapture] = useState(() =>
+    captureSaver.pendingCaptures.getState().at(0),
+  );
+  const [eligibility] = useState(() =>
+    pendingCapture ? checkSaveEligibility(pendingCapture, plan) : "allowed",
+  );
   const [heroPhoto] = useState(() => getHeroPhoto(appCore));
   const [initialStatus] = useState(status);
   const isUnverified = initialStatus === "unverified" && status !== "free";
@@ -62,7 +69,7 @@ export function PaywallScreen({
     () =>
       eventTracker.trackEvent(
         "paywall_opened",
-        pendingCapture?.capture.styleId ?? null,
+        pendingCapture?.renderSettings.styleId ?? null,
       ),
     [eventTracker, pendingCapture],
   );
@@ -71,25 +78,23 @@ export function PaywallScreen({
     () =>
       navigation.addListener(
         "beforeRemove",
-        captureSaver.discardPendingCapture,
+        captureSaver.discardPendingCaptures,
       ),
     [captureSaver, navigation],
   );
   useEffect(() => {
-    if (!isPro || !isFocused) return;
-    // A corrected clock can make the plan valid without a new entitlement.
-    captureSaver.savePendingCaptureIfPro();
-    navigation.goBack();
-  }, [captureSaver, isFocused, isPro, navigation]);
+    if (status === "pro" && isFocused) navigation.goBack();
+  }, [isFocused, navigation, status]);
 
   function handleSaveFree(): void {
-    captureSaver.savePendingCaptureInFreeStyle();
+    void captureSaver.savePendingCapturesInFreeStyle();
     navigation.goBack();
   }
 
   const freeStyle =
-    pendingCapture?.restriction === "lockedStyle" &&
-    getFreeStyle(getStyle(pendingCapture.capture.styleId).sceneId);
+    pendingCapture &&
+    eligibility === "lockedStyle" &&
+    getFreeStyle(getStyle(pendingCapture.renderSettings.styleId).sceneId);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
@@ -110,11 +115,17 @@ export function PaywallScreen({
           <PaywallHero photo={heroPhoto} />
           <View style={styles.body}>
             <PaywallHeadline
-              pendingCapture={pendingCapture}
-              isUnverified={isUnverified}
+              capture={pendingCapture}
+              reason={
+                isUnverified
+                  ? "unverified"
+                  : eligibility === "allowed"
+                    ? "upgrade"
+                    : eligibility
+              }
             />
             <BenefitList />
-            <StoreSection hasPendingCapture={pendingCapture !== null} />
+            <StoreSection hasPendingCapture={pendingCapture !== undefined} />
           </View>
           {freeStyle && (
             <Button

@@ -6,7 +6,6 @@ import { PhotoInfoCard } from "../components/gallery/PhotoInfoCard";
 import { PhotoPager } from "../components/gallery/PhotoPager";
 import { PhotoTitleBar } from "../components/gallery/PhotoTitleBar";
 import { useAllPhotos } from "../components/gallery/useAllPhotos";
-import { useFailureHandlerFactory } from "../components/notices/useFailureHandlerFactory";
 import type { ScreenProps } from "../components/routes";
 import {
   Comparison,
@@ -23,8 +22,7 @@ export function PhotoDetailScreen({
   navigation,
   route,
 }: ScreenProps<"PhotoDetail">): ReactNode {
-  const { photoStore, services } = useAppCore();
-  const createFailureHandler = useFailureHandlerFactory();
+  const { noticeStore, photoStore, services } = useAppCore();
   const [isComparing, setIsComparing] = useState(true);
   const { photos } = useAllPhotos();
   const index = photos.findIndex(({ id }) => id === route.params.photoId);
@@ -41,9 +39,9 @@ export function PhotoDetailScreen({
   function handleDelete(): void {
     if (photos.length === 1) navigation.goBack();
     else showPhotoAt(index === photos.length - 1 ? index - 1 : index + 1);
-    photoStore
-      .deletePhoto(currentPhoto)
-      .catch(createFailureHandler("deleteFailed"));
+    void photoStore.deletePhotos([currentPhoto]).then((failedPhotos) => {
+      if (failedPhotos.length > 0) noticeStore.showNotice("deleteFailed");
+    });
   }
 
   function renderComparison(photo: Photo, pageSize: Size): ReactNode {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { RejectedImportPanel } from "../components/restyle/RejectedImportPanel";
 import { RestyleEditor } from "../components/restyle/RestyleEditor";
-import { useRestyleSource } from "../components/restyle/useRestyleSource";
+import { useImportSession } from "../components/restyle/useImportSession";
 import type { ScreenProps } from "../components/routes";
 import { LoadingPanel } from "../components/ui/LoadingPanel";
 import { PhotoBackdrop } from "../components/ui/PhotoBackdrop";
@@ -16,35 +16,38 @@ export function RestyleScreen({
 }: ScreenProps<"Restyle">): ReactNode {
   const { t } = useTranslation();
   const { remainingCounts, status } = usePlan();
-  const sourceState = useRestyleSource(params);
+  const importState = useImportSession(params);
 
   function getSubtitle(): string | undefined {
     if (status === "unverified") return t("paywall.unverifiedTitle");
     if (status === "free")
       return t("restyle.importsLeft", { count: remainingCounts.import });
-    const isReducedCopy =
-      sourceState.status === "ready" && sourceState.source.isReducedCopy;
-    return isReducedCopy ? t("restyle.reducedSource") : undefined;
+    const isDownscaled =
+      "source" in importState && importState.source.isDownscaled;
+    return isDownscaled ? t("restyle.reducedSource") : undefined;
   }
 
   return (
     <Screen isAlwaysDark safeEdges={["top", "bottom"]}>
-      {sourceState.status === "ready" && (
-        <PhotoBackdrop uri={sourceState.source.preview.uri} />
+      {importState.status === "ready" && (
+        <PhotoBackdrop uri={importState.source.preview.uri} />
       )}
       <TitleBar
         title={t("restyle.title")}
         subtitle={getSubtitle()}
         exitKind="close"
       />
-      {sourceState.status === "loading" && (
+      {importState.status === "loading" && (
         <LoadingPanel label={t("restyle.loading")} />
       )}
-      {sourceState.status === "rejected" && (
-        <RejectedImportPanel reason={sourceState.reason} />
+      {importState.status === "rejected" && (
+        <RejectedImportPanel reason={importState.reason} />
       )}
-      {sourceState.status === "ready" && (
-        <RestyleEditor source={sourceState.source} />
+      {"source" in importState && (
+        <RestyleEditor
+          source={importState.source}
+          isSaving={importState.status !== "ready"}
+        />
       )}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
-import { NoticeOverlay } from "../components/notices/NoticeOverlay";
+import { NoticeLayout } from "../components/notices/NoticeLayout";
 import type { StackRoutes } from "../components/routes";
 import {
   useColors,
@@ -39,34 +39,35 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer theme={theme} direction={useLayoutDirection()}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        layout={({ state, children }) => (
-          <DoubleTapGuard routeKey={state.routes[state.index].key}>
-            {children}
-          </DoubleTapGuard>
-        )}
-      >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen
-          name="PhotoDetail"
-          component={PhotoDetailScreen}
-          options={EDGE_SWIPE_ONLY}
-        />
-        <Stack.Screen
-          name="Restyle"
-          component={RestyleScreen}
-          options={SLIDE_FROM_BOTTOM}
-        />
-        <Stack.Screen
-          name="Paywall"
-          component={PaywallScreen}
-          options={SLIDE_FROM_BOTTOM}
-        />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="Licenses" component={LicensesScreen} />
-      </Stack.Navigator>
-      <NoticeOverlay />
+      <NoticeLayout>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          layout={({ state, children }) => (
+            <DoubleTapGuard routeKey={state.routes[state.index].key}>
+              {children}
+            </DoubleTapGuard>
+          )}
+        >
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen
+            name="PhotoDetail"
+            component={PhotoDetailScreen}
+            options={EDGE_SWIPE_ONLY}
+          />
+          <Stack.Screen
+            name="Restyle"
+            component={RestyleScreen}
+            options={SLIDE_FROM_BOTTOM}
+          />
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={SLIDE_FROM_BOTTOM}
+          />
+          <Stack.Screen name="Privacy" component={PrivacyScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
+        </Stack.Navigator>
+      </NoticeLayout>
     </NavigationContainer>
   );
 }

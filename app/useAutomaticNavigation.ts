@@ -12,12 +12,16 @@ export function useAutomaticNavigation(): void {
 
   useEffect(() => {
     function openPaywallIfPending(): void {
-      if (captureSaver.pendingCapture.getState() !== null)
+      if (captureSaver.pendingCaptures.getState().length > 0)
         navigation.navigate("Paywall");
     }
     // A capture can already be pending when the error boundary remounts the screens.
     openPaywallIfPending();
-    return captureSaver.pendingCapture.subscribe(openPaywallIfPending);
+    return captureSaver.pendingCaptures.subscribe(
+      (captures, previousCaptures) => {
+        if (captures.length > previousCaptures.length) openPaywallIfPending();
+      },
+    );
   }, [captureSaver, navigation]);
 
   useEffect(() => {

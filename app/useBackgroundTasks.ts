@@ -3,13 +3,12 @@ import { useEffect } from "react";
 import { useAppCore } from "../components/AppCoreContext";
 import { useIsForeground } from "../components/useIsForeground";
 import { logger } from "../lib/logger";
-import { getPlanStatus } from "../lib/plan/planStatus";
 
 const VERIFICATION_RETRY_MS = 15_000;
 
 /** Starts the work that the viewfinder does not wait for. */
 export function useBackgroundTasks(): void {
-  const { entitlementStore, photoStore } = useAppCore();
+  const { clock, entitlementStore, photoStore, planStore } = useAppCore();
   const isForeground = useIsForeground();
 
   useEffect(() => {
@@ -29,14 +28,12 @@ export function useBackgroundTasks(): void {
           logger.info("Failed to refresh the entitlement", { error }),
         );
     }
+    clock.updateTime();
     refreshEntitlement();
     const timer = setInterval(() => {
-      const status = getPlanStatus(
-        entitlementStore.state.getState(),
-        new Date(),
-      );
-      if (status === "unverified") refreshEntitlement();
+      if (planStore.state.getState().status === "unverified")
+        refreshEntitlement();
     }, VERIFICATION_RETRY_MS);
     return () => clearInterval(timer);
-  }, [entitlementStore, isForeground]);
+  }, [clock, entitlementStore, isForeground, planStore]);
 }

@@ -7,11 +7,7 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
-import type { Photo } from "../lib/photos/photo";
-import type { FileUri } from "../lib/storage/fileStore";
-
-/** The Restyle screen takes ownership of the temporary file at `pickedUri`. */
-export type RestyleInput = { pickedUri: FileUri } | { photo: Photo };
+import type { ImportInput } from "../lib/import/importSource";
 
 export type TabRoutes = {
   Camera: undefined;
@@ -21,7 +17,7 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Restyle: RestyleInput;
+  Restyle: ImportInput;
   PhotoDetail: { photoId: string };
   Paywall: undefined;
   Privacy: undefined;

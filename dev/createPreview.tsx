@@ -1,13 +1,15 @@
 import { dir } from "i18next";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import {
   SafeAreaFrameContext,
   SafeAreaInsetsContext,
 } from "react-native-safe-area-context";
+import { useStore } from "zustand";
 
 import { App } from "../app/App";
 import { createPreviewServices } from "./createPreviewServices";
+import { observeLanguage } from "./observeLanguage";
 import { mountControlPanel } from "./previewParameters";
 
 const HOME_BUTTON_PHONE_MAXIMUM_HEIGHT = 736;
@@ -16,14 +18,19 @@ const EDGE_TO_EDGE_INSETS = { top: 54, right: 0, bottom: 34, left: 0 };
 
 /** Returns the root component: the app with stand-ins and a phone's safe area. */
 export async function createPreview(): Promise<() => ReactNode> {
-  const services = await createPreviewServices();
+  const previewServices = await createPreviewServices();
+  const observer = await observeLanguage(previewServices.keyValueStore);
+  const services = {
+    ...previewServices,
+    keyValueStore: observer.keyValueStore,
+  };
   mountControlPanel();
 
   return function Preview() {
     // Renders again when the window, and with it the body, is resized.
     useWindowDimensions();
     const { clientWidth: width, clientHeight: height } = document.body;
-    const [language, setLanguage] = useState("en");
+    const language = useStore(observer.language);
     // A browser mirrors its layout and selects CJK fonts by these attributes.
     const localeAttributes = { lang: language, dir: dir(language) };
     return (
@@ -36,7 +43,7 @@ export async function createPreview(): Promise<() => ReactNode> {
           }
         >
           <View style={{ flex: 1 }} {...localeAttributes}>
-            <App services={services} onLanguageChange={setLanguage} />
+            <App services={services} />
           </View>
         </SafeAreaInsetsContext>
       </SafeAreaFrameContext>

@@ -8,7 +8,7 @@ import type { Services } from "../lib/services";
 import { BILLING_MODES, createFakeBilling } from "./billing.fake";
 import { loadBrowserFileStore } from "./browserFileStore";
 import { createBrowserImageConverter } from "./browserImages";
-import { browserKeyValueStore } from "./browserKeyValueStore";
+import { createBrowserKeyValueStore } from "./browserKeyValueStore";
 import { createInlineExportRunner } from "./inlineExportRunner";
 import { compileLiteRtModel } from "./liteRtModel";
 import { getParameter } from "./previewParameters";
@@ -49,7 +49,8 @@ function chooseFile(): Promise<File | undefined> {
 }
 
 export async function createPreviewServices(): Promise<Services> {
-  const fileStore = await loadBrowserFileStore(getParameter("disk") === "full");
+  const isDiskFull = getParameter("disk") === "full";
+  const fileStore = await loadBrowserFileStore(isDiskFull);
   const billing = createFakeBilling();
   await seedPreviewData(billing);
   billing.mode =
@@ -77,7 +78,7 @@ export async function createPreviewServices(): Promise<Services> {
       },
       recoverPickedImage: async () => null,
     },
-    keyValueStore: browserKeyValueStore,
+    keyValueStore: createBrowserKeyValueStore(isDiskFull),
     modelRuntime: { loadModel },
     shareSheet: { sharePhoto: fileStore.downloadFile },
     snapshotSurface,

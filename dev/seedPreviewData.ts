@@ -1,11 +1,13 @@
-import { ENTITLEMENT_KEY } from "../lib/billing/entitlementStore";
+import {
+  ENTITLEMENT_KEY,
+  entitlementRecord,
+} from "../lib/billing/entitlementStore";
 import type { SceneId } from "../lib/catalog/scenes";
 import { getFreeStyle } from "../lib/catalog/styles";
-import { getPhotoKey, type Photo } from "../lib/photos/photo";
-import { formatLocalDate } from "../lib/plan/dailyLimits";
-import { USAGE_KEY } from "../lib/plan/usageStore";
+import { formatLocalDate, formatLocalDateTime } from "../lib/localTime";
+import { getPhotoKey, photoRecord, type Photo } from "../lib/photos/photo";
+import { USAGE_KEY, usageRecord } from "../lib/plan/usageStore";
 import type { DocumentPath } from "../lib/storage/fileStore";
-import { serializeRecord } from "../lib/storage/storedRecord";
 import type { FakeBilling } from "./billing.fake";
 import { setItems } from "./browserKeyValueStore";
 import { getParameter } from "./previewParameters";
@@ -34,9 +36,11 @@ function createSeededPhoto(index: number): Photo {
   const sampleName = SEEDED_SAMPLE_NAMES[index % SEEDED_SAMPLE_NAMES.length];
   const sceneId = sampleName.split("-")[0] as SceneId;
   const uri = getSampleUri(sampleName) as DocumentPath;
+  const time = new Date(NEWEST_SEEDED_TIME - index * HOUR_MS);
   return {
     id: `seeded-${index}`,
-    createdAt: new Date(NEWEST_SEEDED_TIME - index * HOUR_MS).toISOString(),
+    createdAt: time.toISOString(),
+    capturedAt: formatLocalDateTime(time),
     source: "camera",
     sceneId,
     styleId: getFreeStyle(sceneId).id,
@@ -48,37 +52,44 @@ function createSeededPhoto(index: number): Photo {
     width: 1200,
     height: 1600,
     watermarked: false,
+    aspectRatio: null,
+    sharpness: null,
+    isInLibrary: false,
   };
 }
 
 /** Stores the plan, usage and photos that the URL parameters ask for. */
 export async function seedPreviewData(billing: FakeBilling): Promise<void> {
-  const records = new Map<string, unknown>();
+  const records = new Map<string, string>();
   const plan = getParameter("plan") ?? "free";
   if (plan !== "free") billing.ownedProductId = "yearly";
   if (plan === "unverified")
     billing.lastVerifiedAt = new Date(Date.now() - LAPSED_CACHE_AGE_MS);
-  records.set(ENTITLEMENT_KEY, await billing.getEntitlement());
+  records.set(
+    ENTITLEMENT_KEY,
+    entitlementRecord.serializeValue(await billing.getEntitlement()),
+  );
 
   const [captures, imports] = [
     getParameter("captureCount"),
     getParameter("importCount"),
   ];
   if (captures !== null || imports !== null) {
-    records.set(USAGE_KEY, [
-      {
-        date: formatLocalDate(new Date()),
-        captures: Number(captures),
-        imports: Number(imports),
-      },
-    ]);
+    records.set(
+      USAGE_KEY,
+      usageRecord.serializeValue([
+        {
+          date: formatLocalDate(new Date()),
+          captures: Number(captures),
+          imports: Number(imports),
+        },
+      ]),
+    );
   }
 
   for (let index = 0; index < Number(getParameter("photoCount")); index++) {
     const photo = createSeededPhoto(index);
-    records.set(getPhotoKey(photo), photo);
+    records.set(getPhotoKey(photo), photoRecord.serializeValue(photo));
   }
-  await setItems(
-    [...records].map(([key, value]) => [key, serializeRecord(value)]),
-  );
+  await setItems([...records]);
 }

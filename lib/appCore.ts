@@ -11,23 +11,33 @@ import {
   type SceneSelector,
 } from "./camera/sceneSelector";
 import { DEFAULT_SCENE_ID } from "./catalog/scenes";
+import { startClock, type Clock } from "./clock";
 import {
   createSceneClassifier,
   type SceneClassifier,
 } from "./detection/sceneClassifier";
+import {
+  createImportSession,
+  type ImportSession,
+} from "./import/importSession";
 import { logger } from "./logger";
 import { createNoticeStore, type NoticeStore } from "./notices";
 import { createLibrarySaver, type LibrarySaver } from "./photos/librarySaver";
 import type { Photo } from "./photos/photo";
 import { createPhotoStore, type PhotoStore } from "./photos/photoStore";
-import { loadUsageStore, type UsageStore } from "./plan/usageStore";
+import { createPlanStore, type PlanStore } from "./plan/planStore";
+import { loadUsageStore } from "./plan/usageStore";
 import {
   createPreviewRenderer,
   type PreviewRenderer,
 } from "./rendering/previewRenderer";
 import { createStyleLoader, type StyleLoader } from "./rendering/styleLoader";
 import { createCaptureSaver, type CaptureSaver } from "./save/captureSaver";
-import { createExportQueue, type ExportQueue } from "./save/exportQueue";
+import { startExportQueue, type ExportQueue } from "./save/exportQueue";
+import {
+  createPhotoSceneDetector,
+  type DetectPhotoScene,
+} from "./save/photoSceneDetector";
 import type { Services } from "./services";
 import {
   loadSettingsStore,
@@ -38,18 +48,21 @@ import {
 export interface AppCore {
   services: Services;
   captureSaver: CaptureSaver;
+  clock: Clock;
+  detectPhotoScene: DetectPhotoScene;
   entitlementStore: EntitlementStore;
   eventTracker: EventTracker;
   exportQueue: ExportQueue;
+  importSession: ImportSession;
   librarySaver: LibrarySaver;
   noticeStore: NoticeStore;
   photoStore: PhotoStore;
+  planStore: PlanStore;
   previewRenderer: PreviewRenderer;
   sceneClassifier: SceneClassifier;
   sceneSelector: SceneSelector;
   settingsStore: SettingsStore;
   styleLoader: StyleLoader;
-  usageStore: UsageStore;
 }
 
 /** Waits for three small records only: not for the model, the store or the gallery. */
@@ -68,10 +81,27 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     loadUsageStore(keyValueStore),
     loadEntitlementStore(keyValueStore, services.billing),
   ]);
+  const clock = startClock();
+  const planStore = createPlanStore({
+    clock,
+    entitlementStore,
+    settingsStore,
+    usageStore,
+  });
   const eventTracker = createEventTracker(services.analytics, settingsStore);
-  const librarySaver = createLibrarySaver(services, settingsStore, noticeStore);
   const photoStore = createPhotoStore(services);
+  const librarySaver = createLibrarySaver({
+    ...services,
+    noticeStore,
+    photoStore,
+    settingsStore,
+  });
+  const previewRenderer = createPreviewRenderer(services, styleLoader);
   const sceneClassifier = createSceneClassifier(services.modelRuntime);
+  const detectPhotoScene = createPhotoSceneDetector(
+    previewRenderer,
+    sceneClassifier,
+  );
 
   function handlePhotoSaved(photo: Photo): void {
     noticeStore.showNotice("saved");
@@ -79,37 +109,50 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
       photo.source === "camera" ? "capture_saved" : "import_saved",
       photo.styleId,
     );
-    void librarySaver.autoSaveToLibrary(photo.styledPath);
   }
 
-  const exportQueue = createExportQueue({
-    services,
+  const exportQueue = startExportQueue({
+    ...services,
+    detectPhotoScene,
+    librarySaver,
     photoStore,
+    planStore,
     styleLoader,
     usageStore,
     onPhotoSaved: handlePhotoSaved,
   });
+  const captureSaver = createCaptureSaver({
+    exportQueue,
+    fileStore,
+    planStore,
+  });
+  const importSession = createImportSession({
+    ...services,
+    captureSaver,
+    exportQueue,
+    noticeStore,
+    photoStore,
+    previewRenderer,
+    sceneClassifier,
+  });
 
   return {
     services,
-    captureSaver: createCaptureSaver({
-      entitlementStore,
-      exportQueue,
-      fileStore,
-      settingsStore,
-      usageStore,
-    }),
+    captureSaver,
+    clock,
+    detectPhotoScene,
     entitlementStore,
     eventTracker,
     exportQueue,
+    importSession,
     librarySaver,
     noticeStore,
     photoStore,
-    previewRenderer: createPreviewRenderer(services, styleLoader),
+    planStore,
+    previewRenderer,
     sceneClassifier,
     sceneSelector: createSceneSelector(sceneClassifier),
     settingsStore,
     styleLoader,
-    usageStore,
   };
 }

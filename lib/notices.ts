@@ -2,32 +2,50 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type english from "../assets/locales/en.json";
 
-export type NoticeKind = keyof typeof english.notices;
+/** A key of `notices`, without its plural suffix. */
+export type NoticeKind = WithoutPluralSuffix<keyof typeof english.notices>;
+
+type WithoutPluralSuffix<Key> = Key extends `${infer Base}_${string}`
+  ? Base
+  : Key;
+
+export interface Notice {
+  kind: NoticeKind;
+  /** The values of the text's placeholders. */
+  values?: Record<string, number>;
+}
 
 export interface NoticeStore {
-  /** A new object for every notice, so that a repeated kind is shown again. */
-  state: StoreApi<{ kind: NoticeKind } | null>;
-  showNotice(kind: NoticeKind): void;
-  dismissNotice(): void;
+  /** The visible notices: at most one failure, followed by at most one success. */
+  state: StoreApi<Notice[]>;
+  showNotice(kind: NoticeKind, values?: Notice["values"]): void;
+  dismissNotice(notice: Notice): void;
 }
 
 const SUCCESS_KINDS: NoticeKind[] = ["saved", "addedToLibrary", "proActivated"];
 
-export function isSuccessNotice(kind: NoticeKind): boolean {
+export function isSuccessNotice({ kind }: Notice): boolean {
   return SUCCESS_KINDS.includes(kind);
 }
 
 export function createNoticeStore(): NoticeStore {
-  const state = createStore<{ kind: NoticeKind } | null>(() => null);
+  const state = createStore<Notice[]>(() => []);
 
-  function showNotice(kind: NoticeKind): void {
-    // The later frames of a burst must not hide an Auto-save failure before it is read.
-    const currentKind = state.getState()?.kind;
-    const isAutoSaveFailure =
-      currentKind === "autoSaveDenied" || currentKind === "addToLibraryFailed";
-    if (kind === "saved" && isAutoSaveFailure) return;
-    state.setState({ kind }, true);
+  function showNotice(kind: NoticeKind, values?: Notice["values"]): void {
+    // "saved" comes from the queue, so a visible failure concerns another photo.
+    const retainedNotices =
+      kind === "saved"
+        ? state.getState().filter((notice) => !isSuccessNotice(notice))
+        : [];
+    state.setState([...retainedNotices, { kind, values }], true);
   }
 
-  return { state, showNotice, dismissNotice: () => state.setState(null, true) };
+  function dismissNotice(notice: Notice): void {
+    state.setState(
+      (notices) => notices.filter((other) => other !== notice),
+      true,
+    );
+  }
+
+  return { state, showNotice, dismissNotice };
 }

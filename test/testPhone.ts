@@ -1,4 +1,3 @@
-import { logger } from "../lib/logger";
 import { FakePhone } from "./fakes/phone.fake";
 
 /** A new phone for each test of the importing file, at noon on a fake clock. */
@@ -6,8 +5,6 @@ export let phone: FakePhone;
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 2, 10, 12) });
-  jest.spyOn(logger, "info").mockImplementation();
-  jest.spyOn(logger, "error").mockImplementation().mockClear();
   phone = new FakePhone();
 });
 

@@ -16,6 +16,7 @@ import {
   setAppState,
   waitForDoubleTapTimeout,
 } from "../../test/appDriver";
+import { expectLoggedError } from "../../test/loggedErrors";
 import { phone } from "../../test/testPhone";
 
 async function waitForDetection() {
@@ -38,6 +39,7 @@ describe("the session", () => {
   });
 
   it("can be retried after a disconnection in the background", async () => {
+    expectLoggedError("The camera session failed");
     await launchApp();
     await advanceTime(phone.camera.frameIntervalMs);
     await setAppState("background");
@@ -50,6 +52,7 @@ describe("the session", () => {
   });
 
   it("tries the plain preview if it fails before its first frame", async () => {
+    expectLoggedError("The camera failed before its first frame");
     await launchApp();
     await runAction(() =>
       phone.camera.options.onError(new Error("Unsupported stream combination")),
@@ -132,6 +135,7 @@ it.each([
     async () => ({ runInference: async () => new Float32Array(8).fill(NaN) }),
   ],
 ])("shoots in General if the model %s", async (_description, loadModel) => {
+  expectLoggedError("Failed to classify a camera frame");
   phone.modelRuntime = { loadModel };
   await launchApp();
   await waitForDetection();

@@ -128,11 +128,19 @@ describe("a rejected import", () => {
     expect(phone.systemLinks.openAppSettings).toHaveBeenCalled();
   });
 
-  it("counts nothing if the picker is cancelled", async () => {
+  it("stays on the Camera if the picker is cancelled", async () => {
     await launchApp();
     await pressControl("Import a photo");
-    expect(phone.imagePicker.pickImage).toHaveBeenCalledTimes(1);
-    expect(phone.getStoredUsage().imports).toBe(0);
+    expect(screen.queryByText("Restyle")).not.toBeOnTheScreen();
+    expect(getButton("Import a photo")).toBeEnabled();
+  });
+
+  it("names a full disk as the cause if the picker cannot copy the file", async () => {
+    phone.disk.isFullFor = () => true;
+    phone.imagePicker.pickImage.mockRejectedValue(new Error("ENOSPC"));
+    await launchApp();
+    await pressControl("Import a photo");
+    expect(screen.getByText("Not enough space to save")).toBeOnTheScreen();
   });
 });
 
@@ -162,7 +170,7 @@ describe("restyling a saved photo", () => {
 
   it("tells a paid user when no original was kept", async () => {
     phone.seedProPlan();
-    phone.seedPhotos(1, { originalPath: null });
+    phone.seedPhotos(1, { originalPath: null, height: 2048 });
     await launchApp();
     await pressControl("Latest photo");
     await pressControl("Restyle");

@@ -11,6 +11,7 @@ import {
   setAppState,
   startBurst,
 } from "../../test/appDriver";
+import { expectLoggedError } from "../../test/loggedErrors";
 import { phone } from "../../test/testPhone";
 
 describe("a single shot", () => {
@@ -74,6 +75,7 @@ describe("a single shot", () => {
   });
 
   it("works again 10 s after a capture that never settles", async () => {
+    expectLoggedError("Failed to capture a photo");
     phone.camera.capturePhoto.mockReturnValueOnce(new Promise(() => {}));
     phone.camera.frame = null;
     await launchApp();
@@ -84,6 +86,7 @@ describe("a single shot", () => {
   });
 
   it("is not counted if the capture fails", async () => {
+    expectLoggedError("Failed to capture a photo");
     phone.camera.capturePhoto.mockRejectedValueOnce(
       new Error("Capture failed"),
     );
@@ -172,9 +175,10 @@ describe("a burst", () => {
     [
       "a camera error",
       () =>
-        runAction(() =>
-          phone.camera.options.onError(new Error("Camera closed")),
-        ),
+        runAction(() => {
+          expectLoggedError("The camera session failed");
+          phone.camera.options.onError(new Error("Camera closed"));
+        }),
     ],
   ])(
     "is ended by %s, with its frames saved and counted once",

@@ -54,13 +54,13 @@ function ZoomButton({
 /** The remaining-captures counter and the zoom button. */
 export function CameraStatusRow({ camera }: { camera: LiveCamera }): ReactNode {
   const { t } = useTranslation();
-  const { isPro, remainingCounts } = usePlan();
+  const { remainingCounts, usageDate } = usePlan();
   const count = remainingCounts.camera;
   return (
     // The watermark is always on the right, so the counter stays on the left.
     <View style={[styles.row, { direction: "ltr" }]}>
       <View style={styles.side}>
-        {!isPro && (
+        {usageDate !== null && (
           <Pill
             label={t("camera.capturesLeft", { count })}
             color={count === 0 ? "warning" : "white"}

@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import { getActiveStyle } from "../../lib/camera/sceneSelector";
 import { THUMBNAIL_COUNT } from "../../lib/camera/viewfinderState";
 import type { Style } from "../../lib/catalog/styles";
+import { isStyleLocked } from "../../lib/plan/planRules";
 import { FIXED_COLORS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { StylePicker } from "../styledPhoto/StylePicker";
@@ -30,7 +31,7 @@ export function CameraView({
   onError: (error: Error) => void;
 }): ReactNode {
   const { sceneSelector } = useAppCore();
-  const { isPro } = usePlan();
+  const { status } = usePlan();
   const { frameSize, controlsHeight, tabBarHeight, overlapsFrame } =
     useCameraLayout();
   const { cellSize } = useStylePickerLayout();
@@ -119,7 +120,7 @@ export function CameraView({
             <ShutterButton
               shutter={shutter}
               isDisabled={!camera.canCapture}
-              isStyleLocked={!isPro && !style.isFree}
+              isStyleLocked={isStyleLocked(style, status)}
               onPressedChange={setIsShutterPressed}
             />
             <ImportButton />

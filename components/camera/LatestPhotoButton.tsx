@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
+import { isJobActive } from "../../lib/save/exportJob";
 import { FIXED_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { useStackNavigation } from "../routes";
@@ -16,7 +17,7 @@ export function LatestPhotoButton(): ReactNode {
   const { t } = useTranslation();
   const { exportQueue, photoStore, services } = useAppCore();
   const navigation = useStackNavigation();
-  const isSaving = useStore(exportQueue.activeJobCount) > 0;
+  const isSaving = useStore(exportQueue.jobs, (jobs) => jobs.some(isJobActive));
   const photo = useStore(photoStore.state, ({ photos }) => photos.at(0));
 
   function handlePress(): void {

@@ -6,14 +6,12 @@ import type { FlashMode } from "../../lib/camera/camera";
 import { captureBurst } from "../../lib/camera/captureBurst";
 import { captureWithTimeout } from "../../lib/camera/captureWithTimeout";
 import { getActiveStyle } from "../../lib/camera/sceneSelector";
-import { DEFAULT_SCENE_ID, type SceneId } from "../../lib/catalog/scenes";
+import { createId } from "../../lib/createId";
 import { logger } from "../../lib/logger";
-import { isDiskSpaceLow } from "../../lib/save/classifySaveFailure";
 import type { FileUri } from "../../lib/storage/fileStore";
+import { isDiskSpaceLow } from "../../lib/storage/isDiskSpaceLow";
 import { useAppCore } from "../AppCoreContext";
 import type { LiveCamera } from "./useLiveCamera";
-
-const DETECTION_LONG_EDGE = 640;
 
 export interface Shutter {
   /** Null unless a burst is in progress. */
@@ -33,8 +31,7 @@ export function useShutter(
   const {
     captureSaver,
     noticeStore,
-    previewRenderer,
-    sceneClassifier,
+    detectPhotoScene,
     sceneSelector,
     services,
   } = useAppCore();
@@ -58,23 +55,7 @@ export function useShutter(
     );
   }
 
-  async function detectScene(photoUri: FileUri): Promise<SceneId> {
-    try {
-      const preview = await previewRenderer.renderUnstyledPreview(
-        photoUri,
-        DETECTION_LONG_EDGE,
-      );
-      return await sceneClassifier.classifyEncodedImage(preview.bytes);
-    } catch (error) {
-      logger.error("Failed to detect the scene of a captured photo", { error });
-      return DEFAULT_SCENE_ID;
-    }
-  }
-
-  function enqueueCapture(
-    isBurst: boolean,
-    captureFrames: () => Promise<FileUri[]>,
-  ): void {
+  function enqueueCapture(captureFrames: () => Promise<FileUri[]>): void {
     const pressedAt = new Date();
     const selection = sceneSelector.state.getState();
     // The plain preview delivers no frames, so the photo itself is classified,
@@ -87,20 +68,24 @@ export function useShutter(
       try {
         const frameUris = await captureFrames();
         const detectedSceneId = needsDetection
-          ? await detectScene(frameUris[0])
+          ? await detectPhotoScene(frameUris[0])
           : selection.detectedSceneId;
         const styleId = getActiveStyle({ ...selection, detectedSceneId }).id;
-        void captureSaver.saveCapture({
-          source: "camera",
-          styleId,
+        await captureSaver.saveCapture(
+          {
+            id: createId(),
+            source: "camera",
+            renderSettings: { styleId, aspectRatio: null },
+            pressedAt,
+          },
           frameUris,
-          isBurst,
-          pressedAt,
-        });
+        );
       } catch (error) {
         logger.error("Failed to capture a photo", { error });
         noticeStore.showNotice(
-          isDiskSpaceLow(services.fileStore) ? "diskFull" : "captureFailed",
+          isDiskSpaceLow(services.fileStore)
+            ? "captureDiskFull"
+            : "captureFailed",
         );
       } finally {
         setBurstFrameCount(null);
@@ -112,13 +97,13 @@ export function useShutter(
   function takePhoto(): void {
     void impactAsync(ImpactFeedbackStyle.Medium);
     setShotCount((count) => count + 1);
-    enqueueCapture(false, async () => [await captureFrame(flashMode)]);
+    enqueueCapture(async () => [await captureFrame(flashMode)]);
   }
 
   function startBurst(): void {
     burstControllerRef.current = new AbortController();
     const { signal } = burstControllerRef.current;
-    enqueueCapture(true, () =>
+    enqueueCapture(() =>
       captureBurst({
         capturePhoto: () => captureFrame("off"),
         signal,

@@ -16,7 +16,7 @@ export function useViewfinderSettings(
   isThrottled: boolean,
 ): ViewfinderSettings | null {
   const { styleLoader } = useAppCore();
-  const { isPro } = usePlan();
+  const { hasWatermark } = usePlan().exportPolicy;
   const createFailureHandler = useFailureHandlerFactory();
   const [loadedStyles, setLoadedStyles] = useState<LoadedStyles | null>(null);
 
@@ -38,10 +38,10 @@ export function useViewfinderSettings(
     () =>
       loadedStyles && {
         ...loadedStyles,
-        hasWatermark: !isPro,
+        hasWatermark,
         deviceOrientation,
         isThrottled,
       },
-    [deviceOrientation, isPro, isThrottled, loadedStyles],
+    [deviceOrientation, hasWatermark, isThrottled, loadedStyles],
   );
 }

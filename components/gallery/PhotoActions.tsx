@@ -90,7 +90,7 @@ export function PhotoActions({
   }
 
   function handleSave(): void {
-    if (originalPath === null) void librarySaver.saveToLibrary(styledPath);
+    if (originalPath === null) void librarySaver.saveToLibrary(photo, "styled");
     else setOpenSheet("save");
   }
 
@@ -130,14 +130,14 @@ export function PhotoActions({
           <Button
             label={t("detail.saveStyled")}
             onPress={() =>
-              confirmSheet(() => librarySaver.saveToLibrary(styledPath))
+              confirmSheet(() => librarySaver.saveToLibrary(photo, "styled"))
             }
           />
           <Button
             label={t("detail.saveOriginal")}
             variant="text"
             onPress={() =>
-              confirmSheet(() => librarySaver.saveToLibrary(originalPath))
+              confirmSheet(() => librarySaver.saveToLibrary(photo, "original"))
             }
           />
         </Sheet>

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { formatLocalDate } from "../../lib/localTime";
 import type { Photo } from "../../lib/photos/photo";
-import { formatLocalDate } from "../../lib/plan/dailyLimits";
 import { TitleBar } from "../ui/TitleBar";
 
 function getRelativeDay(date: Date, now: Date): "today" | "yesterday" | "date" {

@@ -1,9 +1,12 @@
 import { useEffect, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
 
-import { isSuccessNotice, type NoticeKind } from "../../lib/notices";
+import {
+  isSuccessNotice,
+  type Notice,
+  type NoticeKind,
+} from "../../lib/notices";
 import { FIXED_COLORS, RADIUS, SHADOW } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { AppText } from "../ui/AppText";
@@ -22,26 +25,23 @@ const PERMISSION_KINDS: NoticeKind[] = [
   "autoSaveDenied",
 ];
 
-export function NoticeToast(): ReactNode {
+export function NoticeToast({ notice }: { notice: Notice }): ReactNode {
   const { t } = useTranslation();
   const { noticeStore } = useAppCore();
-  const notice = useStore(noticeStore.state);
-  const message = notice && t(`notices.${notice.kind}`);
+  const message = t(`notices.${notice.kind}`, notice.values);
   useAnnouncement(message);
 
   useEffect(() => {
-    if (notice === null) return undefined;
     const timer = setTimeout(
-      noticeStore.dismissNotice,
-      isSuccessNotice(notice.kind) ? SUCCESS_DURATION_MS : FAILURE_DURATION_MS,
+      () => noticeStore.dismissNotice(notice),
+      isSuccessNotice(notice) ? SUCCESS_DURATION_MS : FAILURE_DURATION_MS,
     );
     return () => clearTimeout(timer);
   }, [notice, noticeStore]);
 
-  if (notice === null) return null;
-  if (isSuccessNotice(notice.kind)) {
+  if (isSuccessNotice(notice)) {
     return (
-      <PopIn key={notice.kind} style={styles.success}>
+      <PopIn style={styles.success}>
         <Icon name="checkmark-circle" color="successOnWhite" />
         <AppText variant="control" color="textOnWhite">
           {message}
@@ -50,7 +50,7 @@ export function NoticeToast(): ReactNode {
     );
   }
   return (
-    <PopIn key={notice.kind}>
+    <PopIn>
       <Card isFloating style={styles.failure}>
         <View style={styles.failureRow}>
           <Icon name="alert-circle" size={24} color="warning" />
@@ -62,7 +62,7 @@ export function NoticeToast(): ReactNode {
             label={t("common.close")}
             color="secondaryText"
             fill="transparent"
-            onPress={noticeStore.dismissNotice}
+            onPress={() => noticeStore.dismissNotice(notice)}
           />
         </View>
         {PERMISSION_KINDS.includes(notice.kind) && (

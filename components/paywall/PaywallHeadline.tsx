@@ -5,24 +5,21 @@ import { StyleSheet, View } from "react-native";
 import { getStyle } from "../../lib/catalog/styles";
 import { DAILY_LIMITS } from "../../lib/plan/dailyLimits";
 import type { PendingCapture } from "../../lib/save/captureSaver";
+import type { SaveRestriction } from "../../lib/save/checkSaveEligibility";
 import { AppText } from "../ui/AppText";
 
 interface PaywallHeadlineProps {
-  pendingCapture: PendingCapture | null;
-  isUnverified: boolean;
+  capture: PendingCapture | undefined;
+  reason: SaveRestriction | "upgrade" | "unverified";
 }
 
 export function PaywallHeadline({
-  pendingCapture,
-  isUnverified,
+  capture,
+  reason,
 }: PaywallHeadlineProps): ReactNode {
   const { t } = useTranslation();
-  const reason = isUnverified
-    ? "unverified"
-    : (pendingCapture?.restriction ?? "upgrade");
-  const capture = pendingCapture?.capture;
   const values = capture && {
-    style: t(getStyle(capture.styleId).labelKey),
+    style: t(getStyle(capture.renderSettings.styleId).labelKey),
     limit: DAILY_LIMITS[capture.source],
   };
   return (

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { RejectionReason } from "../../lib/import/importSession";
 import {
   MAXIMUM_IMPORT_MEGABYTES,
   MAXIMUM_IMPORT_MEGAPIXELS,
@@ -9,7 +10,6 @@ import { Button } from "../ui/Button";
 import { IconTile } from "../ui/IconTile";
 import { MessagePanel } from "../ui/MessagePanel";
 import { usePhotoImport } from "./usePhotoImport";
-import type { RejectionReason } from "./useRestyleSource";
 
 export function RejectedImportPanel({
   reason,

@@ -5,6 +5,8 @@ import { StyleSheet, View } from "react-native";
 
 import { SCENES } from "../../lib/catalog/scenes";
 import { getFreeStyle } from "../../lib/catalog/styles";
+import type { ImportSource } from "../../lib/import/importSource";
+import { useAppCore } from "../AppCoreContext";
 import { Comparison, getComparisonSize } from "../styledPhoto/Comparison";
 import { ComparisonImage } from "../styledPhoto/ComparisonImage";
 import { ComparisonToggle } from "../styledPhoto/ComparisonToggle";
@@ -15,20 +17,24 @@ import { ChipRow } from "../ui/ChipRow";
 import { SCENE_ICONS } from "../ui/Icon";
 import { MeasuredView } from "../ui/MeasuredView";
 import { usePlan } from "../usePlan";
-import { useRestyleSave } from "./useRestyleSave";
-import type { RestyleSource } from "./useRestyleSource";
 
 export function RestyleEditor({
   source,
+  isSaving,
 }: {
-  source: RestyleSource;
+  isSaving: boolean;
+  source: ImportSource;
 }): ReactNode {
   const { t } = useTranslation();
-  const { isPro } = usePlan();
+  const { hasWatermark } = usePlan().exportPolicy;
   const [style, setStyle] = useState(getFreeStyle(source.suggestedSceneId));
   const [isComparing, setIsComparing] = useState(true);
-  const previewUris = useStylePreviews(source.preview, style.sceneId, !isPro);
-  const { isSaving, savePhoto } = useRestyleSave(source);
+  const previewUris = useStylePreviews(
+    source.preview,
+    style.sceneId,
+    hasWatermark,
+  );
+  const { importSession } = useAppCore();
 
   return (
     <View style={styles.editor}>
@@ -76,7 +82,7 @@ export function RestyleEditor({
         <Button
           label={t("common.save")}
           isBusy={isSaving}
-          onPress={() => savePhoto(style.id)}
+          onPress={() => importSession.saveImport(style.id)}
         />
       </View>
     </View>

@@ -1,6 +1,8 @@
 import { useState } from "react";
 
 import { LibraryAccessError } from "../../lib/import/imagePicker";
+import { isDiskSpaceLow } from "../../lib/storage/isDiskSpaceLow";
+import { waitForState } from "../../lib/waitForState";
 import { useAppCore } from "../AppCoreContext";
 import { useFailureHandlerFactory } from "../notices/useFailureHandlerFactory";
 import { useStackNavigation } from "../routes";
@@ -21,12 +23,17 @@ export function usePhotoImport(): PhotoImport {
     setIsPicking(true);
     try {
       const pickedUri = await services.imagePicker.pickImage();
-      // The user can reach the Paywall with the shutter during a slow download.
-      await captureSaver.waitForPendingCapture();
+      // The shutter can open the Paywall while the system downloads the file.
+      await waitForState(
+        captureSaver.pendingCaptures,
+        (captures) => captures.length === 0,
+      );
       if (pickedUri !== null) navigation.navigate("Restyle", { pickedUri });
     } catch (error) {
       if (error instanceof LibraryAccessError)
         noticeStore.showNotice("libraryAccessDenied");
+      else if (isDiskSpaceLow(services.fileStore))
+        noticeStore.showNotice("diskFull");
       else createFailureHandler("pickFailed")(error);
     } finally {
       setIsPicking(false);

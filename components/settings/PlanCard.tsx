@@ -50,7 +50,8 @@ export function PlanCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const entitlement = useStore(useAppCore().entitlementStore.state);
-  const { isPro, remainingCounts, status } = usePlan();
+  const { remainingCounts, status } = usePlan();
+  const isPro = status === "pro";
 
   function getSubtitle(): string | undefined {
     if (status === "free") return t("plan.freeStyles");

@@ -1,6 +1,7 @@
 import type { StoreApi } from "zustand/vanilla";
 
 import { logger } from "../logger";
+import { defineRecord } from "../storage/defineRecord";
 import type { KeyValueStore } from "../storage/keyValueStore";
 import { loadPersistedState } from "../storage/persistedState";
 import {
@@ -12,6 +13,11 @@ import {
 } from "./billing";
 
 export const ENTITLEMENT_KEY = "scenetone/entitlement";
+
+export const entitlementRecord = defineRecord({
+  schema: entitlementSchema.nullable(),
+  version: 1,
+});
 
 type PurchaseStatus = PurchaseResult["status"] | "alreadyOwned";
 
@@ -38,7 +44,7 @@ export async function loadEntitlementStore(
   const { state, setValue } = await loadPersistedState(
     keyValueStore,
     ENTITLEMENT_KEY,
-    entitlementSchema.nullable(),
+    entitlementRecord,
     null,
   );
   let activePurchase: Promise<PurchaseStatus> | null = null;

@@ -3,53 +3,85 @@ import pLimit from "p-limit";
 import { logger } from "../logger";
 import type { NoticeStore } from "../notices";
 import type { SettingsStore } from "../settings/settingsStore";
-import type { DocumentPath, FileStore } from "../storage/fileStore";
+import { discardFiles } from "../storage/discardFiles";
+import type { FileStore } from "../storage/fileStore";
 import type { DeviceLibrary } from "./deviceLibrary";
+import { createNamedCopy, type PhotoVariant } from "./namedCopy";
+import type { Photo } from "./photo";
+import type { PhotoStore } from "./photoStore";
 
 /** Copies photos to the device library. Outcomes are reported as notices. */
 export interface LibrarySaver {
-  saveToLibrary(path: DocumentPath): Promise<void>;
-  /** Does nothing if Auto-save is off. A refusal turns Auto-save off. */
-  autoSaveToLibrary(path: DocumentPath): Promise<void>;
+  saveToLibrary(photo: Photo, variant: PhotoVariant): Promise<void>;
+  /** Does nothing if Auto-save is off or a copy exists. A refusal turns Auto-save off. */
+  autoSaveToLibrary(photo: Photo): Promise<void>;
   /** Turns Auto-save on only if the user grants library access. */
   setAutoSave(isOn: boolean): Promise<void>;
 }
 
-export function createLibrarySaver(
-  {
-    deviceLibrary,
-    fileStore,
-  }: { deviceLibrary: DeviceLibrary; fileStore: FileStore },
-  settingsStore: SettingsStore,
-  noticeStore: NoticeStore,
-): LibrarySaver {
-  // The frames of a burst wait for the first one's permission prompt.
+interface LibrarySaverDependencies {
+  deviceLibrary: DeviceLibrary;
+  fileStore: FileStore;
+  noticeStore: NoticeStore;
+  photoStore: PhotoStore;
+  settingsStore: SettingsStore;
+}
+
+type LibraryOutcome =
+  "addedToLibrary" | "libraryAccessDenied" | "addToLibraryFailed";
+
+export function createLibrarySaver({
+  deviceLibrary,
+  fileStore,
+  noticeStore,
+  photoStore,
+  settingsStore,
+}: LibrarySaverDependencies): LibrarySaver {
+  // Later photos wait for the first one's permission prompt.
   const runExclusively = pLimit(1);
 
   async function addToLibrary(
-    path: DocumentPath,
-  ): Promise<"addedToLibrary" | "libraryAccessDenied" | "addToLibraryFailed"> {
+    photo: Photo,
+    variant: PhotoVariant,
+  ): Promise<LibraryOutcome> {
     try {
       if (!(await deviceLibrary.requestAddPermission()))
         return "libraryAccessDenied";
-      await deviceLibrary.addPhoto(fileStore.resolveUri(path));
-      return "addedToLibrary";
+      const copyUri = await createNamedCopy(fileStore, photo, variant);
+      await deviceLibrary
+        .addPhoto(copyUri)
+        .finally(() => discardFiles(fileStore, [copyUri]));
     } catch (error) {
       logger.error("Failed to add a photo to the device library", {
-        path,
+        photoId: photo.id,
         error,
       });
       return "addToLibraryFailed";
     }
+    if (variant === "styled") {
+      await photoStore
+        .updatePhoto(photo, { isInLibrary: true })
+        .catch((error: unknown) =>
+          logger.info("Failed to store isInLibrary", {
+            photoId: photo.id,
+            error,
+          }),
+        );
+    }
+    return "addedToLibrary";
   }
 
-  async function saveToLibrary(path: DocumentPath): Promise<void> {
-    noticeStore.showNotice(await addToLibrary(path));
+  async function saveToLibrary(
+    photo: Photo,
+    variant: PhotoVariant,
+  ): Promise<void> {
+    noticeStore.showNotice(await addToLibrary(photo, variant));
   }
 
-  async function autoSaveToLibrary(path: DocumentPath): Promise<void> {
-    if (!settingsStore.state.getState().autoSaveToLibrary) return;
-    const outcome = await addToLibrary(path);
+  async function autoSaveToLibrary(photo: Photo): Promise<void> {
+    if (photo.isInLibrary || !settingsStore.state.getState().autoSaveToLibrary)
+      return;
+    const outcome = await addToLibrary(photo, "styled");
     if (outcome === "libraryAccessDenied") {
       await settingsStore.updateSettings({ autoSaveToLibrary: false });
       noticeStore.showNotice("autoSaveDenied");
@@ -68,7 +100,8 @@ export function createLibrarySaver(
 
   return {
     setAutoSave,
-    saveToLibrary: (path) => runExclusively(saveToLibrary, path),
-    autoSaveToLibrary: (path) => runExclusively(autoSaveToLibrary, path),
+    saveToLibrary: (photo, variant) =>
+      runExclusively(saveToLibrary, photo, variant),
+    autoSaveToLibrary: (photo) => runExclusively(autoSaveToLibrary, photo),
   };
 }

@@ -3,14 +3,22 @@ import { z } from "zod";
 import { PHOTO_SOURCES } from "../catalog/photoSources";
 import { SCENE_IDS } from "../catalog/scenes";
 import { STYLE_IDS } from "../catalog/styles";
+import { ASPECT_RATIOS } from "../imaging/aspectRatio";
+import { formatLocalDateTime } from "../localTime";
+import { defineRecord } from "../storage/defineRecord";
 import { documentPathSchema, type DocumentPath } from "../storage/fileStore";
 
 export const photoSchema = z.object({
   id: z.string(),
+  /** The time of the press, in UTC. It orders the gallery. */
   createdAt: z.iso.datetime(),
+  /** When the picture was taken, with that place's offset. An import's can be earlier. */
+  capturedAt: z.iso.datetime({ offset: true }),
   source: z.enum(PHOTO_SOURCES),
   sceneId: z.enum(SCENE_IDS),
   styleId: z.enum(STYLE_IDS),
+  /** The crop of the styled file. Null if it shows the whole source. */
+  aspectRatio: z.enum(ASPECT_RATIOS).nullable(),
   burstId: z.string().nullable(),
   styledPath: documentPathSchema,
   originalPath: documentPathSchema.nullable(),
@@ -19,6 +27,24 @@ export const photoSchema = z.object({
   width: z.int().positive(),
   height: z.int().positive(),
   watermarked: z.boolean(),
+  /** Comparable only between the frames of one burst. Null if not measured. */
+  sharpness: z.number().nullable(),
+  /** Whether the app has added the styled file to the device library. */
+  isInLibrary: z.boolean(),
+});
+
+export const photoRecord = defineRecord({
+  schema: photoSchema,
+  version: 2,
+  migrations: {
+    1: (photo: { createdAt: string }) => ({
+      ...photo,
+      capturedAt: formatLocalDateTime(new Date(photo.createdAt)),
+      aspectRatio: null,
+      sharpness: null,
+      isInLibrary: false,
+    }),
+  },
 });
 
 export type Photo = z.infer<typeof photoSchema>;
@@ -30,7 +56,7 @@ type PhotoPaths = Record<
   DocumentPath
 >;
 
-export const UNSTYLED_PREVIEW_LONG_EDGE = 2048;
+export const UNSTYLED_COPY_LONG_EDGE = 2048;
 
 export const PHOTO_KEY_PREFIX = "scenetone/photo/";
 
@@ -52,4 +78,12 @@ export function getPhotoPaths(photoId: string): PhotoPaths {
 /** Returns the path of the best unstyled version of `photo`. */
 export function getUnstyledPath(photo: Photo): DocumentPath {
   return photo.originalPath ?? photo.unstyledPreviewPath;
+}
+
+/** Whether the file at `getUnstyledPath` is smaller than the photo's source was. */
+export function isUnstyledFileDownscaled(photo: Photo): boolean {
+  return (
+    photo.originalPath === null &&
+    Math.max(photo.width, photo.height) >= UNSTYLED_COPY_LONG_EDGE
+  );
 }

@@ -2,21 +2,24 @@ import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { logger } from "../logger";
+import { listKeys } from "../storage/keyValueStore";
 import type { PersistentStorage } from "../storage/persistentStorage";
-import { listKeys, readRecords, writeRecord } from "../storage/storedRecord";
+import { readRecords } from "../storage/readRecords";
+import { mergePhotos } from "./mergePhotos";
 import {
   getPhotoKey,
-  getPhotoPaths,
   PHOTO_KEY_PREFIX,
-  photoSchema,
+  photoRecord,
   type Photo,
+  type PhotoIdentity,
 } from "./photo";
+import {
+  deleteStoredPhotos,
+  finishInterruptedDeletions,
+} from "./photoDeletion";
 
 /** Small enough that parsing one batch does not stall the JS thread. */
-const BATCH_SIZE = 500;
-
-/** Holds one marker file, named by photo id, for each unfinished deletion. */
-const DELETION_DIRECTORY = "deletions";
+const BATCH_SIZE = 250;
 
 export interface PhotoState {
   /** Newest first. Complete only once `status` is "loaded". */
@@ -24,81 +27,78 @@ export interface PhotoState {
   status: "loading" | "loaded" | "failed";
 }
 
+type PhotoChanges = Partial<Omit<Photo, keyof PhotoIdentity>>;
+
 export interface PhotoStore {
   state: StoreApi<PhotoState>;
   /** Reads one record, whatever the size of the gallery. */
   loadNewestPhoto(): Promise<void>;
-  /** Reports a failure through `status`. */
+  /** Reports a failure through `status`. No other method waits for it. */
   loadAllPhotos(): Promise<void>;
+  /** Reads the stored records, without the missing ones. `state` is unchanged. */
+  readPhotos(identities: PhotoIdentity[]): Promise<Photo[]>;
   /** The files that `photo` names must exist already. */
   addPhoto(photo: Photo): Promise<void>;
-  deletePhoto(photo: Photo): Promise<void>;
+  /** Does nothing if the photo has been deleted. */
+  updatePhoto(identity: PhotoIdentity, changes: PhotoChanges): Promise<void>;
+  /** Resolves to the photos that could not be deleted, which stay in `state`. */
+  deletePhotos(
+    photos: Photo[],
+    onProgress?: (completedCount: number) => void,
+  ): Promise<Photo[]>;
 }
 
-function insertPhotos(photos: Photo[], additions: Photo[]): Photo[] {
-  return [...photos, ...additions].sort((first, second) =>
-    first.createdAt < second.createdAt ? 1 : -1,
-  );
-}
-
-export function createPhotoStore({
-  fileStore,
-  keyValueStore,
-}: PersistentStorage): PhotoStore {
+export function createPhotoStore(storage: PersistentStorage): PhotoStore {
+  const { keyValueStore } = storage;
   const state = createStore<PhotoState>(() => ({
     photos: [],
     status: "loading",
   }));
-  const runExclusively = pLimit(1);
+  /** Includes deleted photos, so that a load in progress cannot restore one. */
+  const publishedIds = new Set<string>();
+  const loadExclusively = pLimit(1);
+  const changeExclusively = pLimit(1);
+  /** Newest first. Listed once, since every later record passes through `addPhoto`. */
+  let storedKeys: string[] | undefined;
 
-  /** Files go first, since removing a record needs free space. */
-  async function finishDeletion(
-    photoId: string,
-    key: string | undefined,
-  ): Promise<void> {
-    try {
-      await Promise.all(
-        Object.values(getPhotoPaths(photoId)).map((path) =>
-          fileStore.deleteFile(fileStore.resolveUri(path)),
-        ),
-      );
-    } finally {
-      if (key !== undefined) await keyValueStore.removeItem(key);
-    }
-    await fileStore.deleteFile(
-      fileStore.resolveUri(`${DELETION_DIRECTORY}/${photoId}`),
-    );
+  function publishPhotos(sortedPhotos: Photo[]): void {
+    const additions = sortedPhotos.filter(({ id }) => !publishedIds.has(id));
+    additions.forEach(({ id }) => publishedIds.add(id));
+    state.setState(({ photos }) => ({
+      photos: mergePhotos(photos, additions),
+    }));
   }
 
-  async function finishInterruptedDeletions(): Promise<void> {
-    for (const markerPath of await fileStore.listPaths(DELETION_DIRECTORY)) {
-      const photoId = markerPath.slice(DELETION_DIRECTORY.length + 1);
-      const keys = await listKeys(keyValueStore, PHOTO_KEY_PREFIX);
-      await finishDeletion(
-        photoId,
-        keys.find((key) => key.endsWith(`/${photoId}`)),
-      ).catch((error: unknown) =>
-        logger.error("Failed to finish a deletion", { photoId, error }),
-      );
-    }
+  async function listPhotoKeys(): Promise<string[]> {
+    await finishInterruptedDeletions(storage).catch((error: unknown) =>
+      logger.info("finishInterruptedDeletions failed", { error }),
+    );
+    return (await listKeys(keyValueStore, PHOTO_KEY_PREFIX)).reverse();
   }
 
   async function loadPhotos(maximumCount: number): Promise<void> {
-    await finishInterruptedDeletions();
-    const allKeys = await listKeys(keyValueStore, PHOTO_KEY_PREFIX);
-    const loadedKeys = new Set(state.getState().photos.map(getPhotoKey));
-    const keys = allKeys
-      .reverse()
-      .slice(0, maximumCount)
-      .filter((key) => !loadedKeys.has(key));
+    storedKeys ??= await listPhotoKeys();
+    const keys = storedKeys.slice(0, maximumCount);
+    let unpublishedPhotos: Photo[] = [];
     for (let start = 0; start < keys.length; start += BATCH_SIZE) {
-      const batch = await readRecords(
+      const batchKeys = keys.slice(start, start + BATCH_SIZE);
+      const { values, unreadableCount } = await readRecords(
         keyValueStore,
-        keys.slice(start, start + BATCH_SIZE),
-        photoSchema,
+        batchKeys,
+        photoRecord,
       );
-      state.setState(({ photos }) => ({ photos: insertPhotos(photos, batch) }));
+      if (unreadableCount === Math.min(keys.length, BATCH_SIZE))
+        throw new Error(
+          `All ${unreadableCount} records from index ${start} are unreadable`,
+        );
+      unpublishedPhotos.push(...values);
+      // Each update costs subscribers O(n). Doubling keeps the total linear.
+      if (unpublishedPhotos.length >= start / 2) {
+        publishPhotos(unpublishedPhotos);
+        unpublishedPhotos = [];
+      }
     }
+    publishPhotos(unpublishedPhotos);
   }
 
   async function loadAllPhotos(): Promise<void> {
@@ -113,29 +113,51 @@ export function createPhotoStore({
     }
   }
 
-  async function addPhoto(photo: Photo): Promise<void> {
-    await writeRecord(keyValueStore, getPhotoKey(photo), photo);
-    state.setState(({ photos }) => ({ photos: insertPhotos(photos, [photo]) }));
+  async function readPhotos(identities: PhotoIdentity[]): Promise<Photo[]> {
+    const keys = identities.map(getPhotoKey);
+    return (await readRecords(keyValueStore, keys, photoRecord)).values;
   }
 
-  async function deletePhoto(photo: Photo): Promise<void> {
-    // A full disk can refuse even an empty marker, and deleting must work there.
-    await fileStore
-      .writeBytes(`${DELETION_DIRECTORY}/${photo.id}`, new Uint8Array())
-      .catch((error: unknown) =>
-        logger.info("Deleting without a marker", { photoId: photo.id, error }),
-      );
-    state.setState(({ photos }) => ({
-      photos: photos.filter(({ id }) => id !== photo.id),
-    }));
-    await finishDeletion(photo.id, getPhotoKey(photo));
+  async function writePhoto(photo: Photo): Promise<void> {
+    await keyValueStore.setItem(
+      getPhotoKey(photo),
+      photoRecord.serializeValue(photo),
+    );
+    publishedIds.add(photo.id);
+    const otherPhotos = state
+      .getState()
+      .photos.filter(({ id }) => id !== photo.id);
+    state.setState({ photos: mergePhotos(otherPhotos, [photo]) });
+  }
+
+  async function updatePhoto(
+    identity: PhotoIdentity,
+    changes: PhotoChanges,
+  ): Promise<void> {
+    const photo = (await readPhotos([identity])).at(0);
+    if (photo) await writePhoto({ ...photo, ...changes });
+  }
+
+  async function deletePhotos(
+    photos: Photo[],
+    onProgress?: (completedCount: number) => void,
+  ): Promise<Photo[]> {
+    const deletedPhotos = await deleteStoredPhotos(storage, photos, onProgress);
+    const deletedIds = new Set(deletedPhotos.map(({ id }) => id));
+    const isRetained = ({ id }: Photo): boolean => !deletedIds.has(id);
+    state.setState({ photos: state.getState().photos.filter(isRetained) });
+    return photos.filter(isRetained);
   }
 
   return {
     state,
-    loadNewestPhoto: () => runExclusively(loadPhotos, 1),
-    loadAllPhotos: () => runExclusively(loadAllPhotos),
-    addPhoto: (photo) => runExclusively(addPhoto, photo),
-    deletePhoto: (photo) => runExclusively(deletePhoto, photo),
+    readPhotos,
+    addPhoto: writePhoto,
+    loadNewestPhoto: () => loadExclusively(loadPhotos, 1),
+    loadAllPhotos: () => loadExclusively(loadAllPhotos),
+    updatePhoto: (identity, changes) =>
+      changeExclusively(updatePhoto, identity, changes),
+    deletePhotos: (photos, onProgress) =>
+      changeExclusively(deletePhotos, photos, onProgress),
   };
 }

@@ -18,13 +18,6 @@ export const DAILY_LIMITS: Record<PhotoSource, number> = {
 
 export const USAGE_FIELDS = { camera: "captures", import: "imports" } as const;
 
-/** Returns `YYYY-MM-DD` in the device's time zone, whatever its calendar and digits. */
-export function formatLocalDate(time: Date): string {
-  return [time.getFullYear(), time.getMonth() + 1, time.getDate()]
-    .map((part) => String(part).padStart(2, "0"))
-    .join("-");
-}
-
 export function getUsageDay(usageDays: UsageDay[], date: string): UsageDay {
   return (
     usageDays.find((day) => day.date === date) ?? {
@@ -38,8 +31,8 @@ export function getUsageDay(usageDays: UsageDay[], date: string): UsageDay {
 export function getRemainingCount(
   usageDays: UsageDay[],
   source: PhotoSource,
-  time: Date,
+  date: string,
 ): number {
-  const usageDay = getUsageDay(usageDays, formatLocalDate(time));
+  const usageDay = getUsageDay(usageDays, date);
   return Math.max(0, DAILY_LIMITS[source] - usageDay[USAGE_FIELDS[source]]);
 }

@@ -1,6 +1,7 @@
 import type { StoreApi } from "zustand/vanilla";
 
 import type { PhotoSource } from "../catalog/photoSources";
+import { defineRecord } from "../storage/defineRecord";
 import type { KeyValueStore } from "../storage/keyValueStore";
 import { loadPersistedState } from "../storage/persistedState";
 import {
@@ -11,6 +12,11 @@ import {
 } from "./dailyLimits";
 
 export const USAGE_KEY = "scenetone/usage";
+
+export const usageRecord = defineRecord({
+  schema: usageDaySchema.array(),
+  version: 1,
+});
 
 /** Earlier dates are kept so that a clock or time zone change resumes their count. */
 const RETAINED_DAY_COUNT = 60;
@@ -29,7 +35,7 @@ export async function loadUsageStore(
   const { state, setValue } = await loadPersistedState(
     keyValueStore,
     USAGE_KEY,
-    usageDaySchema.array(),
+    usageRecord,
     [],
   );
 

@@ -1,16 +1,13 @@
 import type { PhotoSource } from "../catalog/photoSources";
-import type { StyleId } from "../catalog/styles";
-import type { FileUri } from "../storage/fileStore";
+import type { RenderSettings } from "../catalog/renderSettings";
 
 /** One press of the shutter or of Save. It counts once against a daily limit. */
 export interface Capture {
+  /** Also the id of its first photo, and the `burstId` if it has several. */
+  id: string;
   source: PhotoSource;
-  /** Also determines the scene. */
-  styleId: StyleId;
-  /** Temporary files, one for each frame. Whoever holds the capture owns them. */
-  frameUris: FileUri[];
-  isBurst: boolean;
-  /** Set when restyling a reduced copy, which must not be kept as an original. */
-  isReducedCopy?: boolean;
+  renderSettings: RenderSettings;
   pressedAt: Date;
+  /** Set if the source is a downscaled copy, which is not kept as an original. */
+  isDownscaled?: boolean;
 }

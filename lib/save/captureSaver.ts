@@ -1,131 +1,141 @@
+import pLimit from "p-limit";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { EntitlementStore } from "../billing/entitlementStore";
 import { getFreeStyle, getStyle } from "../catalog/styles";
-import type { Photo } from "../photos/photo";
-import { getPlanStatus, type PlanStatus } from "../plan/planStatus";
-import type { UsageStore } from "../plan/usageStore";
-import type { SettingsStore } from "../settings/settingsStore";
+import type { Plan, PlanStore } from "../plan/planStore";
 import { discardFiles } from "../storage/discardFiles";
-import type { FileStore } from "../storage/fileStore";
+import type { FileStore, FileUri } from "../storage/fileStore";
 import type { Capture } from "./capture";
-import {
-  checkSaveEligibility,
-  type SaveRestriction,
-} from "./checkSaveEligibility";
+import { checkSaveEligibility } from "./checkSaveEligibility";
+import { createExportJob } from "./exportJob";
 import type { ExportQueue } from "./exportQueue";
 
-/** A capture that waits behind the Paywall. It is never persisted. */
-export interface PendingCapture {
-  capture: Capture;
-  restriction: SaveRestriction;
-  resolve: (photos: Photo[]) => void;
+/** A capture that the plan does not allow. It is never persisted. */
+export interface PendingCapture extends Capture {
+  /** Temporary files, one for each frame. */
+  frameUris: FileUri[];
 }
 
-/** The one save path of the camera, bursts, imports and restyles. */
+/** Receives the frames of one capture as they are taken. */
+export interface CaptureWriter {
+  /** Takes ownership of the temporary file `frameUri`. */
+  addFrame(frameUri: FileUri): Promise<void>;
+  /** Starts the exports, or adds the capture to `pendingCaptures`. */
+  finishCapture(): Promise<void>;
+}
+
+/** The one save path of the camera, imports and restyles. No method rejects. */
 export interface CaptureSaver {
-  pendingCapture: StoreApi<PendingCapture | null>;
-  /**
-   * Queues `capture`, or makes it the pending capture if the plan does not
-   * allow it; becoming a paid user then saves it. Resolves to the saved photos,
-   * or to none if the capture is discarded.
-   */
-  saveCapture(capture: Capture): Promise<Photo[]>;
-  savePendingCaptureIfPro(): void;
-  savePendingCaptureInFreeStyle(): void;
-  discardPendingCapture(): void;
-  /** Resolves once the pending capture, if any, is queued or discarded. */
-  waitForPendingCapture(): Promise<void>;
+  /** Oldest first. All are saved when the plan becomes "pro". */
+  pendingCaptures: StoreApi<PendingCapture[]>;
+  startCapture(capture: Capture): CaptureWriter;
+  /** Resolves once `frameUris` are queued or pending. */
+  saveCapture(capture: Capture, frameUris: FileUri[]): Promise<void>;
+  /** The captures that exceed the daily limit stay pending. */
+  savePendingCapturesInFreeStyle(): Promise<void>;
+  discardPendingCaptures(): Promise<void>;
 }
 
 interface CaptureSaverDependencies {
-  entitlementStore: EntitlementStore;
   exportQueue: ExportQueue;
   fileStore: FileStore;
-  settingsStore: SettingsStore;
-  usageStore: UsageStore;
+  planStore: PlanStore;
+}
+
+function applyFreeStyle(capture: PendingCapture): PendingCapture {
+  const { sceneId } = getStyle(capture.renderSettings.styleId);
+  const styleId = getFreeStyle(sceneId).id;
+  return { ...capture, renderSettings: { ...capture.renderSettings, styleId } };
 }
 
 export function createCaptureSaver({
-  entitlementStore,
   exportQueue,
   fileStore,
-  settingsStore,
-  usageStore,
+  planStore,
 }: CaptureSaverDependencies): CaptureSaver {
-  const pendingCapture = createStore<PendingCapture | null>(() => null);
+  const pendingCaptures = createStore<PendingCapture[]>(() => []);
+  // Each eligibility check must see the count of the capture before it.
+  const runExclusively = pLimit(1);
 
-  function getCurrentPlanStatus(): PlanStatus {
-    return getPlanStatus(entitlementStore.state.getState(), new Date());
-  }
-
-  async function discardCapture(capture: Capture): Promise<Photo[]> {
-    await discardFiles(fileStore, capture.frameUris);
-    return [];
-  }
-
-  function saveCapture(capture: Capture): Promise<Photo[]> {
-    const planStatus = getCurrentPlanStatus();
-    const isPro = planStatus === "pro";
-    const eligibility = checkSaveEligibility(
-      capture,
-      isPro,
-      usageStore.state.getState(),
-    );
-    if (eligibility === "allowed") {
-      // With the original, an unverified user can restyle at full quality later.
-      const keepsOriginal =
-        planStatus !== "free" &&
-        !capture.isReducedCopy &&
-        settingsStore.state.getState().keepOriginals;
-      return exportQueue.enqueueCapture(capture, { isPro, keepsOriginal });
-    }
-    // The Paywall already shows another photo, which a purchase must save.
-    if (pendingCapture.getState() !== null) return discardCapture(capture);
-    return new Promise((resolve) => {
-      pendingCapture.setState(
-        { capture, restriction: eligibility, resolve },
+  async function queueAllowedCaptures(
+    captures: PendingCapture[],
+  ): Promise<void> {
+    for (const capture of captures) {
+      const plan = planStore.getPlanAt(new Date());
+      if (checkSaveEligibility(capture, plan) !== "allowed") continue;
+      for (const [index, uri] of capture.frameUris.entries())
+        await exportQueue.addJob(createExportJob(capture, index, plan), uri);
+      await exportQueue.startJobs(capture.id);
+      pendingCaptures.setState(
+        (others) => others.filter(({ id }) => id !== capture.id),
         true,
       );
-    });
+    }
   }
 
-  function saveInFreeStyle(capture: Capture): Promise<Photo[]> {
-    const freeStyle = getFreeStyle(getStyle(capture.styleId).sceneId);
-    return saveCapture({ ...capture, styleId: freeStyle.id });
+  async function queuePendingCapturesIfPro(): Promise<void> {
+    if (planStore.state.getState().status === "pro")
+      await queueAllowedCaptures(pendingCaptures.getState());
   }
 
-  function settlePendingCapture(
-    handleCapture: (capture: Capture) => Promise<Photo[]>,
-  ): void {
-    const pending = pendingCapture.getState();
-    if (pending === null) return;
-    pendingCapture.setState(null, true);
-    void handleCapture(pending.capture).then(pending.resolve);
+  function startCapture(capture: Capture): CaptureWriter {
+    const frameUris: FileUri[] = [];
+    /** The plan before the first frame was counted, which applies to every frame. */
+    let plan: Plan | undefined;
+
+    async function addFrame(frameUri: FileUri): Promise<void> {
+      plan ??= planStore.getPlanAt(capture.pressedAt);
+      if (checkSaveEligibility(capture, plan) === "allowed")
+        await exportQueue.addJob(
+          createExportJob(capture, frameUris.length, plan),
+          frameUri,
+        );
+      frameUris.push(frameUri);
+    }
+
+    async function finishCapture(): Promise<void> {
+      if (plan === undefined) return;
+      if (checkSaveEligibility(capture, plan) === "allowed") {
+        await exportQueue.startJobs(capture.id);
+      } else {
+        pendingCaptures.setState(
+          (others) => [...others, { ...capture, frameUris }],
+          true,
+        );
+        await queuePendingCapturesIfPro();
+      }
+    }
+
+    return {
+      addFrame: (frameUri) => runExclusively(addFrame, frameUri),
+      finishCapture: () => runExclusively(finishCapture),
+    };
   }
 
-  function savePendingCaptureIfPro(): void {
-    if (getCurrentPlanStatus() === "pro") settlePendingCapture(saveCapture);
+  function saveCapture(capture: Capture, frameUris: FileUri[]): Promise<void> {
+    const writer = startCapture(capture);
+    for (const uri of frameUris) void writer.addFrame(uri);
+    return writer.finishCapture();
   }
 
-  function waitForPendingCapture(): Promise<void> {
-    if (pendingCapture.getState() === null) return Promise.resolve();
-    return new Promise((resolve) => {
-      const unsubscribe = pendingCapture.subscribe(() => {
-        unsubscribe();
-        resolve();
-      });
-    });
+  async function discardPendingCaptures(): Promise<void> {
+    const frameUris = pendingCaptures
+      .getState()
+      .flatMap((capture) => capture.frameUris);
+    pendingCaptures.setState([], true);
+    await discardFiles(fileStore, frameUris);
   }
 
-  entitlementStore.state.subscribe(savePendingCaptureIfPro);
+  planStore.state.subscribe(() => runExclusively(queuePendingCapturesIfPro));
 
   return {
-    pendingCapture,
+    pendingCaptures,
+    startCapture,
     saveCapture,
-    savePendingCaptureIfPro,
-    waitForPendingCapture,
-    savePendingCaptureInFreeStyle: () => settlePendingCapture(saveInFreeStyle),
-    discardPendingCapture: () => settlePendingCapture(discardCapture),
+    savePendingCapturesInFreeStyle: () =>
+      runExclusively(() =>
+        queueAllowedCaptures(pendingCaptures.getState().map(applyFreeStyle)),
+      ),
+    discardPendingCaptures: () => runExclusively(discardPendingCaptures),
   };
 }

@@ -1,18 +1,18 @@
 import { getStyle } from "../catalog/styles";
-import { getRemainingCount, type UsageDay } from "../plan/dailyLimits";
+import { isStyleLocked } from "../plan/planRules";
+import type { Plan } from "../plan/planStore";
 import type { Capture } from "./capture";
 
 export type SaveRestriction = "captureLimit" | "importLimit" | "lockedStyle";
 
 /** A reached limit takes precedence, since no other style could be saved either. */
 export function checkSaveEligibility(
-  { source, styleId, pressedAt }: Capture,
-  isPro: boolean,
-  usageDays: UsageDay[],
+  { source, renderSettings }: Capture,
+  { status, usageDate, remainingCounts }: Plan,
 ): "allowed" | SaveRestriction {
-  if (isPro) return "allowed";
-  if (getRemainingCount(usageDays, source, pressedAt) === 0) {
+  if (usageDate !== null && remainingCounts[source] === 0)
     return source === "camera" ? "captureLimit" : "importLimit";
-  }
-  return getStyle(styleId).isFree ? "allowed" : "lockedStyle";
+  return isStyleLocked(getStyle(renderSettings.styleId), status)
+    ? "lockedStyle"
+    : "allowed";
 }

@@ -1,67 +1,90 @@
 import { z } from "zod";
 
+import { renderSettingsSchema } from "../catalog/renderSettings";
 import { createId } from "../createId";
-import { photoSchema, type Photo, type PhotoIdentity } from "../photos/photo";
-import { formatLocalDate } from "../plan/dailyLimits";
-import type { FileUri } from "../storage/fileStore";
+import { photoSchema } from "../photos/photo";
+import { exportPolicySchema } from "../plan/planRules";
+import type { Plan } from "../plan/planStore";
+import { documentPathSchema } from "../storage/fileStore";
 import type { Capture } from "./capture";
+import { SAVE_FAILURES } from "./saveFailure";
+import { getSourcePath } from "./sourcePath";
 
+/** `id` and `createdAt` become the photo's, so repeating a job is idempotent. */
 export const exportJobSchema = photoSchema
-  .pick({ id: true, source: true, styleId: true, burstId: true })
+  .pick({ id: true, createdAt: true, source: true, burstId: true })
   .extend({
-    /** Each frame's identity becomes its photo's, so repeating a job is harmless. */
-    frames: photoSchema.pick({ id: true, createdAt: true }).array(),
-    isPro: z.boolean(),
-    keepsOriginal: z.boolean(),
-    /** The local date whose quota a free user's job uses. */
-    usageDate: z.iso.date(),
-    /** The number of later launches that have found the job unfinished. */
-    resumeCount: z.int(),
+    captureId: z.string(),
+    sourcePath: documentPathSchema,
+    renderSettings: renderSettingsSchema,
+    /** Replaces the style with the free style of the scene detected in the source. */
+    needsDetection: z.boolean(),
+    policy: exportPolicySchema,
+    /** The local date on which the capture counts, if it does. */
+    usageDate: z.iso.date().nullable(),
+    /**
+     * - `capturing`: more frames of the capture may follow.
+     * - `saved`: the photo exists, and the capture awaits its library copy.
+     * - `failed`: awaits `retryJob` or `discardJob`.
+     */
+    status: z.enum(["capturing", "queued", "exporting", "saved", "failed"]),
+    /** Set while `status` is "failed". */
+    failure: z.enum(SAVE_FAILURES).nullable(),
+    /** The number of times that the process ended while `status` was "exporting". */
+    interruptionCount: z.int(),
   });
 
+/** The export of one frame. */
 export type ExportJob = z.infer<typeof exportJobSchema>;
-
-export type ExportQuality = Pick<ExportJob, "isPro" | "keepsOriginal">;
-
-/** The mutable state of a job in this launch. */
-export interface JobProgress {
-  job: ExportJob;
-  /** Where the frames were captured to. Empty for a job of an earlier launch. */
-  temporaryUris: FileUri[];
-  unsavedFrames: Set<PhotoIdentity>;
-  savedPhotos: Photo[];
-}
 
 export function createExportJob(
   capture: Capture,
-  quality: ExportQuality,
+  frameIndex: number,
+  { exportPolicy, usageDate }: Plan,
 ): ExportJob {
-  const id = createId();
+  const identity = {
+    id: frameIndex === 0 ? capture.id : createId(),
+    captureId: capture.id,
+    // The 1 ms offsets keep the frames of a burst adjacent and in order.
+    createdAt: new Date(capture.pressedAt.getTime() + frameIndex).toISOString(),
+  };
   return {
-    ...quality,
-    id,
+    ...identity,
     source: capture.source,
-    styleId: capture.styleId,
-    burstId: capture.isBurst ? id : null,
-    usageDate: formatLocalDate(capture.pressedAt),
-    resumeCount: 0,
-    // The 1 ms offsets keep the frames of a burst in order.
-    frames: capture.frameUris.map((_uri, index) => ({
-      id: createId(),
-      createdAt: new Date(capture.pressedAt.getTime() + index).toISOString(),
-    })),
+    burstId: null,
+    sourcePath: getSourcePath(identity),
+    renderSettings: capture.renderSettings,
+    needsDetection: false,
+    policy: {
+      ...exportPolicy,
+      keepsOriginal: exportPolicy.keepsOriginal && !capture.isDownscaled,
+    },
+    usageDate,
+    status: "capturing",
+    failure: null,
+    interruptionCount: 0,
   };
 }
 
-export function createJobProgress(
-  job: ExportJob,
-  unsavedFrames: PhotoIdentity[],
-  temporaryUris: FileUri[],
-): JobProgress {
-  return {
-    job,
-    temporaryUris,
-    unsavedFrames: new Set(unsavedFrames),
-    savedPhotos: [],
-  };
+/** Whether `job` will proceed without the user. */
+export function isJobActive({ status }: ExportJob): boolean {
+  return status !== "saved" && status !== "failed";
+}
+
+/** Queues all `jobs` of one capture once its last frame exists. */
+export function queueCaptureJobs(jobs: ExportJob[]): ExportJob[] {
+  return jobs.map((job) =>
+    job.status === "capturing"
+      ? {
+          ...job,
+          status: "queued",
+          burstId: jobs.length > 1 ? job.captureId : null,
+        }
+      : job,
+  );
+}
+
+/** Orders jobs as their frames were taken. */
+export function compareJobs(first: ExportJob, second: ExportJob): number {
+  return Date.parse(first.createdAt) - Date.parse(second.createdAt);
 }

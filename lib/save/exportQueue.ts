@@ -1,125 +1,179 @@
 import pLimit from "p-limit";
-import { createStore, type StoreApi } from "zustand/vanilla";
+import type { StoreApi } from "zustand/vanilla";
 
 import { logger } from "../logger";
+import { getCoverPhoto } from "../photos/bursts";
+import type { LibrarySaver } from "../photos/librarySaver";
 import type { Photo } from "../photos/photo";
 import type { UsageStore } from "../plan/usageStore";
-import { attemptJob, type AttemptDependencies } from "./attemptJob";
-import type { Capture } from "./capture";
-import type { SaveFailure } from "./classifySaveFailure";
+import { discardFiles } from "../storage/discardFiles";
+import type { FileUri } from "../storage/fileStore";
+import { queueCaptureJobs, type ExportJob } from "./exportJob";
+import { recoverJobs, type RecoveryDependencies } from "./jobRecovery";
+import { createJobStore } from "./jobStore";
+import { getSaveFailure } from "./saveFailure";
 import {
-  createExportJob,
-  createJobProgress,
-  type ExportQuality,
-  type JobProgress,
-} from "./exportJob";
-import { recoverStoredJobs, removeJob } from "./jobStorage";
+  discardPartialPhoto,
+  savePhoto,
+  type SaveDependencies,
+} from "./savePhoto";
 
-/** A job that outlasts more launches may be what kills the app, so the user decides. */
-const MAXIMUM_RESUME_COUNT = 2;
-
-export type FailureResolution = "retry" | "discard";
-
-interface FailedJob {
-  failure: SaveFailure;
-  unsavedFrameCount: number;
-  resolve: (resolution: FailureResolution) => void;
-}
-
+/** Exports one frame at a time, oldest first. No method rejects or waits for an export. */
 export interface ExportQueue {
-  /** The number of jobs that are saving or queued to save. */
-  activeJobCount: StoreApi<number>;
-  /** The jobs that wait for `resolveFailedJobs`. */
-  failedJobs: StoreApi<FailedJob[]>;
-  /**
-   * Counts a free user's `capture` synchronously. Resolves to its photos once
-   * every frame is saved or the user has discarded the rest.
-   */
-  enqueueCapture(capture: Capture, quality: ExportQuality): Promise<Photo[]>;
-  resolveFailedJobs(resolution: FailureResolution): void;
+  /** Oldest first. */
+  jobs: StoreApi<ExportJob[]>;
+  /** Takes ownership of the temporary file `frameUri` and moves it to `job.sourcePath`. */
+  addJob(job: ExportJob, frameUri: FileUri): Promise<void>;
+  /** Starts the jobs of `captureId`. Call it after the last `addJob`. */
+  startJobs(captureId: string): Promise<void>;
+  /** Does nothing unless the job has failed. */
+  retryJob(jobId: string): Promise<void>;
+  /** Does nothing unless the job has failed. Refunds a capture that saved no frame. */
+  discardJob(jobId: string): Promise<void>;
 }
 
-interface ExportQueueDependencies extends Omit<
-  AttemptDependencies,
-  "runExclusively"
-> {
+interface ExportQueueDependencies
+  extends SaveDependencies, RecoveryDependencies {
+  librarySaver: LibrarySaver;
   usageStore: UsageStore;
+  onPhotoSaved: (photo: Photo) => void;
 }
 
-/** Also resumes the jobs that earlier launches stored. */
-export function createExportQueue({
-  usageStore,
-  ...attemptDependencies
-}: ExportQueueDependencies): ExportQueue {
-  const dependencies = { ...attemptDependencies, runExclusively: pLimit(1) };
-  const { services } = dependencies;
-  const activeJobCount = createStore(() => 0);
-  const failedJobs = createStore<FailedJob[]>(() => []);
-  const recovery = recoverStoredJobs(services).catch((error: unknown) => {
-    logger.error("Failed to read the stored export jobs", { error });
-    return [];
-  });
+/** Also resumes the jobs of earlier launches. */
+export function startExportQueue(
+  dependencies: ExportQueueDependencies,
+): ExportQueue {
+  const { fileStore, librarySaver, photoStore, usageStore } = dependencies;
+  const {
+    state: jobs,
+    getCaptureJobs,
+    setCaptureJobs,
+    updateJob,
+  } = createJobStore(dependencies.keyValueStore);
+  /** The frames that are not yet in the documents directory, by job id. */
+  const temporaryUris = new Map<string, FileUri>();
+  /** The captures of this launch, which `recoverJobs` must skip. */
+  const addedCaptureIds = new Set<string>();
+  const runExclusively = pLimit(1);
 
-  function waitForResolution(
-    failure: SaveFailure,
-    unsavedFrameCount: number,
-  ): Promise<FailureResolution> {
-    return new Promise((resolve) => {
-      failedJobs.setState(
-        (jobs) => [...jobs, { failure, unsavedFrameCount, resolve }],
-        true,
-      );
-    });
+  function isCounted({ captureId }: ExportJob): boolean {
+    return getCaptureJobs(captureId).some(({ id }) => !temporaryUris.has(id));
   }
 
-  async function runAttempt(
-    progress: JobProgress,
-  ): Promise<SaveFailure | null> {
-    activeJobCount.setState((count) => count + 1);
-    const failure = await attemptJob(progress, dependencies);
-    activeJobCount.setState((count) => count - 1);
-    return failure;
+  function changeCount({ source, usageDate }: ExportJob, delta: 1 | -1): void {
+    if (usageDate !== null) usageStore.changeCount(source, usageDate, delta);
   }
 
-  async function runJob(progress: JobProgress): Promise<Photo[]> {
-    const { job, unsavedFrames } = progress;
-    // Recovery would take the files of a half-stored job for orphans.
-    await recovery;
-    let failure =
-      job.resumeCount > MAXIMUM_RESUME_COUNT
-        ? "saveFailed"
-        : await runAttempt(progress);
-    while (
-      failure !== null &&
-      unsavedFrames.size > 0 &&
-      (await waitForResolution(failure, unsavedFrames.size)) === "retry"
-    ) {
-      usageStore.rewriteCounts();
-      failure = await runAttempt(progress);
+  /** A capture counts when its first frame reaches the documents directory. */
+  async function moveFrame(job: ExportJob): Promise<void> {
+    const temporaryUri = temporaryUris.get(job.id);
+    if (temporaryUri === undefined) return;
+    await fileStore.moveFile(temporaryUri, job.sourcePath);
+    if (!isCounted(job)) changeCount(job, 1);
+    temporaryUris.delete(job.id);
+  }
+
+  /** The jobs outlast the library copy, so that a launch after a kill makes it. */
+  async function finishCaptureIfSaved(captureId: string): Promise<void> {
+    const captureJobs = getCaptureJobs(captureId);
+    if (captureJobs.some(({ status }) => status !== "saved")) return;
+    const photos = await photoStore.readPhotos(captureJobs);
+    if (photos.length > 0)
+      await librarySaver.autoSaveToLibrary(getCoverPhoto(photos));
+    await setCaptureJobs(captureId, []);
+  }
+
+  async function runJob(job: ExportJob): Promise<void> {
+    await updateJob(job, { status: "exporting" });
+    try {
+      await moveFrame(job);
+      const photo = await savePhoto(job, dependencies);
+      void updateJob(job, { status: "saved" });
+      dependencies.onPhotoSaved(photo);
+      void finishCaptureIfSaved(job.captureId);
+    } catch (error) {
+      const failure = getSaveFailure(fileStore);
+      const logLevel = failure === "diskFull" ? "info" : "error";
+      logger[logLevel]("Failed to save a photo", { jobId: job.id, error });
+      await updateJob(job, { status: "failed", failure });
     }
-    await removeJob(progress, services);
-    const hasSavedNothing = unsavedFrames.size === job.frames.length;
-    if (hasSavedNothing && !job.isPro)
-      usageStore.changeCount(job.source, job.usageDate, -1);
-    return progress.savedPhotos;
   }
 
-  function enqueueCapture(
-    capture: Capture,
-    quality: ExportQuality,
-  ): Promise<Photo[]> {
-    const job = createExportJob(capture, quality);
-    if (!job.isPro) usageStore.changeCount(job.source, job.usageDate, 1);
-    return runJob(createJobProgress(job, job.frames, capture.frameUris));
+  async function runNextJob(): Promise<void> {
+    const job = jobs.getState().find(({ status }) => status === "queued");
+    if (job === undefined) return;
+    await runJob(job);
+    void runExclusively(runNextJob);
   }
 
-  function resolveFailedJobs(resolution: FailureResolution): void {
-    const jobs = failedJobs.getState();
-    failedJobs.setState([], true);
-    jobs.forEach(({ resolve }) => resolve(resolution));
+  async function addJob(job: ExportJob, frameUri: FileUri): Promise<void> {
+    addedCaptureIds.add(job.captureId);
+    temporaryUris.set(job.id, frameUri);
+    await moveFrame(job).catch((error: unknown) =>
+      logger.info("moveFrame failed, and runJob repeats it", {
+        jobId: job.id,
+        error,
+      }),
+    );
+    await setCaptureJobs(job.captureId, [
+      ...getCaptureJobs(job.captureId),
+      job,
+    ]);
   }
 
-  void recovery.then((jobs) => jobs.forEach(runJob));
+  async function startJobs(captureId: string): Promise<void> {
+    await setCaptureJobs(
+      captureId,
+      queueCaptureJobs(getCaptureJobs(captureId)),
+    );
+    void runExclusively(runNextJob);
+  }
 
-  return { activeJobCount, failedJobs, enqueueCapture, resolveFailedJobs };
+  function findFailedJob(jobId: string): ExportJob | undefined {
+    return jobs
+      .getState()
+      .find(({ id, status }) => id === jobId && status === "failed");
+  }
+
+  async function retryJob(jobId: string): Promise<void> {
+    const job = findFailedJob(jobId);
+    if (job === undefined) return;
+    usageStore.rewriteCounts();
+    await updateJob(job, { status: "queued", failure: null });
+    void runExclusively(runNextJob);
+  }
+
+  async function discardJob(jobId: string): Promise<void> {
+    const job = findFailedJob(jobId);
+    if (job === undefined) return;
+    const wasCounted = isCounted(job);
+    void setCaptureJobs(
+      job.captureId,
+      getCaptureJobs(job.captureId).filter(({ id }) => id !== jobId),
+    );
+    if (wasCounted && !isCounted(job)) changeCount(job, -1);
+    void finishCaptureIfSaved(job.captureId);
+    await discardPartialPhoto(job, dependencies);
+    await discardFiles(fileStore, [
+      temporaryUris.get(jobId) ?? fileStore.resolveUri(job.sourcePath),
+    ]);
+  }
+
+  async function resumeEarlierJobs(): Promise<void> {
+    const earlierJobs = await recoverJobs(addedCaptureIds, dependencies);
+    for (const captureId of new Set(earlierJobs.map((job) => job.captureId))) {
+      const captureJobs = earlierJobs.filter(
+        (job) => job.captureId === captureId,
+      );
+      void setCaptureJobs(captureId, queueCaptureJobs(captureJobs));
+      void finishCaptureIfSaved(captureId);
+    }
+    await runNextJob();
+  }
+
+  runExclusively(resumeEarlierJobs).catch((error: unknown) =>
+    logger.error("Failed to recover the export jobs", { error }),
+  );
+
+  return { jobs, addJob, startJobs, retryJob, discardJob };
 }

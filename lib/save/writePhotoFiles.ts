@@ -3,11 +3,11 @@ import type { ImageConverter } from "../imaging/imageConverter";
 import { isJpeg } from "../imaging/jpegSegments";
 import { removeJpegMetadata } from "../imaging/removeMetadata";
 import { limitLongEdge, type Size } from "../imaging/size";
+import { formatLocalDateTime } from "../localTime";
 import {
   getPhotoPaths,
-  UNSTYLED_PREVIEW_LONG_EDGE,
+  UNSTYLED_COPY_LONG_EDGE,
   type Photo,
-  type PhotoIdentity,
 } from "../photos/photo";
 import type { LoadedStyle } from "../rendering/drawStyledImage";
 import type { ExportRunner } from "../rendering/exportRunner";
@@ -15,9 +15,7 @@ import { renderUnstyledCopy } from "../rendering/renderUnstyledCopy";
 import { discardFiles } from "../storage/discardFiles";
 import type { DocumentPath, FileStore } from "../storage/fileStore";
 import type { ExportJob } from "./exportJob";
-import { getSourcePath } from "./jobStorage";
 
-const FREE_LONG_EDGE = 2048;
 const THUMBNAIL_LONG_EDGE = 512;
 const RESIZED_COPY_QUALITY = 0.9;
 
@@ -48,6 +46,7 @@ async function writeResizedCopy(
 /** Writes the unstyled preview of `photo`, and its original if it has one. */
 async function writeUnstyledFiles(
   photo: Photo,
+  sourcePath: DocumentPath,
   sourceBytes: Uint8Array,
   services: PhotoFileServices,
 ): Promise<void> {
@@ -67,16 +66,16 @@ async function writeUnstyledFiles(
   }
 
   if (isJpeg(sourceBytes)) {
-    const previewSize = limitLongEdge(photo, UNSTYLED_PREVIEW_LONG_EDGE);
+    const previewSize = limitLongEdge(photo, UNSTYLED_COPY_LONG_EDGE);
     await writeResizedCopy(
-      getSourcePath(photo.id),
+      sourcePath,
       unstyledPreviewPath,
       previewSize,
       services,
     );
   } else {
     // The system's converter would not put transparency on white as the export does.
-    await renderCopy(unstyledPreviewPath, UNSTYLED_PREVIEW_LONG_EDGE);
+    await renderCopy(unstyledPreviewPath, UNSTYLED_COPY_LONG_EDGE);
   }
 
   if (originalPath === null) return;
@@ -85,42 +84,45 @@ async function writeUnstyledFiles(
   else await fileStore.writeBytes(originalPath, originalBytes);
 }
 
-/** Renders one frame of `job` to its files and returns the record that names them. */
+/** Renders `job` to its files and returns the record that names them. */
 export async function writePhotoFiles(
   job: ExportJob,
-  frame: PhotoIdentity,
   style: LoadedStyle,
   services: PhotoFileServices,
 ): Promise<Photo> {
   const { exportRunner, fileStore } = services;
-  const paths = getPhotoPaths(frame.id);
+  const paths = getPhotoPaths(job.id);
   const sourceBytes = await fileStore.readBytes(
-    fileStore.resolveUri(getSourcePath(frame.id)),
+    fileStore.resolveUri(job.sourcePath),
   );
 
   const styled = await exportRunner.runExport({
     sourceBytes,
-    settings: { aspectRatio: null },
+    settings: job.renderSettings,
     style,
-    maximumLongEdge: job.isPro ? null : FREE_LONG_EDGE,
-    hasWatermark: !job.isPro,
+    maximumLongEdge: job.policy.maximumLongEdge,
+    hasWatermark: job.policy.hasWatermark,
     grainSeed: Math.random(),
   });
   await fileStore.writeBytes(paths.styledPath, styled.bytes);
 
   const photo: Photo = {
-    ...frame,
+    id: job.id,
+    createdAt: job.createdAt,
+    capturedAt: formatLocalDateTime(new Date(job.createdAt)),
     ...paths,
-    originalPath: job.keepsOriginal ? paths.originalPath : null,
+    originalPath: job.policy.keepsOriginal ? paths.originalPath : null,
     source: job.source,
-    sceneId: getStyle(job.styleId).sceneId,
-    styleId: job.styleId,
+    sceneId: getStyle(job.renderSettings.styleId).sceneId,
+    ...job.renderSettings,
     burstId: job.burstId,
     width: styled.width,
     height: styled.height,
-    watermarked: !job.isPro,
+    watermarked: job.policy.hasWatermark,
+    sharpness: null,
+    isInLibrary: false,
   };
-  await writeUnstyledFiles(photo, sourceBytes, services);
+  await writeUnstyledFiles(photo, job.sourcePath, sourceBytes, services);
   await writeResizedCopy(
     photo.styledPath,
     photo.thumbPath,

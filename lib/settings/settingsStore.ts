@@ -2,12 +2,14 @@ import { z } from "zod";
 import type { StoreApi } from "zustand/vanilla";
 
 import { createId } from "../createId";
+import { ASPECT_RATIOS } from "../imaging/aspectRatio";
 import { LANGUAGES } from "../localization/languages";
 import type { NoticeStore } from "../notices";
+import { defineRecord } from "../storage/defineRecord";
 import type { KeyValueStore } from "../storage/keyValueStore";
 import { loadPersistedState } from "../storage/persistedState";
 
-const SETTINGS_KEY = "scenetone/settings";
+export const SETTINGS_KEY = "scenetone/settings";
 
 const settingsSchema = z.object({
   keepOriginals: z.boolean(),
@@ -16,6 +18,12 @@ const settingsSchema = z.object({
   languageOverride: z.enum(LANGUAGES).nullable(),
   /** Exists only while `analyticsEnabled` is true. */
   installId: z.string().nullable(),
+  /** The Camera's format. */
+  aspectRatio: z.enum(ASPECT_RATIOS),
+  /** Whether the Camera shows the grid and the level. */
+  showsGrid: z.boolean(),
+  /** Whether Photo Detail opens on the comparison. */
+  showsComparison: z.boolean(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
@@ -28,7 +36,23 @@ const DEFAULT_SETTINGS: Settings = {
   analyticsEnabled: false,
   languageOverride: null,
   installId: null,
+  aspectRatio: "3:4",
+  showsGrid: false,
+  showsComparison: true,
 };
+
+export const settingsRecord = defineRecord({
+  schema: settingsSchema,
+  version: 2,
+  migrations: {
+    1: (settings: object) => ({
+      ...settings,
+      aspectRatio: "3:4",
+      showsGrid: false,
+      showsComparison: true,
+    }),
+  },
+});
 
 export interface SettingsStore {
   state: StoreApi<Settings>;
@@ -42,7 +66,7 @@ export async function loadSettingsStore(
   const { state, setValue } = await loadPersistedState(
     keyValueStore,
     SETTINGS_KEY,
-    settingsSchema,
+    settingsRecord,
     DEFAULT_SETTINGS,
   );
 

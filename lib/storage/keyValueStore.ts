@@ -1,10 +1,19 @@
 /** The part of AsyncStorage's interface that the app uses. */
 export interface KeyValueStore {
-  getItem(key: string): Promise<string | null>;
+  /** On iOS, a rejected write can still persist with the next successful one. */
   setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
   multiGet(
     keys: readonly string[],
   ): Promise<readonly (readonly [string, string | null])[]>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+/** Returns the keys that start with `prefix`, in ascending order. */
+export async function listKeys(
+  keyValueStore: KeyValueStore,
+  prefix: string,
+): Promise<string[]> {
+  const keys = await keyValueStore.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix)).sort();
 }

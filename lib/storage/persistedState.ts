@@ -1,9 +1,9 @@
-import type { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { logger } from "../logger";
+import type { RecordType } from "./defineRecord";
 import type { KeyValueStore } from "./keyValueStore";
-import { readRecords, writeRecord } from "./storedRecord";
+import { readRecords } from "./readRecords";
 
 interface PersistedState<Value> {
   state: StoreApi<Value>;
@@ -18,26 +18,22 @@ interface PersistedState<Value> {
 export async function loadPersistedState<Value>(
   keyValueStore: KeyValueStore,
   key: string,
-  schema: z.ZodType<Value>,
+  recordType: RecordType<Value>,
   defaultValue: Value,
 ): Promise<PersistedState<Value>> {
-  const readRecord = (): Promise<Value[]> =>
-    readRecords(keyValueStore, [key], schema);
-  const storedValues = await readRecord()
-    .catch(readRecord)
-    .catch((error: unknown) => {
-      logger.error("Failed twice to read a stored record", { key, error });
-      return null;
-    });
-  const initialValue = storedValues?.at(0) ?? defaultValue;
-  const state = createStore<Value>(() => initialValue);
+  const { values, unreadableCount } = await readRecords(
+    keyValueStore,
+    [key],
+    recordType,
+  );
+  const state = createStore<Value>(() => values.at(0) ?? defaultValue);
 
   async function setValue(value: Value): Promise<boolean> {
     state.setState(value, true);
     // The record may be intact, so a value based on the default must not replace it.
-    if (storedValues === null) return false;
+    if (unreadableCount > 0) return false;
     try {
-      await writeRecord(keyValueStore, key, value);
+      await keyValueStore.setItem(key, recordType.serializeValue(value));
       return true;
     } catch (error) {
       logger.info("Failed to write a stored record", { key, error });

@@ -1,13 +1,9 @@
 import type { Analytics, AnalyticsEvent } from "../../lib/analytics/analytics";
 
-export function createFakeAnalytics(): Analytics & {
-  events: AnalyticsEvent[];
-} {
-  const events: AnalyticsEvent[] = [];
-  return {
-    events,
-    async sendEvent(event) {
-      events.push(event);
-    },
-  };
+export class FakeAnalytics implements Analytics {
+  events: AnalyticsEvent[] = [];
+
+  async sendEvent(event: AnalyticsEvent) {
+    this.events.push(event);
+  }
 }

@@ -15,6 +15,8 @@ export class FakeDisk {
   documentsUri: FileUri = "file:///documents/";
   /** Decides, from its path or key, whether a write fails for lack of space. */
   isFullFor: ((target: string) => boolean) | null = null;
+  /** Whether a rejected `setItem` takes effect all the same, as on iOS. */
+  persistsRejectedWrites = false;
   /** The app is killed instead of making the mutation after this many. */
   remainingMutationCount = Infinity;
   mutationCount = 0;
@@ -32,6 +34,12 @@ export class FakeDisk {
     this.files = new Map(
       [...this.files].filter(([uri]) => uri.startsWith(this.documentsUri)),
     );
+  }
+
+  readFile(uri: string) {
+    const bytes = this.files.get(uri);
+    if (!bytes) throw new Error(`ENOENT: ${uri}`);
+    return bytes;
   }
 
   getFile(path: string | null) {
@@ -72,12 +80,6 @@ export class FakeDisk {
 
     const resolveUri = (path: string): FileUri => `${this.documentsUri}${path}`;
 
-    const readFile = (uri: string) => {
-      const bytes = this.files.get(uri);
-      if (!bytes) throw new Error(`ENOENT: ${uri}`);
-      return bytes;
-    };
-
     const readRow = (key: string) => {
       const value = this.records.get(key) ?? null;
       if (value && value.length > MAXIMUM_ROW_LENGTH)
@@ -88,7 +90,7 @@ export class FakeDisk {
     return {
       fileStore: {
         resolveUri,
-        readBytes: (uri) => runOperation(() => readFile(uri)),
+        readBytes: (uri) => runOperation(() => this.readFile(uri)),
         getByteCount: (uri) => this.files.get(uri)?.length ?? null,
         writeBytes: (path, bytes) =>
           runMutation(
@@ -101,7 +103,7 @@ export class FakeDisk {
           }),
         copyToTemporaryFile: (uri, fileName) =>
           runMutation(
-            () => this.createTemporaryFile(readFile(uri), fileName),
+            () => this.createTemporaryFile(this.readFile(uri), fileName),
             `cache/${fileName}`,
           ),
         writeTemporaryFile: (bytes, fileName) =>
@@ -112,8 +114,9 @@ export class FakeDisk {
         moveFile: (uri, path) =>
           runMutation(
             () =>
-              void this.files.set(resolveUri(path), readFile(uri)).delete(uri),
-            path,
+              void this.files
+                .set(resolveUri(path), this.readFile(uri))
+                .delete(uri),
           ),
         deleteFile: (uri) => runMutation(() => void this.files.delete(uri)),
         listPaths: (directoryPath) =>
@@ -127,13 +130,20 @@ export class FakeDisk {
         getAvailableByteCount: () => (this.isFullFor ? 0 : 64e9),
       },
       keyValueStore: {
-        getItem: (key) => runOperation(() => readRow(key)),
         multiGet: (keys) =>
           runOperation(() => keys.map((key) => [key, readRow(key)] as const)),
         getAllKeys: () => runOperation(() => [...this.records.keys()]),
         setItem: (key, value) =>
-          runMutation(() => void this.records.set(key, value), key),
-        removeItem: (key) => runMutation(() => void this.records.delete(key)),
+          runMutation(() => {
+            const isFull = this.isFullFor?.(key);
+            if (!isFull || this.persistsRejectedWrites)
+              this.records.set(key, value);
+            if (isFull) throw new Error(`ENOSPC: ${key}`);
+          }),
+        multiRemove: (keys) =>
+          runMutation(() => {
+            keys.forEach((key) => this.records.delete(key));
+          }),
       },
     };
   }

@@ -4,24 +4,28 @@ import { createStore } from "zustand";
 import { createFakeBilling } from "../../dev/billing.fake";
 import { createInlineExportRunner } from "../../dev/inlineExportRunner";
 import { loadAppCore } from "../../lib/appCore";
-import { ENTITLEMENT_KEY } from "../../lib/billing/entitlementStore";
+import {
+  ENTITLEMENT_KEY,
+  entitlementRecord,
+} from "../../lib/billing/entitlementStore";
 import { getScene, SCENES, type SceneId } from "../../lib/catalog/scenes";
 import type { ModelRuntime } from "../../lib/detection/modelRuntime";
+import { formatLocalDate, formatLocalDateTime } from "../../lib/localTime";
 import {
   getPhotoKey,
   getPhotoPaths,
   PHOTO_KEY_PREFIX,
+  photoRecord,
   type Photo,
 } from "../../lib/photos/photo";
-import { formatLocalDate, getUsageDay } from "../../lib/plan/dailyLimits";
-import { USAGE_KEY } from "../../lib/plan/usageStore";
-import type { Capture } from "../../lib/save/capture";
+import { getUsageDay } from "../../lib/plan/dailyLimits";
+import { USAGE_KEY, usageRecord } from "../../lib/plan/usageStore";
 import type { Services } from "../../lib/services";
 import type { FileUri } from "../../lib/storage/fileStore";
-import { serializeRecord } from "../../lib/storage/storedRecord";
-import { createGrayJpeg } from "../skiaFixtures";
-import { createFakeAnalytics } from "./analytics.fake";
-import { createFakeCamera } from "./camera.fake";
+import { createGrayJpeg, getImageSize } from "../skiaFixtures";
+import { FakeAnalytics } from "./analytics.fake";
+import { FakeCamera } from "./camera.fake";
+import { FakeDeviceLibrary } from "./deviceLibrary.fake";
 import { FakeDisk } from "./disk.fake";
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
@@ -32,13 +36,10 @@ const exportRunner = createInlineExportRunner();
 /** A phone with fake hardware, storage and store. The shader and LUTs are real. */
 export class FakePhone {
   disk = new FakeDisk();
-  analytics = createFakeAnalytics();
+  analytics = new FakeAnalytics();
   billing = createFakeBilling();
-  camera = createFakeCamera(this.disk);
-  deviceLibrary = {
-    requestAddPermission: jest.fn(async () => true),
-    addPhoto: jest.fn(async () => {}),
-  };
+  camera = new FakeCamera(this.disk);
+  deviceLibrary = new FakeDeviceLibrary(this.disk);
   imagePicker = {
     pickImage: jest.fn(async (): Promise<FileUri | null> => null),
     recoverPickedImage: jest.fn(async (): Promise<FileUri | null> => null),
@@ -94,10 +95,13 @@ export class FakePhone {
           new Uint8Array(readFileSync(assetId)),
       },
       imageConverter: {
-        convertImage: async (_uri, { size }) => ({
-          ...size!,
-          uri: disk.createTemporaryFile(createGrayJpeg(size!)),
-        }),
+        convertImage: async (uri, { size }) => {
+          const outputSize = size ?? getImageSize(disk.readFile(uri));
+          return {
+            ...outputSize,
+            uri: disk.createTemporaryFile(createGrayJpeg(outputSize)),
+          };
+        },
       },
       snapshotSurface: (surface) => surface.makeImageSnapshot(),
       thermalMonitor: {
@@ -110,30 +114,6 @@ export class FakePhone {
   /** Launches the app without its screens. */
   launchCore() {
     return loadAppCore(this.createServices());
-  }
-
-  /** Resolves once the save has finished or waits for the user. */
-  async launchAndSaveCapture(capture = this.createCapture()) {
-    const core = await this.launchCore();
-    void core.captureSaver.saveCapture(capture);
-    await jest.advanceTimersByTimeAsync(0);
-    return core;
-  }
-
-  createCapture({
-    frameCount = 1,
-    ...overrides
-  }: Partial<Capture> & { frameCount?: number } = {}): Capture {
-    return {
-      source: "camera",
-      styleId: "clear",
-      frameUris: Array.from({ length: frameCount }, () =>
-        this.disk.createTemporaryFile(this.camera.photoBytes),
-      ),
-      isBurst: frameCount > 1,
-      pressedAt: new Date(),
-      ...overrides,
-    };
   }
 
   setNextPickedImage(bytes: Uint8Array = createGrayJpeg()) {
@@ -149,7 +129,7 @@ export class FakePhone {
     ).toISOString();
     this.disk.records.set(
       ENTITLEMENT_KEY,
-      serializeRecord({
+      entitlementRecord.serializeValue({
         isPro: true,
         productId: "yearly",
         expiresAt: null,
@@ -161,7 +141,7 @@ export class FakePhone {
   seedUsage({ captures = 0, imports = 0 }) {
     this.disk.records.set(
       USAGE_KEY,
-      serializeRecord([
+      usageRecord.serializeValue([
         { date: formatLocalDate(new Date()), captures, imports },
       ]),
     );
@@ -171,10 +151,12 @@ export class FakePhone {
   seedPhotos(photoCount: number, overrides: Partial<Photo> = {}) {
     return Array.from({ length: photoCount }, (_, index) => {
       const id = `seeded-${index}`;
+      const time = new Date(Date.now() - (index + 1) * 1000);
       const photo: Photo = {
         ...getPhotoPaths(id),
         id,
-        createdAt: new Date(Date.now() - (index + 1) * 1000).toISOString(),
+        createdAt: time.toISOString(),
+        capturedAt: formatLocalDateTime(time),
         source: "camera",
         sceneId: "food",
         styleId: "fresh",
@@ -182,12 +164,18 @@ export class FakePhone {
         width: 6,
         height: 8,
         watermarked: false,
+        aspectRatio: null,
+        sharpness: null,
+        isInLibrary: false,
         ...overrides,
       };
       this.getPhotoUris(photo).forEach((uri) =>
         this.disk.files.set(uri, this.camera.photoBytes),
       );
-      this.disk.records.set(getPhotoKey(photo), serializeRecord(photo));
+      this.disk.records.set(
+        getPhotoKey(photo),
+        photoRecord.serializeValue(photo),
+      );
       return photo;
     });
   }

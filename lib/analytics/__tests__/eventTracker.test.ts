@@ -1,3 +1,4 @@
+import { saveCapture } from "../../../test/captureDriver";
 import { phone } from "../../../test/testPhone";
 
 async function launchWithAnalytics() {
@@ -7,16 +8,12 @@ async function launchWithAnalytics() {
 }
 
 it("sends nothing by default", async () => {
-  await (
-    await phone.launchCore()
-  ).captureSaver.saveCapture(phone.createCapture());
+  await saveCapture(await phone.launchCore());
   expect(phone.analytics.events).toEqual([]);
 });
 
 it("sends only the name, scene, style and install id after opt-in", async () => {
-  await (
-    await launchWithAnalytics()
-  ).captureSaver.saveCapture(phone.createCapture({ styleId: "fresh" }));
+  await saveCapture(await launchWithAnalytics(), { styleId: "fresh" });
   expect(phone.analytics.events).toEqual([
     {
       name: "capture_saved",
@@ -38,7 +35,5 @@ it("saves normally when an event fails", async () => {
   jest
     .spyOn(phone.analytics, "sendEvent")
     .mockRejectedValue(new Error("Network request failed"));
-  const { captureSaver, noticeStore } = await launchWithAnalytics();
-  await captureSaver.saveCapture(phone.createCapture());
-  expect(noticeStore.state.getState()?.kind).toBe("saved");
+  expect(await saveCapture(await launchWithAnalytics())).toHaveLength(1);
 });

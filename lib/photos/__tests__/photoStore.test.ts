@@ -1,79 +1,152 @@
+import {
+  launchAndRecover,
+  launchAndSaveCapture,
+  saveCapture,
+} from "../../../test/captureDriver";
+import { expectLoggedError } from "../../../test/loggedErrors";
 import { flushPromises, phone } from "../../../test/testPhone";
+import type { AppCore } from "../../appCore";
 import { getPhotoKey } from "../photo";
 
 async function launchAndLoadPhotos() {
-  const { photoStore } = await phone.launchCore();
-  await photoStore.loadAllPhotos();
-  return photoStore;
+  const core = await launchAndRecover();
+  await core.photoStore.loadAllPhotos();
+  return core;
+}
+
+function getPhotos({ photoStore }: AppCore) {
+  return photoStore.state.getState().photos;
+}
+
+/** Makes each read of several records take 10 ms. */
+function delayBatchReads({ services: { keyValueStore } }: AppCore) {
+  const { multiGet } = keyValueStore;
+  keyValueStore.multiGet = async (keys) => {
+    const entries = await multiGet(keys);
+    if (keys.length > 1)
+      await new Promise((resolve) => setTimeout(resolve, 10));
+    return entries;
+  };
 }
 
 describe("loading", () => {
   it("lists photos newest first", async () => {
-    const photos = phone.seedPhotos(3);
-    expect((await launchAndLoadPhotos()).state.getState().photos).toEqual(
-      photos,
-    );
+    const photos = phone.seedPhotos(1200);
+    expect(getPhotos(await launchAndLoadPhotos())).toEqual(photos);
   });
 
-  it("skips a corrupt record and keeps its files", async () => {
-    const [corruptPhoto, intactPhoto] = phone.seedPhotos(2);
-    phone.disk.records.set(
-      getPhotoKey(corruptPhoto),
-      '{"formatVersion":1,"val',
-    );
-    expect((await launchAndLoadPhotos()).state.getState().photos).toEqual([
-      intactPhoto,
-    ]);
-    expect(phone.disk.getFile(corruptPhoto.styledPath)).toBeDefined();
-  });
+  it.each([
+    ["corrupt", '{"formatVersion":1,"val', "Failed to parse a stored record"],
+    [
+      "too large to read",
+      " ".repeat(2_000_001),
+      "Failed to read a stored record",
+    ],
+  ])(
+    "skips a record that is %s without deleting anything",
+    async (_description, json, expectedMessage) => {
+      expectLoggedError(expectedMessage);
+      const [damagedPhoto, intactPhoto] = phone.seedPhotos(2);
+      phone.disk.records.set(getPhotoKey(damagedPhoto), json);
+      const { photoStore } = await launchAndLoadPhotos();
+      expect(photoStore.state.getState()).toEqual({
+        photos: [intactPhoto],
+        status: "loaded",
+      });
+      expect(phone.disk.mutationCount).toBe(0);
+    },
+  );
 
-  it("reports a failed read as a failure, not as an empty gallery", async () => {
+  it("reports failed reads as a failure, not as an empty gallery", async () => {
+    expectLoggedError("Failed to read a stored record");
+    expectLoggedError("Failed to load the photo records");
     phone.seedPhotos(2);
-    const { photoStore, services } = await phone.launchCore();
-    await flushPromises();
+    const { photoStore, services } = await launchAndRecover();
     jest
       .spyOn(services.keyValueStore, "multiGet")
-      .mockRejectedValueOnce(new Error("I/O error"));
+      .mockRejectedValue(new Error("I/O error"));
     await photoStore.loadAllPhotos();
     expect(photoStore.state.getState().status).toBe("failed");
-    expect(phone.disk.mutationCount).toBe(0);
   });
 
   it("does not list twice a photo saved before the gallery loads", async () => {
     phone.seedPhotos(1);
-    const { captureSaver, photoStore } = await phone.launchCore();
-    await captureSaver.saveCapture(phone.createCapture());
-    await photoStore.loadAllPhotos();
-    expect(photoStore.state.getState().photos).toHaveLength(2);
+    const core = await launchAndSaveCapture();
+    await core.photoStore.loadAllPhotos();
+    expect(getPhotos(core)).toHaveLength(2);
+  });
+
+  it("does not restore a photo deleted while its batch is read", async () => {
+    const [deletedPhoto, keptPhoto] = phone.seedPhotos(2);
+    const core = await launchAndRecover();
+    await core.photoStore.loadNewestPhoto();
+    delayBatchReads(core);
+    void core.photoStore.loadAllPhotos();
+    await flushPromises();
+    await core.photoStore.deletePhotos([deletedPhoto]);
+    await jest.advanceTimersByTimeAsync(10);
+    expect(getPhotos(core)).toEqual([keptPhoto]);
   });
 });
 
 describe("10,000 photos", () => {
-  beforeEach(() => void phone.seedPhotos(10_000));
+  let core: AppCore;
 
-  it("all load where rows over 2 MB are refused", async () => {
-    expect((await launchAndLoadPhotos()).state.getState().photos).toHaveLength(
-      10_000,
-    );
+  beforeEach(async () => {
+    phone.seedPhotos(10_000);
+    core = await launchAndRecover();
   });
 
-  it("are not read to find the newest", async () => {
-    const { photoStore, services } = await phone.launchCore();
-    const multiGet = jest.spyOn(services.keyValueStore, "multiGet");
-    await photoStore.loadNewestPhoto();
-    expect(multiGet.mock.calls.flat(2)).toHaveLength(1);
-    expect(photoStore.state.getState().photos).toMatchObject([
-      { id: "seeded-0" },
-    ]);
+  it("all load where rows over 2 MB are refused", async () => {
+    await core.photoStore.loadAllPhotos();
+    expect(getPhotos(core)).toHaveLength(10_000);
+  });
+
+  it("reach subscribers in updates of linear total size", async () => {
+    let totalLength = 0;
+    core.photoStore.state.subscribe(
+      ({ photos }) => (totalLength += photos.length),
+    );
+    await core.photoStore.loadAllPhotos();
+    expect(totalLength).toBeLessThan(50_000);
+  });
+
+  it("show their first batch before the rest is read", async () => {
+    delayBatchReads(core);
+    void core.photoStore.loadAllPhotos();
+    await jest.advanceTimersByTimeAsync(10);
+    expect(getPhotos(core)).toHaveLength(250);
+  });
+
+  it("do not delay a save while they load", async () => {
+    delayBatchReads(core);
+    void core.photoStore.loadAllPhotos();
+    expect(await saveCapture(core)).toHaveLength(1);
   });
 
   it("are not rewritten by a save", async () => {
-    const { captureSaver, services } = await phone.launchCore();
-    const setItem = jest.spyOn(services.keyValueStore, "setItem");
-    await captureSaver.saveCapture(phone.createCapture());
-    expect(
-      setItem.mock.calls.filter(([key]) => key.startsWith("scenetone/photo/")),
-    ).toHaveLength(1);
+    const setItem = jest.spyOn(core.services.keyValueStore, "setItem");
+    await saveCapture(core);
+    expect(JSON.stringify(setItem.mock.calls)).not.toContain("seeded");
+  });
+});
+
+describe("updatePhoto", () => {
+  it("changes the record and the listed photo alike", async () => {
+    const [newerPhoto, photo] = phone.seedPhotos(2);
+    const core = await launchAndLoadPhotos();
+    await core.photoStore.updatePhoto(photo, { isInLibrary: true });
+    const expected = [newerPhoto, { ...photo, isInLibrary: true }];
+    expect(getPhotos(core)).toEqual(expected);
+    expect(phone.getStoredPhotos().reverse()).toEqual(expected);
+  });
+
+  it("does not restore a deleted photo", async () => {
+    const [photo] = phone.seedPhotos(1);
+    const { photoStore } = await launchAndLoadPhotos();
+    void photoStore.deletePhotos([photo]);
+    await photoStore.updatePhoto(photo, { isInLibrary: true });
+    expect(phone.getStoredPhotos()).toEqual([]);
   });
 });
 
@@ -82,13 +155,11 @@ describe("deletion", () => {
     "is finished at the next launch after a kill at step %i",
     async (stepCount) => {
       const [deletedPhoto, keptPhoto] = phone.seedPhotos(2);
-      const photoStore = await launchAndLoadPhotos();
+      const { photoStore } = await launchAndLoadPhotos();
       phone.disk.remainingMutationCount = stepCount;
-      void photoStore.deletePhoto(deletedPhoto);
+      void photoStore.deletePhotos([deletedPhoto]);
       await flushPromises();
-      expect((await launchAndLoadPhotos()).state.getState().photos).toEqual([
-        keptPhoto,
-      ]);
+      expect(getPhotos(await launchAndLoadPhotos())).toEqual([keptPhoto]);
       expect([
         ...phone.getUnreferencedUris(),
         ...phone.getMissingUris(),
@@ -96,33 +167,28 @@ describe("deletion", () => {
     },
   );
 
-  it("of an undeletable file does not keep the other photos from loading", async () => {
-    const [deletedPhoto, keptPhoto] = phone.seedPhotos(2);
-    const { photoStore, services } = await phone.launchCore();
+  it("reports only the photo with an undeletable file, which stays listed", async () => {
+    expectLoggedError("Failed to delete the files of a photo");
+    const photos = phone.seedPhotos(2);
+    const core = await launchAndLoadPhotos();
     jest
-      .spyOn(services.fileStore, "deleteFile")
-      .mockRejectedValue(new Error("EACCES"));
-    await expect(photoStore.deletePhoto(deletedPhoto)).rejects.toThrow(
-      "EACCES",
-    );
-    await photoStore.loadAllPhotos();
-    expect(photoStore.state.getState()).toEqual({
-      photos: [keptPhoto],
-      status: "loaded",
-    });
+      .spyOn(core.services.fileStore, "deleteFile")
+      .mockRejectedValueOnce(new Error("EACCES"));
+    expect(await core.photoStore.deletePhotos(photos)).toEqual([photos[0]]);
+    expect(getPhotos(core)).toEqual([photos[0]]);
+    expect(getPhotos(await launchAndLoadPhotos())).toEqual([photos[0]]);
   });
 
   it("works on a full disk", async () => {
-    const [photo] = phone.seedPhotos(1);
+    const photos = phone.seedPhotos(2);
     phone.disk.isFullFor = () => true;
-    await (await launchAndLoadPhotos()).deletePhoto(photo);
+    await (await launchAndLoadPhotos()).photoStore.deletePhotos(photos);
     expect(phone.disk.files.size).toBe(0);
   });
 
   it("does not change the usage count", async () => {
-    const { captureSaver, photoStore } = await phone.launchCore();
-    const [photo] = await captureSaver.saveCapture(phone.createCapture());
-    await photoStore.deletePhoto(photo);
+    const core = await launchAndSaveCapture();
+    await core.photoStore.deletePhotos(getPhotos(core));
     expect(phone.getStoredUsage().captures).toBe(1);
   });
 });

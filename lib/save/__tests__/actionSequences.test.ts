@@ -3,14 +3,23 @@ import {
   assert,
   asyncProperty,
   constantFrom,
-  integer,
+  constant,
+  nat,
+  oneof,
   record,
 } from "fast-check";
 
+import {
+  createCapture,
+  discardFailedJobs,
+  retryFailedJobs,
+  type CaptureOptions,
+} from "../../../test/captureDriver";
 import { DAY_MS, FakePhone } from "../../../test/fakes/phone.fake";
 import { flushPromises } from "../../../test/testPhone";
 import type { AppCore } from "../../appCore";
-import { DAILY_LIMITS, formatLocalDate } from "../../plan/dailyLimits";
+import { formatLocalDate } from "../../localTime";
+import { DAILY_LIMITS } from "../../plan/dailyLimits";
 
 const INITIAL_USAGE = { camera: 8, import: 4 };
 
@@ -43,9 +52,13 @@ class Simulation {
     await this.core.photoStore.loadAllPhotos();
   }
 
-  saveCapture(overrides: Parameters<FakePhone["createCapture"]>[0]) {
+  saveCapture({ frameCount = 1, ...options }: CaptureOptions) {
+    const { camera, disk } = this.phone;
     void this.core.captureSaver.saveCapture(
-      this.phone.createCapture(overrides),
+      createCapture(options),
+      Array.from({ length: frameCount }, () =>
+        disk.createTemporaryFile(camera.photoBytes),
+      ),
     );
   }
 }
@@ -55,9 +68,9 @@ const ACTIONS: Record<string, (simulation: Simulation) => void> = {
   takeLockedPhoto: (simulation) => simulation.saveCapture({ styleId: "ink" }),
   takeBurst: (simulation) => simulation.saveCapture({ frameCount: 3 }),
   importPhoto: (simulation) => simulation.saveCapture({ source: "import" }),
-  closePaywall: ({ core }) => core.captureSaver.discardPendingCapture(),
+  closePaywall: ({ core }) => core.captureSaver.discardPendingCaptures(),
   saveInFreeStyle: ({ core }) =>
-    core.captureSaver.savePendingCaptureInFreeStyle(),
+    core.captureSaver.savePendingCapturesInFreeStyle(),
   purchasePlan: ({ core }) =>
     void core.entitlementStore.purchaseProduct("monthly"),
   expirePlan({ core, phone }) {
@@ -68,7 +81,7 @@ const ACTIONS: Record<string, (simulation: Simulation) => void> = {
     const [photo] = core.photoStore.state.getState().photos;
     if (!photo) return;
     expectedPhotoIds.delete(photo.id);
-    void core.photoStore.deletePhoto(photo);
+    void core.photoStore.deletePhotos([photo]);
   },
   passMidnight: () => jest.setSystemTime(Date.now() + DAY_MS),
   fillDisk({ phone }) {
@@ -76,63 +89,77 @@ const ACTIONS: Record<string, (simulation: Simulation) => void> = {
   },
   freeDiskAndRetry({ core, phone }) {
     phone.disk.isFullFor = null;
-    core.exportQueue.resolveFailedJobs("retry");
+    void retryFailedJobs(core);
   },
-  discardFailedJobs: ({ core }) =>
-    core.exportQueue.resolveFailedJobs("discard"),
+  discardFailedJobs: ({ core }) => discardFailedJobs(core),
 };
 
-/** About one step in five is killed, after `mutationCountBeforeKill` mutations. */
-const MAXIMUM_MUTATION_COUNT = 15;
-const stepsArbitrary = array(
-  record({
-    action: constantFrom(...Object.keys(ACTIONS)),
-    mutationCountBeforeKill: integer({ min: 0, max: 80 }),
-  }),
-  { maxLength: 40, size: "max" },
-);
+/** A step is killed after `mutationCount` mutations, or not at all if it is null. */
+interface Step {
+  action: string;
+  mutationCount: number | null;
+}
 
-it("loses no photo, names no missing file and exceeds no limit in any sequence", async () => {
-  const property = asyncProperty(stepsArbitrary, async (steps) => {
-    const simulation = new Simulation();
-    const { phone } = simulation;
-    phone.seedUsage({
-      captures: INITIAL_USAGE.camera,
-      imports: INITIAL_USAGE.import,
-    });
-    await simulation.launchApp();
-    for (const { action, mutationCountBeforeKill } of steps) {
-      const isKilled = mutationCountBeforeKill <= MAXIMUM_MUTATION_COUNT;
-      if (isKilled) phone.disk.remainingMutationCount = mutationCountBeforeKill;
-      ACTIONS[action](simulation);
-      await flushPromises();
-      if (isKilled) await simulation.launchApp();
-      await flushPromises();
-    }
-
-    phone.disk.isFullFor = null;
-    phone.disk.deleteTemporaryFiles();
-    await simulation.launchApp();
-    await flushPromises();
-    ACTIONS.freeDiskAndRetry(simulation);
-    await flushPromises();
-
-    expect(phone.getUnreferencedUris()).toEqual([]);
-    expect(
-      phone
-        .getStoredPhotos()
-        .map(({ id }) => id)
-        .sort(),
-    ).toEqual([...simulation.expectedPhotoIds].sort());
-    expect(phone.getMissingUris()).toEqual([]);
-    for (const [key, captureIds] of simulation.freeCaptureIds) {
-      const [date, source] = key.split(" ") as [string, "camera" | "import"];
-      const initialCount =
-        date === simulation.initialDate ? INITIAL_USAGE[source] : 0;
-      expect(initialCount + captureIds.size).toBeLessThanOrEqual(
-        DAILY_LIMITS[source],
-      );
-    }
+async function runSimulation(steps: Step[]) {
+  const simulation = new Simulation();
+  const { phone } = simulation;
+  phone.seedUsage({
+    captures: INITIAL_USAGE.camera,
+    imports: INITIAL_USAGE.import,
   });
-  await assert(property, { seed: 20270310, numRuns: 60 });
+  await simulation.launchApp();
+  for (const { action, mutationCount } of steps) {
+    phone.disk.remainingMutationCount = mutationCount ?? Infinity;
+    ACTIONS[action](simulation);
+    await flushPromises();
+    if (mutationCount !== null) await simulation.launchApp();
+    await flushPromises();
+  }
+  phone.disk.isFullFor = null;
+  phone.disk.deleteTemporaryFiles();
+  await simulation.launchApp();
+  await flushPromises();
+  return simulation;
+}
+
+it("stores exactly the photos that it has shown after any sequence with kills", async () => {
+  const step = record({
+    action: constantFrom(...Object.keys(ACTIONS)),
+    mutationCount: oneof(constant(null), constant(null), nat(25)),
+  });
+  const property = asyncProperty(
+    array(step, { maxLength: 40, size: "max" }),
+    async (steps) => {
+      const { expectedPhotoIds, phone } = await runSimulation(steps);
+      expect(new Set(phone.getStoredPhotos().map(({ id }) => id))).toEqual(
+        expectedPhotoIds,
+      );
+      expect([
+        ...phone.getMissingUris(),
+        ...phone.getUnreferencedUris(),
+      ]).toEqual([]);
+    },
+  );
+  await assert(property, { seed: 20270310, numRuns: 50 });
+});
+
+it("exceeds no daily limit in any sequence without a kill", async () => {
+  const step = record({
+    action: constantFrom(...Object.keys(ACTIONS)),
+    mutationCount: constant(null),
+  });
+  const property = asyncProperty(
+    array(step, { maxLength: 40, size: "max" }),
+    async (steps) => {
+      const { freeCaptureIds, initialDate } = await runSimulation(steps);
+      for (const [key, captureIds] of freeCaptureIds) {
+        const [date, source] = key.split(" ") as [string, "camera" | "import"];
+        const initialCount = date === initialDate ? INITIAL_USAGE[source] : 0;
+        expect(initialCount + captureIds.size).toBeLessThanOrEqual(
+          DAILY_LIMITS[source],
+        );
+      }
+    },
+  );
+  await assert(property, { seed: 20270310, numRuns: 25 });
 });

@@ -1,72 +1,51 @@
-import type { Capture } from "../capture";
+import { createCapture } from "../../../test/captureDriver";
+import { getExportPolicy } from "../../plan/planRules";
+import type { Plan } from "../../plan/planStore";
 import { checkSaveEligibility } from "../checkSaveEligibility";
 
-const CAPTURE: Capture = {
-  source: "camera",
-  styleId: "fresh",
-  frameUris: [],
-  isBurst: false,
-  pressedAt: new Date(2027, 2, 10, 12),
-};
-
-function createUsage(captures: number, imports: number) {
-  return [{ date: "2027-03-10", captures, imports }];
+function createPlan(camera: number, imports: number): Plan {
+  return {
+    status: "free",
+    exportPolicy: getExportPolicy("free", true),
+    usageDate: "2027-03-10",
+    remainingCounts: { camera, import: imports },
+  };
 }
 
 it("allows a free user's tenth capture", () => {
-  expect(checkSaveEligibility(CAPTURE, false, createUsage(9, 5))).toBe(
+  expect(checkSaveEligibility(createCapture(), createPlan(1, 0))).toBe(
     "allowed",
   );
 });
 
 it("refuses a free user's eleventh capture", () => {
-  expect(checkSaveEligibility(CAPTURE, false, createUsage(10, 0))).toBe(
+  expect(checkSaveEligibility(createCapture(), createPlan(0, 5))).toBe(
     "captureLimit",
   );
 });
 
 it("allows a free user's fifth import", () => {
-  expect(
-    checkSaveEligibility(
-      { ...CAPTURE, source: "import" },
-      false,
-      createUsage(10, 4),
-    ),
-  ).toBe("allowed");
+  const capture = createCapture({ source: "import" });
+  expect(checkSaveEligibility(capture, createPlan(0, 1))).toBe("allowed");
 });
 
 it("refuses a free user's sixth import", () => {
-  expect(
-    checkSaveEligibility(
-      { ...CAPTURE, source: "import" },
-      false,
-      createUsage(0, 5),
-    ),
-  ).toBe("importLimit");
+  const capture = createCapture({ source: "import" });
+  expect(checkSaveEligibility(capture, createPlan(10, 0))).toBe("importLimit");
 });
 
 it("refuses a paid style to a free user", () => {
-  expect(
-    checkSaveEligibility({ ...CAPTURE, styleId: "candle" }, false, []),
-  ).toBe("lockedStyle");
+  const capture = createCapture({ styleId: "candle" });
+  expect(checkSaveEligibility(capture, createPlan(10, 5))).toBe("lockedStyle");
 });
 
 it("reports the limit before a locked style", () => {
-  expect(
-    checkSaveEligibility(
-      { ...CAPTURE, styleId: "candle" },
-      false,
-      createUsage(10, 0),
-    ),
-  ).toBe("captureLimit");
+  const capture = createCapture({ styleId: "candle" });
+  expect(checkSaveEligibility(capture, createPlan(0, 5))).toBe("captureLimit");
 });
 
 it("allows a paid user a paid style past the limit", () => {
-  expect(
-    checkSaveEligibility(
-      { ...CAPTURE, styleId: "candle" },
-      true,
-      createUsage(10, 5),
-    ),
-  ).toBe("allowed");
+  const capture = createCapture({ styleId: "candle" });
+  const plan: Plan = { ...createPlan(0, 0), status: "pro", usageDate: null };
+  expect(checkSaveEligibility(capture, plan)).toBe("allowed");
 });

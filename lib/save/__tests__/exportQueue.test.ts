@@ -1,169 +1,249 @@
+import {
+  createCapture,
+  createFrame,
+  discardFailedJobs,
+  getFailedJobs,
+  getNoticeKinds,
+  launchAndRecover,
+  launchAndSaveCapture,
+  retryFailedJobs,
+  saveCapture,
+} from "../../../test/captureDriver";
+import { expectLoggedError } from "../../../test/loggedErrors";
+import { createGrayJpeg } from "../../../test/skiaFixtures";
 import { flushPromises, phone } from "../../../test/testPhone";
+import type { AppCore } from "../../appCore";
 
-/** Fills the disk when the styled file of frame number `frameNumber` is written. */
-function fillDiskAtFrame(frameNumber: number) {
-  let styledFileCount = 0;
-  phone.disk.isFullFor = (target) =>
-    target.startsWith("photos/") && ++styledFileCount >= frameNumber;
+let core: AppCore;
+
+beforeEach(async () => {
+  core = await launchAndRecover();
+});
+
+function stallExports() {
+  core.services.exportRunner.runExport = () => new Promise(() => {});
 }
 
 describe("a disk that fills on frame 4 of 10", () => {
-  async function saveBurst() {
-    fillDiskAtFrame(4);
-    return (
-      await phone.launchAndSaveCapture(phone.createCapture({ frameCount: 10 }))
-    ).exportQueue;
-  }
+  beforeEach(async () => {
+    let styledFileCount = 0;
+    phone.disk.isFullFor = (target) =>
+      target.startsWith("photos/") && ++styledFileCount >= 4;
+    await saveCapture(core, { id: "burst", frameCount: 10 });
+  });
 
-  it("keeps 3 photos, counts once and reports the other 7", async () => {
-    const exportQueue = await saveBurst();
+  it("keeps 3 photos", () => {
     expect(phone.getStoredPhotos()).toHaveLength(3);
-    expect(phone.getStoredUsage().captures).toBe(1);
-    expect(exportQueue.failedJobs.getState()).toMatchObject([
-      { failure: "diskFull", unsavedFrameCount: 7 },
-    ]);
+  });
+
+  it("fails the other 7 as diskFull", () => {
+    expect(getFailedJobs(core)).toMatchObject(
+      Array(7).fill({ failure: "diskFull" }),
+    );
   });
 
   it("saves the rest under the same burstId on Retry", async () => {
-    const exportQueue = await saveBurst();
     phone.disk.isFullFor = null;
-    exportQueue.resolveFailedJobs("retry");
-    await flushPromises();
-    const burstIds = phone.getStoredPhotos().map((photo) => photo.burstId);
-    expect(burstIds).toEqual(Array(10).fill(burstIds[0]));
+    await retryFailedJobs(core);
+    expect(phone.getStoredPhotos()).toMatchObject(
+      Array(10).fill({ burstId: "burst" }),
+    );
+  });
+
+  it("does not count the burst again on Retry", async () => {
+    phone.disk.isFullFor = null;
+    await retryFailedJobs(core);
     expect(phone.getStoredUsage().captures).toBe(1);
   });
 
   it("saves the rest at the next launch", async () => {
-    await saveBurst();
     phone.disk.isFullFor = null;
-    await phone.launchCore();
-    await flushPromises();
+    await launchAndRecover();
     expect(phone.getStoredPhotos()).toHaveLength(10);
   });
 
-  it("stays counted on Discard at the next launch", async () => {
-    await saveBurst();
-    const { exportQueue } = await phone.launchCore();
-    await flushPromises();
-    exportQueue.resolveFailedJobs("discard");
-    await flushPromises();
-    expect(phone.getStoredUsage().captures).toBe(1);
+  it("still reports diskFull after four launches", async () => {
+    for (let index = 0; index < 4; index++) core = await launchAndRecover();
+    expect(getFailedJobs(core)).toMatchObject(
+      Array(7).fill({ failure: "diskFull" }),
+    );
   });
 
   it("stays counted on Discard", async () => {
-    (await saveBurst()).resolveFailedJobs("discard");
-    await flushPromises();
+    await discardFailedJobs(core);
     expect(phone.getStoredUsage().captures).toBe(1);
+  });
+
+  it("stays counted on Discard at the next launch", async () => {
+    await discardFailedJobs(await launchAndRecover());
+    expect(phone.getStoredUsage().captures).toBe(1);
+  });
+
+  it("makes the library copy after Discard", async () => {
+    await discardFailedJobs(core);
+    expect(phone.deviceLibrary.photos).toHaveLength(1);
   });
 });
 
 describe("a disk too full to store the job", () => {
-  beforeEach(() => {
-    phone.disk.isFullFor = (target) => target !== "scenetone/usage";
+  beforeEach(async () => {
+    phone.disk.isFullFor = () => true;
+    await saveCapture(core, { frameCount: 2 });
+    phone.disk.isFullFor = null;
   });
 
   it("keeps the capture for Retry", async () => {
-    const { exportQueue } = await phone.launchAndSaveCapture();
-    phone.disk.isFullFor = null;
-    exportQueue.resolveFailedJobs("retry");
-    await flushPromises();
-    expect(phone.getStoredPhotos()).toHaveLength(1);
+    await retryFailedJobs(core);
+    expect(phone.getStoredPhotos()).toHaveLength(2);
   });
 
   it("stores on Retry a count that did not fit either", async () => {
-    phone.disk.isFullFor = () => true;
-    const { exportQueue } = await phone.launchAndSaveCapture();
-    phone.disk.isFullFor = null;
-    exportQueue.resolveFailedJobs("retry");
-    await flushPromises();
+    await retryFailedJobs(core);
     expect(phone.getStoredUsage().captures).toBe(1);
   });
 
-  it("refunds no free quota for a paid user's Discard", async () => {
-    phone.seedProPlan();
-    phone.seedUsage({ captures: 4 });
-    (await phone.launchAndSaveCapture()).exportQueue.resolveFailedJobs(
-      "discard",
-    );
-    await flushPromises();
-    expect(phone.getStoredUsage().captures).toBe(4);
+  it("refunds the count once on Discard", async () => {
+    await saveCapture(core);
+    await discardFailedJobs(core);
+    expect(phone.getStoredUsage().captures).toBe(1);
   });
 
-  it("refunds the count and deletes the capture on Discard", async () => {
-    (await phone.launchAndSaveCapture()).exportQueue.resolveFailedJobs(
-      "discard",
-    );
-    await flushPromises();
-    expect(phone.getStoredUsage().captures).toBe(0);
+  it("deletes the sources on Discard", async () => {
+    await discardFailedJobs(core);
     expect(phone.getUnreferencedUris()).toEqual([]);
   });
 });
 
-it.each(["originals/", "previews/", "thumbnails/", "scenetone/photo/"])(
-  "reports no photo if the styled file fits but %s does not",
-  async (prefix) => {
-    phone.seedProPlan();
-    phone.disk.isFullFor = (target) => target.startsWith(prefix);
-    const { noticeStore } = await phone.launchAndSaveCapture();
-    expect(noticeStore.state.getState()).toBeNull();
-    expect(phone.getStoredPhotos()).toEqual([]);
-    expect(phone.getUnreferencedUris()).toEqual([
-      expect.stringContaining("sources/"),
+describe("a frame that cannot be moved", () => {
+  beforeEach(async () => {
+    phone.disk.isFullFor = (target) => target.startsWith("sources/");
+    const moveFile = jest
+      .spyOn(core.services.fileStore, "moveFile")
+      .mockRejectedValue(new Error("ENOSPC"));
+    await saveCapture(core);
+    moveFile.mockRestore();
+  });
+
+  it("is not counted", () => {
+    expect(phone.getStoredUsage().captures).toBe(0);
+  });
+
+  it("is counted when Retry saves it", async () => {
+    await retryFailedJobs(core);
+    expect(phone.getStoredPhotos()).toHaveLength(1);
+    expect(phone.getStoredUsage().captures).toBe(1);
+  });
+
+  it("refunds nothing on Discard", async () => {
+    await saveCapture(core);
+    await discardFailedJobs(core);
+    expect(phone.getStoredUsage().captures).toBe(1);
+  });
+
+  it("is deleted on Discard", async () => {
+    await discardFailedJobs(core);
+    expect(phone.disk.files.size).toBe(0);
+  });
+});
+
+describe("a source that cannot be decoded", () => {
+  beforeEach(async () => {
+    expectLoggedError("Failed to save a photo");
+    await core.captureSaver.saveCapture(createCapture({ id: "broken" }), [
+      phone.disk.createTemporaryFile(new Uint8Array([1])),
+      createFrame(),
     ]);
+    await saveCapture(core);
+  });
+
+  it("is the only job that fails", () => {
+    expect(getFailedJobs(core)).toMatchObject([
+      { id: "broken", failure: "saveFailed" },
+    ]);
+  });
+
+  it("does not delay the next frame or the next capture", () => {
+    expect(phone.getStoredPhotos()).toHaveLength(2);
+  });
+
+  it("keeps its cause at a launch on a full disk", async () => {
+    phone.disk.isFullFor = () => true;
+    expect(getFailedJobs(await launchAndRecover())).toMatchObject([
+      { failure: "saveFailed" },
+    ]);
+  });
+});
+
+it("refunds no free quota for a paid user's Discard", async () => {
+  phone.seedProPlan();
+  phone.seedUsage({ captures: 4 });
+  phone.disk.isFullFor = (target) => target.startsWith("photos/");
+  await discardFailedJobs(await launchAndSaveCapture());
+  expect(phone.getStoredUsage().captures).toBe(4);
+});
+
+describe.each(["originals/", "scenetone/photo/"])(
+  "a disk that refuses only %s",
+  (prefix) => {
+    beforeEach(async () => {
+      phone.seedProPlan();
+      phone.disk.persistsRejectedWrites = true;
+      phone.disk.isFullFor = (target) => target.startsWith(prefix);
+      core = await launchAndSaveCapture();
+    });
+
+    it("shows no Saved notice", () => {
+      expect(getNoticeKinds(core)).toEqual([]);
+    });
+
+    it("keeps only the source", () => {
+      expect(phone.getStoredPhotos()).toEqual([]);
+      expect(phone.getUnreferencedUris()).toEqual([
+        expect.stringContaining("sources/"),
+      ]);
+    });
   },
 );
 
-it("classifies a decode error as saveFailed", async () => {
-  phone.camera.photoBytes = new Uint8Array([1, 2, 3]);
-  const { exportQueue } = await phone.launchAndSaveCapture();
-  expect(exportQueue.failedJobs.getState()).toMatchObject([
-    { failure: "saveFailed" },
-  ]);
-});
-
-it("saves later captures while a failed one waits", async () => {
-  const { captureSaver } = await phone.launchAndSaveCapture(
-    phone.createCapture({
-      frameUris: [phone.disk.createTemporaryFile(new Uint8Array([1]))],
-    }),
-  );
-  expect(await captureSaver.saveCapture(phone.createCapture())).toHaveLength(1);
-});
-
 it("stores the next capture without waiting for a running export", async () => {
-  const { captureSaver, services } = await phone.launchCore();
-  services.exportRunner.runExport = () => new Promise(() => {});
-  void captureSaver.saveCapture(phone.createCapture());
-  void captureSaver.saveCapture(phone.createCapture());
-  await flushPromises();
+  stallExports();
+  await saveCapture(core);
+  await saveCapture(core);
   expect(phone.getJobKeys()).toHaveLength(2);
 });
 
-it("reads one source at a time, so a burst needs the memory of one photo", async () => {
-  const { captureSaver, services } = await phone.launchCore();
-  services.exportRunner.runExport = () => new Promise(() => {});
-  const readBytes = jest.spyOn(services.fileStore, "readBytes");
-  void captureSaver.saveCapture(phone.createCapture({ frameCount: 10 }));
-  void captureSaver.saveCapture(phone.createCapture());
-  await flushPromises();
+it("reads one source at a time", async () => {
+  stallExports();
+  const readBytes = jest.spyOn(core.services.fileStore, "readBytes");
+  await saveCapture(core, { frameCount: 10 });
+  await saveCapture(core);
   expect(readBytes).toHaveBeenCalledTimes(1);
 });
 
-it("saves the frames after one that fails to decode", async () => {
-  const capture = phone.createCapture({ frameCount: 4 });
-  phone.disk.files.set(capture.frameUris[1], new Uint8Array([1]));
-  const { exportQueue } = await phone.launchAndSaveCapture(capture);
-  expect(phone.getStoredPhotos()).toHaveLength(3);
-  expect(exportQueue.failedJobs.getState()).toMatchObject([
-    { unsavedFrameCount: 1 },
+it("does not discard a job that has not failed", async () => {
+  stallExports();
+  await saveCapture(core, { id: "running" });
+  await core.exportQueue.discardJob("running");
+  expect(core.exportQueue.jobs.getState()).toMatchObject([
+    { status: "exporting" },
   ]);
 });
 
+it("saves a capture of one frame without a burstId", async () => {
+  expect(await saveCapture(core)).toMatchObject([{ burstId: null }]);
+});
+
 it("orders the photos of a burst as they were captured", async () => {
-  const { captureSaver } = await phone.launchCore();
-  const photos = await captureSaver.saveCapture(
-    phone.createCapture({ frameCount: 3 }),
+  const frameUris = [4, 5, 6].map((width) =>
+    phone.disk.createTemporaryFile(createGrayJpeg({ width, height: 4 })),
   );
-  expect(phone.getStoredPhotos()).toEqual(photos);
+  await core.captureSaver.saveCapture(createCapture(), frameUris);
+  await flushPromises();
+  expect(phone.getStoredPhotos().map(({ width }) => width)).toEqual([4, 5, 6]);
+});
+
+it("shows Saved beside another photo's failure notice", async () => {
+  core.noticeStore.showNotice("captureFailed");
+  await saveCapture(core, { frameCount: 2 });
+  expect(getNoticeKinds(core)).toEqual(["captureFailed", "saved"]);
 });

@@ -1,97 +1,217 @@
+import {
+  createCapture,
+  createFrame,
+  discardFailedJobs,
+  getFailedJobs,
+  launchAndRecover,
+  launchAndSaveCapture,
+  saveCapture,
+} from "../../../test/captureDriver";
+import type { FakeDisk } from "../../../test/fakes/disk.fake";
+import { expectLoggedError } from "../../../test/loggedErrors";
 import { flushPromises, phone } from "../../../test/testPhone";
-import { loadAppCore } from "../../appCore";
+import { loadAppCore, type AppCore } from "../../appCore";
+import { getPhotoPaths } from "../../photos/photo";
 
-describe("a kill between the shutter and Saved", () => {
-  const STEP_COUNT = 12;
+const MAXIMUM_MUTATION_COUNT = 26;
 
-  async function saveUntilKilled(mutationCount: number) {
-    const { captureSaver } = await phone.launchCore();
-    phone.disk.remainingMutationCount = mutationCount;
-    void captureSaver.saveCapture(phone.createCapture());
+const FULL_DISK_CASES: Record<string, FakeDisk["isFullFor"]> = {
+  "with space": null,
+  "that refuses every write": () => true,
+  "that refuses files": (target) => !target.startsWith("scenetone/"),
+  "that refuses records": (target) => target.startsWith("scenetone/"),
+};
+
+/** Launches an app whose exports stall after `exportCount` of them. */
+async function launchWithExportLimit(exportCount: number) {
+  const services = phone.createServices();
+  const { runExport } = services.exportRunner;
+  let remainingCount = exportCount;
+  services.exportRunner.runExport = (request) =>
+    remainingCount-- > 0 ? runExport(request) : new Promise(() => {});
+  const core = await loadAppCore(services);
+  await flushPromises();
+  return core;
+}
+
+it("saves two frames in at most MAXIMUM_MUTATION_COUNT mutations", async () => {
+  await launchAndSaveCapture({ frameCount: 2 });
+  expect(phone.disk.mutationCount).toBeLessThanOrEqual(MAXIMUM_MUTATION_COUNT);
+});
+
+describe.each(Object.keys(FULL_DISK_CASES))(
+  "a burst on a disk %s",
+  (caseName) => {
+    it.each(
+      Array.from({ length: MAXIMUM_MUTATION_COUNT }, (_, index) => index + 1),
+    )(
+      "loses no moved frame to a kill after mutation %i",
+      async (mutationCount) => {
+        const core = await launchAndRecover();
+        phone.disk.isFullFor = FULL_DISK_CASES[caseName];
+        phone.disk.persistsRejectedWrites = true;
+        phone.disk.remainingMutationCount = mutationCount;
+        const frameUris = [createFrame(), createFrame()];
+        void core.captureSaver.saveCapture(createCapture(), frameUris);
+        await flushPromises();
+        const movedUris = frameUris.filter((uri) => !phone.disk.files.has(uri));
+
+        phone.disk.isFullFor = null;
+        await launchAndRecover();
+
+        expect(phone.getStoredPhotos()).toHaveLength(movedUris.length);
+        expect(phone.getStoredUsage().captures).toBeLessThanOrEqual(1);
+        expect(phone.deviceLibrary.photos).not.toEqual([]);
+        expect([
+          ...phone.getMissingUris(),
+          ...phone.getUnreferencedUris(),
+          ...phone.getJobKeys(),
+        ]).toEqual([]);
+      },
+    );
+  },
+);
+
+describe("a kill while the shutter is held", () => {
+  beforeEach(async () => {
+    const { captureSaver } = await launchAndRecover();
+    const writer = captureSaver.startCapture(
+      createCapture({ id: "burst", styleId: "sunny" }),
+    );
+    await writer.addFrame(createFrame());
+    await writer.addFrame(createFrame());
+    // The third frame is moved, and its job is not stored.
+    phone.disk.remainingMutationCount = 1;
+    void writer.addFrame(createFrame());
     await flushPromises();
-    phone.disk.deleteTemporaryFiles();
-    await phone.launchCore();
-    await flushPromises();
-  }
-
-  it("is tested at every step of a save", async () => {
-    await phone.launchAndSaveCapture();
-    expect(phone.disk.mutationCount).toBeLessThanOrEqual(STEP_COUNT);
+    await launchAndRecover();
   });
 
-  // The first three steps write the count, move the source and store the job.
-  it.each(Array.from({ length: STEP_COUNT - 2 }, (_, index) => index + 3))(
-    "after step %i gives one complete photo, counted once",
-    async (stepCount) => {
-      await saveUntilKilled(stepCount);
-      expect(phone.getStoredPhotos()).toHaveLength(1);
-      expect(phone.getStoredUsage().captures).toBe(1);
-      expect([
-        ...phone.getMissingUris(),
-        ...phone.getUnreferencedUris(),
-        ...phone.getJobKeys(),
-      ]).toEqual([]);
-    },
-  );
-
-  it("before the job is stored leaves no source file", async () => {
-    await saveUntilKilled(2);
-    expect([...phone.disk.files.keys()]).toEqual([]);
+  it("gives the frames so far as one burst in the style of the press", () => {
+    expect(phone.getStoredPhotos()).toMatchObject(
+      Array(3).fill({ burstId: "burst", styleId: "sunny" }),
+    );
   });
 
-  it("keeps the source of a job that no longer parses", async () => {
-    phone.disk.isFullFor = (target) => target.startsWith("photos/");
-    await phone.launchAndSaveCapture();
-    phone.disk.records.set(phone.getJobKeys()[0], "{");
-    await phone.launchCore();
-    await flushPromises();
-    expect(phone.getUnreferencedUris()).toEqual([
-      expect.stringContaining("sources/"),
+  it("counts them once", () => {
+    expect(phone.getStoredUsage().captures).toBe(1);
+  });
+});
+
+describe("sources whose jobs a full disk refused", () => {
+  const PRESS_TIMES = ["2027-03-10T15:00:01.000Z", "2027-03-10T15:00:02.000Z"];
+
+  beforeEach(async () => {
+    const core = await launchAndRecover();
+    phone.disk.isFullFor = () => true;
+    for (const time of [...PRESS_TIMES].reverse())
+      await saveCapture(core, { pressedAt: new Date(time) });
+    await launchAndRecover();
+    phone.disk.isFullFor = null;
+    phone.predictedSceneId = "food";
+    await launchAndRecover();
+  });
+
+  it("are saved in the free style of the detected scene", () => {
+    expect(phone.getStoredPhotos()).toMatchObject(
+      Array(2).fill({ styleId: "fresh" }),
+    );
+  });
+
+  it("keep the time of the press", () => {
+    expect(phone.getStoredPhotos().map(({ createdAt }) => createdAt)).toEqual(
+      PRESS_TIMES,
+    );
+  });
+
+  it("reach the library in the order taken", () => {
+    expect(phone.deviceLibrary.getFileNames()).toEqual([
+      "Scenetone-20270310-100001.jpg",
+      "Scenetone-20270310-100002.jpg",
     ]);
   });
 });
 
-it("asks the user about a job that two launches could not finish", async () => {
-  async function launchWithStalledExport() {
-    const core = await phone.launchCore();
-    core.services.exportRunner.runExport = () => new Promise(() => {});
-    await flushPromises();
-    return core;
-  }
-  void (await launchWithStalledExport()).captureSaver.saveCapture(
-    phone.createCapture(),
-  );
-  await flushPromises();
-  await launchWithStalledExport();
-  await launchWithStalledExport();
-  const { exportQueue } = await launchWithStalledExport();
-  expect(exportQueue.failedJobs.getState()).toMatchObject([
-    { failure: "saveFailed" },
-  ]);
+it("saves the source of a job that does not parse", async () => {
+  expectLoggedError("Failed to parse a stored record");
+  await saveCapture(await launchWithExportLimit(0));
+  phone.disk.records.set(phone.getJobKeys()[0], "{");
+  await launchAndRecover();
+  expect(phone.getStoredPhotos()).toHaveLength(1);
 });
 
-it("does not take a capture made during a slow recovery for an earlier job", async () => {
+it("continues after four kills that each follow progress", async () => {
+  const core = await launchWithExportLimit(1);
+  for (let index = 0; index < 3; index++)
+    await saveCapture(core, { frameCount: 3 });
+  for (let index = 0; index < 3; index++) await launchWithExportLimit(1);
+  await launchAndRecover();
+  expect(phone.getStoredPhotos()).toHaveLength(9);
+});
+
+describe("a job whose export is interrupted three times", () => {
+  let core: AppCore;
+
+  beforeEach(async () => {
+    core = await launchWithExportLimit(0);
+    await saveCapture(core, { id: "fatal", source: "import" });
+    await saveCapture(core, {
+      id: "later",
+      pressedAt: new Date(Date.now() + 1),
+    });
+    await launchWithExportLimit(0);
+    await launchWithExportLimit(0);
+    core = await launchAndRecover();
+  });
+
+  it("awaits the user", () => {
+    expect(getFailedJobs(core)).toMatchObject([
+      { id: "fatal", failure: "saveFailed" },
+    ]);
+  });
+
+  it("lets the later capture save", () => {
+    expect(phone.getStoredPhotos()).toMatchObject([{ id: "later" }]);
+  });
+
+  it("leaves no partial file after Discard", async () => {
+    await core.services.fileStore.writeBytes(
+      getPhotoPaths("fatal").styledPath,
+      new Uint8Array(1),
+    );
+    await discardFailedJobs(core);
+    expect(phone.getUnreferencedUris()).toEqual([]);
+  });
+});
+
+it("makes the library copy after a kill during the permission prompt", async () => {
+  phone.deviceLibrary.requestAddPermission.mockReturnValueOnce(
+    new Promise(() => {}),
+  );
+  await launchAndSaveCapture();
+  await launchAndRecover();
+  expect(phone.deviceLibrary.photos).toHaveLength(1);
+});
+
+it("makes no second library copy for a job record that was not removed", async () => {
+  const core = await launchAndRecover();
+  jest
+    .spyOn(core.services.keyValueStore, "multiRemove")
+    .mockRejectedValue(new Error("ENOSPC"));
+  await saveCapture(core);
+  await launchAndRecover();
+  expect(phone.deviceLibrary.photos).toHaveLength(1);
+});
+
+it("does not take a burst in progress during a slow recovery for an earlier job", async () => {
   const services = phone.createServices();
   const { listPaths } = services.fileStore;
-  services.fileStore.listPaths = async (directoryPath) => {
+  services.fileStore.listPaths = async (directory) => {
     await new Promise((resolve) => setTimeout(resolve, 100));
-    return listPaths(directoryPath);
+    return listPaths(directory);
   };
-  phone.disk.isFullFor = (target) => target.startsWith("photos/");
   const { captureSaver, exportQueue } = await loadAppCore(services);
-  void captureSaver.saveCapture(phone.createCapture());
+  await captureSaver.startCapture(createCapture()).addFrame(createFrame());
   await jest.advanceTimersByTimeAsync(100);
-  expect(exportQueue.failedJobs.getState()).toHaveLength(1);
-});
-
-it("reports no failure on a full disk for a job whose frames are all saved", async () => {
-  const { captureSaver, services } = await phone.launchCore();
-  jest
-    .spyOn(services.keyValueStore, "removeItem")
-    .mockRejectedValue(new Error("ENOSPC"));
-  await captureSaver.saveCapture(phone.createCapture());
-  phone.disk.isFullFor = () => true;
-  const { exportQueue } = await phone.launchCore();
-  await flushPromises();
-  expect(exportQueue.failedJobs.getState()).toEqual([]);
+  expect(exportQueue.jobs.getState()).toMatchObject([{ status: "capturing" }]);
 });

@@ -1,5 +1,6 @@
 import sharp from "sharp";
 
+import { saveCapture, type CaptureOptions } from "../../../test/captureDriver";
 import {
   createBitmap,
   decodeBitmap,
@@ -8,7 +9,6 @@ import {
 } from "../../../test/imageFixtures";
 import { createGrayJpeg, getImageSize } from "../../../test/skiaFixtures";
 import { phone } from "../../../test/testPhone";
-import type { Capture } from "../capture";
 
 const RED_BITMAP = createBitmap({ width: 8, height: 8 }, () => [200, 40, 40]);
 
@@ -16,13 +16,10 @@ beforeEach(() => phone.seedProPlan());
 
 async function savePhoto(
   sourceBytes: Uint8Array,
-  overrides: Partial<Capture> = {},
+  overrides: CaptureOptions = {},
 ) {
   phone.camera.photoBytes = sourceBytes;
-  const { captureSaver } = await phone.launchCore();
-  const [photo] = await captureSaver.saveCapture(
-    phone.createCapture(overrides),
-  );
+  const [photo] = await saveCapture(await phone.launchCore(), overrides);
   return photo;
 }
 
@@ -69,9 +66,9 @@ it("does not invert a CMYK source", async () => {
   expect(red - Math.max(green, blue)).toBeGreaterThan(100);
 });
 
-it("keeps no original of a reduced copy", async () => {
+it("keeps no original of a downscaled source", async () => {
   expect(
-    (await savePhoto(createGrayJpeg(), { isReducedCopy: true })).originalPath,
+    (await savePhoto(createGrayJpeg(), { isDownscaled: true })).originalPath,
   ).toBeNull();
 });
 

@@ -1,0 +1,156 @@
+import pLimit from "p-limit";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { StyleId } from "../catalog/styles";
+import { createId } from "../createId";
+import { logger } from "../logger";
+import type { NoticeStore } from "../notices";
+import type { PhotoStore } from "../photos/photoStore";
+import type { Capture } from "../save/capture";
+import type { CaptureSaver } from "../save/captureSaver";
+import type { ExportQueue } from "../save/exportQueue";
+import { getSaveFailure } from "../save/saveFailure";
+import { discardFiles } from "../storage/discardFiles";
+import {
+  loadImportSource,
+  type ImportInput,
+  type ImportSource,
+  type SourceDependencies,
+} from "./importSource";
+import { ImportError } from "./prepareImport";
+
+export type RejectionReason = ImportError["reason"] | "unreadable";
+
+export type ImportState =
+  | { status: "closed" | "loading" }
+  | { status: "rejected"; reason: RejectionReason }
+  | { status: "ready"; source: ImportSource }
+  /** Lasts while the capture is pending, queued or awaiting Retry. */
+  | { status: "saving"; source: ImportSource; photoId: string | null }
+  | { status: "saved"; source: ImportSource; photoId: string };
+
+/** The one open import or restyle. It owns the picked file and its conversion. */
+export interface ImportSession {
+  state: StoreApi<ImportState>;
+  /** Closes the previous import, also if that one is still loading. */
+  openImport(input: ImportInput): Promise<void>;
+  /** Does nothing unless the status is "ready". */
+  saveImport(styleId: StyleId): Promise<void>;
+  /** A save that has started continues. */
+  closeImport(): void;
+}
+
+interface ImportSessionDependencies extends SourceDependencies {
+  captureSaver: CaptureSaver;
+  exportQueue: ExportQueue;
+  noticeStore: NoticeStore;
+  photoStore: PhotoStore;
+}
+
+export function createImportSession(
+  dependencies: ImportSessionDependencies,
+): ImportSession {
+  const { captureSaver, exportQueue, fileStore, noticeStore, photoStore } =
+    dependencies;
+  const state = createStore<ImportState>(() => ({ status: "closed" }));
+  // A source must not be deleted while `saveImport` copies it.
+  const runExclusively = pLimit(1);
+
+  function discardTemporarySource(importState: ImportState): void {
+    if ("source" in importState && importState.source.photo === null)
+      void runExclusively(discardFiles, fileStore, [importState.source.uri]);
+  }
+
+  function closeImport(): void {
+    discardTemporarySource(state.getState());
+    state.setState({ status: "closed" }, true);
+  }
+
+  async function loadState(input: ImportInput): Promise<ImportState> {
+    try {
+      return {
+        status: "ready",
+        source: await loadImportSource(input, dependencies),
+      };
+    } catch (error) {
+      if (error instanceof ImportError)
+        return { status: "rejected", reason: error.reason };
+      logger.error("Failed to decode the image to restyle", { error });
+      return { status: "rejected", reason: "unreadable" };
+    }
+  }
+
+  async function openImport(input: ImportInput): Promise<void> {
+    closeImport();
+    const loadingState: ImportState = { status: "loading" };
+    state.setState(loadingState, true);
+    const loadedState = await loadState(input);
+    if (state.getState() === loadingState) state.setState(loadedState, true);
+    else discardTemporarySource(loadedState);
+  }
+
+  /** Ends "saving" once the photo is saved or its capture is discarded. */
+  function updateSaveStatus(): void {
+    const importState = state.getState();
+    if (importState.status !== "saving" || importState.photoId === null) return;
+    const { photoId, source } = importState;
+    const hasPhotoId = ({ id }: { id: string }): boolean => id === photoId;
+    const isInProgress = [
+      ...captureSaver.pendingCaptures.getState(),
+      ...exportQueue.jobs.getState(),
+    ].some(hasPhotoId);
+    if (photoStore.state.getState().photos.some(hasPhotoId))
+      state.setState({ status: "saved", source, photoId }, true);
+    else if (!isInProgress) state.setState({ status: "ready", source }, true);
+  }
+
+  /** The capture owns a copy, so the source outlasts a discarded capture. */
+  async function submitCapture(
+    source: ImportSource,
+    styleId: StyleId,
+  ): Promise<ImportState> {
+    const capture: Capture = {
+      id: createId(),
+      source: "import",
+      renderSettings: {
+        styleId,
+        aspectRatio: source.photo?.aspectRatio ?? null,
+      },
+      pressedAt: new Date(),
+      isDownscaled: source.isDownscaled,
+    };
+    try {
+      const copyUri = await fileStore.copyToTemporaryFile(
+        source.uri,
+        "source.jpg",
+      );
+      await captureSaver.saveCapture(capture, [copyUri]);
+      return { status: "saving", source, photoId: capture.id };
+    } catch (error) {
+      logger.info("Failed to copy the source of an import", { error });
+      noticeStore.showNotice(getSaveFailure(fileStore));
+      return { status: "ready", source };
+    }
+  }
+
+  async function saveImport(styleId: StyleId): Promise<void> {
+    const importState = state.getState();
+    if (importState.status !== "ready") return;
+    const { source } = importState;
+    const savingState: ImportState = {
+      status: "saving",
+      source,
+      photoId: null,
+    };
+    state.setState(savingState, true);
+    const submittedState = await runExclusively(submitCapture, source, styleId);
+    if (state.getState() !== savingState) return;
+    state.setState(submittedState, true);
+    updateSaveStatus();
+  }
+
+  exportQueue.jobs.subscribe(updateSaveStatus);
+  captureSaver.pendingCaptures.subscribe(updateSaveStatus);
+
+  return { state, openImport, saveImport, closeImport };
+}

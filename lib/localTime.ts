@@ -1,0 +1,18 @@
+const MINUTE_MS = 60_000;
+
+/** Returns `YYYY-MM-DDTHH:mm:ss.sss±HH:mm` in the device's time zone. */
+export function formatLocalDateTime(time: Date): string {
+  const offsetMs = -time.getTimezoneOffset() * MINUTE_MS;
+  const dateTime = new Date(time.getTime() + offsetMs)
+    .toISOString()
+    .slice(0, -1);
+  const offset = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+  return `${dateTime}${offsetMs < 0 ? "-" : "+"}${offset}`;
+}
+
+/** Returns `YYYY-MM-DD` in the device's time zone, whatever its calendar and digits. */
+export function formatLocalDate(time: Date): string {
+  return [time.getFullYear(), time.getMonth() + 1, time.getDate()]
+    .map((part) => String(part).padStart(2, "0"))
+    .join("-");
+}

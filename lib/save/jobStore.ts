@@ -1,0 +1,57 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { logger } from "../logger";
+import type { KeyValueStore } from "../storage/keyValueStore";
+import { compareJobs, type ExportJob } from "./exportJob";
+import { JOB_KEY_PREFIX, jobRecord } from "./jobRecord";
+
+/**
+ * Each change updates `state` synchronously and then storage. None rejects,
+ * since `recoverJobs` needs only a job's source file.
+ */
+export interface JobStore {
+  /** Oldest first. */
+  state: StoreApi<ExportJob[]>;
+  getCaptureJobs(captureId: string): ExportJob[];
+  setCaptureJobs(captureId: string, jobs: ExportJob[]): Promise<void>;
+  updateJob(job: ExportJob, changes: Partial<ExportJob>): Promise<void>;
+}
+
+export function createJobStore(keyValueStore: KeyValueStore): JobStore {
+  const state = createStore<ExportJob[]>(() => []);
+
+  function getCaptureJobs(captureId: string): ExportJob[] {
+    return state.getState().filter((job) => job.captureId === captureId);
+  }
+
+  async function setCaptureJobs(
+    captureId: string,
+    jobs: ExportJob[],
+  ): Promise<void> {
+    const otherJobs = state
+      .getState()
+      .filter((job) => job.captureId !== captureId);
+    state.setState([...otherJobs, ...jobs].sort(compareJobs), true);
+    const key = JOB_KEY_PREFIX + captureId;
+    try {
+      if (jobs.length === 0) await keyValueStore.multiRemove([key]);
+      else await keyValueStore.setItem(key, jobRecord.serializeValue(jobs));
+    } catch (error) {
+      logger.info("Failed to store export jobs", { captureId, error });
+    }
+  }
+
+  function updateJob(
+    { id, captureId }: ExportJob,
+    changes: Partial<ExportJob>,
+  ): Promise<void> {
+    return setCaptureJobs(
+      captureId,
+      getCaptureJobs(captureId).map((job) =>
+        job.id === id ? { ...job, ...changes } : job,
+      ),
+    );
+  }
+
+  return { state, getCaptureJobs, setCaptureJobs, updateJob };
+}

@@ -1,0 +1,63 @@
+import type { RenderSettings } from "../catalog/renderSettings";
+import { getFreeStyle } from "../catalog/styles";
+import { logger } from "../logger";
+import { getPhotoKey, getPhotoPaths, type Photo } from "../photos/photo";
+import type { PhotoStore } from "../photos/photoStore";
+import type { StyleLoader } from "../rendering/styleLoader";
+import { discardPaths } from "../storage/discardFiles";
+import type { PersistentStorage } from "../storage/persistentStorage";
+import type { ExportJob } from "./exportJob";
+import type { DetectPhotoScene } from "./photoSceneDetector";
+import { writePhotoFiles, type PhotoFileServices } from "./writePhotoFiles";
+
+export interface SaveDependencies extends PersistentStorage, PhotoFileServices {
+  detectPhotoScene: DetectPhotoScene;
+  photoStore: PhotoStore;
+  styleLoader: StyleLoader;
+}
+
+async function resolveRenderSettings(
+  job: ExportJob,
+  { detectPhotoScene, fileStore }: SaveDependencies,
+): Promise<RenderSettings> {
+  if (!job.needsDetection) return job.renderSettings;
+  const sceneId = await detectPhotoScene(fileStore.resolveUri(job.sourcePath));
+  return { ...job.renderSettings, styleId: getFreeStyle(sceneId).id };
+}
+
+/** Deletes whatever an unfinished export of `job` wrote. Its source remains. */
+export async function discardPartialPhoto(
+  job: ExportJob,
+  { fileStore, keyValueStore }: PersistentStorage,
+): Promise<void> {
+  await discardPaths(fileStore, Object.values(getPhotoPaths(job.id)));
+  // iOS keeps a rejected write in memory, and drops it here even if this rejects.
+  await keyValueStore
+    .multiRemove([getPhotoKey(job)])
+    .catch((error: unknown) =>
+      logger.info("Failed to remove a photo key", { photoId: job.id, error }),
+    );
+}
+
+/** Writes the files of `job`, then its record, and only then deletes its source. */
+export async function savePhoto(
+  job: ExportJob,
+  dependencies: SaveDependencies,
+): Promise<Photo> {
+  const { fileStore, photoStore, styleLoader } = dependencies;
+  try {
+    const renderSettings = await resolveRenderSettings(job, dependencies);
+    const style = await styleLoader.loadStyle(renderSettings.styleId);
+    const photo = await writePhotoFiles(
+      { ...job, renderSettings },
+      style,
+      dependencies,
+    );
+    await photoStore.addPhoto(photo);
+    await discardPaths(fileStore, [job.sourcePath]);
+    return photo;
+  } catch (error) {
+    await discardPartialPhoto(job, dependencies);
+    throw error;
+  }
+}
