@@ -1,7 +1,8 @@
 import { getStyle } from "../../../../lib/catalog/styles";
+import { NEUTRAL_UNIFORMS, NO_CORRECTION } from "../../../../test/neutralStyle";
+import { createCpuRenderer } from "../../../photos/photoRenderer";
 import { MAXIMUM_CODE, type Channels } from "../../color";
 import { readLut } from "../../lutFile";
-import { renderStyle } from "../../styleRenderer";
 import { createStyleResponse } from "../styleResponse";
 import { FOLIAGE, getMonkTones, GRADIENTS, SKY } from "../swatches";
 
@@ -13,12 +14,17 @@ function getRgbaCodes(color: Channels) {
 }
 
 it("predicts the output of the app's shader", async () => {
-  const style = { ...getStyle("cinema"), grain: 0, vignette: 0 };
+  const style = {
+    ...getStyle("cinema"),
+    ...NEUTRAL_UNIFORMS,
+    contrast: 0.4,
+    correction: NO_CORRECTION,
+  };
   const colors = [...getMonkTones(1, 10), ...GRADIENTS.flat(), SKY, FOLIAGE];
   const pixels = Uint8Array.from(colors.flatMap(getRgbaCodes), Math.round);
-  const rendered = await renderStyle(
+  const [rendered] = await createCpuRenderer()(
     { width: colors.length, height: 1, pixels },
-    style,
+    [style],
   );
 
   const { transform } = createStyleResponse(
