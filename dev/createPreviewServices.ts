@@ -80,7 +80,11 @@ export async function createPreviewServices(): Promise<Services> {
     },
     keyValueStore: createBrowserKeyValueStore(isDiskFull),
     modelRuntime: { loadModel },
-    shareSheet: { sharePhoto: fileStore.downloadFile },
+    shareSheet: {
+      async sharePhotos(uris) {
+        for (const uri of uris) await fileStore.downloadFile(uri);
+      },
+    },
     snapshotSurface,
     systemLinks: {
       openAppSettings: async () => alert("A phone opens its settings here."),

@@ -165,9 +165,9 @@ describe("after an update moves the documents directory", () => {
 
   it("shares the styled file", async () => {
     await pressControl("Share");
-    expect(phone.shareSheet.sharePhoto).toHaveBeenCalledWith(
+    expect(phone.shareSheet.sharePhotos).toHaveBeenCalledWith([
       "file:///moved/photos/Scenetone-seeded-0.jpg",
-    );
+    ]);
   });
 
   it("deletes every file", async () => {

@@ -84,7 +84,7 @@ export function PhotoActions({
     setIsSharing(true);
     eventTracker.trackEvent("photo_shared", photo.styleId);
     await services.shareSheet
-      .sharePhoto(services.fileStore.resolveUri(styledPath))
+      .sharePhotos([services.fileStore.resolveUri(styledPath)])
       .catch(createFailureHandler("shareFailed"));
     setIsSharing(false);
   }

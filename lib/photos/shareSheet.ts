@@ -1,6 +1,10 @@
 import type { FileUri } from "../storage/fileStore";
 
 export interface ShareSheet {
-  /** Resolves when the sheet closes, whether or not the user shared. */
-  sharePhoto(uri: FileUri): Promise<void>;
+  /**
+   * Offers one or more temporary JPEG files, and resolves when the sheet closes,
+   * whether or not the user shared. On Android the receiving app may read the
+   * files after that, so the caller leaves them for the next launch to delete.
+   */
+  sharePhotos(uris: FileUri[]): Promise<void>;
 }

@@ -118,7 +118,3 @@ function useSession(
     focusAt: camera.focusAt,
   };
 }
-
-export function createFakeCamera(disk: FakeDisk) {
-  return new FakeCamera(disk);
-}

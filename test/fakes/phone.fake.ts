@@ -44,7 +44,7 @@ export class FakePhone {
     pickImage: jest.fn(async (): Promise<FileUri | null> => null),
     recoverPickedImage: jest.fn(async (): Promise<FileUri | null> => null),
   };
-  shareSheet = { sharePhoto: jest.fn(async () => {}) };
+  shareSheet = { sharePhotos: jest.fn(async (_uris: FileUri[]) => {}) };
   systemLinks = {
     openAppSettings: jest.fn(async () => {}),
     openStoreTerms: jest.fn(async () => {}),
