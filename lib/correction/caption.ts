@@ -21,8 +21,8 @@ export function getCorrectionCaption(
   const visibilities: [CorrectionCaption, number][] = [
     ["correction.brightened", brightnessStops / 0.45],
     ["correction.shadowsLifted", correction.shadowStops / 0.5],
-    ["correction.warmLightBalanced", correction.warmthStops / 0.35],
-    ["correction.hazeCleared", correction.blackPoint / 0.05],
+    ["correction.warmLightBalanced", correction.warmthStops / 0.3],
+    ["correction.hazeCleared", correction.blackPoint[1] / 0.05],
   ];
   const [caption, visibility] = visibilities.reduce((best, entry) =>
     entry[1] > best[1] ? entry : best,

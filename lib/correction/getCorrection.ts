@@ -1,14 +1,23 @@
 import type { CorrectionTargets, Style } from "../catalog/styles";
 import type { ImageStatistics } from "./imageStatistics";
-import { clampValue, computeSmoothstep } from "./interpolation";
+import { clampValue, computeSmoothstep, mixValues } from "./interpolation";
 import { SCENE_TARGETS } from "./sceneTargets";
 
+/** The white point raises the mean luma no further than this. */
+const MAXIMUM_LUMA = 0.66;
+/** The exposure raises the highlights to this level, and `HEADROOM_STOPS` beyond it. */
+const LIT_LEVEL = 0.83;
+const HEADROOM_STOPS = 0.5;
+/** Together, these limits lighten no skin tone by more than 0.06 in OKLab L. */
+const SKIN_HEADROOM_STOPS = 0.33;
+const SKIN_SHADOW_STOPS = 0.3;
+
 export interface Correction {
-  /** The sRGB value that becomes black. */
-  blackPoint: number;
+  /** The sRGB color that becomes black. */
+  blackPoint: [red: number, green: number, blue: number];
   /** The sRGB value that becomes white. */
   whitePoint: number;
-  /** The cast to remove, as log2(red / blue) in linear light. */
+  /** The cast to remove, which is negative for cool light. */
   warmthStops: number;
   exposureStops: number;
   /** The additional gain in the shadows. */
@@ -40,6 +49,80 @@ function getContentWeight(lumaQuantiles: number[]): number {
   return computeSmoothstep(0.03, 0.08, Math.sqrt(variance) / (mean + 0.02));
 }
 
+/** Haze is gray or blue. Removing only its gray part would leave the shadows blue. */
+function getBlackPoint(
+  { hazeLevel, hazeBlueness }: ImageStatistics,
+  hazeRemoval: number,
+): Correction["blackPoint"] {
+  "worklet";
+  const level =
+    hazeRemoval *
+    clampValue(hazeLevel - 0.01, 0, 0.2) *
+    computeSmoothstep(0, 0.1, hazeLevel);
+  const blueness = Math.min(hazeRemoval * hazeBlueness, 0.5 * level);
+  return [level, level + 0.4 * blueness, level + blueness];
+}
+
+/** Returns the plain gain, in stops, that brings the brightest pixels near white. */
+function getWhiteStops(
+  { whiteLevel, lumaQuantiles }: ImageStatistics,
+  blackLevel: number,
+): number {
+  "worklet";
+  const dimWhitePoint = Math.max(
+    1 - 1.1 * (0.93 - whiteLevel),
+    whiteLevel / 0.95,
+  );
+  // Haze dulls the whites too, and removing it from the blacks alone would darken the image.
+  const hazyWhitePoint = Math.max(1 - blackLevel, whiteLevel);
+  const lowestWhitePoint =
+    blackLevel + (computeMean(lumaQuantiles) - blackLevel) / MAXIMUM_LUMA;
+  return (
+    -2 *
+    Math.log2(
+      Math.max(Math.min(dimWhitePoint, hazyWhitePoint), lowestWhitePoint, 0.01),
+    )
+  );
+}
+
+function getWarmthStops(
+  { warmthStops }: ImageStatistics,
+  castRemoval: number,
+): number {
+  "worklet";
+  // Slight warmth is as likely to be cream paint or afternoon sun as a cast.
+  const cast =
+    warmthStops * computeSmoothstep(0.05, 0.4, Math.abs(warmthStops));
+  // A strong cast keeps some warmth, so a mistaken crust or face does not turn gray.
+  return castRemoval * clampValue(Math.min(cast, 0.6 + 0.35 * cast), -0.7, 1.4);
+}
+
+/** Returns 1 if a large area may be dark skin. Under a lamp, white walls have that color too. */
+function getSkinWeight({
+  darkSkinShare,
+  warmthStops,
+}: ImageStatistics): number {
+  "worklet";
+  return (
+    computeSmoothstep(0.07, 0.18, darkSkinShare) *
+    (1 - computeSmoothstep(0.25, 0.6, warmthStops))
+  );
+}
+
+/** Returns the share of `lumas` that `exposureStops` leaves dark but not black. */
+function getShadowShare(lumas: number[], exposureStops: number): number {
+  "worklet";
+  return computeMean(
+    lumas
+      .map((luma) => applyGain(luma, exposureStops))
+      .map(
+        (luma) =>
+          computeSmoothstep(0.02, 0.06, luma) -
+          computeSmoothstep(0.2, 0.34, luma),
+      ),
+  );
+}
+
 /** Returns what brings an image toward the targets of the scene of `style`. */
 export function getCorrection(
   statistics: ImageStatistics,
@@ -50,55 +133,49 @@ export function getCorrection(
     ...SCENE_TARGETS[style.sceneId],
     ...style.correction,
   };
-  const weight = getContentWeight(statistics.lumaQuantiles);
-  const blackPoint =
-    weight *
-    clampValue((statistics.hazeLevel - 0.02) * targets.hazeRemoval, 0, 0.2);
-  const whiteStops =
-    weight *
-    clampValue(
-      -2 * Math.log2(1 - 0.9 * (0.93 - statistics.whiteLevel)),
-      0,
-      0.7 * targets.maximumStops,
-    );
+  const contentWeight = getContentWeight(statistics.lumaQuantiles);
+  const skinWeight = getSkinWeight(statistics);
+  const maximumStops = contentWeight * targets.maximumStops;
+
+  const blackPoint = getBlackPoint(
+    statistics,
+    contentWeight * targets.hazeRemoval,
+  );
+  const blackLevel = blackPoint[1];
+  const whiteStops = clampValue(
+    getWhiteStops(statistics, blackLevel),
+    0,
+    0.85 * maximumStops,
+  );
   const whitePoint = 2 ** (-whiteStops / 2);
   const applyLevels = (level: number): number =>
-    (level - blackPoint) / (whitePoint - blackPoint);
+    (level - blackLevel) / (whitePoint - blackLevel);
   const lumas = statistics.lumaQuantiles.map(applyLevels);
-  const headroomStops =
-    0.3 +
-    Math.max(
-      0,
-      computeLogit(0.85) - computeLogit(applyLevels(statistics.highlightLevel)),
-    );
-  const exposureStops =
-    weight *
-    clampValue(
-      computeLogit(targets.minimumLuma) - computeLogit(computeMean(lumas)),
-      0,
-      Math.min(targets.maximumStops - whiteStops, headroomStops),
-    );
-  const shadowShare = computeMean(
-    lumas
-      .map((luma) => applyGain(luma, exposureStops))
-      .map(
-        (luma) =>
-          computeSmoothstep(0.02, 0.06, luma) -
-          computeSmoothstep(0.22, 0.34, luma),
-      ),
+
+  // In a portrait of dark skin, even a small white area shows that the exposure is right.
+  const litLevel = mixValues(
+    statistics.highlightLevel,
+    statistics.whiteLevel,
+    style.sceneId === "portrait" ? skinWeight : 0,
   );
-  const skinWeight = computeSmoothstep(0.08, 0.2, statistics.darkSkinShare);
-  const cast =
-    statistics.warmthStops - clampValue(statistics.warmthStops, -0.15, 0.15);
-  return {
-    blackPoint,
-    whitePoint,
-    warmthStops: weight * clampValue(cast * targets.castRemoval, -0.4, 2),
-    exposureStops,
-    shadowStops:
-      weight *
-      targets.maximumShadowStops *
-      computeSmoothstep(0.15, 0.5, shadowShare) *
-      (1 - 0.7 * skinWeight),
-  };
+  const headroomStops =
+    mixValues(HEADROOM_STOPS, SKIN_HEADROOM_STOPS, skinWeight) +
+    Math.max(0, computeLogit(LIT_LEVEL) - computeLogit(applyLevels(litLevel)));
+  const exposureStops = clampValue(
+    computeLogit(targets.minimumLuma) - computeLogit(computeMean(lumas)),
+    0,
+    Math.min(maximumStops - whiteStops, headroomStops),
+  );
+
+  const shadowStops = Math.min(
+    targets.maximumShadowStops *
+      computeSmoothstep(0.12, 0.55, getShadowShare(lumas, exposureStops)),
+    mixValues(targets.maximumShadowStops, SKIN_SHADOW_STOPS, skinWeight),
+    maximumStops - whiteStops - exposureStops,
+  );
+  const warmthStops = getWarmthStops(
+    statistics,
+    contentWeight * targets.castRemoval,
+  );
+  return { blackPoint, whitePoint, warmthStops, exposureStops, shadowStops };
 }

@@ -1,6 +1,6 @@
 /** Returns the bin index, interpolated, below which each of the ascending `fractions` of the total weight lies. */
 export function getQuantiles(
-  histogram: Float32Array,
+  histogram: Uint32Array,
   fractions: number[],
 ): number[] {
   "worklet";

@@ -8,21 +8,27 @@ const EASING_TIME_CONSTANT_MS = 250;
 export interface ImageStatistics {
   /** How far haze raises the darkest pixels above black. */
   hazeLevel: number;
+  /** How much further it raises their blue channel. */
+  hazeBlueness: number;
   /** The highest channel of the brightest pixels. */
   whiteLevel: number;
-  /** The 95th percentile of the highest channel. */
+  /** The 97th percentile of the highest channel. */
   highlightLevel: number;
-  /** The color of the light, as log2(red / blue) in linear light. */
+  /** The color of the light, as log2(L / S) of its cone responses. */
   warmthStops: number;
   /** The share of pixels that have the color of dark skin. */
   darkSkinShare: number;
-  /** Evenly spaced quantiles of luma, in ascending order. */
+  /**
+   * Evenly spaced quantiles of luma, in ascending order. A pixel counts as at
+   * least 3/4 of its highest channel, so a vivid red or blue is not dark.
+   */
   lumaQuantiles: number[];
 }
 
 /** The statistics of a flat gray frame, which no style corrects. */
 export const BLANK_STATISTICS: ImageStatistics = {
   hazeLevel: 0,
+  hazeBlueness: 0,
   whiteLevel: 1,
   highlightLevel: 1,
   warmthStops: 0,
@@ -43,6 +49,7 @@ export function easeStatistics(
   ): number => mixValues(current[name], target[name], fraction);
   return {
     hazeLevel: easeField("hazeLevel"),
+    hazeBlueness: easeField("hazeBlueness"),
     whiteLevel: easeField("whiteLevel"),
     highlightLevel: easeField("highlightLevel"),
     warmthStops: easeField("warmthStops"),

@@ -3,23 +3,33 @@ import { getQuantiles } from "./histogram";
 import { LUMA_QUANTILE_COUNT, type ImageStatistics } from "./imageStatistics";
 import { computeSmoothstep } from "./interpolation";
 import { measureWarmth } from "./measureWarmth";
+import { readSampleGrid } from "./sampleGrid";
 
-const SAMPLES_PER_AXIS = 72;
+const LUMA_FRACTIONS = Array.from(
+  { length: LUMA_QUANTILE_COUNT },
+  (_, index) => (index + 0.5) / LUMA_QUANTILE_COUNT,
+);
 
-/** Returns the byte offsets of a grid of pixels in the centered `regionSize`. */
-function listSampleOffsets(size: Size, regionSize: Size): number[] {
+/** The share of samples that may be darker than black or brighter than white. */
+const TAIL_FRACTION = 0.003;
+
+/** In codes. They enclose tones 6 to 10 of the Monk scale. */
+const MINIMUM_DARK_SKIN_LUMA = 25;
+const MAXIMUM_DARK_SKIN_LUMA = 140;
+
+function hasSkinColor(red: number, green: number, blue: number): boolean {
   "worklet";
-  const listPositions = (axis: keyof Size): number[] => {
-    const count = Math.min(SAMPLES_PER_AXIS, size[axis]);
-    const start = (size[axis] - regionSize[axis]) / 2;
-    return Array.from({ length: count }, (_, index) =>
-      Math.floor(start + ((index + 0.5) * regionSize[axis]) / count),
-    );
-  };
-  const columns = listPositions("width");
-  return listPositions("height").flatMap((y) =>
-    columns.map((x) => (y * size.width + x) * 4),
+  return (
+    green > blue &&
+    red > 1.18 * blue &&
+    red < 2.4 * blue &&
+    2 * (red - green) > green - blue
   );
+}
+
+function getLevels(histogram: Uint32Array, fractions: number[]): number[] {
+  "worklet";
+  return getQuantiles(histogram, fractions).map((code) => code / 255);
 }
 
 /** Measures the centered `regionSize` of an sRGB image that is reduced to about 224×224. */
@@ -29,51 +39,60 @@ export function measureImage(
   regionSize: Size = size,
 ): ImageStatistics {
   "worklet";
-  const offsets = listSampleOffsets(size, regionSize);
-  const lumaHistogram = new Float32Array(256);
-  const lowestHistogram = new Float32Array(256);
-  const highestHistogram = new Float32Array(256);
-  const skinHistogram = new Float32Array(256);
+  const grid = readSampleGrid(rgbaPixels, size, regionSize);
+  const { reds, greens, blues, lumas, gradients } = grid;
+  const [
+    lumaCounts,
+    lowestCounts,
+    highestCounts,
+    redCounts,
+    blueCounts,
+    skinCounts,
+  ] = Array.from({ length: 6 }, () => new Uint32Array(256));
+  const sampleCount = lumas.length;
   let darkSkinCount = 0;
-  for (const offset of offsets) {
-    const red = rgbaPixels[offset];
-    const green = rgbaPixels[offset + 1];
-    const blue = rgbaPixels[offset + 2];
-    const luma = Math.round(0.2126 * red + 0.7152 * green + 0.0722 * blue);
+  for (let index = 0; index < sampleCount; index++) {
+    const red = reds[index];
+    const green = greens[index];
+    const blue = blues[index];
+    const luma = lumas[index];
     const isSkin =
-      red > 1.04 * green && green > 1.04 * blue && red < 2.6 * blue;
-    lumaHistogram[luma]++;
-    lowestHistogram[Math.min(red, green, blue)]++;
-    highestHistogram[Math.max(red, green, blue)]++;
-    skinHistogram[isSkin ? blue : 255]++;
-    if (isSkin && luma > 25 && luma < 115) darkSkinCount++;
+      10 * gradients[index] < luma && hasSkinColor(red, green, blue);
+    const highest = Math.max(red, green, blue);
+    lumaCounts[Math.max(luma, (3 * highest) >> 2)]++;
+    lowestCounts[Math.min(red, green, blue)]++;
+    highestCounts[highest]++;
+    redCounts[red]++;
+    blueCounts[blue]++;
+    skinCounts[isSkin ? blue : 255]++;
+    if (
+      isSkin &&
+      luma > MINIMUM_DARK_SKIN_LUMA &&
+      luma < MAXIMUM_DARK_SKIN_LUMA
+    )
+      darkSkinCount++;
   }
 
-  const getLevels = (histogram: Float32Array, fractions: number[]): number[] =>
-    getQuantiles(histogram, fractions).map((code) => code / 255);
-  const [blackLevel] = getLevels(lowestHistogram, [0.005]);
-  const [skinLevel] = getLevels(skinHistogram, [0.05]);
-  const [highlightLevel, whiteLevel] = getLevels(
-    highestHistogram,
-    [0.95, 0.995],
-  );
+  const [blackLevel] = getLevels(lowestCounts, [TAIL_FRACTION]);
+  const [skinLevel] = getLevels(skinCounts, [0.08]);
+  const [highlightLevel, whiteLevel] = getLevels(highestCounts, [
+    0.97,
+    1 - TAIL_FRACTION,
+  ]);
+  const lumaQuantiles = getLevels(lumaCounts, LUMA_FRACTIONS);
   return {
     // Where a large area of skin is the darkest part, `blackLevel` is not haze.
-    hazeLevel: blackLevel * computeSmoothstep(0, 0.05, skinLevel - blackLevel),
+    hazeLevel:
+      blackLevel * computeSmoothstep(0.015, 0.05, skinLevel - blackLevel),
+    hazeBlueness: getLevels(blueCounts, [TAIL_FRACTION])[0] - blackLevel,
     whiteLevel,
     highlightLevel,
-    warmthStops: measureWarmth(
-      rgbaPixels,
-      offsets,
-      getQuantiles(lumaHistogram, [0.9])[0] - 1,
-    ),
-    darkSkinShare: darkSkinCount / offsets.length,
-    lumaQuantiles: getLevels(
-      lumaHistogram,
-      Array.from(
-        { length: LUMA_QUANTILE_COUNT },
-        (_, index) => (index + 0.5) / LUMA_QUANTILE_COUNT,
-      ),
-    ),
+    warmthStops: measureWarmth(grid, {
+      brightLuma: 255 * lumaQuantiles[LUMA_QUANTILE_COUNT - 1],
+      peakRed: getQuantiles(redCounts, [1 - TAIL_FRACTION])[0],
+      peakBlue: getQuantiles(blueCounts, [1 - TAIL_FRACTION])[0],
+    }),
+    darkSkinShare: darkSkinCount / sampleCount,
+    lumaQuantiles,
   };
 }

@@ -1,43 +1,134 @@
 import { getQuantiles } from "./histogram";
-import { clampValue } from "./interpolation";
+import { clampValue, computeSmoothstep, mixValues } from "./interpolation";
+import type { SampleGrid } from "./sampleGrid";
 
 const BINS_PER_STOP = 16;
-const NEUTRAL_BIN_INDEX = 4 * BINS_PER_STOP;
+/** No sRGB color is 5 stops from neutral. */
+const NEUTRAL_BIN_INDEX = 5 * BINS_PER_STOP;
+/** In codes. The color of a darker sample is mostly noise. */
+const MINIMUM_LUMA = 12;
+const CLIPPED_LUMA = 248;
+/** A warmer sample is an orange or yellow object, not a white one. */
+const MAXIMUM_LAMP_STOPS = 2.8;
+/** The weight in `whiteWeights` of a sample at `brightLuma`. */
+const FULL_WEIGHT = 100;
+/** The warmth of a light whose red code is twice its blue code. */
+const WARMTH_PER_CODE_STOP = 1.4;
 
-/** Returns the least warmth that both all pixels and those from `brightLuma` up share. */
-export function measureWarmth(
-  rgbaPixels: Uint8Array,
-  offsets: number[],
+/** In codes. */
+interface HighlightCodes {
+  /** The luma of the brightest few percent of the image. */
+  brightLuma: number;
+  peakRed: number;
+  peakBlue: number;
+}
+
+interface WarmthHistograms {
+  sampleCounts: Uint32Array;
+  /** Of the samples that may be white objects: bright, smooth and less red than skin. */
+  whiteWeights: Uint32Array;
+  greenCount: number;
+}
+
+function countWarmth(
+  { reds, greens, blues, lumas, gradients }: SampleGrid,
   brightLuma: number,
+): WarmthHistograms {
+  "worklet";
+  const sampleCounts = new Uint32Array(2 * NEUTRAL_BIN_INDEX + 1);
+  // One neutral sample gives an image without usable samples a result of 0.
+  sampleCounts[NEUTRAL_BIN_INDEX] = 1;
+  const whiteWeights = sampleCounts.slice();
+  const sampleCount = lumas.length;
+  let greenCount = 0;
+  for (let index = 0; index < sampleCount; index++) {
+    const luma = lumas[index];
+    if (luma < MINIMUM_LUMA) continue;
+    const red = reds[index] * reds[index];
+    const green = greens[index] * greens[index];
+    const blue = blues[index] * blues[index];
+    // Bradford cone responses, scaled so that they are equal for white.
+    const long = 449 * red + 522 * green + 29 * blue;
+    const medium = 53 * red + 925 * green + 22 * blue;
+    const short = 20 * red + 80 * green + 900 * blue;
+    const warmth = Math.log2(long / short);
+    const redness = Math.log2(long / medium);
+    // Grass and yellow flowers lack blue too, but only lamplight also has redness.
+    const lampWarmth =
+      warmth > 0 ? clampValue(12 * redness, 0, warmth) : warmth;
+    const binIndex = NEUTRAL_BIN_INDEX + Math.round(lampWarmth * BINS_PER_STOP);
+    sampleCounts[binIndex]++;
+    if (warmth > 0.3 && redness < 0) greenCount++;
+    const mayBeWhite =
+      2 * luma > brightLuma &&
+      luma < CLIPPED_LUMA &&
+      20 * gradients[index] < luma &&
+      warmth < MAXIMUM_LAMP_STOPS &&
+      redness < 0.1 + 0.25 * Math.abs(warmth);
+    if (mayBeWhite) {
+      whiteWeights[binIndex] +=
+        FULL_WEIGHT * Math.min(1, (2 * luma) / brightLuma - 1);
+    }
+  }
+  return { sampleCounts, whiteWeights, greenCount };
+}
+
+function getWarmthQuantiles(
+  histogram: Uint32Array,
+  fractions: number[],
+): number[] {
+  "worklet";
+  return getQuantiles(histogram, fractions).map(
+    (binIndex) => (binIndex - NEUTRAL_BIN_INDEX) / BINS_PER_STOP,
+  );
+}
+
+/** Returns the warmth of the white objects or, without enough of them, of the coolest samples. */
+function getWhiteWarmth(
+  { sampleCounts, whiteWeights, greenCount }: WarmthHistograms,
+  sampleCount: number,
 ): number {
   "worklet";
-  const histogram = new Float32Array(2 * NEUTRAL_BIN_INDEX + 1);
-  histogram[NEUTRAL_BIN_INDEX] = 1;
-  const brightHistogram = histogram.slice();
-  for (const offset of offsets) {
-    const red = rgbaPixels[offset];
-    const green = rgbaPixels[offset + 1];
-    const blue = rgbaPixels[offset + 2];
-    const luma = 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-    if (luma < 12 || Math.min(red, green, blue) > 242) continue;
-    const redToBlue = 2.4 * Math.log2((red + 14) / (blue + 14));
-    const redToGreen = 12 * Math.log2((red + 14) / (green + 14));
-    const warmth = clampValue(
-      0,
-      Math.min(redToBlue, redToGreen, 4),
-      Math.max(redToBlue, redToGreen, -4),
-    );
-    const binIndex = NEUTRAL_BIN_INDEX + Math.round(warmth * BINS_PER_STOP);
-    histogram[binIndex]++;
-    if (luma >= brightLuma) brightHistogram[binIndex]++;
-  }
-  const quartiles = [histogram, brightHistogram].flatMap((bins) =>
-    getQuantiles(bins, [0.25, 0.75]),
+  const [whiteWarmth] = getWarmthQuantiles(whiteWeights, [0.3]);
+  const [lowestWarmth] = getWarmthQuantiles(sampleCounts, [0.015]);
+  const binIndex = NEUTRAL_BIN_INDEX + Math.round(whiteWarmth * BINS_PER_STOP);
+  const agreeingWeight = whiteWeights
+    .subarray(binIndex - 3, binIndex + 4)
+    .reduce((sum, weight) => sum + weight, 0);
+  // Much green suggests daylight, in which a pale warm object is skin or fur.
+  const confidence =
+    computeSmoothstep(0.005, 0.03, agreeingWeight / FULL_WEIGHT / sampleCount) *
+    (1 - computeSmoothstep(0.1, 0.25, greenCount / sampleCount));
+  return mixValues(
+    Math.min(Math.max(lowestWarmth, 0), whiteWarmth),
+    whiteWarmth,
+    confidence,
   );
-  const binIndex = clampValue(
-    NEUTRAL_BIN_INDEX,
-    Math.min(...quartiles),
-    Math.max(...quartiles),
+}
+
+/** Estimates the color of the light, as log2(long / short) of its cone responses. */
+export function measureWarmth(
+  grid: SampleGrid,
+  { brightLuma, peakRed, peakBlue }: HighlightCodes,
+): number {
+  "worklet";
+  const histograms = countWarmth(grid, brightLuma);
+  const [lowWarmth, middleWarmth, highWarmth] = getWarmthQuantiles(
+    histograms.sampleCounts,
+    [0.15, 0.35, 0.9],
   );
-  return (binIndex - NEUTRAL_BIN_INDEX) / BINS_PER_STOP;
+  const peakWarmth =
+    WARMTH_PER_CODE_STOP * Math.log2((peakRed + 1) / (peakBlue + 1));
+  if (highWarmth < 0) return clampValue(peakWarmth, highWarmth, 0);
+
+  // If no highlight is white, the peaks show the light, unless they are as vivid as a sunset.
+  const peakWeight =
+    computeSmoothstep(0.3, 0.8, peakWarmth) -
+    computeSmoothstep(1.2, 1.7, peakWarmth);
+  const estimate = Math.max(
+    getWhiteWarmth(histograms, grid.lumas.length),
+    peakWeight * peakWarmth,
+  );
+  // A wooden table is warm in any light, so the rest of the image must agree.
+  return Math.max(0, Math.min(estimate, lowWarmth + 0.4, middleWarmth + 0.1));
 }

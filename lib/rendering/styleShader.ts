@@ -10,10 +10,10 @@ uniform shader lightMap;
 uniform shader lut;
 uniform float2 outputSize;
 uniform float2 lightMapScale;
-uniform float blackPoint;
-uniform float levelsGain;
+uniform float3 blackPoint;
+uniform float3 levelsGain;
 uniform float3 balanceGains;
-uniform float balanceFadeRate;
+uniform float inverseLightTint;
 uniform float exposureGain;
 uniform float shadowGain;
 uniform float shadowFadeRate;
@@ -25,18 +25,22 @@ uniform float vignetteStops;
 const float3 LUMA_WEIGHTS = float3(0.2126, 0.7152, 0.0722);
 ${GRAIN_SHADER_SOURCE}
 
-// The white balance fades out toward white, so a clipped highlight takes no tint.
-float3 applyLevelsAndBalance(float3 color) {
-  float lowest = min(color.r, min(color.g, color.b));
-  float3 gains = mix(float3(1), balanceGains, min((1 - lowest) * balanceFadeRate, 1));
-  return saturate((color - blackPoint) * levelsGain * gains);
+// A pixel with less tint than the light is balanced less, so windows and
+// clipped highlights do not turn blue.
+float3 balanceWhite(float3 color) {
+  float tint = (color.r - color.b) / (color.r + 0.01);
+  float weight = clamp(abs(tint * inverseLightTint), 0.6 - 0.6 * color.g, 1);
+  float3 gains = mix(float3(1), balanceGains, weight);
+  // Red never falls below green, which would turn yellow food green.
+  float red = max(color.r * gains.r, min(color.r, color.g) * gains.g);
+  return min(float3(red, color.gb * gains.gb), 1);
 }
 
 // Returns the gain in linear light for exposure, shadows and clarity. Near a
 // strong edge detailWeight is 0, so the gain depends on luma alone and leaves no halo.
 float getGain(float luma, float localMean, float detailWeight) {
   float detail = clamp(luma - localMean, -0.1, 0.1) * detailWeight;
-  float darkness = saturate(1 - (luma - detail - blackPoint) * shadowFadeRate);
+  float darkness = saturate(1 - (luma - detail - blackPoint.g) * shadowFadeRate);
   float darknessSquared = darkness * darkness;
   // From 0 at black to 1 at a darkness of 0.8, and back to 0.
   float shadowWeight = 12.2 * darknessSquared * darknessSquared * (1 - darkness);
@@ -76,7 +80,8 @@ half4 main(float2 position) {
   float3 color = saturate(image.eval(position).rgb);
   float3 light = lightMap.eval(position * lightMapScale).rgb;
   float gain = getGain(dot(color, LUMA_WEIGHTS), light.r, light.g);
-  color = applyGain(applyLevelsAndBalance(color), gain);
+  color = saturate((color - blackPoint) * levelsGain);
+  color = applyGain(balanceWhite(color), gain);
   color = applyLut(applyContrast(color));
   color += (1 - color) * glowColor * light.b;
   if (vignetteStops > 0) color = applyVignette(color, position);

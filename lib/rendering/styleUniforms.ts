@@ -18,27 +18,31 @@ const MINIMUM_RESOLVED_GRAIN_SIZE = 1.25;
 const DETAIL_GAIN_PER_CLARITY = 5.3;
 /** The corrected luma at which `shadowStops` has faded out. */
 const SHADOW_END_LUMA = 0.8;
-/** The stops by which one stop of warmth changes each channel, at constant luminance. */
-const CHANNEL_STOPS_PER_WARMTH = [0.33, -0.03, -0.67];
-const SRGB_GAMMA = 2.2;
+/** Log2 of the gains on sRGB values that remove one stop of warmth and brighten slightly. */
+const BALANCE_EXPONENTS = [-0.14, 0.11, 0.55];
 
-function getCorrectionUniforms(correction: Correction): Uniforms {
+function getCorrectionUniforms({
+  blackPoint,
+  whitePoint,
+  warmthStops,
+  exposureStops,
+  shadowStops,
+}: Correction): Uniforms {
   "worklet";
-  const levelsGain = 1 / (correction.whitePoint - correction.blackPoint);
-  const exposureGain = 2 ** correction.exposureStops;
-  const warmth = correction.warmthStops / SRGB_GAMMA;
-  // The lowest channel of the brightest white that the light leaves unclipped.
-  const fadeStart = Math.min(2 ** -Math.abs(warmth), 0.9);
+  const levelsGain = blackPoint.map((level) => 1 / (whitePoint - level));
+  const exposureGain = 2 ** exposureStops;
+  const balanceGains = BALANCE_EXPONENTS.map(
+    (exponent) => 2 ** (exponent * warmthStops),
+  );
+  const lightTint = 1 - balanceGains[0] / balanceGains[2];
   return {
-    blackPoint: correction.blackPoint,
+    blackPoint,
     levelsGain,
-    balanceGains: CHANNEL_STOPS_PER_WARMTH.map(
-      (stops) => 2 ** (-stops * warmth),
-    ),
-    balanceFadeRate: 1 / (1 - fadeStart),
+    balanceGains,
+    inverseLightTint: Math.abs(lightTint) < 0.001 ? 0 : 1 / lightTint,
     exposureGain,
-    shadowGain: 2 ** correction.shadowStops,
-    shadowFadeRate: (levelsGain * Math.sqrt(exposureGain)) / SHADOW_END_LUMA,
+    shadowGain: 2 ** shadowStops,
+    shadowFadeRate: (levelsGain[1] * Math.sqrt(exposureGain)) / SHADOW_END_LUMA,
   };
 }
 
