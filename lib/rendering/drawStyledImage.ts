@@ -6,7 +6,6 @@ import {
 } from "@shopify/react-native-skia";
 
 import type { Style } from "../catalog/styles";
-import { BLANK_STATISTICS } from "../correction/imageStatistics";
 import { runWithDisposal } from "../imaging/disposal";
 import {
   createEffectShader,
@@ -58,33 +57,14 @@ export function createStyledShader(
   });
 }
 
-/** Only scripts/styles/styleRenderer.ts passes these, and it gets no correction. */
-type DeprecatedParameters = FramedImage &
-  Pick<Styling, "style" | "grainSeed"> & { effect: StyleEffects["style"] };
-
-function getDeprecatedStyling(parameters: DeprecatedParameters): Styling {
-  "worklet";
-  const { effect, style, grainSeed } = parameters;
-  return {
-    effects: { style: effect, reduce: effect, blur: effect },
-    analysis: { statistics: BLANK_STATISTICS, lightMap: style.lut },
-    style: { ...style, clarity: 0, glow: undefined },
-    grainSeed,
-  };
-}
-
 /** Fills the rectangle from (0, 0) to `outputSize` with the corrected and styled image. */
 export function drawStyledImage(
   canvas: SkCanvas,
-  framedImage: FramedImage | DeprecatedParameters,
-  requestedStyling?: Styling,
+  { image, imageMatrix, outputSize }: FramedImage,
+  styling: Styling,
   opacity = 1,
 ): void {
   "worklet";
-  const { image, imageMatrix, outputSize } = framedImage;
-  const styling =
-    requestedStyling ??
-    getDeprecatedStyling(framedImage as DeprecatedParameters);
   runWithDisposal((deferDisposal) => {
     const imageShader = deferDisposal(
       createImageShader(image, imageMatrix, FilterMode.Linear),

@@ -1,6 +1,3 @@
-import type { SkRuntimeEffect } from "@shopify/react-native-skia";
-
-import { compileEffect } from "../imaging/shaders";
 import { GRAIN_SHADER_SOURCE } from "./grainShader";
 
 // Every variable is a float, since a half has 16 bits on a phone's GPU.
@@ -87,8 +84,3 @@ half4 main(float2 position) {
   if (vignetteStops > 0) color = applyVignette(color, position);
   return half4(saturate(addGrainAndDither(color, position)), 1);
 }`;
-
-/** @deprecated Only for scripts/styles/styleRenderer.ts. */
-export function compileStyleEffect(): SkRuntimeEffect {
-  return compileEffect(STYLE_SHADER_SOURCE);
-}
