@@ -5,6 +5,7 @@ const ESM_PACKAGE_PATTERNS = [
   "@react-navigation",
   "@shopify",
   "d3-random",
+  "exifreader",
   "nanoid",
   "p-limit",
   "standard-navigation",

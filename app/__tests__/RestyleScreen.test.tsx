@@ -95,11 +95,11 @@ describe("a rejected import", () => {
     [
       "text",
       () => new Uint8Array(Buffer.from("Not an image, only some text.")),
-      "The file isn’t a photo.",
+      /^The file isn’t a photo/,
     ],
     [
       "truncated",
-      () => createGrayJpeg().slice(0, -4),
+      () => createGrayJpeg({ width: 256, height: 256 }).slice(0, -100),
       /^Part of the file is missing/,
     ],
   ])(

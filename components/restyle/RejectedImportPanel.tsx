@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { RejectionReason } from "../../lib/import/importSession";
 import {
   MAXIMUM_IMPORT_MEGABYTES,
   MAXIMUM_IMPORT_MEGAPIXELS,
+  type ImportErrorReason,
 } from "../../lib/import/prepareImport";
 import { Button } from "../ui/Button";
 import { IconTile } from "../ui/IconTile";
@@ -14,7 +14,7 @@ import { usePhotoImport } from "./usePhotoImport";
 export function RejectedImportPanel({
   reason,
 }: {
-  reason: RejectionReason;
+  reason: ImportErrorReason;
 }): ReactNode {
   const { t } = useTranslation();
   const { isPicking, importPhoto } = usePhotoImport();

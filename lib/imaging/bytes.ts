@@ -27,3 +27,17 @@ export function concatenateBytes(parts: ArrayLike<number>[]): Uint8Array {
   }
   return bytes;
 }
+
+/** Big-endian. */
+export function encodeInt16(value: number): number[] {
+  return [(value >> 8) & 0xff, value & 0xff];
+}
+
+/** Big-endian, in two's complement if `value` is negative. */
+export function encodeInt32(value: number): number[] {
+  return [...encodeInt16(value >> 16), ...encodeInt16(value)];
+}
+
+export function encodeUtf8(text: string): number[] {
+  return Array.from(new TextEncoder().encode(text));
+}

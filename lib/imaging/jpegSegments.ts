@@ -2,6 +2,7 @@ import { hasTextAt } from "./bytes";
 
 /** The byte that follows 0xFF at the start of a segment. */
 export const JPEG_MARKERS = {
+  baselineFrame: 0xc0,
   startOfImage: 0xd8,
   endOfImage: 0xd9,
   startOfScan: 0xda,
@@ -13,6 +14,9 @@ export const JPEG_MARKERS = {
 
 /** 0xFF, the marker and a 16-bit length precede a segment's payload. */
 export const PAYLOAD_OFFSET = 4;
+
+/** Bounds the work on a malformed file. 100 MB of metadata needs 1,600. */
+const MAXIMUM_SEGMENT_COUNT = 4096;
 
 export interface JpegSegment {
   marker: number;
@@ -40,27 +44,38 @@ function findMarker(bytes: Uint8Array, startOffset: number): number {
 }
 
 /**
- * Returns the segments between the start of the image and the first
- * `stopMarker`, or null if `bytes` is not a JPEG or ends before that marker.
- * Payloads are skipped by length, so an EXIF thumbnail's markers are not seen.
+ * Returns the segments before the first `stopMarker` and that marker's offset,
+ * or null if `bytes` is not a JPEG or its segments do not reach the marker.
  */
 export function readJpegSegments(
   bytes: Uint8Array,
   stopMarker: number,
-): JpegSegment[] | null {
+): { segments: JpegSegment[]; stopOffset: number } | null {
   "worklet";
   if (!isJpeg(bytes)) return null;
   const segments: JpegSegment[] = [];
   let offset = findMarker(bytes, 2);
-  while (offset < bytes.length) {
+  let isInHeader = true;
+  while (offset < bytes.length && segments.length < MAXIMUM_SEGMENT_COUNT) {
     const marker = bytes[offset + 1];
-    if (marker === stopMarker) return segments;
-    const length = (bytes[offset + 2] << 8) | bytes[offset + 3];
-    const nextOffset = findMarker(bytes, offset + 2 + length);
-    segments.push({ marker, bytes: bytes.subarray(offset, nextOffset) });
-    offset = nextOffset;
+    if (marker === stopMarker) return { segments, stopOffset: offset };
+    let endOffset = offset + 2 + ((bytes[offset + 2] << 8) | bytes[offset + 3]);
+    if (marker === JPEG_MARKERS.startOfScan) {
+      endOffset = findMarker(bytes, endOffset);
+      isInHeader = false;
+    }
+    // Decoders skip stray bytes in the header. After a scan they are trailing data.
+    if (!isInHeader && bytes[endOffset] !== 0xff) return null;
+    segments.push({ marker, bytes: bytes.subarray(offset, endOffset) });
+    offset = findMarker(bytes, endOffset);
   }
   return null;
+}
+
+/** Returns the segments before the first scan, without searching image data. */
+export function readJpegHeader(bytes: Uint8Array): JpegSegment[] | undefined {
+  "worklet";
+  return readJpegSegments(bytes, JPEG_MARKERS.startOfScan)?.segments;
 }
 
 /** Whether `segment` has `marker` and a payload that starts with `identifier`. */
@@ -81,9 +96,9 @@ export function isIccProfileSegment(segment: JpegSegment): boolean {
   return matchesSegment(segment, JPEG_MARKERS.app2, "ICC_PROFILE");
 }
 
-/** Such a file is sRGB by convention. */
+/** Skia decodes such a file as sRGB. */
 export function isJpegWithoutIccProfile(bytes: Uint8Array): boolean {
   "worklet";
-  const header = readJpegSegments(bytes, JPEG_MARKERS.startOfScan);
-  return header !== null && !header.some(isIccProfileSegment);
+  const header = readJpegHeader(bytes);
+  return header !== undefined && !header.some(isIccProfileSegment);
 }

@@ -1,101 +1,132 @@
+import { createReader } from "exifreader/core";
+import { png, tiff } from "exifreader/formats";
+import { StripByteCounts, StripOffsets } from "exifreader/tags/exif";
 import { imageSize } from "image-size";
 
 import { createDataView, hasTextAt } from "../imaging/bytes";
 import {
-  isCompleteBmp,
-  isCompleteGif,
-  isCompleteHeif,
-  isCompleteJpeg,
-  isCompletePng,
-  isCompleteTiff,
-  isCompleteWebp,
-} from "../imaging/completeness";
-import {
   isJpeg,
   JPEG_MARKERS,
   PAYLOAD_OFFSET,
+  readJpegHeader,
   readJpegSegments,
 } from "../imaging/jpegSegments";
 import type { Size } from "../imaging/size";
-import { isTiff } from "../imaging/tiffTags";
 
-export interface ImportFormat {
-  name: string;
-  /** Whether only the system's codecs decode it, and Skia does not. */
-  needsConversion: boolean;
-  matchesSignature(bytes: Uint8Array): boolean;
-  isComplete(bytes: Uint8Array): boolean;
+export interface ImageHeader extends Size {
+  /** The format as `imageSize` names it from the content, such as "png". */
+  type?: string;
 }
 
-const HEIF_BRANDS = ["heic", "heix", "hevc", "hevx", "mif1", "msf1", "avif"];
+const SKIA_TYPES = ["jpg", "png", "webp", "gif", "bmp"];
+/** Sequential and progressive frames, with Huffman or arithmetic coding. */
+const JPEG_FRAME_MARKERS = [0xc0, 0xc1, 0xc2, 0xc9, 0xca];
+const GIF_BLOCK_TYPES = { extension: 0x21, image: 0x2c, trailer: 0x3b };
 
-/** Start-of-frame markers: baseline, extended and progressive. */
-const JPEG_FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+const reader = createReader({
+  formats: [png, tiff],
+  tags: [StripByteCounts, StripOffsets],
+});
 
-const IMPORT_FORMATS: ImportFormat[] = [
-  {
-    name: "JPEG",
-    needsConversion: false,
-    matchesSignature: isJpeg,
-    isComplete: isCompleteJpeg,
-  },
-  {
-    name: "PNG",
-    needsConversion: false,
-    matchesSignature: (bytes) => hasTextAt(bytes, 0, "\x89PNG"),
-    isComplete: isCompletePng,
-  },
-  {
-    name: "WebP",
-    needsConversion: false,
-    matchesSignature: (bytes) =>
-      hasTextAt(bytes, 0, "RIFF") && hasTextAt(bytes, 8, "WEBP"),
-    isComplete: isCompleteWebp,
-  },
-  {
-    name: "GIF",
-    needsConversion: false,
-    matchesSignature: (bytes) => hasTextAt(bytes, 0, "GIF8"),
-    isComplete: isCompleteGif,
-  },
-  {
-    name: "BMP",
-    needsConversion: false,
-    // The high bytes of the header size tell it from a text that starts with BM.
-    matchesSignature: (bytes) =>
-      hasTextAt(bytes, 0, "BM") && hasTextAt(bytes, 15, "\0\0\0"),
-    isComplete: isCompleteBmp,
-  },
-  {
-    name: "HEIC or AVIF",
-    needsConversion: true,
-    matchesSignature: (bytes) =>
-      HEIF_BRANDS.some((brand) => hasTextAt(bytes, 4, `ftyp${brand}`)),
-    isComplete: isCompleteHeif,
-  },
-  {
-    name: "TIFF or DNG",
-    needsConversion: true,
-    matchesSignature: isTiff,
-    isComplete: isCompleteTiff,
-  },
-];
+function isCompleteJpeg(bytes: Uint8Array): boolean {
+  // The first test avoids a search of the image data for most files.
+  return (
+    hasTextAt(bytes, bytes.length - 2, "\xff\xd9") ||
+    readJpegSegments(bytes, JPEG_MARKERS.endOfImage) !== null
+  );
+}
 
-/** Identifies the format by content, since a file's extension can be wrong. */
-export function findImportFormat(bytes: Uint8Array): ImportFormat | undefined {
-  return IMPORT_FORMATS.find((format) => format.matchesSignature(bytes));
+async function isCompletePng(bytes: Uint8Array): Promise<boolean> {
+  const { metadataRange } = await reader.load(bytes, { includeOffsets: true });
+  return metadataRange?.complete === true;
+}
+
+async function isCompleteTiff(bytes: Uint8Array): Promise<boolean> {
+  const { exif } = await reader.load(bytes);
+  // Both are missing if the image is tiled, or in a SubIFD as in a RAW file.
+  const lastOffset = [exif?.StripOffsets?.value].flat().pop() ?? 0;
+  const lastByteCount = [exif?.StripByteCounts?.value].flat().pop() ?? 0;
+  return lastOffset + lastByteCount <= bytes.length;
+}
+
+function isCompleteGif(bytes: Uint8Array): boolean {
+  const getPaletteByteCount = (flags: number): number =>
+    flags & 0x80 ? 3 * 2 ** ((flags & 0x07) + 1) : 0;
+  let offset = 13 + getPaletteByteCount(bytes[10]);
+  while (bytes[offset] !== GIF_BLOCK_TYPES.trailer) {
+    if (bytes[offset] === GIF_BLOCK_TYPES.extension) offset += 2;
+    else if (bytes[offset] === GIF_BLOCK_TYPES.image)
+      offset += 11 + getPaletteByteCount(bytes[offset + 9]);
+    else return false;
+    // Length-prefixed sub-blocks follow, up to one of length 0.
+    while (bytes[offset] > 0) offset += 1 + bytes[offset];
+    offset += 1;
+  }
+  return true;
+}
+
+function isCompleteHeif(bytes: Uint8Array): boolean {
+  const view = createDataView(bytes);
+  let offset = 0;
+  while (offset + 16 <= bytes.length) {
+    // 0 means up to the end of the file, and 1 that a 64-bit size follows the type.
+    const shortSize = view.getUint32(offset);
+    if (shortSize === 0) return true;
+    const size = shortSize === 1 ? view.getUint32(offset + 12) : shortSize;
+    if (hasTextAt(bytes, offset + 4, "mdat"))
+      return offset + size <= bytes.length;
+    offset += Math.max(size, 8);
+  }
+  return false;
 }
 
 /**
- * Returns the stored size, before orientation, without decoding. It recognizes
- * more formats than can be imported, and throws if `bytes` is none of them.
+ * Whether `bytes` reaches the end that its container declares. The decoders of
+ * these formats return a partial image otherwise, without an error.
  */
-export function readHeaderSize(bytes: Uint8Array): Size {
-  // imageSize also parses a JPEG's EXIF data and throws if that is malformed.
-  const frame = readJpegSegments(bytes, JPEG_MARKERS.startOfScan)?.find(
-    ({ marker }) => JPEG_FRAME_MARKERS.includes(marker),
-  );
-  if (frame === undefined) return imageSize(bytes);
-  const payload = createDataView(frame.bytes.subarray(PAYLOAD_OFFSET));
-  return { width: payload.getUint16(3), height: payload.getUint16(1) };
+export async function isCompleteImage(
+  bytes: Uint8Array,
+  { type }: ImageHeader,
+): Promise<boolean> {
+  switch (type) {
+    case "jpg":
+      return isCompleteJpeg(bytes);
+    case "png":
+      return isCompletePng(bytes);
+    case "webp":
+      return 8 + createDataView(bytes).getUint32(4, true) <= bytes.length;
+    case "gif":
+      return isCompleteGif(bytes);
+    case "bmp":
+      return createDataView(bytes).getUint32(2, true) <= bytes.length;
+    case "tiff":
+      return isCompleteTiff(bytes);
+    case "avif":
+    case "heic":
+    case "heix":
+    case "mif1":
+      return isCompleteHeif(bytes);
+    default:
+      return true;
+  }
+}
+
+export function isSkiaFormat({ type = "" }: ImageHeader): boolean {
+  return SKIA_TYPES.includes(type);
+}
+
+/** Returns null if the format is unknown or the header is malformed. */
+export function readImageHeader(bytes: Uint8Array): ImageHeader | null {
+  try {
+    // For a JPEG, imageSize throws on malformed EXIF data and limits no segment count.
+    if (!isJpeg(bytes)) return imageSize(bytes);
+    const frame = readJpegHeader(bytes)?.find(({ marker }) =>
+      JPEG_FRAME_MARKERS.includes(marker),
+    );
+    if (frame === undefined) return null;
+    const view = createDataView(frame.bytes.subarray(PAYLOAD_OFFSET));
+    return { type: "jpg", width: view.getUint16(3), height: view.getUint16(1) };
+  } catch {
+    return null;
+  }
 }

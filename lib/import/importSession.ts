@@ -17,13 +17,11 @@ import {
   type ImportSource,
   type SourceDependencies,
 } from "./importSource";
-import { ImportError } from "./prepareImport";
-
-export type RejectionReason = ImportError["reason"] | "unreadable";
+import { ImportError, type ImportErrorReason } from "./prepareImport";
 
 export type ImportState =
   | { status: "closed" | "loading" }
-  | { status: "rejected"; reason: RejectionReason }
+  | { status: "rejected"; reason: ImportErrorReason }
   | { status: "ready"; source: ImportSource }
   /** Lasts while the capture is pending, queued or awaiting Retry. */
   | { status: "saving"; source: ImportSource; photoId: string | null }

@@ -1,11 +1,17 @@
 import type { ImageConverter } from "../imaging/imageConverter";
+import { isJpeg } from "../imaging/jpegSegments";
+import { readMetadata } from "../imaging/readMetadata";
 import type { Size } from "../imaging/size";
+import { writeMetadata } from "../imaging/writeMetadata";
+import type { ExportRunner } from "../rendering/exportRunner";
 import type { FileStore, FileUri } from "../storage/fileStore";
+import { isDiskSpaceLow } from "../storage/isDiskSpaceLow";
 import {
-  findImportFormat,
-  readHeaderSize,
-  type ImportFormat,
+  isCompleteImage,
+  isSkiaFormat,
+  readImageHeader,
 } from "./importFormats";
+import { repairImage, repairUnterminatedJpeg } from "./repairImage";
 
 export const MAXIMUM_IMPORT_MEGAPIXELS = 70;
 export const MAXIMUM_IMPORT_MEGABYTES = 100;
@@ -14,16 +20,18 @@ export type ImportErrorReason =
   | "empty"
   | "notAnImage"
   | "truncated"
+  | "unreadable"
   | "tooManyPixels"
   | "fileTooLarge"
-  | "unsupportedFormat";
+  | "unsupportedFormat"
+  | "diskFull";
 
 export class ImportError extends Error {
   readonly reason: ImportErrorReason;
 
   constructor(
     reason: ImportErrorReason,
-    message: string = reason,
+    message: string,
     options?: ErrorOptions,
   ) {
     super(message, options);
@@ -33,33 +41,64 @@ export class ImportError extends Error {
 }
 
 export interface ImportServices {
+  exportRunner: ExportRunner;
   fileStore: FileStore;
   imageConverter: ImageConverter;
 }
 
 /**
  * Takes ownership of the temporary file `pickedUri` and resolves to a temporary
- * file that Skia decodes: either that file or a converted copy that replaces it.
- * Rejects with an `ImportError` if the content is unusable. No file remains
- * after a rejection.
+ * file that Skia decodes correctly: either that file, or a JPEG that replaces it
+ * and has its `PhotoMetadata`. Rejects with an `ImportError` if the content is
+ * unusable or the disk is full. No file remains after a rejection.
  */
 export async function prepareImport(
   pickedUri: FileUri,
   services: ImportServices,
 ): Promise<FileUri> {
+  const { fileStore } = services;
   let preparedUri: FileUri | undefined;
   try {
-    const format = validateImage(
-      await readPickedFile(pickedUri, services.fileStore),
-    );
-    preparedUri = format.needsConversion
-      ? await convertToJpeg(pickedUri, format, services)
-      : pickedUri;
+    const replacement = await createReplacement(pickedUri, services);
+    preparedUri =
+      replacement === null
+        ? pickedUri
+        : await fileStore
+            .writeTemporaryFile(replacement, "import.jpg")
+            .catch((cause: unknown) => {
+              throw createWriteError("unreadable", fileStore, cause);
+            });
     return preparedUri;
   } finally {
-    if (preparedUri !== pickedUri)
-      await services.fileStore.deleteFile(pickedUri);
+    if (preparedUri !== pickedUri) await fileStore.deleteFile(pickedUri);
   }
+}
+
+/** Validates the file at `uri`, and returns null if it needs no replacement. */
+async function createReplacement(
+  uri: FileUri,
+  services: ImportServices,
+): Promise<Uint8Array | null> {
+  const { exportRunner, fileStore } = services;
+  const bytes = await readPickedFile(uri, fileStore);
+  const header = readImageHeader(bytes);
+  if (header === null) {
+    if (isJpeg(bytes))
+      throw new ImportError("unreadable", `Malformed JPEG header in ${uri}`);
+    return convertToJpeg(uri, bytes, "notAnImage", services);
+  }
+  validatePixelCount(header);
+  if (!(await isCompleteImage(bytes, header))) {
+    const repaired = await repairUnterminatedJpeg(bytes, exportRunner);
+    if (repaired !== null) return repaired;
+    throw new ImportError(
+      "truncated",
+      `${header.type} data ends prematurely after ${bytes.length} bytes`,
+    );
+  }
+  return isSkiaFormat(header)
+    ? repairImage(bytes, exportRunner)
+    : convertToJpeg(uri, bytes, "unsupportedFormat", services);
 }
 
 async function readPickedFile(
@@ -79,37 +118,6 @@ async function readPickedFile(
   return fileStore.readBytes(uri);
 }
 
-function validateImage(bytes: Uint8Array): ImportFormat {
-  const format = findImportFormat(bytes);
-  if (format !== undefined && !format.isComplete(bytes)) {
-    throw new ImportError(
-      "truncated",
-      `${format.name} data ends prematurely after ${bytes.length} bytes`,
-    );
-  }
-  const size = requireHeaderSize(bytes);
-  if (format === undefined) {
-    throw new ImportError(
-      "unsupportedFormat",
-      "The image's signature matches no import format",
-    );
-  }
-  validatePixelCount(size);
-  return format;
-}
-
-function requireHeaderSize(bytes: Uint8Array): Size {
-  try {
-    return readHeaderSize(bytes);
-  } catch (cause) {
-    throw new ImportError(
-      "notAnImage",
-      `No image header in ${bytes.length} bytes`,
-      { cause },
-    );
-  }
-}
-
 function validatePixelCount({ width, height }: Size): void {
   if (width * height > MAXIMUM_IMPORT_MEGAPIXELS * 1e6) {
     throw new ImportError(
@@ -119,26 +127,37 @@ function validatePixelCount({ width, height }: Size): void {
   }
 }
 
+/** A failed write has no error code, so low free space overrides `reason`. */
+function createWriteError(
+  reason: ImportErrorReason,
+  fileStore: FileStore,
+  cause: unknown,
+): ImportError {
+  return new ImportError(
+    isDiskSpaceLow(fileStore) ? "diskFull" : reason,
+    "Failed to write a JPEG copy of the picked file",
+    { cause },
+  );
+}
+
+/** Decodes with the system's codecs and restores the metadata of `bytes`. */
 async function convertToJpeg(
   uri: FileUri,
-  format: ImportFormat,
-  services: ImportServices,
-): Promise<FileUri> {
-  const converted = await services.imageConverter
+  bytes: Uint8Array,
+  failureReason: ImportErrorReason,
+  { fileStore, imageConverter }: ImportServices,
+): Promise<Uint8Array> {
+  const converted = await imageConverter
     .convertImage(uri, { size: null, quality: 1 })
     .catch((cause: unknown) => {
-      throw new ImportError(
-        "unsupportedFormat",
-        `convertImage failed for a ${format.name} file`,
-        { cause },
-      );
+      throw createWriteError(failureReason, fileStore, cause);
     });
   try {
-    // The header of a DNG can describe only its thumbnail.
+    // The header of a RAW file can describe only its thumbnail.
     validatePixelCount(converted);
-  } catch (error) {
-    await services.fileStore.deleteFile(converted.uri);
-    throw error;
+    const { metadata } = await readMetadata(bytes);
+    return writeMetadata(await fileStore.readBytes(converted.uri), metadata);
+  } finally {
+    await fileStore.deleteFile(converted.uri);
   }
-  return converted.uri;
 }

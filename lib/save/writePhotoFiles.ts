@@ -1,8 +1,13 @@
 import { getStyle } from "../catalog/styles";
 import type { ImageConverter } from "../imaging/imageConverter";
 import { isJpeg } from "../imaging/jpegSegments";
-import { removeJpegMetadata } from "../imaging/removeMetadata";
+import {
+  readMetadata,
+  type PhotoMetadata,
+  type PixelEncoding,
+} from "../imaging/readMetadata";
 import { limitLongEdge, type Size } from "../imaging/size";
+import { sanitizeJpeg, writeMetadata } from "../imaging/writeMetadata";
 import { formatLocalDateTime } from "../localTime";
 import {
   getPhotoPaths,
@@ -25,63 +30,81 @@ export interface PhotoFileServices {
   imageConverter: ImageConverter;
 }
 
-async function writeResizedCopy(
-  sourcePath: DocumentPath,
-  destinationPath: DocumentPath,
+interface Source {
+  path: DocumentPath;
+  bytes: Uint8Array;
+  metadata: PhotoMetadata & { capturedAt: string };
+  encoding: PixelEncoding;
+}
+
+async function readSource(
+  job: ExportJob,
+  fileStore: FileStore,
+): Promise<Source> {
+  const path = job.sourcePath;
+  const bytes = await fileStore.readBytes(fileStore.resolveUri(path));
+  const { metadata, encoding } = await readMetadata(bytes);
+  // The camera's own date can lack the milliseconds that order a burst.
+  const importedDate = job.source === "import" ? metadata.capturedAt : null;
+  const capturedAt =
+    importedDate ?? formatLocalDateTime(new Date(job.createdAt));
+  return { path, bytes, metadata: { ...metadata, capturedAt }, encoding };
+}
+
+async function resizeJpeg(
+  path: DocumentPath,
   size: Size,
   { fileStore, imageConverter }: PhotoFileServices,
-): Promise<void> {
-  const copy = await imageConverter.convertImage(
-    fileStore.resolveUri(sourcePath),
-    { size, quality: RESIZED_COPY_QUALITY },
+): Promise<Uint8Array> {
+  const { uri } = await imageConverter.convertImage(
+    fileStore.resolveUri(path),
+    {
+      size,
+      quality: RESIZED_COPY_QUALITY,
+    },
   );
   try {
-    await fileStore.moveFile(copy.uri, destinationPath);
-  } catch (error) {
-    await discardFiles(fileStore, [copy.uri]);
-    throw error;
+    return await fileStore.readBytes(uri);
+  } finally {
+    await discardFiles(fileStore, [uri]);
   }
 }
 
-/** Writes the unstyled preview of `photo`, and its original if it has one. */
-async function writeUnstyledFiles(
-  photo: Photo,
-  sourcePath: DocumentPath,
-  sourceBytes: Uint8Array,
+async function renderUnstyledFile(
+  source: Source,
+  longEdge: number | null,
+  { exportRunner }: PhotoFileServices,
+): Promise<Uint8Array> {
+  const image = await renderUnstyledCopy(exportRunner, source.bytes, longEdge);
+  return writeMetadata(image.bytes, source.metadata);
+}
+
+async function createUnstyledCopy(
+  source: Source,
+  photoSize: Size,
   services: PhotoFileServices,
-): Promise<void> {
-  const { exportRunner, fileStore } = services;
-  const { originalPath, unstyledPreviewPath } = photo;
+): Promise<Uint8Array> {
+  const size = limitLongEdge(photoSize, UNSTYLED_COPY_LONG_EDGE);
+  // Other formats can have transparency, which only the export composites on white.
+  const copy = isJpeg(source.bytes)
+    ? sanitizeJpeg(
+        await resizeJpeg(source.path, size, services),
+        source.metadata,
+      )
+    : null;
+  return copy ?? renderUnstyledFile(source, UNSTYLED_COPY_LONG_EDGE, services);
+}
 
-  async function renderCopy(
-    path: DocumentPath,
-    longEdge: number | null,
-  ): Promise<void> {
-    const { bytes } = await renderUnstyledCopy(
-      exportRunner,
-      sourceBytes,
-      longEdge,
-    );
-    await fileStore.writeBytes(path, bytes);
-  }
-
-  if (isJpeg(sourceBytes)) {
-    const previewSize = limitLongEdge(photo, UNSTYLED_COPY_LONG_EDGE);
-    await writeResizedCopy(
-      sourcePath,
-      unstyledPreviewPath,
-      previewSize,
-      services,
-    );
-  } else {
-    // The system's converter would not put transparency on white as the export does.
-    await renderCopy(unstyledPreviewPath, UNSTYLED_COPY_LONG_EDGE);
-  }
-
-  if (originalPath === null) return;
-  const originalBytes = removeJpegMetadata(sourceBytes);
-  if (originalBytes === null) await renderCopy(originalPath, null);
-  else await fileStore.writeBytes(originalPath, originalBytes);
+async function createOriginal(
+  source: Source,
+  services: PhotoFileServices,
+): Promise<Uint8Array> {
+  const losslessCopy = sanitizeJpeg(
+    source.bytes,
+    source.metadata,
+    source.encoding,
+  );
+  return losslessCopy ?? renderUnstyledFile(source, null, services);
 }
 
 /** Renders `job` to its files and returns the record that names them. */
@@ -92,24 +115,25 @@ export async function writePhotoFiles(
 ): Promise<Photo> {
   const { exportRunner, fileStore } = services;
   const paths = getPhotoPaths(job.id);
-  const sourceBytes = await fileStore.readBytes(
-    fileStore.resolveUri(job.sourcePath),
-  );
+  const source = await readSource(job, fileStore);
 
   const styled = await exportRunner.runExport({
-    sourceBytes,
+    sourceBytes: source.bytes,
     settings: job.renderSettings,
     style,
     maximumLongEdge: job.policy.maximumLongEdge,
     hasWatermark: job.policy.hasWatermark,
     grainSeed: Math.random(),
   });
-  await fileStore.writeBytes(paths.styledPath, styled.bytes);
+  await fileStore.writeBytes(
+    paths.styledPath,
+    writeMetadata(styled.bytes, source.metadata),
+  );
 
   const photo: Photo = {
     id: job.id,
     createdAt: job.createdAt,
-    capturedAt: formatLocalDateTime(new Date(job.createdAt)),
+    capturedAt: source.metadata.capturedAt,
     ...paths,
     originalPath: job.policy.keepsOriginal ? paths.originalPath : null,
     source: job.source,
@@ -122,12 +146,20 @@ export async function writePhotoFiles(
     sharpness: null,
     isInLibrary: false,
   };
-  await writeUnstyledFiles(photo, job.sourcePath, sourceBytes, services);
-  await writeResizedCopy(
-    photo.styledPath,
+  await fileStore.writeBytes(
+    photo.unstyledPreviewPath,
+    await createUnstyledCopy(source, photo, services),
+  );
+  if (photo.originalPath !== null) {
+    await fileStore.writeBytes(
+      photo.originalPath,
+      await createOriginal(source, services),
+    );
+  }
+  const thumbnailSize = limitLongEdge(photo, THUMBNAIL_LONG_EDGE);
+  await fileStore.writeBytes(
     photo.thumbPath,
-    limitLongEdge(photo, THUMBNAIL_LONG_EDGE),
-    services,
+    await resizeJpeg(photo.styledPath, thumbnailSize, services),
   );
   return photo;
 }

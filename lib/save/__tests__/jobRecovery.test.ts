@@ -13,7 +13,7 @@ import { flushPromises, phone } from "../../../test/testPhone";
 import { loadAppCore, type AppCore } from "../../appCore";
 import { getPhotoPaths } from "../../photos/photo";
 
-const MAXIMUM_MUTATION_COUNT = 26;
+const MAXIMUM_MUTATION_COUNT = 28;
 
 const FULL_DISK_CASES: Record<string, FakeDisk["isFullFor"]> = {
   "with space": null,

@@ -7,10 +7,23 @@ import {
   encodeBitmap,
   getPixel,
 } from "../../../test/imageFixtures";
+import {
+  CAMERA_EXIF,
+  CAPTURED_AT,
+  createFileWithExif,
+  hasPrivateText,
+  readExifTags,
+} from "../../../test/metadataFixtures";
 import { createGrayJpeg, getImageSize } from "../../../test/skiaFixtures";
-import { phone } from "../../../test/testPhone";
+import { flushPromises, phone } from "../../../test/testPhone";
+import type { Photo } from "../../photos/photo";
 
 const RED_BITMAP = createBitmap({ width: 8, height: 8 }, () => [200, 40, 40]);
+const PATH_KEYS_WITH_METADATA = [
+  "styledPath",
+  "originalPath",
+  "unstyledPreviewPath",
+] as const;
 
 beforeEach(() => phone.seedProPlan());
 
@@ -89,19 +102,81 @@ it("writes the original of a PNG source as a JPEG", async () => {
   ).toBe("jpeg");
 });
 
-it.each(["jpeg", "png"] as const)(
-  "writes no file with the location of a %s source",
-  async (format) => {
-    const hasLocation = (bytes: Uint8Array) =>
-      Buffer.from(bytes).includes("LOCATION-MARKER");
-    const sourceBytes = await encodeBitmap(RED_BITMAP, (image) =>
-      image
-        .withExif({ IFD3: { GPSMapDatum: "LOCATION-MARKER" } })
-        .toFormat(format),
+describe.each(["jpeg", "png"] as const)(
+  "the import of a %s file with metadata",
+  (format) => {
+    let sourceBytes: Uint8Array;
+    let photo: Photo;
+
+    beforeEach(async () => {
+      sourceBytes = await createFileWithExif(CAMERA_EXIF, format);
+      photo = await savePhoto(sourceBytes, { source: "import" });
+    });
+
+    it("records the source's capture date", () => {
+      expect(photo.capturedAt).toBe(CAPTURED_AT);
+    });
+
+    it.each(PATH_KEYS_WITH_METADATA)(
+      "writes the date and the camera to %s",
+      (pathKey) => {
+        expect(readExifTags(phone.disk.getFile(photo[pathKey]))).toMatchObject({
+          DateTimeOriginal: "2019:07:14 18:30:05",
+          OffsetTimeOriginal: "+05:30",
+          Model: "Camera 1",
+        });
+      },
     );
-    await savePhoto(sourceBytes);
-    expect(
-      [sourceBytes, ...phone.disk.files.values()].map(hasLocation),
-    ).toEqual([true, false, false, false, false]);
+
+    it("writes no file with the location, maker note or serial number", () => {
+      expect(
+        [sourceBytes, ...phone.disk.files.values()].map(hasPrivateText),
+      ).toEqual([true, false, false, false, false]);
+    });
   },
 );
+
+it.each(PATH_KEYS_WITH_METADATA)(
+  "writes the time of the press to %s if the source has no date",
+  async (pathKey) => {
+    const photo = await savePhoto(createGrayJpeg(), { source: "import" });
+    expect(readExifTags(phone.disk.getFile(photo[pathKey]))).toMatchObject({
+      DateTimeOriginal: "2027:03:10 12:00:00",
+      OffsetTimeOriginal: "-05:00",
+    });
+  },
+);
+
+it("prefers the time of the press to the date that the camera wrote", async () => {
+  const photo = await savePhoto(await createFileWithExif(CAMERA_EXIF), {
+    source: "camera",
+  });
+  expect(photo.capturedAt).toBe("2027-03-10T12:00:00.000-05:00");
+});
+
+it("keeps the source's orientation tag only in the original", async () => {
+  const photo = await savePhoto(
+    await encodeBitmap(RED_BITMAP, (image) =>
+      image.withMetadata({ orientation: 6 }).jpeg(),
+    ),
+  );
+  const orientations = PATH_KEYS_WITH_METADATA.map(
+    (pathKey) => readExifTags(phone.disk.getFile(photo[pathKey])).Orientation,
+  );
+  expect(orientations).toEqual([1, 6, 1]);
+});
+
+it("passes the capture date from the unstyled copy on to a restyle", async () => {
+  const photo = await savePhoto(await createFileWithExif(CAMERA_EXIF), {
+    source: "import",
+    isDownscaled: true,
+  });
+  const { importSession } = await phone.launchCore();
+  await importSession.openImport({ photo });
+  await importSession.saveImport("ink");
+  await flushPromises();
+  expect(phone.getStoredPhotos().map(({ capturedAt }) => capturedAt)).toEqual([
+    CAPTURED_AT,
+    CAPTURED_AT,
+  ]);
+});
