@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from "react";
 
 import { useAppCore } from "../components/AppCoreContext";
-import { PhotoActions } from "../components/gallery/PhotoActions";
-import { PhotoInfoCard } from "../components/gallery/PhotoInfoCard";
-import { PhotoPager } from "../components/gallery/PhotoPager";
-import { PhotoTitleBar } from "../components/gallery/PhotoTitleBar";
+import { PhotoActions } from "../components/detail/PhotoActions";
+import { PhotoInfoCard } from "../components/detail/PhotoInfoCard";
+import { PhotoPager } from "../components/detail/PhotoPager";
+import { PhotoTitleBar } from "../components/detail/PhotoTitleBar";
 import { useAllPhotos } from "../components/gallery/useAllPhotos";
 import type { ScreenProps } from "../components/routes";
 import {

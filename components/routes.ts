@@ -7,6 +7,7 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
+import type { SceneId } from "../lib/catalog/scenes";
 import type { ImportInput } from "../lib/import/importSource";
 
 export type TabRoutes = {
@@ -18,7 +19,13 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Restyle: ImportInput;
-  PhotoDetail: { photoId: string };
+  PhotoDetail: {
+    photoId: string;
+    /** The Gallery's filter, which also limits the photos to swipe through. */
+    sceneId?: SceneId | null;
+    /** Set when Restyle has just saved a picked file. */
+    isNewImport?: boolean;
+  };
   Paywall: undefined;
   Privacy: undefined;
   Licenses: undefined;

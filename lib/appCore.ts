@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
 import {
   createEventTracker,
   type EventTracker,
@@ -24,6 +26,7 @@ import { logger } from "./logger";
 import { createNoticeStore, type NoticeStore } from "./notices";
 import { createLibrarySaver, type LibrarySaver } from "./photos/librarySaver";
 import type { Photo } from "./photos/photo";
+import { createPhotoSharer, type PhotoSharer } from "./photos/photoSharer";
 import { createPhotoStore, type PhotoStore } from "./photos/photoStore";
 import { createPlanStore, type PlanStore } from "./plan/planStore";
 import { loadUsageStore } from "./plan/usageStore";
@@ -56,6 +59,7 @@ export interface AppCore {
   importSession: ImportSession;
   librarySaver: LibrarySaver;
   noticeStore: NoticeStore;
+  photoSharer: PhotoSharer;
   photoStore: PhotoStore;
   planStore: PlanStore;
   previewRenderer: PreviewRenderer;
@@ -63,6 +67,8 @@ export interface AppCore {
   sceneSelector: SceneSelector;
   settingsStore: SettingsStore;
   styleLoader: StyleLoader;
+  /** The `PhotoGroup` that Photo Detail showed last, which the Gallery scrolls to. */
+  viewedGroupId: StoreApi<string | null>;
 }
 
 /** Waits for three small records only: not for the model, the store or the gallery. */
@@ -147,6 +153,7 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     importSession,
     librarySaver,
     noticeStore,
+    photoSharer: createPhotoSharer({ ...services, eventTracker, noticeStore }),
     photoStore,
     planStore,
     previewRenderer,
@@ -154,5 +161,6 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     sceneSelector: createSceneSelector(sceneClassifier),
     settingsStore,
     styleLoader,
+    viewedGroupId: createStore<string | null>(() => null),
   };
 }

@@ -22,7 +22,10 @@ export function useImportSession(input: ImportInput): ImportState {
   useEffect(() => {
     // After a purchase, the Paywall closes first.
     if (importState.status === "saved" && isFocused)
-      navigation.popTo("PhotoDetail", { photoId: importState.photoId });
+      navigation.popTo("PhotoDetail", {
+        photoId: importState.photoId,
+        isNewImport: importState.source.photo === null,
+      });
   }, [importState, isFocused, navigation]);
 
   return importState;

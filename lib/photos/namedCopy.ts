@@ -15,11 +15,12 @@ export function getPhotoBaseName({ burstId, capturedAt }: Photo): string {
   return `Scenetone-${date}-${time.slice(0, 6)}${burstId === null ? "" : `-${milliseconds}`}`;
 }
 
-/** Returns a temporary copy with the name that other apps should see. */
+/** Returns a temporary copy of a file of `photo`, named for other apps. */
 export function createNamedCopy(
   fileStore: FileStore,
   photo: Photo,
   variant: PhotoVariant,
+  baseName = getPhotoBaseName(photo),
 ): Promise<FileUri> {
   const [path, suffix] =
     variant === "styled"
@@ -27,6 +28,16 @@ export function createNamedCopy(
       : [getUnstyledPath(photo), "-original"];
   return fileStore.copyToTemporaryFile(
     fileStore.resolveUri(path),
-    `${getPhotoBaseName(photo)}${suffix}.jpg`,
+    `${baseName}${suffix}.jpg`,
   );
+}
+
+/** Numbers the repeats of a name, as two photos of one second have. */
+export function getDistinctBaseNames(photos: Photo[]): string[] {
+  const countsByName = new Map<string, number>();
+  return photos.map(getPhotoBaseName).map((name) => {
+    const count = (countsByName.get(name) ?? 0) + 1;
+    countsByName.set(name, count);
+    return count === 1 ? name : `${name}_${count}`;
+  });
 }
