@@ -11,6 +11,8 @@ import { FAULT_SCENARIOS } from "./faultScenarios";
 
 const OUTPUT_DIRECTORY = "output/screenshots";
 const ANIMATION_TIMEOUT_MS = 900;
+/** Long enough for Metro to build the bundle of a preview at `PREVIEW_URL`. */
+const STEP_TIMEOUT_MS = 120_000;
 
 const DEFAULT_VARIANTS = [
   "390x844_light_en",
@@ -56,6 +58,7 @@ async function captureVariant(
       locale,
       deviceScaleFactor,
     });
+    page.setDefaultTimeout(STEP_TIMEOUT_MS);
     const app = new PreviewPage(page, locale);
     await app.openApp(query);
     await runScenario(app, async (stateName) => {
