@@ -18,7 +18,7 @@ function createJpegFile(content: BlobPart, fileName: string): File {
   return new File([content], fileName, { type: "image/jpeg" });
 }
 
-/** Keeps files in IndexedDB and names them by blob URLs. A path that starts with "/" is a URL. */
+/** Keeps files in IndexedDB and names them by blob URLs. */
 export async function loadBrowserFileStore(
   isDiskFull: boolean,
 ): Promise<BrowserFileStore> {
@@ -58,7 +58,6 @@ export async function loadBrowserFileStore(
   }
 
   function resolveUri(path: DocumentPath): FileUri {
-    if (path.startsWith("/")) return `${location.origin}${path}` as FileUri;
     return urisByPath.get(path) ?? `blob:${location.origin}/${path}`;
   }
 

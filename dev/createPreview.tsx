@@ -8,9 +8,11 @@ import {
 import { useStore } from "zustand";
 
 import { App } from "../app/App";
+import { mountControlPanel } from "./controlPanel/mountControlPanel";
 import { createPreviewServices } from "./createPreviewServices";
 import { observeLanguage } from "./observeLanguage";
-import { mountControlPanel } from "./previewParameters";
+import { getParameter } from "./previewParameters";
+import { createSubjectSelector } from "./subjectSelector";
 
 const HOME_BUTTON_PHONE_MAXIMUM_HEIGHT = 736;
 const HOME_BUTTON_INSETS = { top: 20, right: 0, bottom: 0, left: 0 };
@@ -18,13 +20,20 @@ const EDGE_TO_EDGE_INSETS = { top: 54, right: 0, bottom: 34, left: 0 };
 
 /** Returns the root component: the app with stand-ins and a phone's safe area. */
 export async function createPreview(): Promise<() => ReactNode> {
-  const previewServices = await createPreviewServices();
+  const subjectSelector = createSubjectSelector(getParameter("sample"));
+  for (const type of ["pointerdown", "click", "keydown"])
+    document.body.addEventListener(type, subjectSelector.stopTour, {
+      capture: true,
+      once: true,
+    });
+  mountControlPanel(subjectSelector);
+
+  const previewServices = await createPreviewServices(subjectSelector);
   const observer = await observeLanguage(previewServices.keyValueStore);
   const services = {
     ...previewServices,
     keyValueStore: observer.keyValueStore,
   };
-  mountControlPanel();
 
   return function Preview() {
     // Renders again when the window, and with it the body, is resized.

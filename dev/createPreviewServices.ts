@@ -12,8 +12,10 @@ import { createBrowserKeyValueStore } from "./browserKeyValueStore";
 import { createInlineExportRunner } from "./inlineExportRunner";
 import { compileLiteRtModel } from "./liteRtModel";
 import { getParameter } from "./previewParameters";
-import { seedPreviewData } from "./seedPreviewData";
+import { seedPhotos } from "./seeding/seedPhotos";
+import { seedPlan } from "./seeding/seedPlan";
 import { createSimulatedCamera } from "./simulatedCamera";
+import type { SubjectSelector } from "./subjectSelector";
 
 async function readAssetBytes(assetId: number): Promise<Uint8Array> {
   const response = await fetch(Asset.fromModule(assetId).uri);
@@ -48,11 +50,20 @@ function chooseFile(): Promise<File | undefined> {
   });
 }
 
-export async function createPreviewServices(): Promise<Services> {
+export async function createPreviewServices(
+  subjectSelector: SubjectSelector,
+): Promise<Services> {
+  const assetReader = { readAssetBytes };
+  const exportRunner = createInlineExportRunner();
+  const photoCount = getParameter("photoCount");
+  // Precedes `loadBrowserFileStore`, which lists the stored files once.
+  if (photoCount !== null)
+    await seedPhotos(Number(photoCount), { assetReader, exportRunner });
+
   const isDiskFull = getParameter("disk") === "full";
   const fileStore = await loadBrowserFileStore(isDiskFull);
   const billing = createFakeBilling();
-  await seedPreviewData(billing);
+  await seedPlan(billing);
   billing.mode =
     BILLING_MODES.find((mode) => mode === getParameter("billing")) ?? "ok";
 
@@ -60,15 +71,15 @@ export async function createPreviewServices(): Promise<Services> {
     analytics: {
       sendEvent: async (event) => console.info("Analytics event", event),
     },
-    assetReader: { readAssetBytes },
+    assetReader,
     billing,
-    camera: createSimulatedCamera(fileStore),
+    camera: createSimulatedCamera(fileStore, subjectSelector),
     deviceLibrary: {
       requestAddPermission: async () =>
         getParameter("libraryPermission") !== "denied",
       addPhoto: fileStore.downloadFile,
     },
-    exportRunner: createInlineExportRunner(),
+    exportRunner,
     fileStore,
     imageConverter: createBrowserImageConverter(fileStore),
     imagePicker: {

@@ -1,50 +1,130 @@
-import { BILLING_MODES } from "./billing.fake";
-import { SAMPLE_NAMES } from "./samplePhotos";
+import type { BillingMode } from "./billing.fake";
 
-/** The values that the control panel offers for each URL parameter. */
-const PARAMETER_VALUES = {
-  sample: [...SAMPLE_NAMES, "webcam"],
-  plan: ["free", "pro", "unverified"],
-  billing: BILLING_MODES,
-  captureCount: ["0", "9", "10"],
-  importCount: ["0", "4", "5"],
-  photoCount: ["20", "10000"],
-  cameraPermission: ["denied"],
-  libraryPermission: ["denied"],
-  camera: ["starting", "noFrames", "interrupted", "error"],
-  orientation: ["left", "down", "right"],
-  tilt: ["-8", "3"],
-  pitch: ["45", "85", "90"],
-  thermal: ["serious"],
-  disk: ["full"],
-};
-
-const searchParams = new URLSearchParams(location.search);
-
-export function getParameter(
-  name: keyof typeof PARAMETER_VALUES,
-): string | null {
-  return searchParams.get(name);
+export interface Parameter {
+  group:
+    "Plan and store" | "Photos and storage" | "Camera state" | "Phone position";
+  label: string;
+  defaultLabel: string;
+  /** The labels of the values that the control panel offers. */
+  options: Record<string, string>;
 }
 
-/** Adds the panel beside the phone frame. A change reloads the page. */
-export function mountControlPanel(): void {
-  const panel = Object.assign(document.createElement("aside"), {
-    id: "controls",
-  });
-  for (const [name, values] of Object.entries(PARAMETER_VALUES)) {
-    const select = document.createElement("select");
-    select.append(
-      new Option("default", ""),
-      ...values.map((value) => new Option(value)),
-    );
-    select.value = searchParams.get(name) ?? "";
-    select.onchange = () => {
-      if (select.value === "") searchParams.delete(name);
-      else searchParams.set(name, select.value);
-      location.search = searchParams.toString();
-    };
-    panel.appendChild(document.createElement("label")).append(name, select);
-  }
-  document.documentElement.append(panel);
+const BILLING_OPTIONS: Record<Exclude<BillingMode, "ok">, string> = {
+  slow: "Slow",
+  offline: "Offline",
+  declined: "Declines payment",
+  expired: "Subscription expired",
+  pending: "Needs approval",
+};
+
+/** The URL parameters other than `sample`. */
+export const PARAMETERS = {
+  plan: {
+    group: "Plan and store",
+    label: "Plan",
+    defaultLabel: "Free",
+    options: { pro: "Pro", unverified: "Pro, unconfirmed" },
+  },
+  billing: {
+    group: "Plan and store",
+    label: "App store",
+    defaultLabel: "Working",
+    options: BILLING_OPTIONS,
+  },
+  captureCount: {
+    group: "Plan and store",
+    label: "Captures used today",
+    defaultLabel: "As counted",
+    options: { 0: "0", 9: "9", 10: "10" },
+  },
+  importCount: {
+    group: "Plan and store",
+    label: "Imports used today",
+    defaultLabel: "As counted",
+    options: { 0: "0", 4: "4", 5: "5" },
+  },
+  photoCount: {
+    group: "Photos and storage",
+    label: "Sample photos",
+    defaultLabel: "As stored",
+    options: { 0: "None", 20: "20", 500: "500", 10000: "10,000" },
+  },
+  libraryPermission: {
+    group: "Photos and storage",
+    label: "Library access",
+    defaultLabel: "Allowed",
+    options: { denied: "Denied" },
+  },
+  disk: {
+    group: "Photos and storage",
+    label: "Storage",
+    defaultLabel: "Has space",
+    options: { full: "Full" },
+  },
+  cameraPermission: {
+    group: "Camera state",
+    label: "Camera access",
+    defaultLabel: "Allowed",
+    options: { denied: "Denied" },
+  },
+  camera: {
+    group: "Camera state",
+    label: "Fault",
+    defaultLabel: "None",
+    options: {
+      starting: "Never starts",
+      noFrames: "No live frames",
+      interrupted: "Used by another app",
+      error: "Fails to open",
+      crash: "Crashes the screen",
+    },
+  },
+  thermal: {
+    group: "Camera state",
+    label: "Temperature",
+    defaultLabel: "Normal",
+    options: { serious: "Hot" },
+  },
+  frameRate: {
+    group: "Camera state",
+    label: "Frame rate",
+    defaultLabel: "30 fps",
+    options: { 8: "8 fps", 15: "15 fps" },
+  },
+  orientation: {
+    group: "Phone position",
+    label: "Orientation",
+    defaultLabel: "Upright",
+    options: {
+      left: "Turned clockwise",
+      down: "Upside down",
+      right: "Turned counterclockwise",
+    },
+  },
+  tilt: {
+    group: "Phone position",
+    label: "Tilt",
+    defaultLabel: "Level",
+    options: { "-8": "8° counterclockwise", 3: "3° clockwise" },
+  },
+  pitch: {
+    group: "Phone position",
+    label: "Aim",
+    defaultLabel: "At the horizon",
+    options: { 45: "45° down", 85: "85° down", 90: "Straight down" },
+  },
+} satisfies Record<string, Parameter>;
+
+export type ParameterName = keyof typeof PARAMETERS | "sample";
+
+export function getParameter(name: ParameterName): string | null {
+  return new URLSearchParams(location.search).get(name);
+}
+
+/** Changes the URL without a reload. An empty `value` removes the parameter. */
+export function setParameter(name: ParameterName, value: string): void {
+  const url = new URL(location.href);
+  if (value === "") url.searchParams.delete(name);
+  else url.searchParams.set(name, value);
+  history.replaceState(null, "", url);
 }

@@ -1,8 +1,7 @@
 import { Asset } from "expo-asset";
 
+import type { SceneId } from "../lib/catalog/scenes";
 import event1 from "./sample-photos/event-1.jpg";
-import event2 from "./sample-photos/event-2.jpg";
-import event3 from "./sample-photos/event-3.jpg";
 import food1 from "./sample-photos/food-1.jpg";
 import food2 from "./sample-photos/food-2.jpg";
 import food3 from "./sample-photos/food-3.jpg";
@@ -10,7 +9,6 @@ import general1 from "./sample-photos/general-1.jpg";
 import general2 from "./sample-photos/general-2.jpg";
 import night1 from "./sample-photos/night-1.jpg";
 import night2 from "./sample-photos/night-2.jpg";
-import night3 from "./sample-photos/night-3.jpg";
 import pet1 from "./sample-photos/pet-1.jpg";
 import pet2 from "./sample-photos/pet-2.jpg";
 import pet3 from "./sample-photos/pet-3.jpg";
@@ -22,37 +20,36 @@ import travel1 from "./sample-photos/travel-1.jpg";
 import travel2 from "./sample-photos/travel-2.jpg";
 import travel3 from "./sample-photos/travel-3.jpg";
 
-const SAMPLE_ASSETS: Record<string, number> = {
-  "event-1": event1,
-  "event-2": event2,
-  "event-3": event3,
-  "food-1": food1,
-  "food-2": food2,
-  "food-3": food3,
-  "general-1": general1,
-  "general-2": general2,
-  "night-1": night1,
-  "night-2": night2,
-  "night-3": night3,
-  "pet-1": pet1,
-  "pet-2": pet2,
-  "pet-3": pet3,
-  "portrait-1": portrait1,
-  "portrait-2": portrait2,
-  "street-1": street1,
-  "street-2": street2,
-  "travel-1": travel1,
-  "travel-2": travel2,
-  "travel-3": travel3,
+/** Each name starts with the `SceneId` of its photo. */
+export const SAMPLES = {
+  "food-1": { assetId: food1, description: "Tempura" },
+  "food-2": { assetId: food2, description: "Pizza" },
+  "food-3": { assetId: food3, description: "Small plates in dim light" },
+  "travel-1": { assetId: travel1, description: "Mountain lake" },
+  "travel-2": { assetId: travel2, description: "Fishing boats in haze" },
+  "travel-3": { assetId: travel3, description: "Yellow palace" },
+  "pet-1": { assetId: pet1, description: "Kitten" },
+  "pet-2": { assetId: pet2, description: "Backlit dog on a beach" },
+  "pet-3": { assetId: pet3, description: "Small dog in flat light" },
+  "portrait-1": { assetId: portrait1, description: "Two women in harsh sun" },
+  "portrait-2": { assetId: portrait2, description: "Costumed dancer" },
+  "night-1": { assetId: night1, description: "Market under lamps" },
+  "night-2": { assetId: night2, description: "Lit bridge" },
+  "street-1": { assetId: street1, description: "Brownstones at sunset" },
+  "street-2": { assetId: street2, description: "Hill town under clouds" },
+  "event-1": { assetId: event1, description: "Fan dancers in a hall" },
+  "general-1": { assetId: general1, description: "Flowers on a pink wall" },
+  "general-2": { assetId: general2, description: "Backlit window" },
 };
 
-export const SAMPLE_NAMES = Object.keys(SAMPLE_ASSETS);
+export type SampleName = keyof typeof SAMPLES;
 
-export function getSampleUri(sampleName: string): string {
-  if (!(sampleName in SAMPLE_ASSETS)) {
-    throw new Error(
-      `sample "${sampleName}" is not one of ${SAMPLE_NAMES.join(", ")}`,
-    );
-  }
-  return Asset.fromModule(SAMPLE_ASSETS[sampleName]).uri;
+export const SAMPLE_NAMES = Object.keys(SAMPLES) as SampleName[];
+
+export function getSampleSceneId(sampleName: SampleName): SceneId {
+  return sampleName.split("-")[0] as SceneId;
+}
+
+export function getSampleUri(sampleName: SampleName): string {
+  return Asset.fromModule(SAMPLES[sampleName].assetId).uri;
 }

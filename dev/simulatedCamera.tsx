@@ -1,10 +1,12 @@
 import { useEffect, useState } from "react";
 import { Image, StyleSheet } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
+import { useStore } from "zustand";
 
 import type {
   Camera,
   CameraPermission,
+  CameraPosition,
   CameraSession,
   CameraSessionOptions,
   CaptureKeyPhase,
@@ -15,8 +17,13 @@ import { getParameter } from "./previewParameters";
 import { getSampleUri } from "./samplePhotos";
 import { getGravity, readAttitude } from "./simulatedAttitude";
 import { loadSimulatedSensor, type SimulatedSensor } from "./simulatedSensor";
+import {
+  TOUR_INTERVAL_MS,
+  type SubjectName,
+  type SubjectSelector,
+} from "./subjectSelector";
 
-const FRAME_INTERVAL_MS = 1000 / 30;
+const DEFAULT_FRAME_RATE = 30;
 /** Leaves the page responsive where a frame takes longer than its interval. */
 const MINIMUM_IDLE_MS = 8;
 const LENS_ZOOM_FACTORS = { back: [0.5, 1, 2], front: [1] };
@@ -37,19 +44,35 @@ function addCaptureKeyListener(
   return () => controller.abort();
 }
 
-export function createSimulatedCamera(fileStore: BrowserFileStore): Camera {
-  const sampleName = getParameter("sample") ?? "travel-1";
+export function createSimulatedCamera(
+  fileStore: BrowserFileStore,
+  subjectSelector: SubjectSelector,
+): Camera {
+  const frameRate = Number(getParameter("frameRate") ?? DEFAULT_FRAME_RATE);
   const fault = getParameter("camera");
   const attitude = readAttitude();
-  const loadingSensor = loadSimulatedSensor(sampleName, attitude);
+  const sensors = new Map<CameraPosition, SimulatedSensor>();
   const permission: CameraPermission = {
     isGranted: getParameter("cameraPermission") !== "denied",
     canRequest: false,
     requestPermission: async () => undefined,
   };
 
+  async function loadSensor(
+    position: CameraPosition,
+    subjectName: SubjectName,
+  ): Promise<SimulatedSensor> {
+    const sensor =
+      sensors.get(position) ??
+      (await loadSimulatedSensor(subjectName, attitude, position === "front"));
+    sensors.set(position, sensor);
+    await sensor.panToSubject(subjectName);
+    return sensor;
+  }
+
   function useSession({
     isActive,
+    maximumFrameRate,
     position,
     usesPlainPreview,
     zoom,
@@ -57,34 +80,63 @@ export function createSimulatedCamera(fileStore: BrowserFileStore): Camera {
     onFrame,
   }: CameraSessionOptions): CameraSession {
     const [sensor, setSensor] = useState<SimulatedSensor | null>(null);
+    const subjectName = useStore(
+      subjectSelector.state,
+      ({ subjectNames }) => subjectNames[position],
+    );
+    const frameIntervalMs =
+      1000 / Math.min(frameRate, maximumFrameRate ?? Infinity);
     const isMirrored = position === "front";
     const isRunning = isActive && sensor !== null && fault !== "interrupted";
 
+    useEffect(() => subjectSelector.setActivePosition(position), [position]);
+
     useEffect(() => {
+      let isCurrent = true;
       if (fault === "error")
         onError(new Error('The camera parameter is "error"'));
-      else if (fault !== "starting") loadingSensor.then(setSensor, onError);
-    }, [onError]);
+      else if (fault !== "starting")
+        loadSensor(position, subjectName).then((loadedSensor) => {
+          if (isCurrent) setSensor(loadedSensor);
+        }, onError);
+      return () => {
+        isCurrent = false;
+      };
+    }, [onError, position, subjectName]);
+
+    useEffect(() => {
+      if (!isRunning) return undefined;
+      const timer = setInterval(subjectSelector.advanceTour, TOUR_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }, [isRunning]);
 
     useEffect(() => {
       if (!isRunning || usesPlainPreview || fault === "noFrames")
         return undefined;
       const emitFrame = (): void => {
         const startTime = performance.now();
-        const image = sensor.readFrame(zoom.get(), isMirrored);
+        const image = sensor.readFrame(zoom.get());
         onFrame({ image, orientation: "left", isMirrored });
         image.dispose();
         timer = setTimeout(
           emitFrame,
           Math.max(
             MINIMUM_IDLE_MS,
-            FRAME_INTERVAL_MS - (performance.now() - startTime),
+            frameIntervalMs - (performance.now() - startTime),
           ),
         );
       };
       let timer = setTimeout(emitFrame, 0);
       return () => clearTimeout(timer);
-    }, [isMirrored, isRunning, onFrame, sensor, usesPlainPreview, zoom]);
+    }, [
+      frameIntervalMs,
+      isMirrored,
+      isRunning,
+      onFrame,
+      sensor,
+      usesPlainPreview,
+      zoom,
+    ]);
 
     return {
       isRunning,
@@ -95,19 +147,16 @@ export function createSimulatedCamera(fileStore: BrowserFileStore): Camera {
       maximumZoom: 8,
       lensZoomFactors: LENS_ZOOM_FACTORS[position],
       plainPreview:
-        usesPlainPreview && sampleName !== "webcam" ? (
+        usesPlainPreview && subjectName !== "webcam" ? (
           <Image
-            source={{ uri: getSampleUri(sampleName) }}
+            source={{ uri: getSampleUri(subjectName) }}
             style={StyleSheet.absoluteFill}
           />
         ) : null,
       async capturePhoto() {
         performance.mark("capture");
-        const photo = (await loadingSensor).capturePhoto(
-          zoom.get(),
-          isMirrored,
-        );
-        return fileStore.createTemporaryFile(photo);
+        if (sensor === null) throw new Error("The session has not started");
+        return fileStore.createTemporaryFile(sensor.capturePhoto(zoom.get()));
       },
       focusAt: async () => undefined,
     };
@@ -115,7 +164,10 @@ export function createSimulatedCamera(fileStore: BrowserFileStore): Camera {
 
   return {
     addCaptureKeyListener,
-    usePermission: () => permission,
+    usePermission() {
+      if (fault === "crash") throw new Error('The camera parameter is "crash"');
+      return permission;
+    },
     useDeviceOrientation: () => attitude.orientation,
     useGravity: () => useSharedValue<Gravity | null>(getGravity(attitude)),
     useSession,

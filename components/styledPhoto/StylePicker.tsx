@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { getSceneStyles, type Style } from "../../lib/catalog/styles";
+import { isStyleLocked } from "../../lib/plan/planRules";
 import { FIXED_COLORS, RADIUS } from "../../lib/theme";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
@@ -41,7 +42,7 @@ export function StylePicker({
   onSelect,
 }: StylePickerProps): ReactNode {
   const { t } = useTranslation();
-  const { isPro } = usePlan();
+  const { status } = usePlan();
   const { rowSize, cellSize } = useStylePickerLayout();
 
   return (
@@ -57,7 +58,7 @@ export function StylePicker({
       )}
       {getSceneStyles(selectedStyle.sceneId).map((style) => {
         const isSelected = style.id === selectedStyle.id;
-        const isLocked = !isPro && !style.isFree;
+        const isLocked = isStyleLocked(style, status);
         const name = t(style.labelKey);
         return (
           // Keyed by order, so that a scene change does not remount the thumbnails.
@@ -97,7 +98,7 @@ export function StylePicker({
                 </View>
               )}
             </View>
-            {isSelected && <View style={styles.ring} />}
+            <View style={isSelected ? styles.ring : styles.outline} />
           </Radio>
         );
       })}
@@ -132,6 +133,13 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: RADIUS.pill,
     backgroundColor: FIXED_COLORS.controlOverPhoto,
+  },
+  outline: {
+    position: "absolute",
+    inset: 0,
+    borderRadius: STYLE_CELL_RADIUS,
+    borderWidth: 1,
+    borderColor: FIXED_COLORS.faintWhite,
   },
   ring: {
     position: "absolute",

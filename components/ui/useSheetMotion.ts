@@ -18,7 +18,7 @@ const EXIT_TIMING = { duration: 280, easing: Easing.out(Easing.quad) };
 const DRAG_ACTIVATION_DISTANCE = 10;
 const FLING_PROJECTION_SECONDS = 0.15;
 /** A drag closes the sheet if it is projected to leave less than this visible. */
-const MINIMUM_VISIBLE_FRACTION = 0.6;
+const MINIMUM_VISIBLE_FRACTION = 0.7;
 
 interface SheetMotion {
   backdropStyle: AnimatedStyle<ViewStyle>;

@@ -3,7 +3,10 @@ import { parseArgs } from "node:util";
 import { z } from "zod";
 
 import { LANGUAGES } from "../../lib/localization/languages";
-import { PreviewPage } from "../../test/browser/PreviewPage";
+import {
+  LOW_FRAME_RATE_QUERY,
+  PreviewPage,
+} from "../../test/browser/PreviewPage";
 import { SCENARIOS } from "../../test/browser/scenarios";
 import type { Scenario } from "../../test/browser/scenarios/scenario";
 import { runWithPreview } from "../previewServer";
@@ -59,7 +62,7 @@ async function captureVariant(
       deviceScaleFactor,
     });
     page.setDefaultTimeout(STEP_TIMEOUT_MS);
-    const app = new PreviewPage(page, locale);
+    const app = new PreviewPage(page, locale, LOW_FRAME_RATE_QUERY);
     await app.openApp(query);
     await runScenario(app, async (stateName) => {
       // Timed in the page, so that rendering which blocks it is waited for too.

@@ -42,8 +42,7 @@ export const FAULT_SCENARIOS: Scenarios = {
       await app.openTab("gallery");
       await app.waitForText(app.t("gallery.errorTitle"));
       await onStateReached("gallery-error");
-      await app.page.evaluate("String.prototype.toLocaleUpperCase = null");
-      await app.openTab("settings");
+      await app.page.goto("/?camera=crash");
       await app.waitForText(app.t("crash.title"));
       await onStateReached("crash");
     },

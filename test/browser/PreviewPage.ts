@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 import path from "node:path";
 import sharp from "sharp";
 
+import type { SampleName } from "../../dev/samplePhotos";
 import type { SceneId } from "../../lib/catalog/scenes";
 import type { StyleId } from "../../lib/catalog/styles";
 import { createI18n } from "../../lib/localization/createI18n";
@@ -13,7 +14,10 @@ type Point = { x: number; y: number };
 type Role = Parameters<Page["getByRole"]>[0];
 type PickedFile = string | { name: string; mimeType: string; buffer: Buffer };
 
-export function getSamplePath(sampleName: string): string {
+/** Without a GPU, the default of 30 fps keeps a core busy. */
+export const LOW_FRAME_RATE_QUERY = "frameRate=8";
+
+export function getSamplePath(sampleName: SampleName): string {
   return path.join(__dirname, `../../dev/sample-photos/${sampleName}.jpg`);
 }
 
@@ -31,6 +35,7 @@ export class PreviewPage {
   constructor(
     readonly page: Page,
     language: Language = "en",
+    private readonly defaultQuery = "",
   ) {
     this.t = createI18n(language).t;
   }
@@ -52,7 +57,7 @@ export class PreviewPage {
   }
 
   async openApp(query = ""): Promise<void> {
-    await this.page.goto(`/?${query}`);
+    await this.page.goto(`/?${query}&${this.defaultQuery}`);
     await this.getControl(this.t("tabs.camera"), "tab").waitFor();
   }
 

@@ -2,7 +2,7 @@ import { expect, type Locator } from "@playwright/test";
 
 import { DOUBLE_TAP_TIMEOUT_MS } from "../../components/ui/useSinglePress";
 import { test } from "./fixtures";
-import { getCenter, getSamplePath, PreviewPage } from "./PreviewPage";
+import { getCenter, getSamplePath } from "./PreviewPage";
 
 /** Taps twice at one point, then waits until a sheet that either tap closed is gone. */
 async function tapTwice(control: Locator, intervalMs: number) {
@@ -62,8 +62,10 @@ for (const language of ["en", "ar"] as const) {
   test.describe(`in ${language}`, () => {
     test.use({ locale: language });
 
-    test("a chip row scrolls its selection into view", async ({ page }) => {
-      const app = new PreviewPage(page, language);
+    test("a chip row scrolls its selection into view", async ({
+      app,
+      page,
+    }) => {
       await app.openApp("cameraPermission=denied");
       await app.importFile(getSamplePath("night-2"));
       await expect(

@@ -1,6 +1,7 @@
 import { expect, test as baseTest } from "@playwright/test";
 
-import { PreviewPage } from "./PreviewPage";
+import { selectLanguage } from "../../lib/localization/languages";
+import { LOW_FRAME_RATE_QUERY, PreviewPage } from "./PreviewPage";
 
 /** What Chromium and LiteRT report on a machine without a GPU. */
 const SOFTWARE_RENDERER_MESSAGE =
@@ -11,7 +12,7 @@ const REDUCED_MOTION_MESSAGE = /Reduced motion setting is enabled/;
 
 /** Every test also fails on a console warning or on a request to another origin. */
 export const test = baseTest.extend<{ app: PreviewPage }>({
-  app: async ({ baseURL, page }, runTest) => {
+  app: async ({ baseURL, locale, page }, runTest) => {
     const consoleMessages: string[] = [];
     const outgoingRequests: string[] = [];
     page.on("pageerror", (error) => consoleMessages.push(String(error)));
@@ -30,7 +31,9 @@ export const test = baseTest.extend<{ app: PreviewPage }>({
         outgoingRequests.push(`${request.method()} ${request.url()}`);
     });
 
-    await runTest(new PreviewPage(page));
+    await runTest(
+      new PreviewPage(page, selectLanguage([locale!]), LOW_FRAME_RATE_QUERY),
+    );
 
     expect(consoleMessages, "console warnings and errors").toEqual([]);
     expect(outgoingRequests, "requests that leave the app").toEqual([]);
