@@ -12,6 +12,11 @@ import {
   createSceneSelector,
   type SceneSelector,
 } from "./camera/sceneSelector";
+import { createShotStore, type ShotStore } from "./camera/shotStore";
+import {
+  createShutterController,
+  type ShutterController,
+} from "./camera/shutterController";
 import { DEFAULT_SCENE_ID } from "./catalog/scenes";
 import { startClock, type Clock } from "./clock";
 import {
@@ -37,10 +42,7 @@ import {
 import { createStyleLoader, type StyleLoader } from "./rendering/styleLoader";
 import { createCaptureSaver, type CaptureSaver } from "./save/captureSaver";
 import { startExportQueue, type ExportQueue } from "./save/exportQueue";
-import {
-  createPhotoSceneDetector,
-  type DetectPhotoScene,
-} from "./save/photoSceneDetector";
+import { createPhotoSceneDetector } from "./save/photoSceneDetector";
 import type { Services } from "./services";
 import {
   loadSettingsStore,
@@ -52,7 +54,6 @@ export interface AppCore {
   services: Services;
   captureSaver: CaptureSaver;
   clock: Clock;
-  detectPhotoScene: DetectPhotoScene;
   entitlementStore: EntitlementStore;
   eventTracker: EventTracker;
   exportQueue: ExportQueue;
@@ -66,6 +67,8 @@ export interface AppCore {
   sceneClassifier: SceneClassifier;
   sceneSelector: SceneSelector;
   settingsStore: SettingsStore;
+  shotStore: ShotStore;
+  shutterController: ShutterController;
   styleLoader: StyleLoader;
   /** The `PhotoGroup` that Photo Detail showed last, which the Gallery scrolls to. */
   viewedGroupId: StoreApi<string | null>;
@@ -141,12 +144,23 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     previewRenderer,
     sceneClassifier,
   });
+  const sceneSelector = createSceneSelector(sceneClassifier);
+  const shotStore = createShotStore();
+  const shutterController = createShutterController({
+    captureSaver,
+    exportQueue,
+    fileStore,
+    noticeStore,
+    planStore,
+    sceneSelector,
+    settingsStore,
+    shotStore,
+  });
 
   return {
     services,
     captureSaver,
     clock,
-    detectPhotoScene,
     entitlementStore,
     eventTracker,
     exportQueue,
@@ -158,8 +172,10 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     planStore,
     previewRenderer,
     sceneClassifier,
-    sceneSelector: createSceneSelector(sceneClassifier),
+    sceneSelector,
     settingsStore,
+    shotStore,
+    shutterController,
     styleLoader,
     viewedGroupId: createStore<string | null>(() => null),
   };

@@ -19,7 +19,7 @@ import {
 import { expectLoggedError } from "../../test/loggedErrors";
 import { phone } from "../../test/testPhone";
 
-async function waitForDetection() {
+async function advanceThreeFrames() {
   await advanceTime(3 * phone.camera.frameIntervalMs);
 }
 
@@ -52,7 +52,7 @@ describe("the session", () => {
   });
 
   it("tries the plain preview if it fails before its first frame", async () => {
-    expectLoggedError("The camera failed before its first frame");
+    expectLoggedError("The camera session failed");
     await launchApp();
     await runAction(() =>
       phone.camera.options.onError(new Error("Unsupported stream combination")),
@@ -71,7 +71,7 @@ describe("the session", () => {
     await launchApp();
     await advanceTime(phone.camera.frameIntervalMs);
     const { options } = phone.camera;
-    await waitForDetection();
+    await advanceThreeFrames();
     expect(phone.camera.options).toBe(options);
   });
 
@@ -95,7 +95,7 @@ describe("the scene chip", () => {
     phone.predictedSceneId = "pet";
     await launchApp();
     await pressControl("Scene: General, Auto");
-    await waitForDetection();
+    await advanceThreeFrames();
     expect(getButton("Scene: General, locked")).toBeOnTheScreen();
   });
 
@@ -121,7 +121,7 @@ describe("the scene chip", () => {
     phone.camera.frameIntervalMs = 200;
     phone.predictedSceneId = "pet";
     await launchApp();
-    await waitForDetection();
+    await advanceThreeFrames();
     phone.camera.frame = null;
     await advanceTime(1500);
     expect(announce.mock.calls).toEqual([["Scene: Pet, Auto"]]);
@@ -138,7 +138,7 @@ it.each([
   expectLoggedError("Failed to classify a camera frame");
   phone.modelRuntime = { loadModel };
   await launchApp();
-  await waitForDetection();
+  await advanceThreeFrames();
   await pressControl("Shutter");
   expect(phone.getStoredPhotos()).toMatchObject([{ sceneId: "general" }]);
 });

@@ -14,6 +14,13 @@ import {
 import { expectLoggedError } from "../../test/loggedErrors";
 import { phone } from "../../test/testPhone";
 
+async function holdShutter(duration: number) {
+  await userEvent
+    .setup({ advanceTimers: advanceTime })
+    .longPress(getButton("Shutter"), { duration });
+  await advanceTime(0);
+}
+
 describe("a single shot", () => {
   it("shows and announces Saved", async () => {
     const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
@@ -23,47 +30,25 @@ describe("a single shot", () => {
     expect(announce).toHaveBeenCalledWith("Saved");
   });
 
-  it("marks the gallery thumbnail busy while it is exported", async () => {
-    const services = phone.createServices();
-    services.exportRunner.runExport = () => new Promise(() => {});
-    await launchApp(services);
-    await pressControl("Shutter");
-    expect(getButton("Latest photo")).toBeBusy();
-  });
-
-  it("gives one photo and one Paywall for a double tap at 9 captures", async () => {
-    phone.seedUsage({ captures: 9 });
+  it("gets the flash in a press of 0.4 s", async () => {
     await launchApp();
-    fireEvent.press(getButton("Shutter"));
-    await pressControl("Shutter");
-    await pressControl("Close");
-    expect(phone.getStoredPhotos()).toHaveLength(1);
-    expect(screen.getByText("0 left today")).toBeOnTheScreen();
+    await pressControl("Flash", "switch");
+    await holdShutter(400);
+    expect(phone.camera.capturePhoto.mock.calls).toEqual([["on"]]);
+    expect(phone.getStoredPhotos()).toMatchObject([{ burstId: null }]);
   });
 
-  it("counts on the date of the press if the capture ends after midnight", async () => {
-    jest.setSystemTime(new Date(2027, 2, 10, 23, 59, 59));
-    phone.camera.captureDurationMs = 1200;
-    await launchApp();
-    await pressControl("Shutter");
-    await advanceTime(1200);
-    expect(phone.getStoredUsage("2027-03-10").captures).toBe(1);
-  });
-
-  it("keeps the style of finger-down", async () => {
-    await launchApp();
-    fireEvent(getButton("Shutter"), "pressIn");
-    await pressControl(/^Cinema/, "radio");
-    await pressControl("Shutter");
-    expect(phone.getStoredPhotos()).toMatchObject([{ styleId: "clear" }]);
-  });
-
-  it("keeps the session active through a tab change", async () => {
+  it.each([
+    ["a tab change", () => openTab("Settings")],
+    ["backgrounding", () => setAppState("background")],
+  ])("ends before %s stops the session", async (_description, leaveCamera) => {
     phone.camera.captureDurationMs = 1000;
     await launchApp();
     await pressControl("Shutter");
-    await openTab("Gallery");
+    await leaveCamera();
     expect(phone.camera.options.isActive).toBe(true);
+    await advanceTime(1000);
+    expect(phone.camera.options.isActive).toBe(false);
   });
 
   it("does not trigger the plain preview while it pauses the frames", async () => {
@@ -72,29 +57,6 @@ describe("a single shot", () => {
     await pressControl("Shutter");
     await advanceTime(2900);
     expect(phone.camera.options.usesPlainPreview).toBe(false);
-  });
-
-  it("works again 10 s after a capture that never settles", async () => {
-    expectLoggedError("Failed to capture a photo");
-    phone.camera.capturePhoto.mockReturnValueOnce(new Promise(() => {}));
-    phone.camera.frame = null;
-    await launchApp();
-    await pressControl("Shutter");
-    await advanceTime(10_000);
-    await pressControl("Shutter");
-    expect(screen.getByText("Saved")).toBeOnTheScreen();
-  });
-
-  it("is not counted if the capture fails", async () => {
-    expectLoggedError("Failed to capture a photo");
-    phone.camera.capturePhoto.mockRejectedValueOnce(
-      new Error("Capture failed"),
-    );
-    await launchApp();
-    await pressControl("Shutter");
-    expect(screen.getByText(/^Couldn’t take the photo/)).toBeOnTheScreen();
-    await pressControl("Shutter");
-    expect(phone.getStoredUsage().captures).toBe(1);
   });
 
   it("is saved by Retry after a full disk", async () => {
@@ -132,10 +94,7 @@ describe("a burst", () => {
   it("stops at 10 frames and counts once if the press outlasts it at 9 captures", async () => {
     phone.seedUsage({ captures: 9 });
     await launchApp();
-    await userEvent
-      .setup({ advanceTimers: advanceTime })
-      .longPress(getButton("Shutter"), { duration: 2800 });
-    await advanceTime(0);
+    await holdShutter(2800);
     expect(phone.camera.capturePhoto).toHaveBeenCalledTimes(10);
     expect(phone.getStoredPhotos()).toHaveLength(10);
     expect(phone.getStoredUsage().captures).toBe(10);
@@ -157,13 +116,6 @@ describe("a burst", () => {
     expect(getButton("Shutter")).toHaveTextContent("3");
   });
 
-  it("does not fire the flash", async () => {
-    await launchApp();
-    await pressControl("Flash", "switch");
-    await startBurst();
-    expect(phone.camera.capturePhoto.mock.calls).toEqual([["off"]]);
-  });
-
   it.each([
     ["backgrounding", () => setAppState("background")],
     [
@@ -180,32 +132,14 @@ describe("a burst", () => {
           phone.camera.options.onError(new Error("Camera closed"));
         }),
     ],
-  ])(
-    "is ended by %s, with its frames saved and counted once",
-    async (_description, interruptBurst) => {
-      await launchApp();
-      await advanceTime(phone.camera.frameIntervalMs);
-      await startBurst();
-      await advanceTime(500);
-      await interruptBurst();
-      await advanceTime(900);
-      expect(phone.getStoredPhotos()).toHaveLength(3);
-      expect(phone.getStoredUsage().captures).toBe(1);
-    },
-  );
-
-  it("keeps the scene and style of the press", async () => {
-    phone.camera.frameIntervalMs = 200;
-    phone.predictedSceneId = "pet";
+  ])("is ended by %s", async (_description, interruptBurst) => {
     await launchApp();
-    const releaseShutter = await startBurst();
-    await pressControl(/^Cinema/, "radio");
-    await advanceTime(700);
-    expect(screen.getByRole("radio", { name: "Clear" })).toBeChecked();
-    await releaseShutter();
-    expect(phone.getStoredPhotos().map((photo) => photo.styleId)).toEqual(
-      Array(4).fill("clear"),
-    );
+    await advanceTime(phone.camera.frameIntervalMs);
+    await startBurst();
+    await advanceTime(500);
+    await interruptBurst();
+    await advanceTime(900);
+    expect(phone.getStoredPhotos()).toHaveLength(3);
   });
 
   it("defers thermal throttling until it ends", async () => {

@@ -1,7 +1,11 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useAnimatedReaction, withTiming } from "react-native-reanimated";
+import {
+  useAnimatedReaction,
+  withTiming,
+  type SharedValue,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 import { getNextZoomStep } from "../../lib/camera/zoom";
@@ -15,9 +19,11 @@ import type { LiveCamera } from "./useLiveCamera";
 const ZOOM_STEP_DURATION_MS = 180;
 
 function ZoomButton({
-  camera: { session, zoom },
+  camera: { session },
+  zoom,
 }: {
   camera: LiveCamera;
+  zoom: SharedValue<number>;
 }): ReactNode {
   const { t } = useTranslation();
   const [roundedZoom, setRoundedZoom] = useState(1);
@@ -52,7 +58,13 @@ function ZoomButton({
 }
 
 /** The remaining-captures counter and the zoom button. */
-export function CameraStatusRow({ camera }: { camera: LiveCamera }): ReactNode {
+export function CameraStatusRow({
+  camera,
+  zoom,
+}: {
+  camera: LiveCamera;
+  zoom: SharedValue<number>;
+}): ReactNode {
   const { t } = useTranslation();
   const { remainingCounts, usageDate } = usePlan();
   const count = remainingCounts.camera;
@@ -68,7 +80,7 @@ export function CameraStatusRow({ camera }: { camera: LiveCamera }): ReactNode {
           />
         )}
       </View>
-      <ZoomButton camera={camera} />
+      <ZoomButton camera={camera} zoom={zoom} />
       <View style={styles.side} />
     </View>
   );

@@ -7,20 +7,19 @@ import { IconButton } from "../ui/IconButton";
 import { Pill } from "../ui/Pill";
 import { usePlan } from "../usePlan";
 import { SceneChip } from "./SceneChip";
+import type { CameraControls } from "./useCameraControls";
 import type { LiveCamera } from "./useLiveCamera";
 
 interface CameraTopBarProps {
   camera: LiveCamera;
   isShutterBusy: boolean;
-  isFlashOn: boolean;
-  onFlashChange: (isFlashOn: boolean) => void;
+  controls: CameraControls;
 }
 
 export function CameraTopBar({
   camera,
   isShutterBusy,
-  isFlashOn,
-  onFlashChange,
+  controls: { isFlashOn, toggleFlash, flipCamera },
 }: CameraTopBarProps): ReactNode {
   const { t } = useTranslation();
   const { status } = usePlan();
@@ -36,7 +35,7 @@ export function CameraTopBar({
               icon={isFlashOn ? "flash" : "flash-off"}
               color={isFlashOn ? "textOnWhite" : "white"}
               fill={isFlashOn ? "warning" : "controlOverPhoto"}
-              onPress={() => onFlashChange(!isFlashOn)}
+              onPress={toggleFlash}
             />
           )}
         </View>
@@ -47,7 +46,7 @@ export function CameraTopBar({
               icon="camera-reverse"
               label={t("camera.flip")}
               disabled={isShutterBusy}
-              onPress={camera.flipCamera}
+              onPress={flipCamera}
             />
           )}
         </View>
@@ -60,7 +59,7 @@ export function CameraTopBar({
           fill="strongControlOverPhoto"
         />
       )}
-      {camera.usesPlainPreview && (
+      {camera.previewMode === "plain" && (
         <Pill icon="color-wand" label={t("camera.plainPreview")} />
       )}
       {camera.isThrottled && (

@@ -1,64 +1,52 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { useEffect, useState, type ReactNode } from "react";
+import { type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { getActiveStyle } from "../../lib/camera/sceneSelector";
+import { isShutterBusy } from "../../lib/camera/shutterController";
 import { THUMBNAIL_COUNT } from "../../lib/camera/viewfinderState";
 import type { Style } from "../../lib/catalog/styles";
-import { isStyleLocked } from "../../lib/plan/planRules";
 import { FIXED_COLORS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { StylePicker } from "../styledPhoto/StylePicker";
 import { useStylePickerLayout } from "../styledPhoto/useStylePickerLayout";
 import { Icon, SCENE_ICONS } from "../ui/Icon";
-import { usePlan } from "../usePlan";
 import { CameraBackdrop } from "./CameraBackdrop";
+import { CameraFaultPanel } from "./CameraFaultPanel";
 import { CameraStatusRow } from "./CameraStatusRow";
 import { CameraTopBar } from "./CameraTopBar";
 import { ImportButton } from "./ImportButton";
 import { LatestPhotoButton } from "./LatestPhotoButton";
 import { LiveImage } from "./LiveImage";
 import { ShutterButton } from "./ShutterButton";
+import type { CameraControls } from "./useCameraControls";
 import { useCameraLayout } from "./useCameraLayout";
 import { useLiveCamera } from "./useLiveCamera";
 import { useShutter } from "./useShutter";
 import { ViewfinderFrame } from "./ViewfinderFrame";
 
 export function CameraView({
-  onError,
+  controls,
+  onRetry,
 }: {
-  onError: (error: Error) => void;
+  controls: CameraControls;
+  onRetry: () => void;
 }): ReactNode {
-  const { sceneSelector } = useAppCore();
-  const { status } = usePlan();
+  const { sceneSelector, shutterController } = useAppCore();
   const { frameSize, controlsHeight, tabBarHeight, overlapsFrame } =
     useCameraLayout();
   const { cellSize } = useStylePickerLayout();
   const style = useStore(sceneSelector.state, getActiveStyle);
-  const [isFlashOn, setIsFlashOn] = useState(false);
-  const [isShutterPressed, setIsShutterPressed] = useState(false);
-  const [isCapturing, setIsCapturing] = useState(false);
-  const isShutterBusy = isShutterPressed || isCapturing;
-  const camera = useLiveCamera({
-    frameSize,
-    style,
-    isShutterBusy,
-    onError,
-  });
-  const shutter = useShutter(
-    camera,
-    isFlashOn && camera.session.hasFlash ? "on" : "off",
-    setIsCapturing,
-  );
+  const isBusy = useStore(shutterController.state, isShutterBusy);
+  const camera = useLiveCamera(controls, frameSize);
+  useShutter(camera, controls, false);
 
-  useEffect(() => {
-    sceneSelector.setFrozen(isShutterBusy);
-    return () => sceneSelector.setFrozen(false);
-  }, [isShutterBusy, sceneSelector]);
+  if (camera.fault !== null)
+    return <CameraFaultPanel fault={camera.fault} onRetry={onRetry} />;
 
   function renderThumbnail({ order, sceneId }: Style): ReactNode {
-    if (!camera.hasLiveImages)
+    if (camera.previewMode !== "styled")
       return <Icon name={SCENE_ICONS[sceneId]} color="secondaryOverPhoto" />;
     return (
       <LiveImage
@@ -73,7 +61,7 @@ export function CameraView({
 
   return (
     <>
-      {camera.hasLiveImages && (
+      {camera.previewMode === "styled" && (
         <CameraBackdrop image={camera.viewfinder.backdrop} />
       )}
       <View style={styles.content}>
@@ -81,7 +69,7 @@ export function CameraView({
           <ViewfinderFrame
             camera={camera}
             size={frameSize}
-            shotCount={shutter.shotCount}
+            zoom={controls.zoom}
           />
         </View>
         {overlapsFrame && (
@@ -97,13 +85,10 @@ export function CameraView({
         )}
         <CameraTopBar
           camera={camera}
-          isShutterBusy={isShutterBusy}
-          isFlashOn={isFlashOn}
-          onFlashChange={setIsFlashOn}
+          controls={controls}
+          isShutterBusy={isBusy}
         />
-        {shutter.burstFrameCount === null && (
-          <CameraStatusRow camera={camera} />
-        )}
+        <CameraStatusRow camera={camera} zoom={controls.zoom} />
         <View
           style={[
             styles.controls,
@@ -117,12 +102,7 @@ export function CameraView({
           />
           <View style={styles.shutterRow}>
             <LatestPhotoButton />
-            <ShutterButton
-              shutter={shutter}
-              isDisabled={!camera.canCapture}
-              isStyleLocked={isStyleLocked(style, status)}
-              onPressedChange={setIsShutterPressed}
-            />
+            <ShutterButton isDisabled={!camera.canCapture} />
             <ImportButton />
           </View>
         </View>

@@ -1,84 +1,85 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import { Pressable, StyleSheet, View } from "react-native";
+import Animated, { useReducedMotion } from "react-native-reanimated";
+import { useStore } from "zustand";
 
+import { getActiveStyle } from "../../lib/camera/sceneSelector";
+import {
+  BURST_DELAY_MS,
+  getShutterStatus,
+} from "../../lib/camera/shutterController";
+import { isStyleLocked } from "../../lib/plan/planRules";
 import { DARK_COLORS, RADIUS } from "../../lib/theme";
+import { useAppCore } from "../AppCoreContext";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
-import type { Shutter } from "./useShutter";
+import { usePlan } from "../usePlan";
 
-const BURST_DELAY_MS = 300;
+const SHUTTER_SIZE = 72;
 const PRESSED_SCALE = 0.86;
-
-interface ShutterButtonProps {
-  shutter: Shutter;
-  isDisabled: boolean;
-  isStyleLocked: boolean;
-  onPressedChange: (isPressed: boolean) => void;
-}
+const RELEASE_DURATION_MS = 160;
 
 export function ShutterButton({
-  shutter,
   isDisabled,
-  isStyleLocked,
-  onPressedChange,
-}: ShutterButtonProps): ReactNode {
+}: {
+  isDisabled: boolean;
+}): ReactNode {
   const { t, i18n } = useTranslation();
-  const scale = useSharedValue(1);
-  const discStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
-  const { burstFrameCount } = shutter;
+  const { sceneSelector, shutterController } = useAppCore();
+  const state = useStore(shutterController.state);
+  const style = useStore(sceneSelector.state, getActiveStyle);
+  const isLocked = isStyleLocked(style, usePlan().status);
+  const isMotionReduced = useReducedMotion();
+  const status = getShutterStatus(state);
 
-  function handlePressIn(): void {
-    scale.set(PRESSED_SCALE);
-    onPressedChange(true);
-  }
-
-  function handlePressOut(): void {
-    scale.set(withTiming(1, { duration: 160 }));
-    shutter.stopBurst();
-    onPressedChange(false);
+  function renderSymbol(): ReactNode {
+    if (status === "countdown") return <View style={styles.stopSymbol} />;
+    if (status === "bursting") {
+      return (
+        <AppText variant="headline" color="white" isCompact>
+          {state.burstFrameCount.toLocaleString(i18n.language)}
+        </AppText>
+      );
+    }
+    return (
+      isLocked && <Icon name="lock-closed" size={22} color="textOnWhite" />
+    );
   }
 
   return (
     <Pressable
       role="button"
       aria-label={t("camera.shutter")}
+      accessibilityHint={
+        status === "countdown" ? t("camera.cancelTimer") : undefined
+      }
       // A screen reader cannot hold the button, so its burst runs to the last frame.
       accessibilityActions={
         isDisabled ? [] : [{ name: "burst", label: t("camera.burst") }]
       }
-      onAccessibilityAction={shutter.startBurst}
+      onAccessibilityAction={shutterController.startBurst}
       disabled={isDisabled}
       delayLongPress={BURST_DELAY_MS}
-      onPress={shutter.takePhoto}
-      onLongPress={shutter.startBurst}
-      onPressIn={handlePressIn}
-      onPressOut={handlePressOut}
+      onPress={shutterController.takePhoto}
+      onLongPress={shutterController.startBurst}
+      onPressIn={shutterController.startPress}
+      onPressOut={shutterController.endPress}
       style={[styles.ring, isDisabled && styles.ringDisabled]}
     >
       <Animated.View
         style={[
           styles.disc,
-          burstFrameCount !== null && styles.discBursting,
-          discStyle,
+          status === "bursting" && styles.discBursting,
+          {
+            transform: [{ scale: state.isPressed ? PRESSED_SCALE : 1 }],
+            transitionProperty: "transform",
+            transitionDuration:
+              state.isPressed || isMotionReduced ? 0 : RELEASE_DURATION_MS,
+          },
         ]}
       >
-        {burstFrameCount === null ? (
-          isStyleLocked && (
-            <Icon name="lock-closed" size={22} color="textOnWhite" />
-          )
-        ) : (
-          <AppText variant="headline" color="white" isCompact>
-            {burstFrameCount.toLocaleString(i18n.language)}
-          </AppText>
-        )}
+        {renderSymbol()}
       </Animated.View>
     </Pressable>
   );
@@ -86,8 +87,8 @@ export function ShutterButton({
 
 const styles = StyleSheet.create({
   ring: {
-    width: 76,
-    height: 76,
+    width: SHUTTER_SIZE,
+    height: SHUTTER_SIZE,
     padding: 3,
     borderRadius: RADIUS.pill,
     borderWidth: 4,
@@ -102,4 +103,10 @@ const styles = StyleSheet.create({
     backgroundColor: DARK_COLORS.white,
   },
   discBursting: { backgroundColor: DARK_COLORS.buttonFill },
+  stopSymbol: {
+    width: 20,
+    height: 20,
+    borderRadius: 4,
+    backgroundColor: DARK_COLORS.textOnWhite,
+  },
 });

@@ -9,11 +9,14 @@ import Animated, {
   useSharedValue,
   withDelay,
   withTiming,
+  type SharedValue,
 } from "react-native-reanimated";
+import { useStore } from "zustand";
 
 import { MAXIMUM_ZOOM } from "../../lib/camera/zoom";
 import type { Size } from "../../lib/imaging/size";
 import { DARK_COLORS, RADIUS } from "../../lib/theme";
+import { useAppCore } from "../AppCoreContext";
 import { LoadingPanel } from "../ui/LoadingPanel";
 import { LiveImage } from "./LiveImage";
 import type { LiveCamera } from "./useLiveCamera";
@@ -25,18 +28,21 @@ const BLINK_DURATION_MS = 220;
 interface ViewfinderFrameProps {
   camera: LiveCamera;
   size: Size;
-  /** The frame blinks each time this increases. */
-  shotCount: number;
+  zoom: SharedValue<number>;
 }
 
 /** The sharp 3:4 image, with tap to focus and pinch to zoom. */
 export function ViewfinderFrame({
   camera,
   size,
-  shotCount,
+  zoom,
 }: ViewfinderFrameProps): ReactNode {
   const { t } = useTranslation();
-  const { focusAt, session, viewfinder, zoom } = camera;
+  const { focusAt, session, viewfinder } = camera;
+  const shotId = useStore(
+    useAppCore().shotStore.state,
+    (shots) => shots.at(-1)?.captureId,
+  );
   const { minimumZoom } = session;
   const maximumZoom = Math.min(session.maximumZoom, MAXIMUM_ZOOM);
   const focusPoint = useSharedValue({ x: 0, y: 0 });
@@ -44,10 +50,10 @@ export function ViewfinderFrame({
   const blinkOpacity = useSharedValue(0);
 
   useEffect(() => {
-    if (shotCount === 0) return;
+    if (shotId === undefined) return;
     blinkOpacity.set(0.8);
     blinkOpacity.set(withTiming(0, { duration: BLINK_DURATION_MS }));
-  }, [blinkOpacity, shotCount]);
+  }, [blinkOpacity, shotId]);
 
   const pinch = Gesture.Pinch()
     .withTestId("viewfinder-pinch")

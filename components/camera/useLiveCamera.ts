@@ -1,43 +1,43 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useRef, useState } from "react";
-import { useSharedValue, type SharedValue } from "react-native-reanimated";
+import { useCallback, useEffect, useState } from "react";
+import { useStore } from "zustand";
 
 import type {
-  CameraPosition,
   CameraSession,
+  InterruptionReason,
   NormalizedPoint,
 } from "../../lib/camera/camera";
 import { THROTTLED_FRAME_RATE } from "../../lib/camera/drawViewfinderFrame";
 import { mapToSensorPoint } from "../../lib/camera/mapToSensorPoint";
-import type { Style } from "../../lib/catalog/styles";
+import {
+  createPreviewMonitor,
+  type PreviewMode,
+} from "../../lib/camera/previewMode";
+import { isShutterBusy } from "../../lib/camera/shutterController";
 import type { Size } from "../../lib/imaging/size";
 import { logger } from "../../lib/logger";
 import { useAppCore } from "../AppCoreContext";
 import { useIsForeground } from "../useIsForeground";
-import { usePreviewWatchdog } from "./usePreviewWatchdog";
+import type { CameraControls } from "./useCameraControls";
+import { useHasLasted } from "./useHasLasted";
 import { useThermalThrottling } from "./useThermalThrottling";
 import { useViewfinder, type Viewfinder } from "./useViewfinder";
 import { useViewfinderSettings } from "./useViewfinderSettings";
 
-interface LiveCameraOptions {
-  frameSize: Size;
-  style: Style;
-  isShutterBusy: boolean;
-  onError: (error: Error) => void;
-}
+const START_TIMEOUT_MS = 5000;
+
+/** "starting" is a session that has not started within `START_TIMEOUT_MS`. */
+export type CameraFault = InterruptionReason | "starting" | "failed";
 
 export interface LiveCamera {
   session: CameraSession;
   viewfinder: Viewfinder;
-  zoom: SharedValue<number>;
+  previewMode: PreviewMode;
   /** Whether the session is running on a visible screen. */
   canCapture: boolean;
   isStarting: boolean;
-  /** Whether the backdrop and the thumbnails have images to show. */
-  hasLiveImages: boolean;
   isThrottled: boolean;
-  usesPlainPreview: boolean;
-  flipCamera: () => void;
+  fault: CameraFault | null;
   focusAt: (viewfinderPoint: NormalizedPoint) => void;
 }
 
@@ -46,72 +46,69 @@ function logFrameError(message: string): void {
 }
 
 /** Connects the camera session to the styled viewfinder and to scene detection. */
-export function useLiveCamera({
-  frameSize,
-  style,
-  isShutterBusy,
-  onError,
-}: LiveCameraOptions): LiveCamera {
-  const { sceneSelector, services } = useAppCore();
+export function useLiveCamera(
+  { position, zoom }: CameraControls,
+  frameSize: Size,
+): LiveCamera {
+  const { sceneSelector, services, shutterController } = useAppCore();
   const { camera } = services;
+  const [previewMonitor] = useState(createPreviewMonitor);
+  const previewMode = useStore(previewMonitor.mode);
+  const isBusy = useStore(shutterController.state, isShutterBusy);
   const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const [position, setPosition] = useState<CameraPosition>("back");
-  const [usesPlainPreview, setUsesPlainPreview] = useState(false);
-  const [hasSample, setHasSample] = useState(false);
-  const zoom = useSharedValue(1);
-  const sampleCountRef = useRef(0);
+  const isVisible = useIsForeground() && isFocused && previewMode !== "failed";
+  // Stopping the session aborts a capture in progress, also in the background.
+  const isActive = isVisible || isBusy;
+  const usesPlainPreview = previewMode === "plain";
   const deviceOrientation = camera.useDeviceOrientation();
-  const isThrottled = useThermalThrottling(isShutterBusy);
+  const isThrottled = useThermalThrottling(isBusy);
 
   const handleSample = useCallback(
     (classifierPixels: Uint8Array) => {
-      if (sampleCountRef.current === 0) setHasSample(true);
-      sampleCountRef.current += 1;
+      previewMonitor.reportEvent("frameSampled");
       void sceneSelector.classifySample(classifierPixels);
     },
-    [sceneSelector],
+    [previewMonitor, sceneSelector],
   );
-  const settings = useViewfinderSettings(style, deviceOrientation, isThrottled);
+  const settings = useViewfinderSettings(deviceOrientation, isThrottled);
   const viewfinder = useViewfinder(frameSize, settings, handleSample);
-
-  function handleSessionError(error: Error): void {
-    if (usesPlainPreview || sampleCountRef.current > 0) {
-      onError(error);
-    } else {
-      // A phone that rejects the frame stream may still show a plain preview.
-      logger.error("The camera failed before its first frame", { error });
-      setUsesPlainPreview(true);
-    }
-  }
 
   const session = camera.useSession({
     position,
-    // A capture in progress is lost if its session stops.
-    isActive: isForeground && (isFocused || isShutterBusy),
+    isActive,
     deviceOrientation,
     zoom,
     maximumFrameRate: isThrottled ? THROTTLED_FRAME_RATE : null,
     usesPlainPreview,
     onFrame: viewfinder.drawFrame,
     onFrameError: logFrameError,
-    onError: handleSessionError,
+    onError(error) {
+      logger.error("The camera session failed", { previewMode, error });
+      previewMonitor.reportEvent("sessionFailed");
+    },
   });
-  const canCapture = session.isRunning && isFocused && isForeground;
+  const canCapture = isVisible && session.isRunning;
+  const isStarting = isVisible && !session.isRunning;
+  const hasTimedOut = useHasLasted(isStarting, START_TIMEOUT_MS);
+  // A capture can pause the frame stream.
+  const expectsFrames = canCapture && !isBusy && !usesPlainPreview;
 
-  const showPlainPreview = useCallback(() => setUsesPlainPreview(true), []);
-  usePreviewWatchdog(
-    sampleCountRef,
-    canCapture && !isShutterBusy && !usesPlainPreview,
-    showPlainPreview,
+  useEffect(
+    () => (expectsFrames ? previewMonitor.startWatchdog() : undefined),
+    [expectsFrames, previewMonitor],
   );
-  // The failure may have been transient, so each return to the app tries again.
-  if (usesPlainPreview && !isForeground) setUsesPlainPreview(false);
+  useEffect(
+    () => () => previewMonitor.reportEvent("sessionStopped"),
+    [isActive, position, previewMonitor],
+  );
+  useEffect(
+    () => sceneSelector.resetDetection,
+    [isActive, position, sceneSelector, usesPlainPreview],
+  );
 
-  function flipCamera(): void {
-    zoom.set(1);
-    setUsesPlainPreview(false);
-    setPosition(position === "back" ? "front" : "back");
+  function getFault(): CameraFault | null {
+    if (previewMode === "failed") return "failed";
+    return hasTimedOut ? (session.interruptionReason ?? "starting") : null;
   }
 
   function focusAt(viewfinderPoint: NormalizedPoint): void {
@@ -120,20 +117,18 @@ export function useLiveCamera({
         mapToSensorPoint(viewfinderPoint, viewfinder.getFrameTransform()),
       )
       .catch((error: unknown) =>
-        logger.info("A focus request was cancelled", { error }),
+        logger.info("A focus request was canceled", { error }),
       );
   }
 
   return {
     session,
     viewfinder,
-    zoom,
+    previewMode,
     canCapture,
-    hasLiveImages: hasSample && !usesPlainPreview,
-    isStarting: isFocused && !session.isRunning,
+    isStarting,
     isThrottled,
-    usesPlainPreview,
-    flipCamera,
+    fault: getFault(),
     focusAt,
   };
 }

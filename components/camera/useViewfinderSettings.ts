@@ -1,7 +1,8 @@
 import { useEffect, useMemo, useState } from "react";
+import { useStore } from "zustand";
 
 import type { ViewfinderSettings } from "../../lib/camera/drawViewfinderFrame";
-import type { Style } from "../../lib/catalog/styles";
+import { getActiveStyle } from "../../lib/camera/sceneSelector";
 import type { Orientation } from "../../lib/imaging/orientation";
 import { useAppCore } from "../AppCoreContext";
 import { useFailureHandlerFactory } from "../notices/useFailureHandlerFactory";
@@ -11,11 +12,11 @@ type LoadedStyles = Pick<ViewfinderSettings, "style" | "thumbnailStyles">;
 
 /** Keeps the previous styles while those of a new scene load, so no frame is dropped. */
 export function useViewfinderSettings(
-  style: Style,
   deviceOrientation: Orientation,
   isThrottled: boolean,
 ): ViewfinderSettings | null {
-  const { styleLoader } = useAppCore();
+  const { sceneSelector, styleLoader } = useAppCore();
+  const style = useStore(sceneSelector.state, getActiveStyle);
   const { hasWatermark } = usePlan().exportPolicy;
   const createFailureHandler = useFailureHandlerFactory();
   const [loadedStyles, setLoadedStyles] = useState<LoadedStyles | null>(null);

@@ -1,8 +1,12 @@
 import type { ReactNode } from "react";
 import type { DerivedValue, SharedValue } from "react-native-reanimated";
 
+import type { AspectRatio } from "../imaging/aspectRatio";
 import type { Orientation, OrientedImage } from "../imaging/orientation";
 import type { FileUri } from "../storage/fileStore";
+
+/** The format of every frame and photo that a session delivers. */
+export const SENSOR_ASPECT_RATIO: AspectRatio = "3:4";
 
 export type CameraPosition = "back" | "front";
 

@@ -1,15 +1,5 @@
-import { logger } from "../logger";
-import type { FileUri } from "../storage/fileStore";
-
 export const MAXIMUM_BURST_FRAME_COUNT = 10;
 const FRAME_INTERVAL_MS = 200;
-
-interface BurstOptions {
-  capturePhoto: () => Promise<FileUri>;
-  /** Ends the burst, which always has at least one frame. */
-  signal: AbortSignal;
-  onFrameCaptured: (frameCount: number) => void;
-}
 
 /** Resolves early on abort, since Android runs no timers in the background. */
 function waitUntil(time: number, signal: AbortSignal): Promise<unknown> {
@@ -21,29 +11,20 @@ function waitUntil(time: number, signal: AbortSignal): Promise<unknown> {
 }
 
 /**
- * Captures frames in sequence at up to 5 fps and resolves to their URIs. A
- * failed frame ends the burst, which rejects only if that frame is the first.
+ * Calls `captureFrame` in sequence at up to 5 fps, at least once and until
+ * `signal` aborts. Rejects as soon as a call does.
  */
-export async function captureBurst({
-  capturePhoto,
-  signal,
-  onFrameCaptured,
-}: BurstOptions): Promise<FileUri[]> {
-  const frameUris: FileUri[] = [];
-  const startTime = performance.now();
-  try {
-    do {
-      frameUris.push(await capturePhoto());
-      onFrameCaptured(frameUris.length);
-      // Times count from the start, so that late timers do not add up.
-      await waitUntil(startTime + frameUris.length * FRAME_INTERVAL_MS, signal);
-    } while (frameUris.length < MAXIMUM_BURST_FRAME_COUNT && !signal.aborted);
-  } catch (error) {
-    if (frameUris.length === 0) throw error;
-    logger.info("A failed capture ended the burst", {
-      frameCount: frameUris.length,
-      error,
-    });
+export async function captureBurst(
+  captureFrame: () => Promise<void>,
+  signal: AbortSignal,
+): Promise<void> {
+  let frameTime = performance.now();
+  await captureFrame();
+  for (let index = 1; index < MAXIMUM_BURST_FRAME_COUNT; index++) {
+    // Counting from the scheduled time keeps timer delays from accumulating.
+    frameTime = Math.max(frameTime + FRAME_INTERVAL_MS, performance.now());
+    await waitUntil(frameTime, signal);
+    if (signal.aborted) return;
+    await captureFrame();
   }
-  return frameUris;
 }

@@ -1,33 +1,40 @@
 import type { Camera, CaptureKeyPhase } from "./camera";
-
-export interface ShutterKeyHandlers {
-  onPress(): void;
-  onRelease(): void;
-  /** The system or the unsubscribe function ended the press. */
-  onCancel(): void;
-}
+import { BURST_DELAY_MS, type ShutterController } from "./shutterController";
 
 /**
- * Merges the capture keys into one shutter: each `onPress` is followed by exactly
- * one `onRelease` or `onCancel`. Returns the unsubscribe function.
+ * Presses `shutter` with the capture keys, which count as one key while several
+ * are down. Returns the unsubscribe function, which cancels a press.
  */
 export function subscribeToShutterKeys(
   camera: Pick<Camera, "addCaptureKeyListener">,
-  { onPress, onRelease, onCancel }: ShutterKeyHandlers,
+  shutter: ShutterController,
 ): () => void {
-  const handlerByPhase = { down: onPress, up: onRelease, cancel: onCancel };
-  let isPressed = false;
+  let press: "none" | "short" | "long" = "none";
+  let longPressTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function handlePhase(phase: CaptureKeyPhase): void {
-    const isKeyDown = phase === "down";
-    if (isKeyDown === isPressed) return;
-    isPressed = isKeyDown;
-    handlerByPhase[phase]();
+  function handleKeyDown(): void {
+    if (press !== "none") return;
+    press = "short";
+    shutter.startPress();
+    longPressTimer = setTimeout(() => {
+      press = "long";
+      shutter.startBurst();
+    }, BURST_DELAY_MS);
   }
 
-  const removeListener = camera.addCaptureKeyListener(handlePhase);
+  function handleKeyEnd(phase: Exclude<CaptureKeyPhase, "down">): void {
+    if (press === "none") return;
+    clearTimeout(longPressTimer);
+    if (phase === "up" && press === "short") shutter.takePhoto();
+    press = "none";
+    shutter.endPress();
+  }
+
+  const removeListener = camera.addCaptureKeyListener((phase) =>
+    phase === "down" ? handleKeyDown() : handleKeyEnd(phase),
+  );
   return () => {
     removeListener();
-    handlePhase("cancel");
+    handleKeyEnd("cancel");
   };
 }

@@ -16,10 +16,12 @@ import {
   type ScenePrediction,
 } from "./scenePrediction";
 
+export class ModelLoadError extends Error {}
+
 export interface SceneClassifier {
   /**
-   * Classifies the result of `readClassifierPixels`. Rejects if the model
-   * failed to load or returns NaN.
+   * Classifies the result of `readClassifierPixels`. Rejects if the model returns
+   * NaN, and with `ModelLoadError` if it fails to load; the next call loads it again.
    */
   classifyPixels(rgbaPixels: Uint8Array): Promise<ScenePrediction>;
   /**
@@ -48,18 +50,19 @@ function decodeClassifierPixels(
   });
 }
 
-/** Loads the model once, on first use, and runs one inference at a time. */
+/** Loads the model on first use, and runs one inference at a time. */
 export function createSceneClassifier(
   modelRuntime: ModelRuntime,
 ): SceneClassifier {
   const runExclusively = pLimit(1);
-  let modelPromise: Promise<SceneModel> | undefined;
+  let model: SceneModel | undefined;
   let surface: SkSurface | undefined;
 
   function classifyPixels(rgbaPixels: Uint8Array): Promise<ScenePrediction> {
     return runExclusively(async () => {
-      modelPromise ??= modelRuntime.loadModel();
-      const model = await modelPromise;
+      model ??= await modelRuntime.loadModel().catch((error: unknown) => {
+        throw new ModelLoadError(`loadModel failed with ${String(error)}`);
+      });
       const rgbBytes = removeAlphaChannel(rgbaPixels);
       return getScenePrediction(await model.runInference(rgbBytes));
     });

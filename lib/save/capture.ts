@@ -10,4 +10,6 @@ export interface Capture {
   pressedAt: Date;
   /** Set if the source is a downscaled copy, which is not kept as an original. */
   isDownscaled?: boolean;
+  /** Set to replace the style with the free style of the scene detected in each frame. */
+  needsDetection?: boolean;
 }

@@ -1,55 +1,43 @@
-import { FakeCamera } from "../../../test/fakes/camera.fake";
-import { FakeDisk } from "../../../test/fakes/disk.fake";
+import { flushPromises, phone } from "../../../test/testPhone";
 import type { CaptureKeyPhase } from "../camera";
 import { subscribeToShutterKeys } from "../shutterKeys";
+import { advanceClock, launchShutter } from "./shutterDriver";
 
-function subscribeAndEmit(...phases: CaptureKeyPhase[]) {
-  const camera = new FakeCamera(new FakeDisk());
-  const events: string[] = [];
-  const unsubscribe = subscribeToShutterKeys(camera, {
-    onPress: () => events.push("press"),
-    onRelease: () => events.push("release"),
-    onCancel: () => events.push("cancel"),
-  });
-  phases.forEach((phase) => camera.emitCaptureKey(phase));
-  return { camera, events, unsubscribe };
+let unsubscribe: () => void;
+
+beforeEach(async () => {
+  const { shutter } = await launchShutter();
+  unsubscribe = subscribeToShutterKeys(phone.camera, shutter);
+});
+
+async function emitPhases(...phases: CaptureKeyPhase[]) {
+  phases.forEach((phase) => phone.camera.emitCaptureKey(phase));
+  await flushPromises();
 }
 
-it("reports each press and release of a key", () => {
-  const { events } = subscribeAndEmit("down", "up", "down", "up");
-
-  expect(events).toEqual(["press", "release", "press", "release"]);
+it.each<[number, string, CaptureKeyPhase[]]>([
+  [2, "two presses", ["down", "up", "down", "up"]],
+  [1, "two keys held together", ["down", "down", "up", "up"]],
+  [0, "a release without a press", ["up"]],
+  [0, "a press that the system cancels", ["down", "cancel"]],
+])("takes %i photos for %s", async (expectedCount, _description, phases) => {
+  await emitPhases(...phases);
+  await advanceClock(3000);
+  expect(phone.getStoredPhotos()).toHaveLength(expectedCount);
 });
 
-it("reports two keys held together as one press", () => {
-  const { events } = subscribeAndEmit("down", "down", "up", "up");
-
-  expect(events).toEqual(["press", "release"]);
+it("takes a burst from 300 ms into a press until its release", async () => {
+  await emitPhases("down");
+  await advanceClock(800);
+  await emitPhases("up");
+  expect(phone.getStoredPhotos()).toMatchObject(
+    Array(3).fill({ burstId: expect.any(String) }),
+  );
 });
 
-it("ignores the release of a key that was pressed before the subscription", () => {
-  expect(subscribeAndEmit("up").events).toEqual([]);
-});
-
-it("cancels a press that the system ends", () => {
-  const { events } = subscribeAndEmit("down", "cancel");
-
-  expect(events).toEqual(["press", "cancel"]);
-});
-
-it("cancels a press that is held when the subscription ends", () => {
-  const { events, unsubscribe } = subscribeAndEmit("down");
-
+it("cancels a press when the subscription ends", async () => {
+  await emitPhases("down");
   unsubscribe();
-
-  expect(events).toEqual(["press", "cancel"]);
-});
-
-it("reports nothing after the subscription ends", () => {
-  const { camera, events, unsubscribe } = subscribeAndEmit();
-
-  unsubscribe();
-  camera.emitCaptureKey("down");
-
-  expect(events).toEqual([]);
+  await advanceClock(3000);
+  expect(phone.getStoredPhotos()).toEqual([]);
 });

@@ -4,7 +4,7 @@ import path from "node:path";
 import { nodeModelRuntime } from "../../../dev/nodeModelRuntime";
 import { logger } from "../../logger";
 import type { SceneModel } from "../modelRuntime";
-import { createSceneClassifier } from "../sceneClassifier";
+import { createSceneClassifier, ModelLoadError } from "../sceneClassifier";
 
 jest.mock("../../logger");
 
@@ -43,14 +43,16 @@ describe("model loading", () => {
     expect(runtime.loadModel).toHaveBeenCalledTimes(1);
   });
 
-  it("is not repeated for every frame after a failure", async () => {
-    const runtime = createFailingRuntime(new Error("Invalid model"));
+  it("is repeated after a failure", async () => {
+    const runtime = createFakeRuntime(async () => CONFIDENT_FOOD);
+    runtime.loadModel.mockRejectedValueOnce(new Error("Out of memory"));
     const classifier = createSceneClassifier(runtime);
-    await Promise.allSettled([
-      classifier.classifyPixels(BLACK_PIXELS),
-      classifier.classifyPixels(BLACK_PIXELS),
-    ]);
-    expect(runtime.loadModel).toHaveBeenCalledTimes(1);
+    await expect(classifier.classifyPixels(BLACK_PIXELS)).rejects.toThrow(
+      ModelLoadError,
+    );
+    expect((await classifier.classifyPixels(BLACK_PIXELS)).sceneId).toBe(
+      "food",
+    );
   });
 });
 
@@ -139,7 +141,11 @@ describe("classifyEncodedImage", () => {
     const error = new Error("Out of memory");
     const classifier = createSceneClassifier(createFailingRuntime(error));
     await classifier.classifyEncodedImage(readSamplePhoto("food-2"));
-    expect(logger.error).toHaveBeenCalledWith(expect.any(String), { error });
+    expect(logger.error).toHaveBeenCalledWith(expect.any(String), {
+      error: expect.objectContaining({
+        message: expect.stringContaining(error.message),
+      }),
+    });
   });
 
   it("returns General for bytes that are not an image", async () => {

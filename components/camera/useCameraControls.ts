@@ -1,0 +1,38 @@
+import { useState } from "react";
+import { useSharedValue, type SharedValue } from "react-native-reanimated";
+
+import type { CameraPosition } from "../../lib/camera/camera";
+import type { TimerSeconds } from "../../lib/camera/shutterController";
+
+/** The choices that outlast a camera session, but not a cold start. */
+export interface CameraControls {
+  position: CameraPosition;
+  isFlashOn: boolean;
+  timerSeconds: TimerSeconds;
+  zoom: SharedValue<number>;
+  flipCamera: () => void;
+  toggleFlash: () => void;
+  setTimerSeconds: (timerSeconds: TimerSeconds) => void;
+}
+
+export function useCameraControls(): CameraControls {
+  const [position, setPosition] = useState<CameraPosition>("back");
+  const [isFlashOn, setIsFlashOn] = useState(false);
+  const [timerSeconds, setTimerSeconds] = useState<TimerSeconds>(0);
+  const zoom = useSharedValue(1);
+
+  function flipCamera(): void {
+    zoom.set(1);
+    setPosition(position === "back" ? "front" : "back");
+  }
+
+  return {
+    position,
+    isFlashOn,
+    timerSeconds,
+    zoom,
+    flipCamera,
+    toggleFlash: () => setIsFlashOn(!isFlashOn),
+    setTimerSeconds,
+  };
+}
