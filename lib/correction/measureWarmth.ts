@@ -13,7 +13,7 @@ const MAXIMUM_LAMP_STOPS = 2.8;
 /** The weight in `whiteWeights` of a sample at `brightLuma`. */
 const FULL_WEIGHT = 100;
 /** The warmth of a light whose red code is twice its blue code. */
-const WARMTH_PER_CODE_STOP = 1.4;
+const WARMTH_PER_CODE_STOP = 1.5;
 
 /** In codes. */
 interface HighlightCodes {
@@ -123,12 +123,12 @@ export function measureWarmth(
 
   // If no highlight is white, the peaks show the light, unless they are as vivid as a sunset.
   const peakWeight =
-    computeSmoothstep(0.3, 0.8, peakWarmth) -
+    computeSmoothstep(0.3, 0.65, peakWarmth) -
     computeSmoothstep(1.2, 1.7, peakWarmth);
   const estimate = Math.max(
     getWhiteWarmth(histograms, grid.lumas.length),
     peakWeight * peakWarmth,
   );
   // A wooden table is warm in any light, so the rest of the image must agree.
-  return Math.max(0, Math.min(estimate, lowWarmth + 0.4, middleWarmth + 0.1));
+  return Math.max(0, Math.min(estimate, lowWarmth + 0.45, middleWarmth + 0.1));
 }

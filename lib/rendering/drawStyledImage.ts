@@ -43,18 +43,17 @@ export function createStyledShader(
   { effects, analysis, style, grainSeed }: Styling,
 ): SkShader {
   "worklet";
-  return runWithDisposal((deferDisposal) => {
-    const textureShaders = [analysis.lightMap, style.lut].map((image) =>
-      deferDisposal(
-        createImageShader(image, IDENTITY_MATRIX, FilterMode.Linear),
-      ),
-    );
-    return createEffectShader(
-      effects.style,
-      getStyleUniforms(style, analysis, outputSize, grainSeed),
-      [sourceShader, ...textureShaders],
-    );
-  });
+  const { lightMap, statistics } = analysis;
+  const scaleX = outputSize.width / lightMap.width();
+  const scaleY = outputSize.height / lightMap.height();
+  const lightMapMatrix = [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1];
+  return runWithDisposal((deferDisposal) =>
+    createEffectShader(effects.style, getStyleUniforms(style, statistics, outputSize, grainSeed), [
+      sourceShader,
+      deferDisposal(createImageShader(lightMap, lightMapMatrix, FilterMode.Linear)),
+      deferDisposal(createImageShader(style.lut, IDENTITY_MATRIX, FilterMode.Linear)),
+    ]),
+  );
 }
 
 /** Fills the rectangle from (0, 0) to `outputSize` with the corrected and styled image. */

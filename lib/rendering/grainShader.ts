@@ -1,7 +1,7 @@
 /** The part of the style shader that defines `addGrainAndDither`. */
 export const GRAIN_SHADER_SOURCE = `
 uniform float grainDeviation;
-uniform float grainSize;
+uniform float grainsPerPixel;
 uniform float grainSeed;
 
 // Hashes three integer points to uniform values from 0 to 1. It avoids sin(),
@@ -16,7 +16,7 @@ float3 hashPoints(float3 x, float3 y) {
 // Returns the corners and barycentric weights of the triangle around position.
 // The lattice is equilateral and rotated, so none of its rows follows the pixels.
 void findGrainTriangle(float2 position, out float3 x, out float3 y, out float3 weights) {
-  float2 point = float2x2(1.1448, 0.4419, 0.1507, 1.0668) * position / grainSize;
+  float2 point = float2x2(1.1448, 0.4419, 0.1507, 1.0668) * position * grainsPerPixel;
   float2 cell = floor(point);
   float2 offset = point - cell;
   float isBelowDiagonal = step(offset.y, offset.x);

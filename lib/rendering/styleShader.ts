@@ -5,11 +5,9 @@ export const STYLE_SHADER_SOURCE = `
 uniform shader image;
 uniform shader lightMap;
 uniform shader lut;
-uniform float2 outputSize;
-uniform float2 lightMapScale;
 uniform float3 blackPoint;
 uniform float3 levelsGain;
-uniform float3 balanceGains;
+uniform float3 balanceChanges;
 uniform float inverseLightTint;
 uniform float exposureGain;
 uniform float shadowGain;
@@ -17,7 +15,8 @@ uniform float shadowFadeRate;
 uniform float detailGain;
 uniform float contrast;
 uniform float3 glowColor;
-uniform float vignetteStops;
+uniform float2 pixelSize;
+uniform float2 cornerLoss;
 
 const float3 LUMA_WEIGHTS = float3(0.2126, 0.7152, 0.0722);
 ${GRAIN_SHADER_SOURCE}
@@ -27,7 +26,7 @@ ${GRAIN_SHADER_SOURCE}
 float3 balanceWhite(float3 color) {
   float tint = (color.r - color.b) / (color.r + 0.01);
   float weight = clamp(abs(tint * inverseLightTint), 0.6 - 0.6 * color.g, 1);
-  float3 gains = mix(float3(1), balanceGains, weight);
+  float3 gains = 1 + balanceChanges * weight;
   // Red never falls below green, which would turn yellow food green.
   float red = max(color.r * gains.r, min(color.r, color.g) * gains.g);
   return min(float3(red, color.gb * gains.gb), 1);
@@ -44,11 +43,14 @@ float getGain(float luma, float localMean, float detailWeight) {
   return exposureGain * mix(1, shadowGain, shadowWeight) * (1 + detailGain * detail);
 }
 
-// Multiplies linear light, taken as the square, by a gain that falls to 1 at white.
+// Multiplies linear light, taken as the square, by a gain that falls to 1 at
+// white. Half of the fall follows the highest channel, which preserves hues.
 float3 applyGain(float3 color, float gain) {
   float3 linear = color * color;
-  float3 level = 0.5 * (linear + max(linear.r, max(linear.g, linear.b)));
-  return color * inversesqrt(mix(float3(1 / gain), float3(1), level));
+  float highest = max(linear.r, max(linear.g, linear.b));
+  float inverseGain = 1 / gain;
+  float slope = 0.5 - 0.5 * inverseGain;
+  return color * inversesqrt(inverseGain + slope * highest + slope * linear);
 }
 
 float3 applyContrast(float3 color) {
@@ -65,22 +67,23 @@ float3 applyLut(float3 color) {
   return mix(lower, upper, node.b - slice);
 }
 
-// Multiplies in linear light without decoding: a gain scales the linear segment
-// of the sRGB curve as it is, and the offset power segment by gain^(1 / 2.4).
+// Multiplies in linear light without decoding: gains.x scales the linear
+// segment of the sRGB curve, and gains.y its offset power segment.
 float3 applyVignette(float3 color, float2 position) {
-  float radius = length(position / outputSize - 0.5) * sqrt(2);
-  float stops = -vignetteStops * smoothstep(0.4, 1, radius);
-  return max(color * exp2(stops), (color + 0.055) * exp2(stops / 2.4) - 0.055);
+  // From 0 at 40% of the radius to 1 in the corners.
+  float fraction = max(length(position * pixelSize - 0.5) * (sqrt(2) / 0.6) - 0.4 / 0.6, 0);
+  float2 gains = 1 - cornerLoss * (fraction * fraction * (3 - 2 * fraction));
+  return max(color * gains.x, color * gains.y + 0.055 * (gains.y - 1));
 }
 
 half4 main(float2 position) {
-  float3 color = saturate(image.eval(position).rgb);
-  float3 light = lightMap.eval(position * lightMapScale).rgb;
+  float3 color = image.eval(position).rgb;
+  float3 light = lightMap.eval(position).rgb;
   float gain = getGain(dot(color, LUMA_WEIGHTS), light.r, light.g);
-  color = saturate((color - blackPoint) * levelsGain);
+  color = max(color - blackPoint, 0) * levelsGain;
   color = applyGain(balanceWhite(color), gain);
   color = applyLut(applyContrast(color));
   color += (1 - color) * glowColor * light.b;
-  if (vignetteStops > 0) color = applyVignette(color, position);
-  return half4(saturate(addGrainAndDither(color, position)), 1);
+  color = applyVignette(color, position);
+  return half4(addGrainAndDither(color, position), 1);
 }`;

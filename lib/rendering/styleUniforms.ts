@@ -5,10 +5,9 @@ import { getCorrection, type Correction } from "../correction/getCorrection";
 import type { ImageStatistics } from "../correction/imageStatistics";
 import { computeSmoothstep } from "../correction/interpolation";
 import type { Size } from "../imaging/size";
-import { getSkiaSize } from "../imaging/skiaFactories";
-import type { ImageAnalysis } from "./analyzeImage";
 
 const MAXIMUM_VIGNETTE_STOPS = 0.7;
+const SRGB_SEGMENT_GAMMAS = [1, 2.4];
 const GRAINS_PER_SHORT_EDGE = 1000;
 /** In sRGB values. At middle gray this is 0.02 in OKLab L. */
 const MAXIMUM_GRAIN_DEVIATION = 0.0232;
@@ -38,7 +37,7 @@ function getCorrectionUniforms({
   return {
     blackPoint,
     levelsGain,
-    balanceGains,
+    balanceChanges: balanceGains.map((gain) => gain - 1),
     inverseLightTint: Math.abs(lightTint) < 0.001 ? 0 : 1 / lightTint,
     exposureGain,
     shadowGain: 2 ** shadowStops,
@@ -60,24 +59,23 @@ function getGlowColor(
 
 export function getStyleUniforms(
   style: Style,
-  { statistics, lightMap }: ImageAnalysis,
+  statistics: ImageStatistics,
   { width, height }: Size,
   grainSeed: number,
 ): Uniforms {
   "worklet";
-  const lightMapSize = getSkiaSize(lightMap);
+  const vignetteStops = style.vignette * MAXIMUM_VIGNETTE_STOPS;
   const grainSize = Math.min(width, height) / GRAINS_PER_SHORT_EDGE;
   const resolvedFraction = Math.min(1, grainSize / MINIMUM_RESOLVED_GRAIN_SIZE);
   return {
     ...getCorrectionUniforms(getCorrection(statistics, style)),
-    outputSize: [width, height],
-    lightMapScale: [lightMapSize.width / width, lightMapSize.height / height],
     detailGain: style.clarity * DETAIL_GAIN_PER_CLARITY,
     contrast: style.contrast,
     glowColor: style.glow ? getGlowColor(style.glow, statistics) : [0, 0, 0],
-    vignetteStops: style.vignette * MAXIMUM_VIGNETTE_STOPS,
+    pixelSize: [1 / width, 1 / height],
+    cornerLoss: SRGB_SEGMENT_GAMMAS.map((gamma) => 1 - 2 ** (-vignetteStops / gamma)),
     grainDeviation: style.grain * MAXIMUM_GRAIN_DEVIATION * resolvedFraction,
-    grainSize,
+    grainsPerPixel: 1 / grainSize,
     grainSeed,
   };
 }
