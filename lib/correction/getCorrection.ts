@@ -1,13 +1,12 @@
-import type { CorrectionTargets, Style } from "../catalog/styles";
+import type { Style } from "../catalog/styles";
 import type { ImageStatistics } from "./imageStatistics";
 import { clampValue, computeSmoothstep, mixValues } from "./interpolation";
 import { SCENE_TARGETS } from "./sceneTargets";
 
 /** The white point raises the mean luma no further than this. */
-const MAXIMUM_LUMA = 0.66;
-/** The exposure raises the highlights to this level, and `HEADROOM_STOPS` beyond it. */
+const MAXIMUM_LUMA = 0.62;
+/** The exposure raises the highlights to this level, and `headroomStops` beyond it. */
 const LIT_LEVEL = 0.83;
-const HEADROOM_STOPS = 0.5;
 /** Together, these limits lighten no skin tone by more than 0.06 in OKLab L. */
 const SKIN_HEADROOM_STOPS = 0.33;
 const SKIN_SHADOW_STOPS = 0.3;
@@ -85,10 +84,7 @@ function getWhiteStops(
   );
 }
 
-function getWarmthStops(
-  { warmthStops }: ImageStatistics,
-  castRemoval: number,
-): number {
+function getWarmthStops(warmthStops: number, castRemoval: number): number {
   "worklet";
   // Slight warmth is as likely to be cream paint or afternoon sun as a cast.
   const cast =
@@ -118,7 +114,7 @@ function getShadowShare(lumas: number[], exposureStops: number): number {
       .map(
         (luma) =>
           computeSmoothstep(0.02, 0.06, luma) -
-          computeSmoothstep(0.2, 0.34, luma),
+          computeSmoothstep(0.23, 0.38, luma),
       ),
   );
 }
@@ -129,7 +125,7 @@ export function getCorrection(
   style: Pick<Style, "sceneId" | "correction">,
 ): Correction {
   "worklet";
-  const targets: CorrectionTargets = {
+  const targets = {
     ...SCENE_TARGETS[style.sceneId],
     ...style.correction,
   };
@@ -159,7 +155,7 @@ export function getCorrection(
     style.sceneId === "portrait" ? skinWeight : 0,
   );
   const headroomStops =
-    mixValues(HEADROOM_STOPS, SKIN_HEADROOM_STOPS, skinWeight) +
+    mixValues(targets.headroomStops, SKIN_HEADROOM_STOPS, skinWeight) +
     Math.max(0, computeLogit(LIT_LEVEL) - computeLogit(applyLevels(litLevel)));
   const exposureStops = clampValue(
     computeLogit(targets.minimumLuma) - computeLogit(computeMean(lumas)),
@@ -169,12 +165,15 @@ export function getCorrection(
 
   const shadowStops = Math.min(
     targets.maximumShadowStops *
-      computeSmoothstep(0.12, 0.55, getShadowShare(lumas, exposureStops)),
+      computeSmoothstep(0.12, 0.52, getShadowShare(lumas, exposureStops)),
     mixValues(targets.maximumShadowStops, SKIN_SHADOW_STOPS, skinWeight),
     maximumStops - whiteStops - exposureStops,
   );
+  // At night, warmth that fills the frame is lamplight even without a white object.
   const warmthStops = getWarmthStops(
-    statistics,
+    style.sceneId === "night"
+      ? statistics.sharedWarmthStops
+      : statistics.warmthStops,
     contentWeight * targets.castRemoval,
   );
   return { blackPoint, whitePoint, warmthStops, exposureStops, shadowStops };

@@ -16,6 +16,8 @@ export interface ImageStatistics {
   highlightLevel: number;
   /** The color of the light, as log2(L / S) of its cone responses. */
   warmthStops: number;
+  /** The warmth that 85% of the pixels have at least, from the light or not. */
+  sharedWarmthStops: number;
   /** The share of pixels that have the color of dark skin. */
   darkSkinShare: number;
   /**
@@ -32,6 +34,7 @@ export const BLANK_STATISTICS: ImageStatistics = {
   whiteLevel: 1,
   highlightLevel: 1,
   warmthStops: 0,
+  sharedWarmthStops: 0,
   darkSkinShare: 0,
   lumaQuantiles: new Array<number>(LUMA_QUANTILE_COUNT).fill(0.5),
 };
@@ -53,6 +56,7 @@ export function easeStatistics(
     whiteLevel: easeField("whiteLevel"),
     highlightLevel: easeField("highlightLevel"),
     warmthStops: easeField("warmthStops"),
+    sharedWarmthStops: easeField("sharedWarmthStops"),
     darkSkinShare: easeField("darkSkinShare"),
     lumaQuantiles: current.lumaQuantiles.map((luma, index) =>
       mixValues(luma, target.lumaQuantiles[index], fraction),

@@ -87,7 +87,7 @@ export function measureImage(
     hazeBlueness: getLevels(blueCounts, [TAIL_FRACTION])[0] - blackLevel,
     whiteLevel,
     highlightLevel,
-    warmthStops: measureWarmth(grid, {
+    ...measureWarmth(grid, {
       brightLuma: 255 * lumaQuantiles[LUMA_QUANTILE_COUNT - 1],
       peakRed: getQuantiles(redCounts, [1 - TAIL_FRACTION])[0],
       peakBlue: getQuantiles(blueCounts, [1 - TAIL_FRACTION])[0],

@@ -1,4 +1,5 @@
 import { getQuantiles } from "./histogram";
+import type { ImageStatistics } from "./imageStatistics";
 import { clampValue, computeSmoothstep, mixValues } from "./interpolation";
 import type { SampleGrid } from "./sampleGrid";
 
@@ -64,7 +65,7 @@ function countWarmth(
       luma < CLIPPED_LUMA &&
       20 * gradients[index] < luma &&
       warmth < MAXIMUM_LAMP_STOPS &&
-      redness < 0.1 + 0.25 * Math.abs(warmth);
+      redness < 0.06 + 0.23 * Math.abs(warmth);
     if (mayBeWhite) {
       whiteWeights[binIndex] +=
         FULL_WEIGHT * Math.min(1, (2 * luma) / brightLuma - 1);
@@ -89,7 +90,7 @@ function getWhiteWarmth(
   sampleCount: number,
 ): number {
   "worklet";
-  const [whiteWarmth] = getWarmthQuantiles(whiteWeights, [0.3]);
+  const [whiteWarmth] = getWarmthQuantiles(whiteWeights, [0.25]);
   const [lowestWarmth] = getWarmthQuantiles(sampleCounts, [0.015]);
   const binIndex = NEUTRAL_BIN_INDEX + Math.round(whiteWarmth * BINS_PER_STOP);
   const agreeingWeight = whiteWeights
@@ -106,11 +107,10 @@ function getWhiteWarmth(
   );
 }
 
-/** Estimates the color of the light, as log2(long / short) of its cone responses. */
 export function measureWarmth(
   grid: SampleGrid,
   { brightLuma, peakRed, peakBlue }: HighlightCodes,
-): number {
+): Pick<ImageStatistics, "warmthStops" | "sharedWarmthStops"> {
   "worklet";
   const histograms = countWarmth(grid, brightLuma);
   const [lowWarmth, middleWarmth, highWarmth] = getWarmthQuantiles(
@@ -119,8 +119,6 @@ export function measureWarmth(
   );
   const peakWarmth =
     WARMTH_PER_CODE_STOP * Math.log2((peakRed + 1) / (peakBlue + 1));
-  if (highWarmth < 0) return clampValue(peakWarmth, highWarmth, 0);
-
   // If no highlight is white, the peaks show the light, unless they are as vivid as a sunset.
   const peakWeight =
     computeSmoothstep(0.3, 0.65, peakWarmth) -
@@ -130,5 +128,10 @@ export function measureWarmth(
     peakWeight * peakWarmth,
   );
   // A wooden table is warm in any light, so the rest of the image must agree.
-  return Math.max(0, Math.min(estimate, lowWarmth + 0.45, middleWarmth + 0.1));
+  const warmStops = Math.min(estimate, lowWarmth + 0.45, middleWarmth + 0.1);
+  const coolStops = Math.max(peakWarmth, highWarmth);
+  return {
+    warmthStops: Math.max(0, warmStops) + Math.min(0, coolStops),
+    sharedWarmthStops: Math.max(0, lowWarmth),
+  };
 }

@@ -48,11 +48,19 @@ export function createStyledShader(
   const scaleY = outputSize.height / lightMap.height();
   const lightMapMatrix = [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1];
   return runWithDisposal((deferDisposal) =>
-    createEffectShader(effects.style, getStyleUniforms(style, statistics, outputSize, grainSeed), [
-      sourceShader,
-      deferDisposal(createImageShader(lightMap, lightMapMatrix, FilterMode.Linear)),
-      deferDisposal(createImageShader(style.lut, IDENTITY_MATRIX, FilterMode.Linear)),
-    ]),
+    createEffectShader(
+      effects.style,
+      getStyleUniforms(style, statistics, outputSize, grainSeed),
+      [
+        sourceShader,
+        deferDisposal(
+          createImageShader(lightMap, lightMapMatrix, FilterMode.Linear),
+        ),
+        deferDisposal(
+          createImageShader(style.lut, IDENTITY_MATRIX, FilterMode.Linear),
+        ),
+      ],
+    ),
   );
 }
 

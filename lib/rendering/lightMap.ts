@@ -17,54 +17,59 @@ import { limitLongEdge, type Size } from "../imaging/size";
 
 export const LIGHT_MAP_LONG_EDGE = 80;
 
-// Averages 4×4 samples of each texel. Red is luma and green the share of highlights.
+// Reads 4×4 samples of each texel. Red is their mean luma, green its standard
+// deviation and blue the share of highlights.
 export const REDUCE_SHADER_SOURCE = `
 uniform shader image;
 uniform float2 texelSize;
 
 half4 main(float2 position) {
-  float2 sum = float2(0);
+  float3 mean = float3(0);
   for (float y = -0.375; y < 0.5; y += 0.25) {
     for (float x = -0.375; x < 0.5; x += 0.25) {
       float3 color = image.eval((position + float2(x, y)) * texelSize).rgb;
+      float luma = dot(color, float3(0.2126, 0.7152, 0.0722));
       float highest = max(color.r, max(color.g, color.b));
-      sum += float2(dot(color, float3(0.2126, 0.7152, 0.0722)), smoothstep(0.8, 1, highest));
+      mean += float3(luma, luma * luma, smoothstep(0.78, 1, highest)) / 16;
     }
   }
-  return half4(sum / 16, 0, 1);
+  return half4(mean.x, sqrt(max(mean.y - mean.x * mean.x, 0)), mean.z, 1);
 }`;
 
-// A Gaussian with a sigma of 1.7 texels. Each bilinear sample weights 2×2 texels.
+// A Gaussian with a sigma of 1.6 texels. Each bilinear sample weights 2×2 texels.
 export const BLUR_SHADER_SOURCE = `
 uniform shader image;
 
-// Returns luma, its square and the share of highlights.
-float3 readMoments(float x, float y) {
-  float2 texel = image.eval(float2(x, y)).rg;
-  return float3(texel.r, texel.r * texel.r, texel.g);
+const float CENTER_WEIGHT = 0.25;
+const float NEAR_WEIGHT = 0.321;
+const float NEAR_OFFSET = 1.36;
+const float FAR_WEIGHT = 0.054;
+const float FAR_OFFSET = 3.2;
+
+// Alpha is the square of luma.
+float4 readMoments(float x, float y) {
+  float3 texel = image.eval(float2(x, y)).rgb;
+  return float4(texel, texel.r * texel.r);
 }
 
-// The highlights have a narrower kernel, in the third component.
-const float3 CENTER_WEIGHT = float3(0.236, 0.236, 0.34);
-const float3 NEAR_WEIGHT = float3(0.317, 0.317, 0.305);
-const float3 FAR_WEIGHT = float3(0.065, 0.065, 0.025);
-
-float3 blurRow(float x, float y) {
+float4 blurRow(float x, float y) {
   return CENTER_WEIGHT * readMoments(x, y)
-    + NEAR_WEIGHT * (readMoments(x - 1.33, y) + readMoments(x + 1.33, y))
-    + FAR_WEIGHT * (readMoments(x - 3.2, y) + readMoments(x + 3.2, y));
+    + NEAR_WEIGHT * (readMoments(x - NEAR_OFFSET, y) + readMoments(x + NEAR_OFFSET, y))
+    + FAR_WEIGHT * (readMoments(x - FAR_OFFSET, y) + readMoments(x + FAR_OFFSET, y));
 }
 
 half4 main(float2 position) {
   float x = position.x;
   float y = position.y;
-  float3 mean = CENTER_WEIGHT * blurRow(x, y)
-    + NEAR_WEIGHT * (blurRow(x, y - 1.33) + blurRow(x, y + 1.33))
-    + FAR_WEIGHT * (blurRow(x, y - 3.2) + blurRow(x, y + 3.2));
-  float edgeStrength = (mean.y - mean.x * mean.x) / 0.008;
+  float4 mean = CENTER_WEIGHT * blurRow(x, y)
+    + NEAR_WEIGHT * (blurRow(x, y - NEAR_OFFSET) + blurRow(x, y + NEAR_OFFSET))
+    + FAR_WEIGHT * (blurRow(x, y - FAR_OFFSET) + blurRow(x, y + FAR_OFFSET));
+  // Fine texture hides a halo, so it raises the variance that counts as an edge.
+  float edgeStrength = (mean.a - mean.r * mean.r) / (0.008 + 3 * mean.g * mean.g);
   float detailWeight = 1 / (1 + edgeStrength * edgeStrength);
-  float glow = 1.3 * mean.z / (mean.z + 0.3) * (1 - smoothstep(0.5, 0.9, mean.x));
-  return half4(mean.x, detailWeight, glow, 1);
+  // The compression lets a small lamp glow. Bright surroundings fade the glow.
+  float glow = 1.2 * mean.b / (mean.b + 0.2) * (1 - smoothstep(0.6, 0.95, mean.r));
+  return half4(mean.r, detailWeight, glow, 1);
 }`;
 
 /** An image and its position in an output. */

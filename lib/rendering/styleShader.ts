@@ -7,8 +7,7 @@ uniform shader lightMap;
 uniform shader lut;
 uniform float3 blackPoint;
 uniform float3 levelsGain;
-uniform float3 balanceChanges;
-uniform float inverseLightTint;
+uniform float2 redBlueGains;
 uniform float exposureGain;
 uniform float shadowGain;
 uniform float shadowFadeRate;
@@ -21,15 +20,14 @@ uniform float2 cornerLoss;
 const float3 LUMA_WEIGHTS = float3(0.2126, 0.7152, 0.0722);
 ${GRAIN_SHADER_SOURCE}
 
-// A pixel with less tint than the light is balanced less, so windows and
-// clipped highlights do not turn blue.
+// Moves red and blue toward green but not past it, so windows and highlights
+// never turn blue. What stays yellow keeps some red, or cheese would look green.
 float3 balanceWhite(float3 color) {
-  float tint = (color.r - color.b) / (color.r + 0.01);
-  float weight = clamp(abs(tint * inverseLightTint), 0.6 - 0.6 * color.g, 1);
-  float3 gains = 1 + balanceChanges * weight;
-  // Red never falls below green, which would turn yellow food green.
-  float red = max(color.r * gains.r, min(color.r, color.g) * gains.g);
-  return min(float3(red, color.gb * gains.gb), 1);
+  float2 lowest = color.rb * min(redBlueGains, 1);
+  float2 highest = color.rb * max(redBlueGains, 1);
+  float blue = clamp(color.g, lowest.y, highest.y);
+  float red = clamp(color.g + 0.22 * (color.g - blue), lowest.x, highest.x);
+  return float3(red, color.g, blue);
 }
 
 // Returns the gain in linear light for exposure, shadows and clarity. Near a
@@ -80,7 +78,7 @@ half4 main(float2 position) {
   float3 color = image.eval(position).rgb;
   float3 light = lightMap.eval(position).rgb;
   float gain = getGain(dot(color, LUMA_WEIGHTS), light.r, light.g);
-  color = max(color - blackPoint, 0) * levelsGain;
+  color = saturate((color - blackPoint) * levelsGain);
   color = applyGain(balanceWhite(color), gain);
   color = applyLut(applyContrast(color));
   color += (1 - color) * glowColor * light.b;

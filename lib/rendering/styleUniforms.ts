@@ -17,8 +17,10 @@ const MINIMUM_RESOLVED_GRAIN_SIZE = 1.25;
 const DETAIL_GAIN_PER_CLARITY = 5.3;
 /** The corrected luma at which `shadowStops` has faded out. */
 const SHADOW_END_LUMA = 0.8;
-/** Log2 of the gains on sRGB values that remove one stop of warmth and brighten slightly. */
-const BALANCE_EXPONENTS = [-0.14, 0.11, 0.55];
+/** Log2 of the gains on the sRGB red and blue that remove one stop of warmth. */
+const BALANCE_EXPONENTS = [-0.25, 0.47];
+/** Restores the brightness that the balance takes from red. */
+const EXPOSURE_PER_WARMTH = 0.35;
 
 function getCorrectionUniforms({
   blackPoint,
@@ -29,16 +31,14 @@ function getCorrectionUniforms({
 }: Correction): Uniforms {
   "worklet";
   const levelsGain = blackPoint.map((level) => 1 / (whitePoint - level));
-  const exposureGain = 2 ** exposureStops;
-  const balanceGains = BALANCE_EXPONENTS.map(
-    (exponent) => 2 ** (exponent * warmthStops),
-  );
-  const lightTint = 1 - balanceGains[0] / balanceGains[2];
+  const exposureGain =
+    2 ** (exposureStops + EXPOSURE_PER_WARMTH * Math.max(0, warmthStops));
   return {
     blackPoint,
     levelsGain,
-    balanceChanges: balanceGains.map((gain) => gain - 1),
-    inverseLightTint: Math.abs(lightTint) < 0.001 ? 0 : 1 / lightTint,
+    redBlueGains: BALANCE_EXPONENTS.map(
+      (exponent) => 2 ** (exponent * warmthStops),
+    ),
     exposureGain,
     shadowGain: 2 ** shadowStops,
     shadowFadeRate: (levelsGain[1] * Math.sqrt(exposureGain)) / SHADOW_END_LUMA,
@@ -53,7 +53,7 @@ function getGlowColor(
   "worklet";
   const upperLuma = lumaQuantiles[Math.floor(0.85 * lumaQuantiles.length)];
   const opacity =
-    strength * (1 - 0.85 * computeSmoothstep(0.5, 0.8, upperLuma));
+    strength * (1 - 0.85 * computeSmoothstep(0.62, 0.85, upperLuma));
   return tint.map((channel) => channel * opacity);
 }
 
@@ -73,7 +73,9 @@ export function getStyleUniforms(
     contrast: style.contrast,
     glowColor: style.glow ? getGlowColor(style.glow, statistics) : [0, 0, 0],
     pixelSize: [1 / width, 1 / height],
-    cornerLoss: SRGB_SEGMENT_GAMMAS.map((gamma) => 1 - 2 ** (-vignetteStops / gamma)),
+    cornerLoss: SRGB_SEGMENT_GAMMAS.map(
+      (gamma) => 1 - 2 ** (-vignetteStops / gamma),
+    ),
     grainDeviation: style.grain * MAXIMUM_GRAIN_DEVIATION * resolvedFraction,
     grainsPerPixel: 1 / grainSize,
     grainSeed,
