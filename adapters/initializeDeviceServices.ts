@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { Services } from "../lib/services";
 import { analytics } from "./analytics";
 import { assetReader } from "./assetReader";
+import { backButton } from "./backButton";
 import { includeDocumentsInBackup } from "./backup";
 import { billing } from "./billing";
 import { camera } from "./camera/camera";
@@ -25,6 +26,7 @@ export function initializeDeviceServices(): Services {
   return {
     analytics,
     assetReader,
+    backButton,
     billing,
     camera,
     deviceLibrary,

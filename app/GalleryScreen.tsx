@@ -1,22 +1,87 @@
-import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { useStore } from "zustand";
 
-import { GalleryContent } from "../components/gallery/GalleryContent";
+import { useAppCore } from "../components/AppCoreContext";
+import { GalleryGrid } from "../components/gallery/GalleryGrid";
+import { GalleryHeader } from "../components/gallery/GalleryHeader";
+import { GalleryPlaceholder } from "../components/gallery/GalleryPlaceholder";
+import { SceneFilter } from "../components/gallery/SceneFilter";
+import { SelectionBar } from "../components/gallery/SelectionBar";
 import { useAllPhotos } from "../components/gallery/useAllPhotos";
-import { LargeTitle } from "../components/ui/LargeTitle";
+import { useStackNavigation } from "../components/routes";
 import { Screen } from "../components/ui/Screen";
+import type { SceneId } from "../lib/catalog/scenes";
+import { groupPhotos } from "../lib/photos/bursts";
 
 export function GalleryScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { gallerySelection, services } = useAppCore();
+  const navigation = useStackNavigation();
   const { photos, status } = useAllPhotos();
-  const count = status === "loaded" ? photos.length : 0;
+  const selectedIds = useStore(
+    gallerySelection.state,
+    (state) => state.selectedIds,
+  );
+  const isSelecting = selectedIds !== null;
+  const presentSceneIds = useMemo(
+    () => new Set(photos.map((photo) => photo.sceneId)),
+    [photos],
+  );
+  const [sceneId, setSceneId] = useState<SceneId | null>(null);
+  // The scene's last photo was deleted.
+  if (sceneId !== null && !presentSceneIds.has(sceneId)) setSceneId(null);
+  const groups = useMemo(() => groupPhotos(photos), [photos]);
+  const visibleGroups = useMemo(
+    () =>
+      groups.filter(
+        ({ cover }) => sceneId === null || cover.sceneId === sceneId,
+      ),
+    [groups, sceneId],
+  );
+  const hasPhotos = status !== "failed" && photos.length > 0;
+
+  useFocusEffect(
+    useCallback(
+      () =>
+        isSelecting
+          ? services.backButton.interceptPress(gallerySelection.endSelection)
+          : undefined,
+      [gallerySelection, isSelecting, services],
+    ),
+  );
+
   return (
     <Screen>
-      <LargeTitle
-        title={t("tabs.gallery")}
-        detail={count > 0 ? t("gallery.photoCount", { count }) : undefined}
+      <GalleryHeader
+        hasPhotos={hasPhotos}
+        selectedCount={selectedIds?.size ?? null}
+        onSelect={gallerySelection.startSelection}
+        onCancel={gallerySelection.endSelection}
       />
-      <GalleryContent photos={photos} status={status} />
+      {hasPhotos ? (
+        <>
+          <SceneFilter
+            photoCount={photos.length}
+            presentSceneIds={presentSceneIds}
+            sceneId={sceneId}
+            onChange={setSceneId}
+          />
+          <GalleryGrid
+            key={sceneId}
+            groups={visibleGroups}
+            onOpen={({ id }) =>
+              navigation.navigate("PhotoDetail", { photoId: id, sceneId })
+            }
+          />
+        </>
+      ) : (
+        <GalleryPlaceholder status={status} />
+      )}
+      {isSelecting && (
+        <SelectionBar
+          selectedGroups={groups.filter(({ id }) => selectedIds.has(id))}
+        />
+      )}
     </Screen>
   );
 }

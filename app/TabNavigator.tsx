@@ -7,16 +7,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
 
+import { useAppCore } from "../components/AppCoreContext";
 import type { TabRoutes } from "../components/routes";
 import { useColors } from "../components/ui/appearance";
-import { DARK_COLORS, FONT_FAMILY } from "../lib/theme";
+import { DARK_COLORS, FONT_FAMILY, TAB_BAR_HEIGHT } from "../lib/theme";
 import { CameraScreen } from "./CameraScreen";
 import { GalleryScreen } from "./GalleryScreen";
 import { SettingsScreen } from "./SettingsScreen";
 import { useAutomaticNavigation } from "./useAutomaticNavigation";
-
-const TAB_BAR_HEIGHT = 54;
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -24,6 +24,10 @@ export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+  const isSelecting = useStore(
+    useAppCore().gallerySelection.state,
+    ({ selectedIds }) => selectedIds !== null,
+  );
   useAutomaticNavigation();
 
   function getTabOptions(
@@ -70,7 +74,10 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen
         name="Gallery"
         component={GalleryScreen}
-        options={getTabOptions("gallery", "grid")}
+        options={{
+          ...getTabOptions("gallery", "grid"),
+          ...(isSelecting && { tabBarStyle: { display: "none" } }),
+        }}
       />
       <Tab.Screen
         name="Settings"

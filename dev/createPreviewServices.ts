@@ -72,6 +72,8 @@ export async function createPreviewServices(
       sendEvent: async (event) => console.info("Analytics event", event),
     },
     assetReader,
+    // The preview has no Back button, as an iPhone has none.
+    backButton: { interceptPress: () => () => undefined },
     billing,
     camera: createSimulatedCamera(fileStore, subjectSelector),
     deviceLibrary: {

@@ -29,6 +29,10 @@ import {
 } from "./import/importSession";
 import { logger } from "./logger";
 import { createNoticeStore, type NoticeStore } from "./notices";
+import {
+  createGallerySelection,
+  type GallerySelection,
+} from "./photos/gallerySelection";
 import { createLibrarySaver, type LibrarySaver } from "./photos/librarySaver";
 import type { Photo } from "./photos/photo";
 import { createPhotoSharer, type PhotoSharer } from "./photos/photoSharer";
@@ -57,6 +61,7 @@ export interface AppCore {
   entitlementStore: EntitlementStore;
   eventTracker: EventTracker;
   exportQueue: ExportQueue;
+  gallerySelection: GallerySelection;
   importSession: ImportSession;
   librarySaver: LibrarySaver;
   noticeStore: NoticeStore;
@@ -99,6 +104,11 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
   });
   const eventTracker = createEventTracker(services.analytics, settingsStore);
   const photoStore = createPhotoStore(services);
+  const photoSharer = createPhotoSharer({
+    ...services,
+    eventTracker,
+    noticeStore,
+  });
   const librarySaver = createLibrarySaver({
     ...services,
     noticeStore,
@@ -164,10 +174,16 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     entitlementStore,
     eventTracker,
     exportQueue,
+    gallerySelection: createGallerySelection({
+      librarySaver,
+      noticeStore,
+      photoSharer,
+      photoStore,
+    }),
     importSession,
     librarySaver,
     noticeStore,
-    photoSharer: createPhotoSharer({ ...services, eventTracker, noticeStore }),
+    photoSharer,
     photoStore,
     planStore,
     previewRenderer,

@@ -1,4 +1,5 @@
 import type { Analytics } from "./analytics/analytics";
+import type { BackButton } from "./backButton";
 import type { Billing } from "./billing/billing";
 import type { SystemLinks } from "./billing/systemLinks";
 import type { Camera } from "./camera/camera";
@@ -18,6 +19,7 @@ import type { KeyValueStore } from "./storage/keyValueStore";
 export interface Services {
   analytics: Analytics;
   assetReader: AssetReader;
+  backButton: BackButton;
   billing: Billing;
   camera: Camera;
   deviceLibrary: DeviceLibrary;

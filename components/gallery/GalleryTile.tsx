@@ -1,74 +1,111 @@
+import { selectionAsync } from "expo-haptics";
 import { Image } from "expo-image";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
 import { getScene } from "../../lib/catalog/scenes";
+import type { PhotoGroup } from "../../lib/photos/bursts";
 import type { Photo } from "../../lib/photos/photo";
 import { FIXED_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
-import { useStackNavigation } from "../routes";
 import { useColors } from "../ui/appearance";
 import { Icon, SCENE_ICONS } from "../ui/Icon";
 import { Pill } from "../ui/Pill";
 import { Touchable } from "../ui/Touchable";
+import { SelectionMark } from "./SelectionMark";
 
 const FADE_IN_MS = 200;
 
-export function GalleryTile({ photo }: { photo: Photo }): ReactNode {
+interface GalleryTileProps {
+  group: PhotoGroup;
+  onOpen: (photo: Photo) => void;
+}
+
+export function GalleryTile({ group, onOpen }: GalleryTileProps): ReactNode {
   const { t } = useTranslation();
-  const { fileStore } = useAppCore().services;
-  const navigation = useStackNavigation();
+  const { gallerySelection, services } = useAppCore();
   const colors = useColors();
-  const scene = t(getScene(photo.sceneId).labelKey);
-  const isBurst = photo.burstId !== null;
+  const [unreadablePhotoId, setUnreadablePhotoId] = useState<string>();
+  const isSelected = useStore(gallerySelection.state, ({ selectedIds }) =>
+    selectedIds?.has(group.id),
+  );
+  const isSelecting = isSelected !== undefined;
+  const { cover } = group;
+  const count = group.frames.length;
+  const labelValues = {
+    scene: t(getScene(cover.sceneId).labelKey),
+    date: new Date(cover.createdAt),
+  };
+
+  function toggleSelection(): void {
+    void selectionAsync();
+    gallerySelection.toggleGroups([group]);
+  }
 
   return (
     <Touchable
-      aria-label={t(isBurst ? "gallery.burstPhoto" : "gallery.photo", {
-        scene,
-        date: new Date(photo.createdAt),
-      })}
+      role={isSelecting ? "checkbox" : "button"}
+      aria-checked={isSelected}
+      aria-label={
+        count > 1
+          ? t("gallery.burst", { ...labelValues, count })
+          : t("gallery.photo", labelValues)
+      }
       style={[styles.tile, { backgroundColor: colors.border }]}
-      onPress={() => navigation.navigate("PhotoDetail", { photoId: photo.id })}
+      onPress={isSelecting ? toggleSelection : () => onOpen(cover)}
+      onLongPress={toggleSelection}
     >
+      {unreadablePhotoId === cover.id && (
+        <Icon name="alert-circle-outline" size={28} color="secondaryText" />
+      )}
       <Image
         aria-hidden
-        source={fileStore.resolveUri(photo.thumbPath)}
-        recyclingKey={photo.id}
+        source={services.fileStore.resolveUri(cover.thumbPath)}
+        recyclingKey={cover.id}
         cachePolicy="memory"
         transition={FADE_IN_MS}
         style={StyleSheet.absoluteFill}
+        onError={() => setUnreadablePhotoId(cover.id)}
       />
-      <Pill label={scene} icon={SCENE_ICONS[photo.sceneId]} isSmall />
-      {isBurst && (
-        <View style={styles.burstBadge}>
-          <Icon name="layers" size={13} color="white" />
-        </View>
+      <View style={styles.sceneBadge}>
+        <Icon name={SCENE_ICONS[cover.sceneId]} size={13} color="white" />
+      </View>
+      {count > 1 && (
+        <Pill
+          label={t("gallery.frameCount", { frameCount: count })}
+          icon="layers"
+          isSmall
+          style={styles.burstBadge}
+        />
+      )}
+      {isSelecting && (
+        <SelectionMark isSelected={isSelected} style={styles.mark} />
       )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    aspectRatio: 3 / 4,
-    alignItems: "flex-start",
-    justifyContent: "flex-end",
-    overflow: "hidden",
-    margin: 2,
-    padding: 6,
-    borderRadius: 8,
-  },
-  burstBadge: {
+  tile: { aspectRatio: 1 },
+  sceneBadge: {
     position: "absolute",
-    top: 6,
-    end: 6,
+    bottom: 6,
+    start: 6,
     width: 24,
     height: 24,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: RADIUS.pill,
     backgroundColor: FIXED_COLORS.controlOverPhoto,
+  },
+  burstBadge: { position: "absolute", top: 6, end: 6 },
+  mark: {
+    position: "absolute",
+    bottom: 6,
+    end: 6,
+    borderColor: FIXED_COLORS.white,
+    backgroundColor: FIXED_COLORS.lightScrim,
   },
 });

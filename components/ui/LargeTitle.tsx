@@ -3,24 +3,20 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "./AppText";
 
-/** The header of a tab. */
-export function LargeTitle({
-  title,
-  detail,
-}: {
+interface LargeTitleProps {
   title: string;
-  detail?: string;
-}): ReactNode {
+  /** The buttons after the title. */
+  children?: ReactNode;
+}
+
+/** The header of a tab. */
+export function LargeTitle({ title, children }: LargeTitleProps): ReactNode {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="title" isCompact>
+      <AppText role="heading" variant="title" isCompact adjustsFontSizeToFit>
         {title}
       </AppText>
-      {detail !== undefined && (
-        <AppText color="secondaryText" isCompact>
-          {detail}
-        </AppText>
-      )}
+      <View style={styles.buttons}>{children}</View>
     </View>
   );
 }
@@ -28,10 +24,11 @@ export function LargeTitle({
 const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
-    alignItems: "baseline",
+    alignItems: "center",
     justifyContent: "space-between",
-    gap: 12,
-    paddingHorizontal: 20,
-    paddingVertical: 12,
+    gap: 8,
+    minHeight: 56,
+    paddingHorizontal: 16,
   },
+  buttons: { flexDirection: "row", gap: 4 },
 });

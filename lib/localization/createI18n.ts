@@ -23,6 +23,7 @@ const TIME_FIELDS = { hour: "numeric", minute: "2-digit" } as const;
 const DATE_FORMATS = {
   date: DATE_FIELDS,
   time: TIME_FIELDS,
+  weekdayAndDate: { weekday: "long", month: "short", day: "numeric" } as const,
   dateAndTime: { ...DATE_FIELDS, ...TIME_FIELDS },
 };
 

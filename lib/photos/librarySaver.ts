@@ -13,6 +13,11 @@ import type { PhotoStore } from "./photoStore";
 /** Copies photos to the device library. Outcomes are reported as notices. */
 export interface LibrarySaver {
   saveToLibrary(photo: Photo, variant: PhotoVariant): Promise<void>;
+  /** Adds the styled files. Resolves to the photos that were not added. */
+  saveAllToLibrary(
+    photos: Photo[],
+    onProgress: (completedCount: number) => void,
+  ): Promise<Photo[]>;
   /** Does nothing if Auto-save is off or a copy exists. A refusal turns Auto-save off. */
   autoSaveToLibrary(photo: Photo): Promise<void>;
   /** Turns Auto-save on only if the user grants library access. */
@@ -78,6 +83,27 @@ export function createLibrarySaver({
     noticeStore.showNotice(await addToLibrary(photo, variant));
   }
 
+  async function saveAllToLibrary(
+    photos: Photo[],
+    onProgress: (completedCount: number) => void,
+  ): Promise<Photo[]> {
+    const failedPhotos: Photo[] = [];
+    for (const [index, photo] of photos.entries()) {
+      const outcome = await addToLibrary(photo, "styled");
+      if (outcome === "libraryAccessDenied") {
+        noticeStore.showNotice(outcome);
+        return [...failedPhotos, ...photos.slice(index)];
+      }
+      if (outcome === "addToLibraryFailed") failedPhotos.push(photo);
+      onProgress(index + 1);
+    }
+    noticeStore.showNotice(
+      failedPhotos.length === 0 ? "addedToLibrary" : "someNotAdded",
+      { failedCount: failedPhotos.length, totalCount: photos.length },
+    );
+    return failedPhotos;
+  }
+
   async function autoSaveToLibrary(photo: Photo): Promise<void> {
     if (photo.isInLibrary || !settingsStore.state.getState().autoSaveToLibrary)
       return;
@@ -102,6 +128,8 @@ export function createLibrarySaver({
     setAutoSave,
     saveToLibrary: (photo, variant) =>
       runExclusively(saveToLibrary, photo, variant),
+    saveAllToLibrary: (photos, onProgress) =>
+      runExclusively(saveAllToLibrary, photos, onProgress),
     autoSaveToLibrary: (photo) => runExclusively(autoSaveToLibrary, photo),
   };
 }

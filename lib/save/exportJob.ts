@@ -54,7 +54,7 @@ export function createExportJob(
     burstId: null,
     sourcePath: getSourcePath(identity),
     renderSettings: capture.renderSettings,
-    needsDetection: false,
+    needsDetection: capture.needsDetection ?? false,
     policy: {
       ...exportPolicy,
       keepsOriginal: exportPolicy.keepsOriginal && !capture.isDownscaled,

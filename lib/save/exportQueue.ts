@@ -1,6 +1,7 @@
 import pLimit from "p-limit";
 import type { StoreApi } from "zustand/vanilla";
 
+import { getFreeStyle } from "../catalog/styles";
 import { logger } from "../logger";
 import { getCoverPhoto } from "../photos/bursts";
 import type { LibrarySaver } from "../photos/librarySaver";
@@ -11,6 +12,7 @@ import type { FileUri } from "../storage/fileStore";
 import { queueCaptureJobs, type ExportJob } from "./exportJob";
 import { recoverJobs, type RecoveryDependencies } from "./jobRecovery";
 import { createJobStore } from "./jobStore";
+import type { DetectPhotoScene } from "./photoSceneDetector";
 import { getSaveFailure } from "./saveFailure";
 import {
   discardPartialPhoto,
@@ -34,6 +36,7 @@ export interface ExportQueue {
 
 interface ExportQueueDependencies
   extends SaveDependencies, RecoveryDependencies {
+  detectPhotoScene: DetectPhotoScene;
   librarySaver: LibrarySaver;
   usageStore: UsageStore;
   onPhotoSaved: (photo: Photo) => void;
@@ -73,6 +76,26 @@ export function startExportQueue(
     temporaryUris.delete(job.id);
   }
 
+  /** Detects once for each capture, so that its frames share one style. */
+  async function resolveStyle(job: ExportJob): Promise<ExportJob> {
+    if (!job.needsDetection) return job;
+    const sceneId = await dependencies.detectPhotoScene(
+      fileStore.resolveUri(job.sourcePath),
+    );
+    const changes = {
+      needsDetection: false,
+      renderSettings: {
+        ...job.renderSettings,
+        styleId: getFreeStyle(sceneId).id,
+      },
+    };
+    await setCaptureJobs(
+      job.captureId,
+      getCaptureJobs(job.captureId).map((other) => ({ ...other, ...changes })),
+    );
+    return { ...job, ...changes };
+  }
+
   /** The jobs outlast the library copy, so that a launch after a kill makes it. */
   async function finishCaptureIfSaved(captureId: string): Promise<void> {
     const captureJobs = getCaptureJobs(captureId);
@@ -87,7 +110,7 @@ export function startExportQueue(
     await updateJob(job, { status: "exporting" });
     try {
       await moveFrame(job);
-      const photo = await savePhoto(job, dependencies);
+      const photo = await savePhoto(await resolveStyle(job), dependencies);
       void updateJob(job, { status: "saved" });
       dependencies.onPhotoSaved(photo);
       void finishCaptureIfSaved(job.captureId);

@@ -1,5 +1,3 @@
-import type { RenderSettings } from "../catalog/renderSettings";
-import { getFreeStyle } from "../catalog/styles";
 import { logger } from "../logger";
 import { getPhotoKey, getPhotoPaths, type Photo } from "../photos/photo";
 import type { PhotoStore } from "../photos/photoStore";
@@ -7,22 +5,11 @@ import type { StyleLoader } from "../rendering/styleLoader";
 import { discardPaths } from "../storage/discardFiles";
 import type { PersistentStorage } from "../storage/persistentStorage";
 import type { ExportJob } from "./exportJob";
-import type { DetectPhotoScene } from "./photoSceneDetector";
 import { writePhotoFiles, type PhotoFileServices } from "./writePhotoFiles";
 
 export interface SaveDependencies extends PersistentStorage, PhotoFileServices {
-  detectPhotoScene: DetectPhotoScene;
   photoStore: PhotoStore;
   styleLoader: StyleLoader;
-}
-
-async function resolveRenderSettings(
-  job: ExportJob,
-  { detectPhotoScene, fileStore }: SaveDependencies,
-): Promise<RenderSettings> {
-  if (!job.needsDetection) return job.renderSettings;
-  const sceneId = await detectPhotoScene(fileStore.resolveUri(job.sourcePath));
-  return { ...job.renderSettings, styleId: getFreeStyle(sceneId).id };
 }
 
 /** Deletes whatever an unfinished export of `job` wrote. Its source remains. */
@@ -46,13 +33,8 @@ export async function savePhoto(
 ): Promise<Photo> {
   const { fileStore, photoStore, styleLoader } = dependencies;
   try {
-    const renderSettings = await resolveRenderSettings(job, dependencies);
-    const style = await styleLoader.loadStyle(renderSettings.styleId);
-    const photo = await writePhotoFiles(
-      { ...job, renderSettings },
-      style,
-      dependencies,
-    );
+    const style = await styleLoader.loadStyle(job.renderSettings.styleId);
+    const photo = await writePhotoFiles(job, style, dependencies);
     await photoStore.addPhoto(photo);
     await discardPaths(fileStore, [job.sourcePath]);
     return photo;

@@ -24,6 +24,7 @@ import type { Services } from "../../lib/services";
 import type { FileUri } from "../../lib/storage/fileStore";
 import { createGrayJpeg, getImageSize } from "../skiaFixtures";
 import { FakeAnalytics } from "./analytics.fake";
+import { FakeBackButton } from "./backButton.fake";
 import { FakeCamera } from "./camera.fake";
 import { FakeDeviceLibrary } from "./deviceLibrary.fake";
 import { FakeDisk } from "./disk.fake";
@@ -37,6 +38,7 @@ const exportRunner = createInlineExportRunner();
 export class FakePhone {
   disk = new FakeDisk();
   analytics = new FakeAnalytics();
+  backButton = new FakeBackButton();
   billing = createFakeBilling();
   camera = new FakeCamera(this.disk);
   deviceLibrary = new FakeDeviceLibrary(this.disk);
@@ -80,6 +82,7 @@ export class FakePhone {
     } = this;
     return {
       ...disk.startProcess(),
+      backButton: this.backButton,
       analytics,
       billing,
       camera,

@@ -247,3 +247,11 @@ it("shows Saved beside another photo's failure notice", async () => {
   await saveCapture(core, { frameCount: 2 });
   expect(getNoticeKinds(core)).toEqual(["captureFailed", "saved"]);
 });
+
+it("gives every frame the style detected in the first", async () => {
+  phone.predictedSceneId = "pet";
+  core.photoStore.state.subscribe(() => (phone.predictedSceneId = "food"));
+  expect(
+    await saveCapture(core, { frameCount: 2, needsDetection: true }),
+  ).toMatchObject(Array(2).fill({ styleId: "sunny" }));
+});

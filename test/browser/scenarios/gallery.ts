@@ -15,6 +15,14 @@ export const GALLERY_SCENARIOS: Scenarios = {
       await app.openTab("gallery");
       await app.getGalleryTiles().first().waitFor();
       await onStateReached("gallery");
+      await app.getControl(app.t("scenes.pet"), "radio").click();
+      await onStateReached("gallery-filtered");
+      await app.page.getByRole("radio").first().click();
+      await app.pressButton(app.t("gallery.select"));
+      await app.getControl(app.t("detail.today"), "checkbox").click();
+      await onStateReached("gallery-selection");
+      await app.pressButton(app.t("detail.delete"));
+      await onStateReached("gallery-delete");
     },
   },
 };

@@ -21,11 +21,15 @@ export const SAVING_SCENARIOS: Scenarios = {
     },
   },
   "saving: full disk": {
-    query: "sample=pet-1&plan=pro&disk=full",
+    query: "sample=pet-1&plan=pro&disk=full&photoCount=6",
     async runScenario(app, onStateReached) {
       await app.pressShutter();
       await app.waitForText(app.t("notices.diskFull"));
       await onStateReached("disk-full");
+      await app.openTab("gallery");
+      await onStateReached("disk-full-gallery");
+      await app.pressButton(app.t("saveFailure.discard"));
+      await onStateReached("disk-full-discard");
     },
   },
 };
