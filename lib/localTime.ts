@@ -16,3 +16,8 @@ export function formatLocalDate(time: Date): string {
     .map((part) => String(part).padStart(2, "0"))
     .join("-");
 }
+
+/** Ignores the offset of the ISO string `dateTime`, so it formats as it was written. */
+export function parseAsLocalTime(dateTime: string): Date {
+  return new Date(dateTime.slice(0, "YYYY-MM-DDTHH:mm:ss".length));
+}

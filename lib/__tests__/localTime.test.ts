@@ -1,4 +1,8 @@
-import { formatLocalDate, formatLocalDateTime } from "../localTime";
+import {
+  formatLocalDate,
+  formatLocalDateTime,
+  parseAsLocalTime,
+} from "../localTime";
 
 // test/jest/globalSetup.js sets the time zone to America/New_York.
 
@@ -42,5 +46,13 @@ describe("formatLocalDateTime", () => {
     const time = new Date("2027-07-01T02:00:00Z");
     jest.spyOn(time, "getTimezoneOffset").mockReturnValue(-345);
     expect(formatLocalDateTime(time)).toBe("2027-07-01T07:45:00.000+05:45");
+  });
+});
+
+describe("parseAsLocalTime", () => {
+  it("keeps the date and time of another time zone", () => {
+    expect(parseAsLocalTime("2019-07-14T02:30:05.000+05:30")).toEqual(
+      new Date(2019, 6, 14, 2, 30, 5),
+    );
   });
 });
