@@ -18,6 +18,8 @@ export const FIXED_COLORS = {
   scrim: "rgba(0,0,0,0.58)",
   strongScrim: "rgba(0,0,0,0.88)",
   switchTrack: "#34C759",
+  /** The focus ring, the level and the flash while it is on. */
+  cameraAccent: "#FFD60A",
   brandNavy: "#1B2A41",
   brandBlack: "#05070C",
 };
@@ -88,6 +90,7 @@ export const DARK_COLORS: Colors = {
 export const FONT_FAMILY = "Inter";
 
 export const TYPOGRAPHY = {
+  countdown: { fontSize: 96, lineHeight: 116, fontWeight: "600" },
   title: { fontSize: 30, lineHeight: 40, fontWeight: "700" },
   headline: { fontSize: 24, lineHeight: 31, fontWeight: "700" },
   subheadline: { fontSize: 20, lineHeight: 27, fontWeight: "700" },
