@@ -13,6 +13,7 @@ export const NEUTRAL_UNIFORMS: StyleUniforms = {
 export const NO_CORRECTION: CorrectionTargets = {
   minimumLuma: 0,
   maximumStops: 0,
+  headroomStops: 0,
   castRemoval: 0,
   hazeRemoval: 0,
   maximumShadowStops: 0,

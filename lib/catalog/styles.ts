@@ -6,6 +6,8 @@ export interface CorrectionTargets {
   minimumLuma: number;
   /** The limit of that brightening. */
   maximumStops: number;
+  /** How far that brightening may continue once the highlights are bright. */
+  headroomStops: number;
   /** The fraction of a color cast to remove. */
   castRemoval: number;
   /** The fraction of haze to remove. */
@@ -44,30 +46,30 @@ interface StyleTableRow extends StyleUniforms {
 
 // prettier-ignore
 const STYLE_TABLE = {
-  clear: { sceneId: "general", order: 1, contrast: 0.34, clarity: 0.25, grain: 0, vignette: 0 },
-  cinema: { sceneId: "general", order: 2, contrast: 0.42, clarity: 0.2, grain: 0.5, vignette: 0.3, glow: { strength: 0.3, tint: [1, 0.25, 0.15] } },
-  paper: { sceneId: "general", order: 3, contrast: 0.15, clarity: 0, grain: 0.2, vignette: 0 },
-  fresh: { sceneId: "food", order: 1, contrast: 0.3, clarity: 0.4, grain: 0, vignette: 0 },
-  candle: { sceneId: "food", order: 2, contrast: 0.22, clarity: 0.3, grain: 0.2, vignette: 0.7, glow: { strength: 0.3, tint: [1, 0.65, 0.3] }, correction: { castRemoval: 0.6 } },
-  linen: { sceneId: "food", order: 3, contrast: 0.2, clarity: 0.25, grain: 0, vignette: 0 },
-  soft: { sceneId: "portrait", order: 1, contrast: 0.18, clarity: -0.1, grain: 0, vignette: 0, glow: { strength: 0.12, tint: [1, 0.95, 0.9] } },
-  sunset: { sceneId: "portrait", order: 2, contrast: 0.35, clarity: 0, grain: 0.2, vignette: 0.3, glow: { strength: 0.3, tint: [1, 0.65, 0.3] }, correction: { castRemoval: 0.4 } },
-  silver: { sceneId: "portrait", order: 3, contrast: 0.3, clarity: 0.15, grain: 0.2, vignette: 0.3 },
-  horizon: { sceneId: "travel", order: 1, contrast: 0.36, clarity: 0.4, grain: 0, vignette: 0 },
-  sand: { sceneId: "travel", order: 2, contrast: 0.15, clarity: 0.25, grain: 0.5, vignette: 0.3 },
-  postcard: { sceneId: "travel", order: 3, contrast: 0.35, clarity: 0.15, grain: 0.5, vignette: 0 },
-  sunny: { sceneId: "pet", order: 1, contrast: 0.25, clarity: 0.35, grain: 0, vignette: 0 },
-  forest: { sceneId: "pet", order: 2, contrast: 0.2, clarity: 0.3, grain: 0.2, vignette: 0.7 },
-  wool: { sceneId: "pet", order: 3, contrast: 0, clarity: -0.1, grain: 0.2, vignette: 0, glow: { strength: 0.15, tint: [1, 0.95, 0.9] } },
-  evening: { sceneId: "night", order: 1, contrast: 0.42, clarity: 0.2, grain: 0, vignette: 0, glow: { strength: 0.2, tint: [1, 0.95, 0.9] } },
-  neon: { sceneId: "night", order: 2, contrast: 0.5, clarity: 0.25, grain: 0.2, vignette: 0.3, glow: { strength: 0.5, tint: [1, 0.25, 0.15] }, correction: { castRemoval: 1 } },
-  moon: { sceneId: "night", order: 3, contrast: 0.25, clarity: 0.2, grain: 0.2, vignette: 0.7, glow: { strength: 0.35, tint: [0.55, 0.75, 1] }, correction: { castRemoval: 1 } },
-  daylight: { sceneId: "street", order: 1, contrast: 0.45, clarity: 0.35, grain: 0, vignette: 0 },
-  rain: { sceneId: "street", order: 2, contrast: 0.32, clarity: 0.3, grain: 0.5, vignette: 0.7 },
-  ink: { sceneId: "street", order: 3, contrast: 0.66, clarity: 0.45, grain: 0.9, vignette: 0.3 },
-  joy: { sceneId: "event", order: 1, contrast: 0.26, clarity: 0.1, grain: 0, vignette: 0 },
-  stage: { sceneId: "event", order: 2, contrast: 0.52, clarity: 0.1, grain: 0.5, vignette: 0.7, glow: { strength: 0.35, tint: [1, 0.65, 0.3] } },
-  velvet: { sceneId: "event", order: 3, contrast: 0.36, clarity: 0.15, grain: 0.2, vignette: 0.6 },
+  clear: { sceneId: "general", order: 1, contrast: 0.22, clarity: 0.32, grain: 0, vignette: 0, correction: { minimumLuma: 0.5 } },
+  cinema: { sceneId: "general", order: 2, contrast: 0.4, clarity: 0.35, grain: 0.5, vignette: 0.43, glow: { strength: 0.22, tint: [1, 0.25, 0.15] } },
+  paper: { sceneId: "general", order: 3, contrast: 0.22, clarity: 0.12, grain: 0.2, vignette: 0 },
+  fresh: { sceneId: "food", order: 1, contrast: 0.32, clarity: 0.45, grain: 0, vignette: 0, correction: { minimumLuma: 0.55, headroomStops: 0.75, castRemoval: 0.75, maximumShadowStops: 0.5 } },
+  candle: { sceneId: "food", order: 2, contrast: 0.52, clarity: 0.65, grain: 0.2, vignette: 1, glow: { strength: 0.3, tint: [1, 0.62, 0.25] }, correction: { minimumLuma: 0.4, headroomStops: 0.8, castRemoval: 0.15, maximumShadowStops: 0 } },
+  linen: { sceneId: "food", order: 3, contrast: 0.1, clarity: 0.3, grain: 0, vignette: 0, correction: { minimumLuma: 0.6, headroomStops: 0.9, castRemoval: 0.85, maximumShadowStops: 0.6 } },
+  soft: { sceneId: "portrait", order: 1, contrast: 0.18, clarity: 0.05, grain: 0, vignette: 0, glow: { strength: 0.06, tint: [1, 0.95, 0.9] }, correction: { minimumLuma: 0.46 } },
+  sunset: { sceneId: "portrait", order: 2, contrast: 0.44, clarity: 0.12, grain: 0.2, vignette: 0.5, glow: { strength: 0.32, tint: [1, 0.68, 0.28] }, correction: { minimumLuma: 0.48, castRemoval: 0.5, maximumShadowStops: 0.1 } },
+  silver: { sceneId: "portrait", order: 3, contrast: 0.42, clarity: 0.45, grain: 0.2, vignette: 0.43, correction: { minimumLuma: 0.46 } },
+  horizon: { sceneId: "travel", order: 1, contrast: 0.32, clarity: 0.42, grain: 0, vignette: 0, correction: { minimumLuma: 0.55, maximumShadowStops: 1.7 } },
+  sand: { sceneId: "travel", order: 2, contrast: 0.56, clarity: 0.38, grain: 0.5, vignette: 0.25, correction: { minimumLuma: 0.55, maximumShadowStops: 0 } },
+  postcard: { sceneId: "travel", order: 3, contrast: 0.25, clarity: 0.15, grain: 0.5, vignette: 0, correction: { minimumLuma: 0.52 } },
+  sunny: { sceneId: "pet", order: 1, contrast: 0.24, clarity: 0.45, grain: 0, vignette: 0, correction: { minimumLuma: 0.54, castRemoval: 0.65 } },
+  forest: { sceneId: "pet", order: 2, contrast: 0.48, clarity: 0.6, grain: 0.2, vignette: 1, correction: { minimumLuma: 0.46, maximumShadowStops: 0.3 } },
+  wool: { sceneId: "pet", order: 3, contrast: 0, clarity: -0.05, grain: 0.2, vignette: 0, glow: { strength: 0.1, tint: [1, 0.95, 0.9] }, correction: { minimumLuma: 0.48, maximumShadowStops: 0.8 } },
+  evening: { sceneId: "night", order: 1, contrast: 0.4, clarity: 0.4, grain: 0, vignette: 0, glow: { strength: 0.07, tint: [1, 0.95, 0.9] }, correction: { minimumLuma: 0.32, headroomStops: 0.35, maximumShadowStops: 0.4 } },
+  neon: { sceneId: "night", order: 2, contrast: 0.42, clarity: 0.4, grain: 0.2, vignette: 0.43, glow: { strength: 0.45, tint: [1, 0.18, 0.35] }, correction: { minimumLuma: 0.3, headroomStops: 0.3, castRemoval: 1, maximumShadowStops: 0.5 } },
+  moon: { sceneId: "night", order: 3, contrast: 0.28, clarity: 0.45, grain: 0.2, vignette: 0.86, glow: { strength: 0.3, tint: [0.45, 0.68, 1] }, correction: { minimumLuma: 0.3, castRemoval: 1, maximumShadowStops: 0.3 } },
+  daylight: { sceneId: "street", order: 1, contrast: 0.42, clarity: 0.45, grain: 0, vignette: 0, correction: { minimumLuma: 0.46 } },
+  rain: { sceneId: "street", order: 2, contrast: 0.45, clarity: 0.55, grain: 0.5, vignette: 0.86, correction: { minimumLuma: 0.52, maximumShadowStops: 1.9 } },
+  ink: { sceneId: "street", order: 3, contrast: 0.76, clarity: 0.6, grain: 0.9, vignette: 0.43, correction: { maximumShadowStops: 0.4 } },
+  joy: { sceneId: "event", order: 1, contrast: 0.28, clarity: 0.25, grain: 0, vignette: 0, correction: { minimumLuma: 0.44, maximumShadowStops: 0.8 } },
+  stage: { sceneId: "event", order: 2, contrast: 0.45, clarity: 0.2, grain: 0.5, vignette: 0.86, glow: { strength: 0.32, tint: [1, 0.65, 0.3] }, correction: { maximumShadowStops: 0.6 } },
+  velvet: { sceneId: "event", order: 3, contrast: 0.6, clarity: 0.6, grain: 0.2, vignette: 0.8, correction: { minimumLuma: 0.22, castRemoval: 1, maximumShadowStops: 0 } },
 } satisfies Record<string, StyleTableRow>;
 
 export type StyleId = keyof typeof STYLE_TABLE;

@@ -12,14 +12,14 @@ export const LUT_SIZE = 33;
 
 export const LAST_NODE_INDEX = LUT_SIZE - 1;
 
-/** The RGB bytes of a 1089×33 atlas, where x = blue × 33 + red and y = green. */
+/** The RGBA bytes of a 1089×33 atlas, where x = blue × 33 + red and y = green. */
 export type Lut = Uint8Array;
 
 /** A node's index on each axis, from 0 to `LAST_NODE_INDEX`. */
 export type LutNode = [red: number, green: number, blue: number];
 
 /** Offset between neighboring nodes on the red, green and blue axes. */
-export const AXIS_STRIDES = [3, 3 * LUT_SIZE ** 2, 3 * LUT_SIZE];
+export const AXIS_STRIDES = [4, 4 * LUT_SIZE ** 2, 4 * LUT_SIZE];
 
 /** Every node, in the order of the atlas's pixels. */
 export const LUT_NODES = Array.from(
@@ -58,7 +58,7 @@ export function bakeNode(transform: ColorTransform, node: LutNode): number[] {
 
 export function bakeLut(transform: ColorTransform): Lut {
   return Uint8Array.from(
-    LUT_NODES.flatMap((node) => bakeNode(transform, node)),
+    LUT_NODES.flatMap((node) => [...bakeNode(transform, node), MAXIMUM_CODE]),
   );
 }
 

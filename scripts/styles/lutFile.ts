@@ -2,6 +2,8 @@ import path from "node:path";
 import sharp from "sharp";
 
 import type { StyleId } from "../../lib/catalog/styles";
+import { readBitmap } from "../../test/bitmap";
+import { openBitmap } from "../photos/photoFiles";
 import { LUT_SIZE, type Lut } from "./lut";
 
 const LUT_DIRECTORY = path.resolve(__dirname, "../../assets/luts");
@@ -11,7 +13,8 @@ export function getLutPath(styleId: StyleId): string {
 }
 
 export async function readLut(styleId: StyleId): Promise<Lut> {
-  return sharp(getLutPath(styleId)).raw().toBuffer();
+  const { pixels } = await readBitmap(sharp(getLutPath(styleId)));
+  return pixels;
 }
 
 /**
@@ -19,9 +22,12 @@ export async function readLut(styleId: StyleId): Promise<Lut> {
  * Returns the file's size in bytes.
  */
 export async function writeLut(styleId: StyleId, lut: Lut): Promise<number> {
-  const { size } = await sharp(lut, {
-    raw: { width: LUT_SIZE ** 2, height: LUT_SIZE, channels: 3 },
+  const { size } = await openBitmap({
+    width: LUT_SIZE ** 2,
+    height: LUT_SIZE,
+    pixels: lut,
   })
+    .removeAlpha()
     .png({ compressionLevel: 9, adaptiveFiltering: true })
     .toFile(getLutPath(styleId));
   return size;

@@ -26,10 +26,10 @@ async function renderPhoto(
   return {
     sceneId,
     versions: Object.fromEntries([
-      ["unstyled", getOklabPixels(bitmap.pixels, 4)],
+      ["unstyled", getOklabPixels(bitmap.pixels)],
       ...STYLES.map(({ id }, index) => [
         id,
-        getOklabPixels(outputs[index].pixels, 4),
+        getOklabPixels(outputs[index].pixels),
       ]),
     ]),
   };

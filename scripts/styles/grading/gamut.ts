@@ -1,30 +1,43 @@
-// Both functions map the sRGB cube into itself, so no step of a grade clamps.
-import { getGrayLevel, mapChannels, type Channels } from "../color";
+// Both functions return a color in the sRGB cube, so no step of a grade clamps.
+import { lerp, unlerp } from "culori";
 
-/** A chroma increase uses at most this share of the distance to the gamut boundary. */
-const MAXIMUM_HEADROOM_SHARE = 0.5;
+import { mapChannels, type Channels } from "../color";
+
+/** `compressChroma` uses at most this share of the distance to 0 or 1. */
+const MAXIMUM_HEADROOM_SHARE = 0.7;
 
 /** Distance from 0 or 1 within which even a small offset fades out. */
 const OFFSET_KNEE = 0.03;
 
-/**
- * Scales the distance of `color` from the gray of equal lightness, at constant
- * hue. A `gain` above 1 falls smoothly to 1 at the gamut boundary.
- */
-export function scaleChroma(color: Channels, gain: number): Channels {
-  const grayLevel = getGrayLevel(color);
-  const offset = mapChannels(
-    color,
-    (value) => (value - grayLevel) * (gain - 1),
-  );
-  const share = gain > 1 ? getAllowedShare(color, Math.hypot(...offset)) : 1;
-  return mapChannels(color, (value, index) => value + offset[index] * share);
+/** Returns nearly `offset` if it is far below `limit`, and never more than `limit`. */
+function rollOffOffset(offset: number, limit: number): number {
+  return (offset * limit) / Math.hypot(limit, offset, OFFSET_KNEE);
 }
 
-function getAllowedShare(color: Channels, distance: number): number {
-  const headroom = Math.min(...color, 1 - Math.max(...color));
-  const limit = headroom * MAXIMUM_HEADROOM_SHARE;
-  return limit > 0 ? limit / Math.hypot(limit, distance) : 0;
+/**
+ * Brings `target` into gamut at constant hue. Its highest and lowest channels
+ * roll off beyond those of `reference`, an in-gamut color of similar lightness.
+ */
+export function compressChroma(
+  target: Channels,
+  reference: Channels,
+): Channels {
+  const [targetLow, targetHigh] = [Math.min(...target), Math.max(...target)];
+  if (targetLow === targetHigh) return target;
+  const startLow = Math.max(targetLow, Math.min(...reference));
+  const startHigh = Math.min(targetHigh, Math.max(...reference));
+  const low =
+    startLow +
+    rollOffOffset(targetLow - startLow, startLow * MAXIMUM_HEADROOM_SHARE);
+  const high =
+    startHigh +
+    rollOffOffset(
+      targetHigh - startHigh,
+      (1 - startHigh) * MAXIMUM_HEADROOM_SHARE,
+    );
+  return mapChannels(target, (value) =>
+    lerp(low, high, unlerp(targetLow, targetHigh, value)),
+  );
 }
 
 /**
@@ -34,9 +47,6 @@ function getAllowedShare(color: Channels, distance: number): number {
 export function moveWithinGamut(color: Channels, target: Channels): Channels {
   return mapChannels(color, (value, index) => {
     const offset = target[index] - value;
-    const headroom = offset > 0 ? 1 - value : value;
-    return (
-      value + (offset * headroom) / Math.hypot(headroom, offset, OFFSET_KNEE)
-    );
+    return value + rollOffOffset(offset, offset > 0 ? 1 - value : value);
   });
 }

@@ -8,13 +8,13 @@ export type HueBand =
   | "purple"
   | "magenta";
 
-export interface HueAdjustment {
+export interface Adjustment {
   /** Degrees; positive runs from red through yellow and green to blue. */
-  rotation?: number;
-  /** Multiplies the chroma gain of the grade. */
-  chroma?: number;
+  rotation: number;
+  /** A gain on the distance from gray. */
+  chroma: number;
   /** Stops for a saturated color; a gray is unchanged. */
-  exposure?: number;
+  exposure: number;
 }
 
 /** The OKLCh hue and chroma that a gray takes on. */
@@ -23,27 +23,41 @@ export interface Tint {
   chroma: number;
 }
 
+/** The tints of the five grays of `ToneCurve`. */
 export interface SplitTone {
+  blacks?: Tint;
   shadows?: Tint;
   midtones?: Tint;
   highlights?: Tint;
+  whites?: Tint;
 }
 
-/** The output codes for the input codes 0, 64, 128, 191 and 255. */
+/** Gains on the distance from gray. */
+export interface ChromaGains {
+  /** Next to gray, where a gain below 1 reduces a faint cast. */
+  neutral: number;
+  muted: number;
+  /** At full saturation. */
+  vivid: number;
+  /** A further factor at black, which fades to 1 at middle gray. */
+  dark?: number;
+  /** The same at white. */
+  light?: number;
+}
+
+/** The output codes for the grays of codes 0, 64, 128, 191 and 255. */
 export type ToneCurve = [number, number, number, number, number];
 
 /** The part of a style that is baked into its LUT. */
 export interface Grade extends SplitTone {
   tone: ToneCurve;
-  /**
-   * Chroma gain next to gray (`muted`) and at full saturation (`vivid`). A
-   * `vivid` below half of `muted` inverts the order of saturated colors.
-   */
-  chroma: { muted: number; vivid: number };
-  /** Skin lies between the red and orange bands. */
-  hues: Partial<Record<HueBand, HueAdjustment>>;
+  chroma: ChromaGains;
+  /** The `chroma` of a band multiplies that of the grade. */
+  hues: Partial<Record<HueBand, Partial<Adjustment>>>;
+  /** Replaces `chroma` and `hues` for the colors of skin. */
+  skin?: Partial<Adjustment>;
 }
 
 export function isMonochrome({ chroma }: Grade): boolean {
-  return chroma.muted === 0 && chroma.vivid === 0;
+  return Object.values(chroma).every((gain) => gain === 0);
 }

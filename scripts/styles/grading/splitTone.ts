@@ -1,9 +1,4 @@
-import {
-  easingSmoothstep,
-  interpolatorSplineMonotone,
-  lerp,
-  unlerp,
-} from "culori";
+import { interpolatorSplineMonotone, lerp } from "culori";
 
 import {
   getChannels,
@@ -14,7 +9,7 @@ import {
 } from "../color";
 import { moveWithinGamut } from "./gamut";
 import type { SplitTone, Tint } from "./grade";
-import { getChromaticWeight, getWarmth } from "./vectorscope";
+import { getChromaticWeight, getWarmWeight } from "./masks";
 
 /** A vector in the a–b plane of OKLab. */
 interface ChromaVector {
@@ -27,21 +22,7 @@ const NO_TINT: Tint = { hue: 0, chroma: 0 };
 /** Share of a tint that a saturated color receives. All of it would gray a blue sky. */
 const SATURATED_TINT_SHARE = 0.2;
 
-/** Share of the highlight tint that remains at white. */
-const WHITE_TINT_SHARE = 0.4;
-
 const SKIN_AXIS = getChromaVector({ hue: 62, chroma: 1 });
-
-/** The warmth at which skin protection begins. */
-const UNPROTECTED_WARMTH = -0.015;
-
-/**
- * The warmth at which protection is complete, by gray level: skin has the most
- * chroma in the midtones. Lower values turn chroma noise on gray into blotches.
- */
-const getProtectedWarmth = interpolatorSplineMonotone([
-  0.03, 0.07, 0.13, 0.13, 0.06,
-]);
 
 /**
  * Returns a function that tints `color` by its lightness. `source` is the same
@@ -50,17 +31,9 @@ const getProtectedWarmth = interpolatorSplineMonotone([
 export function createSplitToner(
   splitTone: SplitTone,
 ): (color: Channels, source: Channels) => Channels {
-  const {
-    shadows = NO_TINT,
-    midtones = NO_TINT,
-    highlights = NO_TINT,
-  } = splitTone;
-  const whites = {
-    ...highlights,
-    chroma: highlights.chroma * WHITE_TINT_SHARE,
-  };
-  const knots = [shadows, shadows, midtones, highlights, whites].map(
-    getChromaVector,
+  const { blacks, shadows, midtones, highlights, whites } = splitTone;
+  const knots = [blacks, shadows, midtones, highlights, whites].map(
+    (tint = NO_TINT) => getChromaVector(tint),
   );
   const splineA = interpolatorSplineMonotone(knots.map(({ a }) => a));
   const splineB = interpolatorSplineMonotone(knots.map(({ b }) => b));
@@ -85,17 +58,9 @@ function getChromaVector({ hue, chroma }: Tint): ChromaVector {
   return { a: chroma * Math.cos(radians), b: chroma * Math.sin(radians) };
 }
 
-/**
- * A LUT cannot tell dark skin from a warm shadow, so every warm `source` keeps
- * only the component of `tint` that points along `SKIN_AXIS`.
- */
+/** A warm `source` keeps only the component of `tint` that points along `SKIN_AXIS`. */
 function protectSkin(tint: ChromaVector, source: Channels): ChromaVector {
-  const position = unlerp(
-    UNPROTECTED_WARMTH,
-    getProtectedWarmth(getGrayLevel(source)),
-    getWarmth(source),
-  );
-  const protection = easingSmoothstep(Math.min(1, Math.max(0, position)));
+  const protection = getWarmWeight(source);
   const skinComponent = Math.max(
     0,
     tint.a * SKIN_AXIS.a + tint.b * SKIN_AXIS.b,

@@ -8,9 +8,6 @@ import { createRgb, getChannels, type Channels } from "../color";
 /** Keeps the saturation of near-black noise low. */
 const SATURATION_BLACK_OFFSET = 0.2;
 
-/** The saturation at which `getChromaticWeight` is 0.5. */
-const HALF_WEIGHT_SATURATION = 0.35;
-
 /** Returns degrees from the skin line: red is -20, yellow 44 and cyan 160. */
 export function getHueAngle(color: Channels): number {
   const { i, q } = convertRgbToYiq(createRgb(color));
@@ -22,20 +19,17 @@ export function getWarmth(color: Channels): number {
   return convertRgbToYiq(createRgb(color)).i;
 }
 
-/** From 0 for a gray to 1 for an sRGB primary. */
-export function getSaturation(color: Channels): number {
-  const maximum = Math.max(...color);
-  const range = maximum - Math.min(...color);
-  return (
-    (range * (1 + SATURATION_BLACK_OFFSET)) /
-    (maximum + SATURATION_BLACK_OFFSET)
-  );
+/** Returns the distance from the gray axis, scaled to 1 for an sRGB primary. */
+export function getChroma([red, green, blue]: Channels): number {
+  return Math.hypot(red - green, green - blue, blue - red) / Math.SQRT2;
 }
 
-/** A mask from 0 for gray toward 1, flat around gray so that it ignores chroma noise. */
-export function getChromaticWeight(color: Channels): number {
-  const square = getSaturation(color) ** 2;
-  return square / (square + HALF_WEIGHT_SATURATION ** 2);
+/** From 0 for a gray to 1 for an sRGB primary. */
+export function getSaturation(color: Channels): number {
+  return (
+    (getChroma(color) * (1 + SATURATION_BLACK_OFFSET)) /
+    (Math.max(...color) + SATURATION_BLACK_OFFSET)
+  );
 }
 
 /** Adds `degrees` to the hue angle. The result may be out of gamut. */

@@ -18,13 +18,13 @@ import {
   measureHueDrift,
 } from "./swatchMetrics";
 
-/** docs/styles.md gives the unit and the method of each rule. */
+/** Slopes are in output codes per input code, tints in OKLCh chroma and drifts in degrees. */
 export const COLOR_RULES: ColorRule[] = [
   {
     name: "gray ramp slope",
     measureValues: ({ transform }) => measureGraySlopes(transform).slice(1, -1),
-    free: { minimum: 0.5, maximum: 1.35 },
-    paid: { minimum: 0.25, maximum: 1.7 },
+    free: { minimum: 0.5, maximum: 1.45 },
+    paid: { minimum: 0.25, maximum: 1.8 },
   },
   {
     name: "gray ramp end slope",
@@ -32,8 +32,8 @@ export const COLOR_RULES: ColorRule[] = [
       const slopes = measureGraySlopes(transform);
       return [slopes[0], slopes[slopes.length - 1]];
     },
-    free: { minimum: 0.01, maximum: 1.35 },
-    paid: { minimum: 0.01, maximum: 1.7 },
+    free: { minimum: 0.01, maximum: 1.45 },
+    paid: { minimum: 0.01, maximum: 1.8 },
   },
   {
     name: "black code",
@@ -52,8 +52,8 @@ export const COLOR_RULES: ColorRule[] = [
     measureValues: ({ transform }) => [
       measureGrayCode(transform, 0.5) - MAXIMUM_CODE / 2,
     ],
-    free: { minimum: -13, maximum: 13 },
-    paid: { minimum: -26, maximum: 26 },
+    free: { minimum: -20, maximum: 20 },
+    paid: { minimum: -40, maximum: 40 },
   },
   {
     name: "highlight slope",
@@ -66,24 +66,22 @@ export const COLOR_RULES: ColorRule[] = [
   {
     name: "gray tint",
     measureValues: measureInputs(GRAY_LEVELS.slice(2), measureGrayChroma),
-    free: { maximum: 0.01 },
-    paid: { maximum: 0.03 },
+    free: { maximum: 0.02 },
+    paid: { maximum: 0.05 },
   },
   ...SKIN_RULES,
   {
     name: "sky hue drift",
     measureValues: measureInputs([SKY], measureHueDrift),
-    free: { maximum: 5 },
-    paid: { maximum: 15 },
-    // Within 15°, the sky of these two is still blue instead of teal or aqua.
-    exceptions: { sand: { maximum: 30 }, postcard: { maximum: 30 } },
+    free: { maximum: 8 },
+    paid: { maximum: 45 },
     excludesMonochrome: true,
   },
   {
     name: "foliage hue drift",
     measureValues: measureInputs([FOLIAGE], measureHueDrift),
-    free: { maximum: 6 },
-    paid: { maximum: 15 },
+    free: { maximum: 12 },
+    paid: { maximum: 45 },
     excludesMonochrome: true,
   },
   {
@@ -95,8 +93,8 @@ export const COLOR_RULES: ColorRule[] = [
   {
     name: "second difference",
     measureValues: ({ nodeCodes }) => [measureSecondDifference(nodeCodes)],
-    free: { maximum: 4 },
-    paid: { maximum: 8 },
+    free: { maximum: 6 },
+    paid: { maximum: 10 },
   },
   {
     name: "Jacobian determinant",

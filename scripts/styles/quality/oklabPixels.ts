@@ -5,19 +5,15 @@ import { getOklab, MAXIMUM_CODE } from "../color";
 /** The OKLab L, a and b of each pixel. */
 export type OklabPixels = Float32Array;
 
-/** `channelCount` is 3 for RGB `codes` and 4 for RGBA. */
-export function getOklabPixels(
-  codes: Uint8Array,
-  channelCount: 3 | 4,
-): OklabPixels {
-  const pixels = new Float32Array((3 * codes.length) / channelCount);
-  for (let offset = 0; offset < codes.length; offset += channelCount) {
+export function getOklabPixels(rgbaCodes: Uint8Array): OklabPixels {
+  const pixels = new Float32Array((3 * rgbaCodes.length) / 4);
+  for (let offset = 0; offset < rgbaCodes.length; offset += 4) {
     const { l, a, b } = getOklab([
-      codes[offset] / MAXIMUM_CODE,
-      codes[offset + 1] / MAXIMUM_CODE,
-      codes[offset + 2] / MAXIMUM_CODE,
+      rgbaCodes[offset] / MAXIMUM_CODE,
+      rgbaCodes[offset + 1] / MAXIMUM_CODE,
+      rgbaCodes[offset + 2] / MAXIMUM_CODE,
     ]);
-    pixels.set([l, a, b], (3 * offset) / channelCount);
+    pixels.set([l, a, b], (3 * offset) / 4);
   }
   return pixels;
 }

@@ -1,4 +1,4 @@
-import type { Style, StyleId } from "../../../lib/catalog/styles";
+import type { Style } from "../../../lib/catalog/styles";
 import type { ColorTransform } from "../color";
 import { GRADES } from "../grades";
 import { isMonochrome } from "../grading/grade";
@@ -11,8 +11,6 @@ export interface ColorRule {
   measureValues: (response: StyleResponse) => number[];
   free: Limits;
   paid: Limits;
-  /** Replaces `free` or `paid` for the listed styles. */
-  exceptions?: Partial<Record<StyleId, Limits>>;
   excludesMonochrome?: boolean;
 }
 
@@ -30,5 +28,5 @@ export function isRuleApplicable(rule: ColorRule, style: Style): boolean {
 }
 
 export function getRuleLimits(rule: ColorRule, style: Style): Limits {
-  return rule.exceptions?.[style.id] ?? (style.isFree ? rule.free : rule.paid);
+  return style.isFree ? rule.free : rule.paid;
 }

@@ -1,8 +1,8 @@
 import { assert, double, integer, property, tuple } from "fast-check";
 
-import type { Channels } from "../../color";
-import { moveWithinGamut, scaleChroma } from "../gamut";
-import { getHueAngle } from "../vectorscope";
+import { getGrayLevel, mapChannels, type Channels } from "../../color";
+import { compressChroma, moveWithinGamut } from "../gamut";
+import { getChroma, getHueAngle } from "../vectorscope";
 
 function createColorArbitrary(min: number, max: number) {
   const channel = integer({ min, max }).map((code) => code / 255);
@@ -13,7 +13,18 @@ function isInGamut(color: Channels) {
   return color.every((value) => value > -1e-9 && value < 1 + 1e-9);
 }
 
-describe("scaleChroma", () => {
+function scaleChroma(color: Channels, gain: number) {
+  const grayLevel = getGrayLevel(color);
+  const target = mapChannels(
+    color,
+    (value) => grayLevel + (value - grayLevel) * gain,
+  );
+  return compressChroma(target, color);
+}
+
+describe("compressChroma", () => {
+  const orange: Channels = [0.95, 0.4, 0.1];
+
   it("stays in gamut at any gain", () => {
     assert(
       property(
@@ -25,9 +36,15 @@ describe("scaleChroma", () => {
   });
 
   it("keeps the hue of a color next to the gamut boundary", () => {
-    const color: Channels = [0.95, 0.4, 0.1];
+    expect(getHueAngle(scaleChroma(orange, 2))).toBeCloseTo(
+      getHueAngle(orange),
+    );
+  });
 
-    expect(getHueAngle(scaleChroma(color, 2))).toBeCloseTo(getHueAngle(color));
+  it("keeps two targets apart that are both out of gamut", () => {
+    expect(getChroma(scaleChroma(orange, 2))).toBeGreaterThan(
+      getChroma(scaleChroma(orange, 1.4)) + 1 / 255,
+    );
   });
 });
 

@@ -38,7 +38,7 @@ it.each<[string, ColorTransform, string[]]>([
   ],
   [
     "a strong fade",
-    createCurve((value) => 0.45 + value * 0.4),
+    createCurve((value) => 0.5 + value * 0.4),
     [
       "black code",
       "white code",
@@ -50,12 +50,12 @@ it.each<[string, ColorTransform, string[]]>([
   ],
   [
     "an unprotected teal cast",
-    ([red, green, blue]) => [red - 0.15, green, blue],
+    ([red, green, blue]) => [red - 0.25, green, blue],
     ["gray tint", "skin hue drift", "skin chromatic shift"],
   ],
   [
     "swapped channels",
-    ([red, green, blue]) => [blue, green, red],
+    ([red, green, blue]) => [red, blue, green],
     ["sky hue drift", "foliage hue drift", "Jacobian determinant"],
   ],
   [
