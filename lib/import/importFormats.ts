@@ -28,7 +28,7 @@ const reader = createReader({
   tags: [StripByteCounts, StripOffsets],
 });
 
-function isCompleteJpeg(bytes: Uint8Array): boolean {
+export function isCompleteJpeg(bytes: Uint8Array): boolean {
   // The first test avoids a search of the image data for most files.
   return (
     hasTextAt(bytes, bytes.length - 2, "\xff\xd9") ||
@@ -118,7 +118,7 @@ export function isSkiaFormat({ type = "" }: ImageHeader): boolean {
 /** Returns null if the format is unknown or the header is malformed. */
 export function readImageHeader(bytes: Uint8Array): ImageHeader | null {
   try {
-    // For a JPEG, imageSize throws on malformed EXIF data and limits no segment count.
+    // imageSize throws on a JPEG's malformed EXIF data and has no segment limit.
     if (!isJpeg(bytes)) return imageSize(bytes);
     const frame = readJpegHeader(bytes)?.find(({ marker }) =>
       JPEG_FRAME_MARKERS.includes(marker),

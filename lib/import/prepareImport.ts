@@ -8,6 +8,7 @@ import type { FileStore, FileUri } from "../storage/fileStore";
 import { isDiskSpaceLow } from "../storage/isDiskSpaceLow";
 import {
   isCompleteImage,
+  isCompleteJpeg,
   isSkiaFormat,
   readImageHeader,
 } from "./importFormats";
@@ -83,9 +84,10 @@ async function createReplacement(
   const bytes = await readPickedFile(uri, fileStore);
   const header = readImageHeader(bytes);
   if (header === null) {
-    if (isJpeg(bytes))
-      throw new ImportError("unreadable", `Malformed JPEG header in ${uri}`);
-    return convertToJpeg(uri, bytes, "notAnImage", services);
+    if (!isJpeg(bytes))
+      return convertToJpeg(uri, bytes, "notAnImage", services);
+    const reason = isCompleteJpeg(bytes) ? "unreadable" : "truncated";
+    throw new ImportError(reason, `No valid JPEG header in ${uri}`);
   }
   validatePixelCount(header);
   if (!(await isCompleteImage(bytes, header))) {

@@ -2,25 +2,24 @@ import { createInlineExportRunner } from "../../../dev/inlineExportRunner";
 import {
   CAMERA_EXIF,
   createFileWithExif,
-  createImageFile,
   insertSegment,
   readExifTags,
 } from "../../../test/metadataFixtures";
 import { createGrayJpeg } from "../../../test/skiaFixtures";
-import {
-  concatenateBytes,
-  createDataView,
-  encodeInt16,
-  encodeInt32,
-} from "../../imaging/bytes";
+import { concatenateBytes } from "../../imaging/bytes";
 import type { FileStore } from "../../storage/fileStore";
 import { prepareImport, type ImportError } from "../prepareImport";
+import {
+  CHECKED_FORMATS,
+  createFile,
+  createJpegWithDeclaredSize,
+  createTiff,
+  SKIA_FORMATS,
+} from "./fileFixtures";
 
 const PICKED_URI = "file:///cache/picked.jpg";
 const CONVERTED_URI = "file:///cache/converted.jpg";
 const REPLACEMENT_URI = "file:///cache/replacement.jpg";
-const SKIA_FORMATS = ["jpeg", "png", "webp", "gif", "bmp"] as const;
-const CHECKED_FORMATS = [...SKIA_FORMATS, "avif", "tiff"] as const;
 
 const files = new Map<string, Uint8Array>();
 let availableByteCount: number;
@@ -64,51 +63,6 @@ function getRejectionReason(bytes: Uint8Array) {
     () => null,
     (error: ImportError) => error.reason,
   );
-}
-
-/** One black pixel. */
-function createBmp() {
-  const bytes = Buffer.alloc(58);
-  bytes.write("BM");
-  [58, 0, 54, 40, 1, 1, (24 << 16) | 1].forEach((field, index) =>
-    bytes.writeUInt32LE(field, 2 + 4 * index),
-  );
-  return new Uint8Array(bytes);
-}
-
-/** Returns 200 bytes that start with a directory of 32-bit values by tag id. */
-function createTiff(values: Record<number, number>) {
-  const entries = Object.entries(values).map(([id, value]) =>
-    [
-      encodeInt16(Number(id)),
-      [0, 4],
-      encodeInt32(1),
-      encodeInt32(value),
-    ].flat(),
-  );
-  const bytes = new Uint8Array(200);
-  bytes.set([
-    ...Buffer.from("MM\0*\0\0\0\x08\0"),
-    entries.length,
-    ...entries.flat(),
-  ]);
-  return bytes;
-}
-
-async function createFile(format: (typeof CHECKED_FORMATS)[number]) {
-  if (format === "bmp") return createBmp();
-  // Width, height, strip offset and strip byte count.
-  if (format === "tiff")
-    return createTiff({ 0x100: 10, 0x101: 10, 0x111: 100, 0x117: 100 });
-  return createImageFile((image) => image.removeAlpha().toFormat(format));
-}
-
-async function createJpegWithDeclaredSize(width: number, height: number) {
-  const bytes = await createFile("jpeg");
-  const frameOffset = Buffer.from(bytes).indexOf(Buffer.of(0xff, 0xc0));
-  createDataView(bytes).setUint16(frameOffset + 5, height);
-  createDataView(bytes).setUint16(frameOffset + 7, width);
-  return bytes;
 }
 
 beforeEach(() => {
@@ -208,6 +162,12 @@ describe("the reason for a rejected import", () => {
       expect(await getRejectionReason(bytes)).toBe("truncated");
     },
   );
+
+  it("is truncated for a JPEG that ends inside its header", async () => {
+    const bytes = createGrayJpeg().slice(0, 100);
+
+    expect(await getRejectionReason(bytes)).toBe("truncated");
+  });
 
   it("is truncated for a JPEG whose only end marker is that of its thumbnail", async () => {
     const jpeg = await createFile("jpeg");
