@@ -6,66 +6,73 @@ import {
   type ProductId,
   type PurchaseResult,
 } from "../lib/billing/billing";
+import { createEntitlement } from "../lib/billing/entitlementRules";
 import { logger } from "../lib/logger";
 import { StoreBilling, type StorePurchase } from "../modules/store-billing";
 
 /** The ids registered in App Store Connect and in the Play Console. */
 export const STORE_PRODUCT_IDS: Record<ProductId, string> = {
-  yearly: "scenetone_pro_yearly",
   monthly: "scenetone_pro_monthly",
+  yearly: "scenetone_pro_yearly",
   lifetime: "scenetone_pro_lifetime",
 };
 
-const PRODUCT_IDS_BY_PRECEDENCE: ProductId[] = [
-  "lifetime",
-  "yearly",
-  "monthly",
-];
+const ALL_STORE_PRODUCT_IDS = Object.values(STORE_PRODUCT_IDS);
 
-function createEntitlement(purchases: StorePurchase[]): Entitlement {
-  const lastVerifiedAt = new Date().toISOString();
-  for (const productId of PRODUCT_IDS_BY_PRECEDENCE) {
-    const purchase = purchases.find(
-      (candidate) => candidate.productId === STORE_PRODUCT_IDS[productId],
-    );
-    if (!purchase) continue;
-    const { expiresAtMs } = purchase;
-    const expiresAt = expiresAtMs ? new Date(expiresAtMs).toISOString() : null;
-    return { isPro: true, productId, expiresAt, lastVerifiedAt };
-  }
-  return { isPro: false, productId: null, expiresAt: null, lastVerifiedAt };
+/** Pairs `items` with the app's ids, in `PRODUCT_IDS` order. Omits unknown products. */
+function matchProductIds<Item extends { productId: string }>(
+  items: Item[],
+): [ProductId, Item][] {
+  return PRODUCT_IDS.flatMap((id) =>
+    items
+      .filter(({ productId }) => productId === STORE_PRODUCT_IDS[id])
+      .map((item): [ProductId, Item] => [id, item]),
+  );
+}
+
+function convertPurchases(storePurchases: StorePurchase[]): Entitlement {
+  const purchases = matchProductIds(storePurchases).map(
+    ([productId, { state, expiresAtMs }]) => ({
+      productId,
+      state,
+      expiresAt: expiresAtMs ? new Date(expiresAtMs).toISOString() : null,
+    }),
+  );
+  return createEntitlement(purchases, new Date());
 }
 
 async function getProducts(): Promise<Product[]> {
-  const storeProductIds = Object.values(STORE_PRODUCT_IDS);
-  const storeProducts = await StoreBilling.getProducts(storeProductIds);
+  const storeProducts = await StoreBilling.getProducts(ALL_STORE_PRODUCT_IDS);
   if (storeProducts.length === 0) {
-    throw new Error(`The store offers none of ${storeProductIds.join(", ")}`);
+    throw new Error(
+      `The store offers none of ${ALL_STORE_PRODUCT_IDS.join(", ")}`,
+    );
   }
-  return PRODUCT_IDS.flatMap((id) =>
-    storeProducts
-      .filter(({ productId }) => productId === STORE_PRODUCT_IDS[id])
-      .map(({ displayPrice, price }) => ({ id, displayPrice, price })),
+  return matchProductIds(storeProducts).map(
+    ([id, { displayPrice, price }]) => ({ id, displayPrice, price }),
   );
 }
 
 async function getEntitlement(): Promise<Entitlement> {
-  return createEntitlement(await StoreBilling.getActivePurchases());
+  return convertPurchases(
+    await StoreBilling.getPurchases(ALL_STORE_PRODUCT_IDS),
+  );
 }
 
 async function restorePurchases(): Promise<Entitlement> {
-  return createEntitlement(await StoreBilling.restorePurchases());
+  return convertPurchases(
+    await StoreBilling.restorePurchases(ALL_STORE_PRODUCT_IDS),
+  );
 }
 
 async function purchaseProduct(productId: ProductId): Promise<PurchaseResult> {
   const result = await StoreBilling.purchaseProduct(
     STORE_PRODUCT_IDS[productId],
   );
-  if (result.status !== "purchased") return { status: result.status };
-  return {
-    status: "purchased",
-    entitlement: createEntitlement([result.purchase]),
-  };
+  const { status } = result;
+  return status === "purchased" || status === "pending"
+    ? { status, entitlement: convertPurchases([result.purchase]) }
+    : { status };
 }
 
 function addEntitlementListener(

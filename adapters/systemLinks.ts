@@ -13,6 +13,7 @@ const APP_STORE_TERMS_URL =
 const PLAY_SUBSCRIPTIONS_URL =
   "https://play.google.com/store/account/subscriptions";
 const PLAY_TERMS_URL = "https://play.google.com/about/play-terms/";
+const PRIVACY_POLICY_URL = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
 
 function getSubscriptionUrl(productId: ProductId | null): string {
   if (Platform.OS === "ios") return APP_STORE_SUBSCRIPTIONS_URL;
@@ -33,4 +34,10 @@ export const systemLinks: SystemLinks = {
   async openStoreTerms() {
     await openURL(Platform.OS === "ios" ? APP_STORE_TERMS_URL : PLAY_TERMS_URL);
   },
+
+  openPrivacyPolicy: PRIVACY_POLICY_URL
+    ? async () => {
+        await openURL(PRIVACY_POLICY_URL);
+      }
+    : null,
 };

@@ -10,6 +10,7 @@ import { RowTitle } from "../components/ui/RowTitle";
 import { Screen } from "../components/ui/Screen";
 import { TitleBar } from "../components/ui/TitleBar";
 import { Touchable } from "../components/ui/Touchable";
+import { isolateLeftToRight } from "../lib/localization/rightToLeftText";
 
 function LicenseCard({
   name,
@@ -24,7 +25,10 @@ function LicenseCard({
         style={styles.header}
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        <RowTitle title={name} subtitle={license} />
+        <RowTitle
+          title={isolateLeftToRight(name)}
+          subtitle={isolateLeftToRight(license)}
+        />
         <Icon
           name={isExpanded ? "chevron-up" : "chevron-down"}
           size={18}

@@ -1,104 +1,61 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
+import { useStore } from "zustand";
 
 import { useAppCore } from "../components/AppCoreContext";
 import { BenefitList } from "../components/paywall/BenefitList";
-import { PaywallFooter } from "../components/paywall/PaywallFooter";
+import { PaywallActions } from "../components/paywall/PaywallActions";
 import { PaywallHeadline } from "../components/paywall/PaywallHeadline";
-import { PaywallHero, type HeroPhoto } from "../components/paywall/PaywallHero";
-import { PurchaseOffer } from "../components/paywall/PurchaseOffer";
-import { PurchaseVerification } from "../components/paywall/PurchaseVerification";
-import type { ScreenProps } from "../components/routes";
+import { PaywallHero } from "../components/paywall/PaywallHero";
+import { PaywallLinks } from "../components/paywall/PaywallLinks";
+import { ProductList } from "../components/paywall/ProductList";
+import { StoreStatusPanel } from "../components/paywall/StoreStatusPanel";
+import { usePaywallSession } from "../components/paywall/usePaywallSession";
+import { useStackNavigation } from "../components/routes";
 import { useColors } from "../components/ui/appearance";
-import { Button } from "../components/ui/Button";
 import { IconButton } from "../components/ui/IconButton";
-import { usePlan } from "../components/usePlan";
-import type { AppCore } from "../lib/appCore";
-import { getFreeStyle, getStyle } from "../lib/catalog/styles";
-import { checkSaveEligibility } from "../lib/save/checkSaveEligibility";
+import type { ProductId } from "../lib/billing/billing";
 import { FIXED_COLORS, RADIUS } from "../lib/theme";
 
-/** Returns the pending capture's first frame, or else the newest photo. */
-function getHeroPhoto({
-  captureSaver,
-  photoStore,
-  services,
-}: AppCore): HeroPhoto | null {
-  const capture = captureSaver.pendingCaptures.getState().at(0);
-  if (capture)
-    return {
-      unstyledUri: capture.frameUris[0],
-      style: getStyle(capture.renderSettings.styleId),
-    };
-  const photo = photoStore.state.getState().photos.at(0);
-  if (!photo) return null;
-  return {
-    unstyledUri: services.fileStore.resolveUri(photo.unstyledPreviewPath),
-    style: getStyle(photo.styleId),
-  };
-}
+/** Below this height the prices precede the benefits, and the links scroll. */
+const SHORT_SCREEN_HEIGHT = 760;
 
-export function PaywallScreen({
-  navigation,
-}: ScreenProps<"Paywall">): ReactNode {
+export function PaywallScreen(): ReactNode {
   const { t } = useTranslation();
-  const appCore = useAppCore();
-  const { captureSaver, eventTracker } = appCore;
+  const navigation = useStackNavigation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isShort = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
   const isFocused = useIsFocused();
-  const plan = usePlan();
-  const { status } = plan;
-  // These are read once, so that the content does not change while the screen closes.
-  const [pendingCapture] = useState(() =>
-    captureSaver.pendingCaptures.getState().at(0),
+  const { status, summary } = usePaywallSession();
+  const { products } = useStore(useAppCore().offerStore.state);
+  const [chosenProductId, setChosenProductId] = useState<ProductId>("yearly");
+  const product =
+    products.find(({ id }) => id === chosenProductId) ?? products.at(0);
+  const productId = product?.id ?? chosenProductId;
+  const benefits = (
+    <BenefitList isSizeLimited={Boolean(summary?.maximumLongEdge)} />
   );
-  const [eligibility] = useState(() =>
-    pendingCapture ? checkSaveEligibility(pendingCapture, plan) : "allowed",
-  );
-  const [heroPhoto] = useState(() => getHeroPhoto(appCore));
-  const [initialStatus] = useState(status);
-  const isUnverified = initialStatus === "unverified" && status !== "free";
-  const StoreSection = isUnverified ? PurchaseVerification : PurchaseOffer;
 
-  useEffect(
-    () =>
-      eventTracker.trackEvent(
-        "paywall_opened",
-        pendingCapture?.renderSettings.styleId ?? null,
-      ),
-    [eventTracker, pendingCapture],
-  );
-  // Close, Android's Back and the iOS swipe all remove the screen.
-  useEffect(
-    () =>
-      navigation.addListener(
-        "beforeRemove",
-        captureSaver.discardPendingCaptures,
-      ),
-    [captureSaver, navigation],
-  );
-  useEffect(() => {
-    if (status === "pro" && isFocused) navigation.goBack();
-  }, [isFocused, navigation, status]);
-
-  function handleSaveFree(): void {
-    void captureSaver.savePendingCapturesInFreeStyle();
-    navigation.goBack();
-  }
-
-  const freeStyle =
-    pendingCapture &&
-    eligibility === "lockedStyle" &&
-    getFreeStyle(getStyle(pendingCapture.renderSettings.styleId).sceneId);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
-      <View style={[styles.sheet, { backgroundColor: colors.card }]}>
+      <View
+        style={[
+          styles.sheet,
+          {
+            backgroundColor: colors.card,
+            paddingBottom: Math.max(insets.bottom, 8),
+          },
+        ]}
+      >
         <IconButton
           icon="close"
           label={t("common.close")}
@@ -106,36 +63,40 @@ export function PaywallScreen({
           onPress={() => navigation.goBack()}
         />
         <ScrollView
+          tabIndex={0}
           bounces={false}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: insets.bottom },
+          contentContainerStyle={styles.content}
+        >
+          <PaywallHero capture={summary?.newestCapture} />
+          <View style={[styles.body, isShort && styles.shortBody]}>
+            <PaywallHeadline summary={summary} isSmall={isShort} />
+            {!isShort && benefits}
+            {status === "ready" ? (
+              <ProductList
+                products={products}
+                selectedProductId={productId}
+                onSelect={setChosenProductId}
+              />
+            ) : (
+              <StoreStatusPanel status={status} />
+            )}
+            {isShort && benefits}
+          </View>
+          {isShort && <PaywallLinks />}
+        </ScrollView>
+        <View
+          style={[
+            styles.footer,
+            { borderColor: isShort ? colors.border : colors.transparent },
           ]}
         >
-          <PaywallHero photo={heroPhoto} />
-          <View style={styles.body}>
-            <PaywallHeadline
-              capture={pendingCapture}
-              reason={
-                isUnverified
-                  ? "unverified"
-                  : eligibility === "allowed"
-                    ? "upgrade"
-                    : eligibility
-              }
-            />
-            <BenefitList />
-            <StoreSection hasPendingCapture={pendingCapture !== undefined} />
-          </View>
-          {freeStyle && (
-            <Button
-              label={t("paywall.saveFree", { style: t(freeStyle.labelKey) })}
-              variant="text"
-              onPress={handleSaveFree}
-            />
-          )}
-          <PaywallFooter />
-        </ScrollView>
+          <PaywallActions
+            status={status}
+            summary={summary}
+            productId={productId}
+          />
+        </View>
+        {!isShort && <PaywallLinks />}
       </View>
     </View>
   );
@@ -149,7 +110,9 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  closeButton: { position: "absolute", top: 8, end: 8, zIndex: 1 },
+  closeButton: { position: "absolute", top: 10, end: 10, zIndex: 1 },
   content: { flexGrow: 1 },
-  body: { gap: 12, paddingHorizontal: 24, paddingTop: 16, paddingBottom: 4 },
+  body: { gap: 18, paddingHorizontal: 20, paddingVertical: 16 },
+  shortBody: { gap: 12, paddingTop: 12, paddingBottom: 4 },
+  footer: { paddingHorizontal: 20, paddingTop: 8, borderTopWidth: 1 },
 });

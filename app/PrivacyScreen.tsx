@@ -2,6 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { useAppCore } from "../components/AppCoreContext";
+import { useFailureHandlerFactory } from "../components/notices/useFailureHandlerFactory";
+import { ActionRow } from "../components/settings/SettingsRows";
 import { AppText } from "../components/ui/AppText";
 import { Card } from "../components/ui/Card";
 import { IconTile } from "../components/ui/IconTile";
@@ -17,6 +20,8 @@ const TOPICS = [
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
+  const { openPrivacyPolicy } = useAppCore().services.systemLinks;
+  const createFailureHandler = useFailureHandlerFactory();
   return (
     <Screen safeEdges={["top", "bottom"]}>
       <TitleBar title={t("privacy.title")} />
@@ -32,6 +37,18 @@ export function PrivacyScreen(): ReactNode {
             <AppText color="secondaryText">{t(`privacy.${id}Body`)}</AppText>
           </Card>
         ))}
+        {openPrivacyPolicy && (
+          <Card>
+            <ActionRow
+              icon="document-text"
+              title={t("privacy.policy")}
+              isExternal
+              onPress={() =>
+                openPrivacyPolicy().catch(createFailureHandler("linkFailed"))
+              }
+            />
+          </Card>
+        )}
       </ScrollView>
     </Screen>
   );

@@ -6,7 +6,7 @@ import { useStore } from "zustand";
 
 import { useAppCore } from "../components/AppCoreContext";
 import { useFailureHandlerFactory } from "../components/notices/useFailureHandlerFactory";
-import { useRestorePurchases } from "../components/paywall/useRestorePurchases";
+import { useSubscriptionManagement } from "../components/paywall/useSubscriptionManagement";
 import { useStackNavigation } from "../components/routes";
 import { LanguageRow } from "../components/settings/LanguageRow";
 import { PlanCard } from "../components/settings/PlanCard";
@@ -17,24 +17,21 @@ import { LargeTitle } from "../components/ui/LargeTitle";
 import { Pill } from "../components/ui/Pill";
 import { Screen } from "../components/ui/Screen";
 import { usePlan } from "../components/usePlan";
+import { isSubscription } from "../lib/billing/billing";
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { entitlementStore, librarySaver, services, settingsStore } =
+  const { entitlementStore, librarySaver, purchaseStore, settingsStore } =
     useAppCore();
   const { updateSettings } = settingsStore;
   const navigation = useStackNavigation();
   const createFailureHandler = useFailureHandlerFactory();
   const settings = useStore(settingsStore.state);
   const hasPaidPlan = usePlan().status !== "free";
-  const { isRestoring, restorePurchases } = useRestorePurchases();
-
-  function handleManageSubscription(): void {
-    const productId = entitlementStore.state.getState()?.productId ?? null;
-    services.systemLinks
-      .openSubscriptionManagement(productId)
-      .catch(createFailureHandler("linkFailed"));
-  }
+  const productId = useStore(entitlementStore.state)?.productId ?? null;
+  const isSubscriber = hasPaidPlan && isSubscription(productId);
+  const purchase = useStore(purchaseStore.state);
+  const manageSubscription = useSubscriptionManagement();
 
   return (
     <Screen>
@@ -94,19 +91,27 @@ export function SettingsScreen(): ReactNode {
             }
           />
         </SettingsSection>
-        <SettingsSection title={t("settings.purchases")}>
+        <SettingsSection
+          title={t("settings.purchases")}
+          footer={isSubscriber ? t("settings.changePlan") : undefined}
+        >
           <ActionRow
             icon="refresh"
             title={t("settings.restorePurchases")}
-            isBusy={isRestoring}
-            onPress={restorePurchases}
+            subtitle={
+              purchase.status === "delayed"
+                ? t("paywall.stillWaiting")
+                : undefined
+            }
+            isBusy={purchase.activeRequest !== null}
+            onPress={purchaseStore.restorePurchases}
           />
           <ActionRow
             icon="card"
             tint="success"
             title={t("settings.manageSubscription")}
             isExternal
-            onPress={handleManageSubscription}
+            onPress={manageSubscription}
           />
         </SettingsSection>
         <SettingsSection title={t("settings.about")}>

@@ -3,12 +3,11 @@ import { useEffect } from "react";
 import { useAppCore } from "../components/AppCoreContext";
 import { useIsForeground } from "../components/useIsForeground";
 import { logger } from "../lib/logger";
-
-const VERIFICATION_RETRY_MS = 15_000;
+import { startPlanVerification } from "../lib/plan/planVerification";
 
 /** Starts the work that the viewfinder does not wait for. */
 export function useBackgroundTasks(): void {
-  const { clock, entitlementStore, photoStore, planStore } = useAppCore();
+  const { clock, entitlementStore, photoStore } = useAppCore();
   const isForeground = useIsForeground();
 
   useEffect(() => {
@@ -21,19 +20,6 @@ export function useBackgroundTasks(): void {
 
   useEffect(() => {
     if (!isForeground) return undefined;
-    function refreshEntitlement(): void {
-      entitlementStore
-        .refreshEntitlement()
-        .catch((error: unknown) =>
-          logger.info("Failed to refresh the entitlement", { error }),
-        );
-    }
-    clock.updateTime();
-    refreshEntitlement();
-    const timer = setInterval(() => {
-      if (planStore.state.getState().status === "unverified")
-        refreshEntitlement();
-    }, VERIFICATION_RETRY_MS);
-    return () => clearInterval(timer);
-  }, [clock, entitlementStore, isForeground, planStore]);
+    return startPlanVerification(clock, entitlementStore);
+  }, [clock, entitlementStore, isForeground]);
 }

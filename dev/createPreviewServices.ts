@@ -5,15 +5,14 @@ import { Asset } from "expo-asset";
 import sceneClassifierAsset from "../assets/models/scene-classifier.tflite";
 import type { SceneModel } from "../lib/detection/modelRuntime";
 import type { Services } from "../lib/services";
-import { BILLING_MODES, createFakeBilling } from "./billing.fake";
 import { loadBrowserFileStore } from "./browserFileStore";
 import { createBrowserImageConverter } from "./browserImages";
 import { createBrowserKeyValueStore } from "./browserKeyValueStore";
 import { createInlineExportRunner } from "./inlineExportRunner";
 import { compileLiteRtModel } from "./liteRtModel";
+import { createPreviewBilling } from "./previewBilling";
 import { getParameter } from "./previewParameters";
 import { seedPhotos } from "./seeding/seedPhotos";
-import { seedPlan } from "./seeding/seedPlan";
 import { createSimulatedCamera } from "./simulatedCamera";
 import type { SubjectSelector } from "./subjectSelector";
 
@@ -62,10 +61,7 @@ export async function createPreviewServices(
 
   const isDiskFull = getParameter("disk") === "full";
   const fileStore = await loadBrowserFileStore(isDiskFull);
-  const billing = createFakeBilling();
-  await seedPlan(billing);
-  billing.mode =
-    BILLING_MODES.find((mode) => mode === getParameter("billing")) ?? "ok";
+  const billing = await createPreviewBilling();
 
   return {
     analytics: {
@@ -103,6 +99,8 @@ export async function createPreviewServices(
       openAppSettings: async () => alert("A phone opens its settings here."),
       openSubscriptionManagement: async () =>
         alert("A phone opens the store's subscriptions here."),
+      openPrivacyPolicy: async () =>
+        alert("A phone opens the publisher's privacy policy here."),
       openStoreTerms: async () =>
         alert("A phone opens the store's terms here."),
     },

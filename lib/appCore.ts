@@ -8,6 +8,11 @@ import {
   loadEntitlementStore,
   type EntitlementStore,
 } from "./billing/entitlementStore";
+import { createOfferStore, type OfferStore } from "./billing/offerStore";
+import {
+  createPurchaseStore,
+  type PurchaseStore,
+} from "./billing/purchaseStore";
 import {
   createSceneSelector,
   type SceneSelector,
@@ -29,6 +34,10 @@ import {
 } from "./import/importSession";
 import { logger } from "./logger";
 import { createNoticeStore, type NoticeStore } from "./notices";
+import {
+  createPaywallSession,
+  type PaywallSession,
+} from "./paywall/paywallSession";
 import {
   createGallerySelection,
   type GallerySelection,
@@ -65,10 +74,13 @@ export interface AppCore {
   importSession: ImportSession;
   librarySaver: LibrarySaver;
   noticeStore: NoticeStore;
+  offerStore: OfferStore;
+  paywallSession: PaywallSession;
   photoSharer: PhotoSharer;
   photoStore: PhotoStore;
   planStore: PlanStore;
   previewRenderer: PreviewRenderer;
+  purchaseStore: PurchaseStore;
   sceneClassifier: SceneClassifier;
   sceneSelector: SceneSelector;
   settingsStore: SettingsStore;
@@ -103,6 +115,13 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     usageStore,
   });
   const eventTracker = createEventTracker(services.analytics, settingsStore);
+  const offerStore = createOfferStore(services.billing, entitlementStore);
+  const purchaseStore = createPurchaseStore({
+    entitlementStore,
+    eventTracker,
+    noticeStore,
+    offerStore,
+  });
   const photoStore = createPhotoStore(services);
   const photoSharer = createPhotoSharer({
     ...services,
@@ -166,6 +185,15 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     settingsStore,
     shotStore,
   });
+  const paywallSession = createPaywallSession({
+    captureSaver,
+    eventTracker,
+    noticeStore,
+    offerStore,
+    planStore,
+    purchaseStore,
+    sceneSelector,
+  });
 
   return {
     services,
@@ -183,10 +211,13 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     importSession,
     librarySaver,
     noticeStore,
+    offerStore,
+    paywallSession,
     photoSharer,
     photoStore,
     planStore,
     previewRenderer,
+    purchaseStore,
     sceneClassifier,
     sceneSelector,
     settingsStore,

@@ -16,7 +16,7 @@ export interface Notice {
 }
 
 export interface NoticeStore {
-  /** The visible notices: at most one failure, followed by at most one success. */
+  /** The visible notices: at most one, which "saved" may follow. */
   state: StoreApi<Notice[]>;
   showNotice(kind: NoticeKind, values?: Notice["values"]): void;
   dismissNotice(notice: Notice): void;
@@ -28,15 +28,17 @@ export function isSuccessNotice({ kind }: Notice): boolean {
   return SUCCESS_KINDS.includes(kind);
 }
 
+/** "saved" comes from the queue, often right after a purchase or another photo's failure. */
+function outlastsSavedNotice(notice: Notice): boolean {
+  return notice.kind === "proActivated" || !isSuccessNotice(notice);
+}
+
 export function createNoticeStore(): NoticeStore {
   const state = createStore<Notice[]>(() => []);
 
   function showNotice(kind: NoticeKind, values?: Notice["values"]): void {
-    // "saved" comes from the queue, so a visible failure concerns another photo.
     const retainedNotices =
-      kind === "saved"
-        ? state.getState().filter((notice) => !isSuccessNotice(notice))
-        : [];
+      kind === "saved" ? state.getState().filter(outlastsSavedNotice) : [];
     state.setState([...retainedNotices, { kind, values }], true);
   }
 

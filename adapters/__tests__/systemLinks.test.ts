@@ -49,3 +49,24 @@ it("openStoreTerms opens the store's standard terms", async () => {
     }),
   );
 });
+
+describe("openPrivacyPolicy", () => {
+  function loadSystemLinks(policyUrl: string) {
+    process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL = policyUrl;
+    let links = systemLinks;
+    jest.isolateModules(() => {
+      links = jest.requireActual("../systemLinks").systemLinks;
+    });
+    return links;
+  }
+
+  it("opens the configured URL", async () => {
+    await loadSystemLinks("https://example.com/privacy").openPrivacyPolicy?.();
+
+    expect(openURL).toHaveBeenCalledWith("https://example.com/privacy");
+  });
+
+  it("is null without a configured URL", () => {
+    expect(loadSystemLinks("").openPrivacyPolicy).toBeNull();
+  });
+});

@@ -7,9 +7,20 @@ import {
   setAppState,
   waitForDoubleTapTimeout,
 } from "../../test/appDriver";
+import { renderScreen } from "../../test/renderScreen";
 import { phone } from "../../test/testPhone";
+import { LicensesScreen } from "../LicensesScreen";
+import { PrivacyScreen } from "../PrivacyScreen";
+import { SettingsScreen } from "../SettingsScreen";
 
-async function openSettings() {
+async function renderSettings() {
+  const core = await phone.launchCore();
+  await core.entitlementStore.refreshEntitlement();
+  await renderScreen(SettingsScreen, core);
+}
+
+async function openSettingsTab() {
+  phone.camera.frame = null;
   await launchApp();
   await openTab("Settings");
 }
@@ -17,7 +28,7 @@ async function openSettings() {
 describe("the plan card", () => {
   it("shows a free user's remaining captures and imports", async () => {
     phone.seedUsage({ captures: 3, imports: 1 });
-    await openSettings();
+    await renderSettings();
     expect(screen.getByText("7 of 10 captures left")).toBeOnTheScreen();
     expect(screen.getByText("4 of 5 imports left")).toBeOnTheScreen();
   });
@@ -28,13 +39,29 @@ describe("the plan card", () => {
     ["lifetime", "Lifetime"],
   ] as const)("describes the %s plan", async (productId, expectedText) => {
     phone.billing.ownedProductId = productId;
-    await openSettings();
+    await renderSettings();
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it("shows a pending purchase instead of the free plan", async () => {
+    phone.billing.pendingProductId = "yearly";
+    await renderSettings();
+    expect(screen.getByText("Awaiting approval")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["expired", "Your subscription has ended. Your photos are unaffected."],
+    ["suspended", "Fix payment"],
+  ] as const)("says for a subscription that is %s: %s", async (mode, text) => {
+    phone.seedProPlan();
+    phone.billing.mode = mode;
+    await renderSettings();
+    expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   it("reverts to free on foreground after the subscription expired", async () => {
     phone.seedProPlan();
-    await openSettings();
+    await openSettingsTab();
     await setAppState("background");
     phone.billing.mode = "expired";
     await setAppState("active");
@@ -43,13 +70,18 @@ describe("the plan card", () => {
 });
 
 describe("toggles", () => {
+  it("are one switch each to a screen reader", async () => {
+    await renderSettings();
+    expect(screen.getAllByRole("switch")).toHaveLength(3);
+  });
+
   it.each([
     ["Keep originals", { keepOriginals: false }],
     ["Auto-save to library", { autoSaveToLibrary: false }],
     ["Anonymous analytics", { analyticsEnabled: true }],
   ])("store %s", async (name, expectedSettings) => {
     phone.seedProPlan();
-    await openSettings();
+    await renderSettings();
     await pressControl(name, "switch");
     expect(phone.getStoredValue("scenetone/settings")).toMatchObject(
       expectedSettings,
@@ -57,7 +89,7 @@ describe("toggles", () => {
   });
 
   it("open the Paywall for a free user's Keep originals", async () => {
-    await openSettings();
+    await openSettingsTab();
     await pressControl("Keep originals", "switch");
     expect(screen.getByText("Get Scenetone Pro")).toBeOnTheScreen();
   });
@@ -65,7 +97,7 @@ describe("toggles", () => {
 
 describe("the language override", () => {
   it("applies at once", async () => {
-    await openSettings();
+    await openSettingsTab();
     await pressControl("Language");
     await waitForDoubleTapTimeout();
     await pressControl("Deutsch", "radio");
@@ -75,7 +107,7 @@ describe("the language override", () => {
   });
 
   it("lays Arabic out from right to left", async () => {
-    await openSettings();
+    await openSettingsTab();
     await pressControl("Language");
     await waitForDoubleTapTimeout();
     await pressControl("العربية", "radio");
@@ -89,24 +121,53 @@ describe("the language override", () => {
 
 describe("purchases", () => {
   it.each([
-    ["ok", /^No purchase was found/],
-    ["offline", "Store unavailable, try again"],
+    ["monthly", 1],
+    ["lifetime", 0],
+    [null, 0],
   ] as const)(
-    "Restore reports a store in mode %s that has no plan",
-    async (mode, expectedText) => {
-      phone.billing.mode = mode;
-      await openSettings();
-      await pressControl("Restore purchases");
-      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    "of the product %s have %d note on changing plan",
+    async (productId, expectedCount) => {
+      phone.billing.ownedProductId = productId;
+      await renderSettings();
+      expect(screen.queryAllByText(/^To change plan/)).toHaveLength(
+        expectedCount,
+      );
     },
   );
 
-  it("Manage subscription opens the store's page for the plan", async () => {
+  it("are found by Restore purchases", async () => {
+    await renderSettings();
+    phone.billing.ownedProductId = "lifetime";
+    await pressControl("Restore purchases");
+    expect(screen.getByText("Scenetone Pro")).toBeOnTheScreen();
+  });
+
+  it("are managed on the store's page for the plan", async () => {
     phone.seedProPlan();
-    await openSettings();
+    await renderSettings();
     await pressControl("Manage subscription");
     expect(phone.systemLinks.openSubscriptionManagement).toHaveBeenCalledWith(
       "yearly",
     );
   });
+});
+
+describe("Privacy", () => {
+  it("links to the publisher's policy", async () => {
+    await renderScreen(PrivacyScreen, await phone.launchCore());
+    await pressControl("Full privacy policy");
+    expect(phone.systemLinks.openPrivacyPolicy).toHaveBeenCalledTimes(1);
+  });
+
+  it("has no link in a build without a policy URL", async () => {
+    const core = await phone.launchCore();
+    core.services.systemLinks.openPrivacyPolicy = null;
+    await renderScreen(PrivacyScreen, core);
+    expect(screen.queryByText("Full privacy policy")).toBeNull();
+  });
+});
+
+it("isolates a scoped package name in Licenses as left-to-right", async () => {
+  await renderScreen(LicensesScreen, await phone.launchCore());
+  expect(screen.getByText("\u2066@expo/vector-icons\u2069")).toBeOnTheScreen();
 });

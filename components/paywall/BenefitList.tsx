@@ -13,14 +13,23 @@ const BENEFITS = [
   { id: "unlimited", icon: "infinite" },
 ] as const;
 
-export function BenefitList(): ReactNode {
+export function BenefitList({
+  isSizeLimited,
+}: {
+  /** Whether Pro would not give the held photo its full resolution. */
+  isSizeLimited: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.list}>
       {BENEFITS.map(({ id, icon }) => (
         <View key={id} style={styles.benefit}>
           <Icon name={icon} size={17} color="link" />
-          <AppText variant="label">{t(`paywall.benefits.${id}`)}</AppText>
+          <AppText variant="label">
+            {id === "resolution" && isSizeLimited
+              ? t("paywall.benefits.newPhotoResolution")
+              : t(`paywall.benefits.${id}`)}
+          </AppText>
         </View>
       ))}
     </View>
@@ -28,7 +37,7 @@ export function BenefitList(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  list: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, rowGap: 6 },
+  list: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, rowGap: 8 },
   benefit: {
     flexDirection: "row",
     flexBasis: "45%",

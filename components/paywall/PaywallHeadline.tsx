@@ -1,42 +1,71 @@
+import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { getStyle } from "../../lib/catalog/styles";
+import type { CaptureSummary } from "../../lib/paywall/summarizeCaptures";
 import { DAILY_LIMITS } from "../../lib/plan/dailyLimits";
-import type { PendingCapture } from "../../lib/save/captureSaver";
-import type { SaveRestriction } from "../../lib/save/checkSaveEligibility";
 import { AppText } from "../ui/AppText";
+import { usePlan } from "../usePlan";
 
 interface PaywallHeadlineProps {
-  capture: PendingCapture | undefined;
-  reason: SaveRestriction | "upgrade" | "unverified";
+  summary: CaptureSummary | null;
+  isSmall: boolean;
+}
+
+function describeClose(
+  t: TFunction,
+  { closeEffect, photoCount: count }: CaptureSummary,
+): string {
+  if (closeEffect === "keep") return t("paywall.closeKeeps", { count });
+  if (closeEffect === "cancelImport") return t("paywall.closeLeavesSource");
+  return count === 1
+    ? t("paywall.discardWarning")
+    : t("paywall.closeDiscards", { count });
 }
 
 export function PaywallHeadline({
-  capture,
-  reason,
+  summary,
+  isSmall,
 }: PaywallHeadlineProps): ReactNode {
   const { t } = useTranslation();
+  const isUnverified = usePlan().status === "unverified";
+  const reason = isUnverified
+    ? "unverified"
+    : (summary?.eligibility ?? "upgrade");
+  const capture = summary?.newestCapture;
   const values = capture && {
     style: t(getStyle(capture.renderSettings.styleId).labelKey),
     limit: DAILY_LIMITS[capture.source],
   };
   return (
-    <View>
-      <AppText role="heading" variant="headline" style={styles.title}>
-        {t(`paywall.${reason}Title`, values)}
+    <View style={styles.headline}>
+      <AppText role="heading" variant={isSmall ? "subheadline" : "headline"}>
+        {reason === "lockedStyle" && summary?.photoCount !== 1
+          ? t("paywall.lockedStyleSeveralTitle", values)
+          : t(`paywall.${reason}Title`, values)}
       </AppText>
-      <AppText color="secondaryText">
-        {t(`paywall.${reason}Message`, values)}
-      </AppText>
-      {capture && (
-        <AppText color="secondaryText">{t("paywall.discardWarning")}</AppText>
+      <View style={styles.sentences}>
+        <AppText variant="caption" color="secondaryText">
+          {t(`paywall.${reason}Message`, values)}
+        </AppText>
+        {summary && (
+          <AppText variant="caption" color="secondaryText">
+            {describeClose(t, summary)}
+          </AppText>
+        )}
+      </View>
+      {summary && summary.maximumLongEdge !== null && (
+        <AppText variant="strongCaption" color="warning">
+          {t("paywall.sizeLimit", { longEdge: summary.maximumLongEdge })}
+        </AppText>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { marginBottom: 2 },
+  headline: { gap: 3 },
+  sentences: { flexDirection: "row", flexWrap: "wrap", columnGap: 4 },
 });

@@ -1,12 +1,14 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useStore } from "zustand";
 
 import type { Product, ProductId } from "../../lib/billing/billing";
 import { getYearlyDiscount } from "../../lib/billing/getYearlyDiscount";
+import { COMPACT_FONT_SCALE } from "../../lib/theme";
+import { useAppCore } from "../AppCoreContext";
 import { AppText } from "../ui/AppText";
-import { ChoiceCard, RadioMark } from "../ui/ChoiceCard";
-import { Pill } from "../ui/Pill";
+import { ProductOption } from "./ProductOption";
 
 interface ProductListProps {
   products: Product[];
@@ -14,45 +16,48 @@ interface ProductListProps {
   onSelect: (productId: ProductId) => void;
 }
 
+/** Three columns, which become rows for large text or once a name or price wraps. */
 export function ProductList({
   products,
   selectedProductId,
   onSelect,
 }: ProductListProps): ReactNode {
   const { t } = useTranslation();
-  const discount = getYearlyDiscount(products);
+  const { activeRequest } = useStore(useAppCore().purchaseStore.state);
+  const { fontScale } = useWindowDimensions();
+  const [hasWrapped, setHasWrapped] = useState(false);
+  const isStacked = hasWrapped || fontScale > COMPACT_FONT_SCALE;
   return (
-    <View role="radiogroup" style={styles.list}>
-      {products.map(({ id, displayPrice }) => (
-        <ChoiceCard
-          key={id}
-          title={t(`products.${id}`)}
-          badge={
-            id === "yearly" &&
-            discount !== null && (
-              <Pill
-                label={t("paywall.discount", { discount })}
-                color="success"
-                fill="successFill"
-                isSmall
-              />
-            )
-          }
-          subtitle={t(id === "lifetime" ? "paywall.payOnce" : "paywall.renews")}
-          leading={<RadioMark isSelected={id === selectedProductId} />}
-          trailing={
-            <AppText variant="control">
-              {t(`paywall.prices.${id}`, { price: displayPrice })}
-            </AppText>
-          }
-          isSelected={id === selectedProductId}
-          onSelect={() => onSelect(id)}
-        />
-      ))}
+    <View style={styles.list}>
+      <View
+        role="radiogroup"
+        aria-label={t("paywall.plans")}
+        style={isStacked ? styles.rows : styles.columns}
+      >
+        {products.map((product) => (
+          <ProductOption
+            key={product.id}
+            product={product}
+            discount={
+              product.id === "yearly" ? getYearlyDiscount(products) : null
+            }
+            isRow={isStacked}
+            isSelected={product.id === selectedProductId}
+            isDisabled={activeRequest !== null}
+            onSelect={() => onSelect(product.id)}
+            onTextWrap={() => setHasWrapped(true)}
+          />
+        ))}
+      </View>
+      <AppText variant="footnote" color="secondaryText" isCentered>
+        {t("paywall.renewalTerms")}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 8 },
+  list: { gap: 12 },
+  columns: { flexDirection: "row", gap: 8, paddingTop: 10 },
+  rows: { gap: 8 },
 });

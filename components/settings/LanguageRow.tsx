@@ -11,6 +11,8 @@ import { ChoiceCard, RadioMark } from "../ui/ChoiceCard";
 import { Sheet } from "../ui/Sheet";
 import { ActionRow } from "./SettingsRows";
 
+const CHOICES = [null, ...LANGUAGES];
+
 interface LanguageRowProps {
   /** Null follows the system. */
   languageOverride: Language | null;
@@ -47,10 +49,14 @@ export function LanguageRow({
       <Sheet
         title={t("settings.language")}
         visible={isSheetVisible}
+        initialRow={{
+          index: CHOICES.indexOf(languageOverride),
+          count: CHOICES.length,
+        }}
         onClose={() => setIsSheetVisible(false)}
       >
         <View role="radiogroup" style={styles.list}>
-          {[null, ...LANGUAGES].map((language) => (
+          {CHOICES.map((language) => (
             <ChoiceCard
               key={language}
               title={getName(language)}

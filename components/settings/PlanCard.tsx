@@ -4,62 +4,32 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import type { PhotoSource } from "../../lib/catalog/photoSources";
-import { DAILY_LIMITS } from "../../lib/plan/dailyLimits";
 import { DARK_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
+import { useSubscriptionManagement } from "../paywall/useSubscriptionManagement";
 import { useStackNavigation } from "../routes";
 import { AlwaysDarkContext } from "../ui/appearance";
 import { AppSymbol } from "../ui/AppSymbol";
 import { AppText } from "../ui/AppText";
+import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
 import { RowTitle } from "../ui/RowTitle";
 import { Touchable } from "../ui/Touchable";
 import { usePlan } from "../usePlan";
-
-function QuotaMeter({
-  source,
-  remainingCount,
-}: {
-  source: PhotoSource;
-  remainingCount: number;
-}): ReactNode {
-  const { t } = useTranslation();
-  const limit = DAILY_LIMITS[source];
-  return (
-    <View style={styles.meter}>
-      <AppText variant="caption" color="secondaryOverPhoto">
-        {t(source === "camera" ? "plan.capturesLeft" : "plan.importsLeft", {
-          remaining: remainingCount,
-          limit,
-        })}
-      </AppText>
-      <View style={styles.meterTrack}>
-        <View
-          style={[
-            styles.meterFill,
-            { width: `${(100 * remainingCount) / limit}%` },
-          ]}
-        />
-      </View>
-    </View>
-  );
-}
+import { QuotaMeter } from "./QuotaMeter";
+import { usePlanTexts } from "./usePlanTexts";
 
 export function PlanCard(): ReactNode {
   const { t } = useTranslation();
+  const { paywallSession } = useAppCore();
+  const { status, summary } = useStore(paywallSession.state);
+  const { title, subtitle, actionLabel, message } = usePlanTexts();
   const navigation = useStackNavigation();
-  const entitlement = useStore(useAppCore().entitlementStore.state);
-  const { remainingCounts, status } = usePlan();
-  const isPro = status === "pro";
+  const manageSubscription = useSubscriptionManagement();
+  const isPro = usePlan().status === "pro";
 
-  function getSubtitle(): string | undefined {
-    if (status === "free") return t("plan.freeStyles");
-    if (!entitlement?.productId) return undefined;
-    const product = t(`products.${entitlement.productId}`);
-    return entitlement.expiresAt === null || !isPro
-      ? product
-      : t("plan.paidUntil", { product, date: new Date(entitlement.expiresAt) });
+  function openPaywall(): void {
+    navigation.navigate("Paywall");
   }
 
   return (
@@ -70,28 +40,42 @@ export function PlanCard(): ReactNode {
         end={{ x: 0.7, y: 1 }}
         style={styles.card}
       >
-        <View style={styles.row}>
+        <View style={styles.header}>
           <AppSymbol size={40} />
-          <RowTitle
-            title={t(status === "free" ? "plan.free" : "plan.pro")}
-            subtitle={getSubtitle()}
-          />
-          {isPro ? (
-            <Icon name="checkmark-circle" size={26} color="success" />
-          ) : (
-            <Touchable onPress={() => navigation.navigate("Paywall")}>
+          <RowTitle title={title} subtitle={subtitle} />
+          {isPro && <Icon name="checkmark-circle" size={26} color="success" />}
+          {actionLabel !== undefined && (
+            <Touchable onPress={openPaywall}>
               <View style={styles.action}>
                 <AppText variant="strongCaption" color="textOnWhite" isCompact>
-                  {t(status === "free" ? "plan.upgrade" : "plan.confirm")}
+                  {actionLabel}
                 </AppText>
               </View>
             </Touchable>
           )}
         </View>
-        {status === "unverified" && (
-          <AppText variant="label" color="warning">
-            {t("paywall.unverifiedTitle")}
+        {message !== undefined && (
+          <AppText
+            variant="label"
+            color={status === "pending" ? "link" : "warning"}
+          >
+            {message}
           </AppText>
+        )}
+        {status === "suspended" && (
+          <Button
+            label={t("paywall.fixPayment")}
+            onPress={manageSubscription}
+          />
+        )}
+        {summary && (
+          <Touchable style={styles.heldPhotos} onPress={openPaywall}>
+            <Icon name="images" size={18} />
+            <AppText variant="label" style={styles.heldPhotosText}>
+              {t("saveFailure.waitingPhotos", { count: summary.photoCount })}
+            </AppText>
+            <Icon name="chevron-forward" size={18} />
+          </Touchable>
         )}
         {isPro ? (
           <AppText variant="caption" color="secondaryOverPhoto">
@@ -99,14 +83,8 @@ export function PlanCard(): ReactNode {
           </AppText>
         ) : (
           <View style={styles.meters}>
-            <QuotaMeter
-              source="camera"
-              remainingCount={remainingCounts.camera}
-            />
-            <QuotaMeter
-              source="import"
-              remainingCount={remainingCounts.import}
-            />
+            <QuotaMeter source="camera" />
+            <QuotaMeter source="import" />
           </View>
         )}
       </LinearGradient>
@@ -122,23 +100,25 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: DARK_COLORS.border,
   },
-  row: { flexDirection: "row", alignItems: "center", gap: 12 },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    minHeight: 44,
+  },
   action: {
     paddingHorizontal: 16,
     paddingVertical: 8,
     borderRadius: RADIUS.pill,
     backgroundColor: DARK_COLORS.white,
   },
+  heldPhotos: {
+    flexDirection: "row",
+    gap: 10,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS.button,
+    backgroundColor: DARK_COLORS.faintWhite,
+  },
+  heldPhotosText: { flex: 1 },
   meters: { flexDirection: "row", gap: 16 },
-  meter: { flex: 1, justifyContent: "space-between", gap: 6 },
-  meterTrack: {
-    height: 4,
-    borderRadius: 2,
-    backgroundColor: DARK_COLORS.strongBorder,
-  },
-  meterFill: {
-    height: 4,
-    borderRadius: 2,
-    backgroundColor: DARK_COLORS.accent,
-  },
 });

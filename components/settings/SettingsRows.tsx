@@ -1,14 +1,15 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, Switch, View } from "react-native";
 
 import type { Tint } from "../../lib/theme";
+import { useColors } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
 import { RowTitle, type RowTitleProps } from "../ui/RowTitle";
 import { Spinner } from "../ui/Spinner";
 import { Touchable } from "../ui/Touchable";
-import { SwitchIndicator } from "./SwitchIndicator";
+import { useSinglePress } from "../ui/useSinglePress";
 
 interface RowProps extends RowTitleProps {
   icon: IconName;
@@ -32,12 +33,13 @@ export function ActionRow({
   onPress,
   ...titleProps
 }: ActionRowProps): ReactNode {
+  const handlePress = useSinglePress(onPress);
   return (
     <Touchable
       aria-busy={isBusy}
       disabled={isBusy}
       style={styles.row}
-      onPress={onPress}
+      onPress={handlePress}
     >
       <IconTile icon={icon} tint={tint} />
       <RowTitle {...titleProps} />
@@ -72,6 +74,7 @@ export function ToggleRow({
   onChange,
   ...titleProps
 }: ToggleRowProps): ReactNode {
+  const { strongBorder, switchTrack, white } = useColors();
   return (
     <Touchable
       role="switch"
@@ -81,7 +84,15 @@ export function ToggleRow({
     >
       <IconTile icon={icon} tint={tint} />
       <RowTitle {...titleProps} />
-      <SwitchIndicator isOn={isOn} />
+      <View aria-hidden>
+        <Switch
+          value={isOn}
+          trackColor={{ false: strongBorder, true: switchTrack }}
+          thumbColor={white}
+          ios_backgroundColor={strongBorder}
+          onValueChange={onChange}
+        />
+      </View>
     </Touchable>
   );
 }

@@ -8,9 +8,11 @@ import { Card } from "../ui/Card";
 
 export function SettingsSection({
   title,
+  footer,
   children,
 }: {
   title: string;
+  footer?: string;
   children: ReactNode;
 }): ReactNode {
   const { i18n } = useTranslation();
@@ -21,7 +23,7 @@ export function SettingsSection({
         role="heading"
         variant="strongCaption"
         color="secondaryText"
-        style={styles.title}
+        style={styles.caption}
       >
         {/* textTransform ignores the app's language, and Turkish has a dotted capital I. */}
         {title.toLocaleUpperCase(i18n.language)}
@@ -36,12 +38,17 @@ export function SettingsSection({
           </Fragment>
         ))}
       </Card>
+      {footer !== undefined && (
+        <AppText variant="caption" color="secondaryText" style={styles.caption}>
+          {footer}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: 8 },
-  title: { paddingHorizontal: 8 },
+  caption: { paddingHorizontal: 8 },
   separator: { height: 1 },
 });

@@ -1,8 +1,8 @@
 import { initializeDeviceServices } from "../../adapters/initializeDeviceServices";
 import { registerPhoneApp } from "../../app/registerPhoneApp";
-import { createFakeBilling } from "../billing.fake";
+import { FakeBilling } from "../billing.fake";
 
 registerPhoneApp({
   ...initializeDeviceServices(),
-  billing: createFakeBilling(),
+  billing: new FakeBilling(),
 });

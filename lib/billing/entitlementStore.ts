@@ -11,30 +11,26 @@ import {
   type ProductId,
   type PurchaseResult,
 } from "./billing";
+import { isDowngrade, mergeEntitlement } from "./entitlementRules";
 
 export const ENTITLEMENT_KEY = "scenetone/entitlement";
 
 export const entitlementRecord = defineRecord({
   schema: entitlementSchema.nullable(),
-  version: 1,
+  version: 2,
+  migrations: {
+    1: (entitlement: object | null) =>
+      entitlement && { ...entitlement, inactiveReason: null },
+  },
 });
 
-type PurchaseStatus = PurchaseResult["status"] | "alreadyOwned";
-
-/** Each method rejects, leaving the cache unchanged, if the store fails. */
+/** Each method rejects, leaving the cache unchanged, if the store is not reached. */
 export interface EntitlementStore {
   /** The store's last answer, or null before the first one. */
   state: StoreApi<Entitlement | null>;
   refreshEntitlement(): Promise<Entitlement>;
   restorePurchases(): Promise<Entitlement>;
-  /**
-   * `signal` cancels only until the payment sheet opens. While that sheet is open,
-   * a second call gets its result.
-   */
-  purchaseProduct(
-    productId: ProductId,
-    signal?: AbortSignal,
-  ): Promise<PurchaseStatus>;
+  purchaseProduct(productId: ProductId): Promise<PurchaseResult["status"]>;
 }
 
 export async function loadEntitlementStore(
@@ -47,17 +43,33 @@ export async function loadEntitlementStore(
     entitlementRecord,
     null,
   );
-  let activePurchase: Promise<PurchaseStatus> | null = null;
+  let requestCount = 0;
+  let cachedRequestIndex = 0;
+
+  /** A slow response without Pro must not undo a later one, such as a purchase. */
+  async function cacheEntitlement(
+    entitlement: Entitlement,
+    requestIndex = ++requestCount,
+  ): Promise<void> {
+    if (!entitlement.isPro && requestIndex < cachedRequestIndex) return;
+    cachedRequestIndex = Math.max(cachedRequestIndex, requestIndex);
+    await setValue(entitlement);
+  }
+
+  /** Unlike the list of purchases, the products are not served while offline. */
+  async function assertStoreReachable(): Promise<void> {
+    await billing.getProducts();
+  }
 
   async function cacheResponse(
     request: Promise<Entitlement>,
   ): Promise<Entitlement> {
-    const entitlementAtRequest = state.getState();
-    const entitlement = await request;
-    // A slow "free" response must not undo a purchase that completed meanwhile.
-    const isOutdated =
-      !entitlement.isPro && state.getState() !== entitlementAtRequest;
-    if (!isOutdated) await setValue(entitlement);
+    const requestIndex = ++requestCount;
+    const response = await request;
+    const entitlement = mergeEntitlement(state.getState(), response);
+    if (isDowngrade(state.getState(), entitlement))
+      await assertStoreReachable();
+    await cacheEntitlement(entitlement, requestIndex);
     return entitlement;
   }
 
@@ -65,39 +77,29 @@ export async function loadEntitlementStore(
     return cacheResponse(billing.getEntitlement());
   }
 
-  async function runPurchase(productId: ProductId): Promise<PurchaseStatus> {
-    const result = await billing.purchase(productId);
-    if (result.status === "purchased") await setValue(result.entitlement);
-    return result.status;
+  async function restorePurchases(): Promise<Entitlement> {
+    const entitlement = await cacheResponse(billing.restore());
+    if (!entitlement.isPro) await assertStoreReachable();
+    return entitlement;
   }
 
   async function purchaseProduct(
     productId: ProductId,
-    signal?: AbortSignal,
-  ): Promise<PurchaseStatus> {
-    // After a reinstall the account may already own a plan that is not cached.
-    if ((await refreshEntitlement()).isPro) return "alreadyOwned";
-    if (signal?.aborted) return "cancelled";
-    activePurchase ??= runPurchase(productId).finally(() => {
-      activePurchase = null;
-    });
-    return activePurchase;
+  ): Promise<PurchaseResult["status"]> {
+    const result = await billing.purchase(productId);
+    if ("entitlement" in result) await cacheEntitlement(result.entitlement);
+    return result.status;
   }
 
   billing.addEntitlementListener((entitlement) => {
-    // A "free" notification may predate a purchase, so the store is asked again.
+    // A notification without Pro may predate a purchase, so the store is asked again.
     const update = entitlement.isPro
-      ? setValue(entitlement)
+      ? cacheEntitlement(entitlement)
       : refreshEntitlement();
     update.catch((error: unknown) =>
       logger.info("Failed to confirm a lost entitlement", { error }),
     );
   });
 
-  return {
-    state,
-    refreshEntitlement,
-    restorePurchases: () => cacheResponse(billing.restore()),
-    purchaseProduct,
-  };
+  return { state, refreshEntitlement, restorePurchases, purchaseProduct };
 }

@@ -116,6 +116,7 @@ export function createImportSession(
       },
       pressedAt: new Date(),
       isDownscaled: source.isDownscaled,
+      importedUri: source.uri,
     };
     try {
       const copyUri = await fileStore.copyToTemporaryFile(

@@ -1,9 +1,10 @@
 // Hermes has no Intl.PluralRules, which i18next needs for plural forms.
 import "intl-pluralrules";
 
-import { createInstance, type i18n } from "i18next";
+import { createInstance, dir, type i18n } from "i18next";
 
 import { DEFAULT_LANGUAGE, matchLanguage, type Language } from "./languages";
+import { normalizeRightToLeftText } from "./rightToLeftText";
 import { TRANSLATIONS } from "./translations";
 
 declare module "i18next" {
@@ -27,6 +28,12 @@ const DATE_FORMATS = {
   dateAndTime: { ...DATE_FIELDS, ...TIME_FIELDS },
 };
 
+const RIGHT_TO_LEFT_PROCESSOR = {
+  type: "postProcessor",
+  name: "rightToLeft",
+  process: normalizeRightToLeftText,
+} as const;
+
 interface SystemFormats {
   languageTags?: string[];
   uses24hourClock?: boolean | null;
@@ -43,7 +50,7 @@ export function createI18n(
     uses24hourClock === null
       ? {}
       : ({ hourCycle: uses24hourClock ? "h23" : "h12" } as const);
-  const instance = createInstance();
+  const instance = createInstance().use(RIGHT_TO_LEFT_PROCESSOR);
   void instance.init({
     lng: language,
     fallbackLng: DEFAULT_LANGUAGE,
@@ -55,6 +62,7 @@ export function createI18n(
     ),
     initAsync: false,
     interpolation: { escapeValue: false },
+    postProcess: dir(language) === "rtl" && RIGHT_TO_LEFT_PROCESSOR.name,
   });
   for (const [name, fields] of Object.entries(DATE_FORMATS)) {
     instance.services.formatter?.addCached(name, () => {

@@ -1,20 +1,15 @@
 import pLimit from "p-limit";
-import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { getFreeStyle, getStyle } from "../catalog/styles";
-import type { Plan, PlanStore } from "../plan/planStore";
-import { discardFiles } from "../storage/discardFiles";
-import type { FileStore, FileUri } from "../storage/fileStore";
+import type { Plan } from "../plan/planStore";
+import type { FileUri } from "../storage/fileStore";
 import type { Capture } from "./capture";
 import { checkSaveEligibility } from "./checkSaveEligibility";
 import { createExportJob } from "./exportJob";
-import type { ExportQueue } from "./exportQueue";
-
-/** A capture that the plan does not allow. It is never persisted. */
-export interface PendingCapture extends Capture {
-  /** Temporary files, one for each frame. */
-  frameUris: FileUri[];
-}
+import {
+  createPendingCaptureStore,
+  type CaptureDependencies,
+  type PendingCaptureStore,
+} from "./pendingCaptures";
 
 /** Receives the frames of one capture as they are taken. */
 export interface CaptureWriter {
@@ -25,58 +20,22 @@ export interface CaptureWriter {
 }
 
 /** The one save path of the camera, imports and restyles. No method rejects. */
-export interface CaptureSaver {
-  /** Oldest first. All are saved when the plan becomes "pro". */
-  pendingCaptures: StoreApi<PendingCapture[]>;
+export interface CaptureSaver extends Omit<PendingCaptureStore, "holdCapture"> {
   startCapture(capture: Capture): CaptureWriter;
   /** Resolves once `frameUris` are queued or pending. */
   saveCapture(capture: Capture, frameUris: FileUri[]): Promise<void>;
-  /** The captures that exceed the daily limit stay pending. */
-  savePendingCapturesInFreeStyle(): Promise<void>;
-  discardPendingCaptures(): Promise<void>;
 }
 
-interface CaptureSaverDependencies {
-  exportQueue: ExportQueue;
-  fileStore: FileStore;
-  planStore: PlanStore;
-}
-
-function applyFreeStyle(capture: PendingCapture): PendingCapture {
-  const { sceneId } = getStyle(capture.renderSettings.styleId);
-  const styleId = getFreeStyle(sceneId).id;
-  return { ...capture, renderSettings: { ...capture.renderSettings, styleId } };
-}
-
-export function createCaptureSaver({
-  exportQueue,
-  fileStore,
-  planStore,
-}: CaptureSaverDependencies): CaptureSaver {
-  const pendingCaptures = createStore<PendingCapture[]>(() => []);
+export function createCaptureSaver(
+  dependencies: CaptureDependencies,
+): CaptureSaver {
+  const { exportQueue, planStore } = dependencies;
   // Each eligibility check must see the count of the capture before it.
   const runExclusively = pLimit(1);
-
-  async function queueAllowedCaptures(
-    captures: PendingCapture[],
-  ): Promise<void> {
-    for (const capture of captures) {
-      const plan = planStore.getPlanAt(new Date());
-      if (checkSaveEligibility(capture, plan) !== "allowed") continue;
-      for (const [index, uri] of capture.frameUris.entries())
-        await exportQueue.addJob(createExportJob(capture, index, plan), uri);
-      await exportQueue.startJobs(capture.id);
-      pendingCaptures.setState(
-        (others) => others.filter(({ id }) => id !== capture.id),
-        true,
-      );
-    }
-  }
-
-  async function queuePendingCapturesIfPro(): Promise<void> {
-    if (planStore.state.getState().status === "pro")
-      await queueAllowedCaptures(pendingCaptures.getState());
-  }
+  const { holdCapture, ...pendingCaptureStore } = createPendingCaptureStore(
+    dependencies,
+    runExclusively,
+  );
 
   function startCapture(capture: Capture): CaptureWriter {
     const frameUris: FileUri[] = [];
@@ -95,15 +54,9 @@ export function createCaptureSaver({
 
     async function finishCapture(): Promise<void> {
       if (plan === undefined) return;
-      if (checkSaveEligibility(capture, plan) === "allowed") {
+      if (checkSaveEligibility(capture, plan) === "allowed")
         await exportQueue.startJobs(capture.id);
-      } else {
-        pendingCaptures.setState(
-          (others) => [...others, { ...capture, frameUris }],
-          true,
-        );
-        await queuePendingCapturesIfPro();
-      }
+      else await holdCapture({ ...capture, frameUris });
     }
 
     return {
@@ -118,24 +71,5 @@ export function createCaptureSaver({
     return writer.finishCapture();
   }
 
-  async function discardPendingCaptures(): Promise<void> {
-    const frameUris = pendingCaptures
-      .getState()
-      .flatMap((capture) => capture.frameUris);
-    pendingCaptures.setState([], true);
-    await discardFiles(fileStore, frameUris);
-  }
-
-  planStore.state.subscribe(() => runExclusively(queuePendingCapturesIfPro));
-
-  return {
-    pendingCaptures,
-    startCapture,
-    saveCapture,
-    savePendingCapturesInFreeStyle: () =>
-      runExclusively(() =>
-        queueAllowedCaptures(pendingCaptures.getState().map(applyFreeStyle)),
-      ),
-    discardPendingCaptures: () => runExclusively(discardPendingCaptures),
-  };
+  return { ...pendingCaptureStore, startCapture, saveCapture };
 }

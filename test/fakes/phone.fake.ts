@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { createStore } from "zustand";
 
-import { createFakeBilling } from "../../dev/billing.fake";
+import { FakeBilling } from "../../dev/billing.fake";
 import { createInlineExportRunner } from "../../dev/inlineExportRunner";
 import { loadAppCore } from "../../lib/appCore";
 import {
@@ -39,7 +39,7 @@ export class FakePhone {
   disk = new FakeDisk();
   analytics = new FakeAnalytics();
   backButton = new FakeBackButton();
-  billing = createFakeBilling();
+  billing = new FakeBilling();
   camera = new FakeCamera(this.disk);
   deviceLibrary = new FakeDeviceLibrary(this.disk);
   imagePicker = {
@@ -49,6 +49,7 @@ export class FakePhone {
   shareSheet = { sharePhotos: jest.fn(async (_uris: FileUri[]) => {}) };
   systemLinks = {
     openAppSettings: jest.fn(async () => {}),
+    openPrivacyPolicy: jest.fn(async () => {}),
     openStoreTerms: jest.fn(async () => {}),
     openSubscriptionManagement: jest.fn(async () => {}),
   };
@@ -135,6 +136,7 @@ export class FakePhone {
       entitlementRecord.serializeValue({
         isPro: true,
         productId: "yearly",
+        inactiveReason: null,
         expiresAt: null,
         lastVerifiedAt,
       }),

@@ -17,7 +17,7 @@ it("reports only Arabic as right-to-left", () => {
 it("does not HTML-escape interpolated values", () => {
   const { t } = createI18n("es");
 
-  expect(t("paywall.prices.monthly", { price: "S/ 7.90" })).toBe("S/ 7.90/mes");
+  expect(t("settings.version", { version: "1.1/2" })).toBe("Versión 1.1/2");
 });
 
 describe("dates", () => {

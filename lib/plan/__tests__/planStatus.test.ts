@@ -4,6 +4,7 @@ import { getPlanStatus } from "../planStatus";
 const PAID: Entitlement = {
   isPro: true,
   productId: "monthly",
+  inactiveReason: null,
   expiresAt: null,
   lastVerifiedAt: "2027-03-01T00:00:00.000Z",
 };

@@ -2,11 +2,9 @@ import {
   createCapture,
   createFrame,
   launchAndSaveCapture,
-  retryFailedJobs,
   saveCapture,
 } from "../../../test/captureDriver";
 import { flushPromises, phone } from "../../../test/testPhone";
-import type { AppCore } from "../../appCore";
 
 describe("counting", () => {
   it("counts an import and a capture that finish together", async () => {
@@ -63,82 +61,6 @@ describe("counting", () => {
   });
 });
 
-describe("a pending capture", () => {
-  let core: AppCore;
-
-  beforeEach(async () => {
-    phone.seedUsage({ captures: 8 });
-    core = await launchAndSaveCapture({
-      styleId: "forest",
-      aspectRatio: "1:1",
-    });
-  });
-
-  async function purchasePlan() {
-    phone.billing.grantProduct("monthly");
-    await flushPromises();
-  }
-
-  it("is not persisted", () => {
-    expect(phone.disk.mutationCount).toBe(0);
-  });
-
-  it("is saved at paid quality by a purchase", async () => {
-    await purchasePlan();
-    expect(phone.getStoredPhotos()).toMatchObject([
-      {
-        styleId: "forest",
-        watermarked: false,
-        originalPath: expect.any(String),
-      },
-    ]);
-  });
-
-  it("is saved once if success is delivered twice", async () => {
-    await Promise.all([purchasePlan(), purchasePlan()]);
-    expect(phone.getStoredPhotos()).toHaveLength(1);
-  });
-
-  it("is saved together with the shots taken after it", async () => {
-    await saveCapture(core, { styleId: "wool" });
-    await saveCapture(core, { styleId: "wool", frameCount: 2 });
-    await purchasePlan();
-    expect(phone.getStoredPhotos()).toHaveLength(4);
-  });
-
-  it("waits for Retry if the purchase succeeds and the save fails", async () => {
-    phone.disk.isFullFor = () => true;
-    await purchasePlan();
-    phone.disk.isFullFor = null;
-    await retryFailedJobs(core);
-    expect(phone.getStoredPhotos()).toMatchObject([
-      { styleId: "forest", watermarked: false },
-    ]);
-  });
-
-  it("keeps its crop when saved in its scene's free style", async () => {
-    await core.captureSaver.savePendingCapturesInFreeStyle();
-    await flushPromises();
-    expect(phone.getStoredPhotos()).toMatchObject([
-      { styleId: "sunny", aspectRatio: "1:1", watermarked: true },
-    ]);
-  });
-
-  it("stays pending if a free save would exceed the limit", async () => {
-    await saveCapture(core, { styleId: "wool" });
-    await saveCapture(core, { styleId: "wool", id: "third" });
-    await core.captureSaver.savePendingCapturesInFreeStyle();
-    expect(core.captureSaver.pendingCaptures.getState()).toMatchObject([
-      { id: "third" },
-    ]);
-  });
-
-  it("leaves no file when discarded", async () => {
-    await core.captureSaver.discardPendingCaptures();
-    expect(phone.disk.files.size).toBe(0);
-  });
-});
-
 it("saves a restricted burst if the purchase completes before its last frame", async () => {
   const { captureSaver } = await phone.launchCore();
   const writer = captureSaver.startCapture(createCapture({ styleId: "ink" }));
@@ -157,6 +79,15 @@ describe("turning Keep originals off", () => {
     const core = await phone.launchCore();
     await core.settingsStore.updateSettings({ keepOriginals: false });
     expect(await saveCapture(core)).toMatchObject([{ originalPath: null }]);
+  });
+
+  it("still keeps the original while the plan is unverified", async () => {
+    phone.seedProPlan({ verifiedDaysAgo: 8 });
+    const core = await phone.launchCore();
+    await core.settingsStore.updateSettings({ keepOriginals: false });
+    expect(await saveCapture(core)).toMatchObject([
+      { watermarked: true, originalPath: expect.any(String) },
+    ]);
   });
 
   it("leaves earlier originals", async () => {
