@@ -28,12 +28,15 @@ interface ComparisonDividerProps {
   size: Size;
   /** A fraction of the width, from the left. */
   position: SharedValue<number>;
+  /** Raises the handle, for an overlay that reaches the bottom of the screen. */
+  bottomInset?: number;
 }
 
 /** An overlay of `size` that takes touches only in a band around its line. */
 export function ComparisonDivider({
   size,
   position,
+  bottomInset = 0,
 }: ComparisonDividerProps): ReactNode {
   const { t } = useTranslation();
   const { width } = size;
@@ -89,7 +92,7 @@ export function ComparisonDivider({
           onAccessibilityAction={handleAccessibilityAction}
           style={[styles.band, bandStyle]}
         >
-          <View style={styles.handle}>
+          <View style={[styles.handle, { marginBottom: bottomInset }]}>
             <Icon name="code" size={18} color="textOnWhite" />
           </View>
         </Animated.View>

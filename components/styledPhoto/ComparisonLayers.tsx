@@ -17,6 +17,7 @@ export interface ComparisonLayersProps {
   after: ReactNode;
   /** False shows `after` alone and does not mount `before`. */
   isComparing: boolean;
+  showsLabels?: boolean;
   /** The fraction of the width that shows `before`. */
   position: DerivedValue<number>;
 }
@@ -26,6 +27,7 @@ export function ComparisonLayers({
   before,
   after,
   isComparing,
+  showsLabels = true,
   position,
 }: ComparisonLayersProps): ReactNode {
   const { t } = useTranslation();
@@ -44,21 +46,25 @@ export function ComparisonLayers({
       {after}
       {isComparing && (
         <>
-          <Pill
-            label={t("comparison.after")}
-            isSmall
-            style={styles.afterLabel}
-          />
+          {showsLabels && (
+            <Pill
+              label={t("comparison.after")}
+              isSmall
+              style={styles.afterLabel}
+            />
+          )}
           <Animated.View
             style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}
           >
             <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>
               {before}
-              <Pill
-                label={t("comparison.before")}
-                isSmall
-                style={styles.beforeLabel}
-              />
+              {showsLabels && (
+                <Pill
+                  label={t("comparison.before")}
+                  isSmall
+                  style={styles.beforeLabel}
+                />
+              )}
             </Animated.View>
           </Animated.View>
         </>

@@ -12,9 +12,11 @@ const TRACK_PADDING = 3;
 const TRACK_INSET = (MINIMUM_TOUCH_SIZE - THUMB_HEIGHT) / 2 - TRACK_PADDING;
 
 interface SegmentedControlProps<Value> extends RadioGroupProps<Value> {
-  /** Round segments on a dark track, for use over a photo. */
+  /** Round segments on a dark track, for numbers over a photo. */
   isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
+  /** Wraps the text element of each segment. */
+  renderLabel?: (text: ReactNode) => ReactNode;
 }
 
 /** Fits its labels unless `style` widens it. The selected segment calls `onSelect` too. */
@@ -25,6 +27,7 @@ export function SegmentedControl<Value>({
   isCompact = false,
   isDisabled = false,
   style,
+  renderLabel = (text) => text,
   onSelect,
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
@@ -65,14 +68,17 @@ export function SegmentedControl<Value>({
                 },
               ]}
             >
-              <AppText
-                variant={isCompact ? "pill" : "strongCaption"}
-                color={isSelected ? "textOnWhite" : labelColor}
-                isCentered
-                isCompact
-              >
-                {option.label}
-              </AppText>
+              {renderLabel(
+                <AppText
+                  variant={isCompact ? "pill" : "strongCaption"}
+                  color={isSelected ? "textOnWhite" : labelColor}
+                  isCentered
+                  isCompact
+                  style={isCompact && styles.labelCompact}
+                >
+                  {option.label}
+                </AppText>,
+              )}
             </View>
           </Radio>
         );
@@ -101,4 +107,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   thumbCompact: { minWidth: THUMB_HEIGHT, paddingHorizontal: 5 },
+  // In right-to-left text, ".5" would be displayed as "5.".
+  labelCompact: { writingDirection: "ltr" },
 });
