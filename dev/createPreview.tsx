@@ -10,6 +10,7 @@ import { useStore } from "zustand";
 import { App } from "../app/App";
 import { mountControlPanel } from "./controlPanel/mountControlPanel";
 import { createPreviewServices } from "./createPreviewServices";
+import { injectReadFault } from "./injectReadFault";
 import { observeLanguage } from "./observeLanguage";
 import { getParameter } from "./previewParameters";
 import { createSubjectSelector } from "./subjectSelector";
@@ -28,7 +29,9 @@ export async function createPreview(): Promise<() => ReactNode> {
     });
   mountControlPanel(subjectSelector);
 
-  const previewServices = await createPreviewServices(subjectSelector);
+  const previewServices = injectReadFault(
+    await createPreviewServices(subjectSelector),
+  );
   const observer = await observeLanguage(previewServices.keyValueStore);
   const services = {
     ...previewServices,

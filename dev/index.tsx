@@ -28,4 +28,7 @@ async function main(): Promise<void> {
   registerRootComponent(Preview);
 }
 
-void main();
+main().catch((error: unknown) => {
+  document.getElementById("root")!.dataset.status = String(error);
+  console.error(error);
+});

@@ -58,8 +58,8 @@ export const PARAMETERS = {
   disk: {
     group: "Photos and storage",
     label: "Storage",
-    defaultLabel: "Has space",
-    options: { full: "Full" },
+    defaultLabel: "Working",
+    options: { full: "Full", slow: "Slow", unreadable: "Unreadable" },
   },
   cameraPermission: {
     group: "Camera state",

@@ -19,6 +19,7 @@ import street2 from "./sample-photos/street-2.jpg";
 import travel1 from "./sample-photos/travel-1.jpg";
 import travel2 from "./sample-photos/travel-2.jpg";
 import travel3 from "./sample-photos/travel-3.jpg";
+import travel4 from "./sample-photos/travel-4.jpg";
 
 /** Each name starts with the `SceneId` of its photo. */
 export const SAMPLES = {
@@ -26,8 +27,9 @@ export const SAMPLES = {
   "food-2": { assetId: food2, description: "Pizza" },
   "food-3": { assetId: food3, description: "Small plates in dim light" },
   "travel-1": { assetId: travel1, description: "Mountain lake" },
-  "travel-2": { assetId: travel2, description: "Fishing boats in haze" },
+  "travel-2": { assetId: travel2, description: "Fishing boats on a beach" },
   "travel-3": { assetId: travel3, description: "Yellow palace" },
+  "travel-4": { assetId: travel4, description: "Junks in a hazy bay" },
   "pet-1": { assetId: pet1, description: "Kitten" },
   "pet-2": { assetId: pet2, description: "Backlit dog on a beach" },
   "pet-3": { assetId: pet3, description: "Small dog in flat light" },

@@ -87,7 +87,9 @@ export function createSimulatedCamera(
     const frameIntervalMs =
       1000 / Math.min(frameRate, maximumFrameRate ?? Infinity);
     const isMirrored = position === "front";
-    const isRunning = isActive && sensor !== null && fault !== "interrupted";
+    // After a flip, `sensor` is the previous one until `loadSensor` resolves.
+    const isRunning =
+      isActive && sensor === sensors.get(position) && fault !== "interrupted";
 
     useEffect(() => subjectSelector.setActivePosition(position), [position]);
 

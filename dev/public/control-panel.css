@@ -9,26 +9,62 @@
   font: 14px/20px Inter;
   color: var(--text);
 
-  aside { display: grid; gap: 14px; }
+  aside {
+    display: grid;
+    gap: 14px;
+  }
 
-  h1, h2, p { margin: 0; }
-  h1 { font-size: 24px; line-height: 30px; }
-  h2 { font-size: 16px; font-weight: 600; }
-  p { font-size: 13px; color: var(--secondaryText); }
-  button, select { border: 0; font: inherit; color: inherit; cursor: pointer; }
-  :focus-visible { outline: 2px solid var(--accent); }
+  h1,
+  h2,
+  p {
+    margin: 0;
+  }
+  h1 {
+    font-size: 24px;
+    line-height: 30px;
+  }
+  h2 {
+    font-size: 16px;
+    font-weight: 600;
+  }
+  p {
+    font-size: 13px;
+    color: var(--secondaryText);
+  }
+  button,
+  select {
+    border: 0;
+    font: inherit;
+    color: inherit;
+    cursor: pointer;
+  }
+  :focus-visible {
+    outline: 2px solid var(--accent);
+  }
 
   header {
     display: flex;
     align-items: center;
     gap: 12px;
 
-    img { width: 48px; height: 48px; border-radius: 12px; }
+    img {
+      width: 48px;
+      height: 48px;
+      border-radius: 12px;
+    }
   }
 
-  .card { border: 1px solid var(--border); border-radius: 16px; background: var(--card); }
-  .subjects { padding: 12px 16px 16px; }
-  .footnote { padding: 8px 16px 0; }
+  .card {
+    border: 1px solid var(--border);
+    border-radius: 16px;
+    background: var(--card);
+  }
+  .subjects {
+    padding: 12px 16px 16px;
+  }
+  .footnote {
+    padding: 8px 16px 0;
+  }
 
   .heading {
     display: flex;
@@ -42,13 +78,16 @@
       font-size: 13px;
       font-weight: 600;
 
-      &[aria-pressed="true"] { background: var(--buttonFill); color: var(--white); }
+      &[aria-pressed="true"] {
+        background: var(--buttonFill);
+        color: var(--white);
+      }
     }
   }
 
   .samples {
     display: grid;
-    grid-template-columns: repeat(auto-fill, minmax(58px, 1fr));
+    grid-template-columns: repeat(auto-fill, minmax(52px, 1fr));
     gap: 8px;
     margin-top: 12px;
 
@@ -61,8 +100,12 @@
       outline-offset: 2px;
       background: var(--mutedFill);
 
-      &:hover { opacity: 0.85; }
-      &[aria-pressed="true"] { outline: 3px solid var(--accent); }
+      &:hover {
+        opacity: 0.85;
+      }
+      &[aria-pressed="true"] {
+        outline: 3px solid var(--accent);
+      }
 
       &::after {
         content: attr(data-scene);
@@ -77,13 +120,24 @@
       }
     }
 
-    img { display: block; width: 100%; height: 100%; object-fit: cover; }
+    img {
+      display: block;
+      width: 100%;
+      height: 100%;
+      object-fit: cover;
+    }
   }
 
   details {
-    & + & { border-top: 1px solid var(--border); }
-    &[open] { padding-bottom: 8px; }
-    &[open] summary::after { rotate: 45deg; }
+    & + & {
+      border-top: 1px solid var(--border);
+    }
+    &[open] {
+      padding-bottom: 8px;
+    }
+    &[open] summary::after {
+      rotate: 45deg;
+    }
   }
 
   summary {
@@ -108,9 +162,28 @@
     }
   }
 
-  .badge { padding: 0 8px; border-radius: 999px; background: var(--linkFill); font-size: 11px; color: var(--link); }
+  .badge {
+    padding: 0 8px;
+    border-radius: 999px;
+    background: var(--linkFill);
+    font-size: 11px;
+    color: var(--link);
+  }
 
-  label { display: flex; align-items: center; justify-content: space-between; gap: 12px; padding: 4px 16px; }
+  label {
+    display: flex;
+    align-items: center;
+    justify-content: space-between;
+    gap: 12px;
+    padding: 4px 16px;
+  }
 
-  select { width: 50%; height: 32px; padding: 0 8px; border-right: 8px solid transparent; border-radius: 8px; background: var(--mutedFill); }
+  select {
+    width: 50%;
+    height: 32px;
+    padding: 0 8px;
+    border-right: 8px solid transparent;
+    border-radius: 8px;
+    background: var(--mutedFill);
+  }
 }

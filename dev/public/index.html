@@ -8,6 +8,6 @@
     <link rel="stylesheet" href="/control-panel.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root" data-status="Starting Scenetone…"></div>
   </body>
 </html>

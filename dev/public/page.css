@@ -23,8 +23,9 @@ body * {
 }
 
 #root:empty::after {
-  content: "Starting Scenetone…";
+  content: attr(data-status);
   margin: auto;
+  padding: 24px;
   font: 14px system-ui;
   color: #aeaeb2;
 }

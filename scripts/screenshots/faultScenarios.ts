@@ -1,7 +1,7 @@
 import { getSamplePath } from "../../test/browser/PreviewPage";
 import type { Scenarios } from "../../test/browser/scenarios/scenario";
 
-/** The states that are transient or follow an error, some forced by breaking a browser API. */
+/** The states that are transient or log an error, which would fail a browser test. */
 export const FAULT_SCENARIOS: Scenarios = {
   "camera: burst": {
     query: "sample=pet-1&plan=pro",
@@ -19,12 +19,9 @@ export const FAULT_SCENARIOS: Scenarios = {
     },
   },
   "faults: slow storage": {
-    query: "camera=starting",
+    query: "camera=starting&disk=slow&photoCount=1",
     async runScenario(app, onStateReached) {
       await onStateReached("camera-starting");
-      await app.page.evaluate(
-        "IDBObjectStore.prototype.getAllKeys = () => ({}); Blob.prototype.arrayBuffer = () => new Promise(() => {}); null",
-      );
       await app.openTab("gallery");
       await onStateReached("gallery-loading");
       await app.openTab("camera");
@@ -33,12 +30,9 @@ export const FAULT_SCENARIOS: Scenarios = {
     },
   },
   "faults: errors": {
-    query: "camera=error&photoCount=1",
+    query: "camera=error&disk=unreadable&photoCount=1",
     async runScenario(app, onStateReached) {
       await onStateReached("camera-error");
-      await app.page.evaluate(
-        "IDBObjectStore.prototype.getAllKeys = () => { throw new Error('Injected fault'); }; null",
-      );
       await app.openTab("gallery");
       await app.waitForText(app.t("gallery.errorTitle"));
       await onStateReached("gallery-error");
