@@ -35,12 +35,6 @@ export const BILLING_MODES = [
 
 export type FakeBillingMode = (typeof BILLING_MODES)[number];
 
-/** The modes that the control panel lists. */
-export type BillingMode = Exclude<
-  FakeBillingMode,
-  "empty" | "cancelled" | "suspended" | "askToBuy"
->;
-
 export const SLOW_RESPONSE_MS = 12_000;
 
 const DAY_MS = 24 * 60 * 60 * 1000;

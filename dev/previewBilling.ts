@@ -1,4 +1,8 @@
-import { BILLING_MODES, FakeBilling } from "./billing.fake";
+import {
+  BILLING_MODES,
+  FakeBilling,
+  PRODUCTS_BY_CURRENCY,
+} from "./billing.fake";
 import { getParameter } from "./previewParameters";
 import { seedPlan } from "./seeding/seedPlan";
 
@@ -18,6 +22,8 @@ export async function createPreviewBilling(): Promise<FakeBilling> {
   billing.mode =
     BILLING_MODES.find((mode) => mode === getParameter("billing")) ?? "ok";
   if (billing.mode === "suspended") billing.ownedProductId = "yearly";
+  if (getParameter("currency") === "IDR")
+    billing.products = PRODUCTS_BY_CURRENCY.IDR;
   addPaymentKeyListener(billing);
   return billing;
 }

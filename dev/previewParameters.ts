@@ -1,4 +1,4 @@
-import type { BillingMode } from "./billing.fake";
+import type { FakeBillingMode } from "./billing.fake";
 
 export interface Parameter {
   group:
@@ -9,12 +9,16 @@ export interface Parameter {
   options: Record<string, string>;
 }
 
-const BILLING_OPTIONS: Record<Exclude<BillingMode, "ok">, string> = {
+const BILLING_OPTIONS: Record<Exclude<FakeBillingMode, "ok">, string> = {
   slow: "Slow",
   offline: "Offline",
+  empty: "Offline, lists no purchase",
   declined: "Declines payment",
+  cancelled: "Payment sheet is canceled",
   expired: "Subscription expired",
-  pending: "Needs approval",
+  suspended: "Subscription on hold (A fixes it)",
+  pending: "Needs approval (A approves, R refuses)",
+  askToBuy: "Ask to Buy (A approves)",
 };
 
 /** The URL parameters other than `sample`. */
@@ -30,6 +34,12 @@ export const PARAMETERS = {
     label: "App store",
     defaultLabel: "Working",
     options: BILLING_OPTIONS,
+  },
+  currency: {
+    group: "Plan and store",
+    label: "Prices",
+    defaultLabel: "US dollars",
+    options: { IDR: "Indonesian rupiah" },
   },
   captureCount: {
     group: "Plan and store",

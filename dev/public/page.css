@@ -30,6 +30,34 @@ body * {
   color: #aeaeb2;
 }
 
+/* Gives react-native-web's Switch the shape of an iPhone's. A phone also merges
+   it into its row for screen readers, so its own input is removed. */
+[role="switch"] input {
+  display: none;
+}
+
+[role="switch"] :has(> input) {
+  width: 51px !important;
+  height: 31px !important;
+  > :nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+  > :nth-child(2) {
+    inset: 2px auto auto;
+    inset-inline-start: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    background: #fff !important;
+    box-shadow: 0 2px 4px rgb(0 0 0 / 20%);
+  }
+}
+
+[role="switch"] :has(> input:checked) > :nth-child(2) {
+  inset-inline-start: 22px;
+}
+
 #controls {
   display: none;
 }
