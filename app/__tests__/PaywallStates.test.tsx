@@ -35,10 +35,7 @@ it.each<[string, CaptureOptions]>([
   ["Closing discards the photo.", {}],
   ["Closing discards 6 photos.", { frameCount: 6 }],
   ["Keep these photos in Sand", { frameCount: 6 }],
-  [
-    "Closing goes back without saving. Your photo stays as it is.",
-    { source: "import" },
-  ],
+  ["Closing saves nothing. Your photo stays as it is.", { source: "import" }],
   [
     "No original was kept, so this photo is limited to 2048 px, even with Pro.",
     { isDownscaled: true },

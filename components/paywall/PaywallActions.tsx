@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useStore } from "zustand";
 
 import type { ProductId } from "../../lib/billing/billing";
@@ -40,8 +41,13 @@ export function PaywallActions({
   const purchase = useStore(purchaseStore.state);
   const manageSubscription = useSubscriptionManagement();
   const isDeclined = purchase.status === "declined";
+  const [height, setHeight] = useState(0);
   return (
-    <>
+    <View
+      // Keeps Purchase in place when its press hides the free save.
+      style={purchase.status === "running" && { minHeight: height }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
       {status === "ready" && (isDeclined || purchase.status === "failed") && (
         <PurchaseFailureBanner isDeclined={isDeclined} />
       )}
@@ -65,6 +71,6 @@ export function PaywallActions({
           onPress={paywallSession.saveForFree}
         />
       )}
-    </>
+    </View>
   );
 }

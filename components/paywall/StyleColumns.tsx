@@ -13,7 +13,7 @@ import type { FileUri } from "../../lib/storage/fileStore";
 import { CROSS_FADE_MS, FIXED_COLORS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { useStylePreviews } from "../styledPhoto/useStylePreviews";
-import { useLayoutDirection } from "../ui/appearance";
+import { useIsNarrow, useLayoutDirection } from "../ui/appearance";
 import { Pill } from "../ui/Pill";
 
 const PREVIEW_LONG_EDGE = 1280;
@@ -32,6 +32,7 @@ export function StyleColumns({
 }: HeroPhoto & { size: Size }): ReactNode {
   const { t } = useTranslation();
   const { previewRenderer } = useAppCore();
+  const isNarrow = useIsNarrow();
   const { sceneId } = getStyle(styleId);
   const [preview, setPreview] = useState<PreviewImage | null>(null);
   const previewUris = useStylePreviews(preview, sceneId, false);
@@ -72,6 +73,7 @@ export function StyleColumns({
               }
               color={id === styleId ? "textOnWhite" : "white"}
               fill={id === styleId ? "white" : "controlOverPhoto"}
+              isSmall={isNarrow}
             />
           </View>
         </View>
