@@ -24,11 +24,11 @@ export const CINEMATIC_GRADES = {
   },
   // Food: a lit dish on a dark table, with dense browns and golden midtones.
   candle: {
-    tone: [4, 67, 108, 189, 253],
+    tone: [5, 67, 106, 190, 253],
     chroma: { neutral: 0.9, muted: 1.05, vivid: 1.15 },
     hues: {
-      red: { rotation: 2, exposure: -0.35 },
-      orange: { rotation: 1, chroma: 1.05, exposure: 0.05 },
+      red: { rotation: 2, exposure: -0.42 },
+      orange: { rotation: 1, chroma: 1.05 },
       yellow: { rotation: -6, chroma: 1.08, exposure: 0.05 },
       green: { rotation: -5, chroma: 0.88, exposure: -0.35 },
       cyan: { chroma: 0.75, exposure: -0.45 },
@@ -39,7 +39,7 @@ export const CINEMATIC_GRADES = {
     skin: { rotation: 1, chroma: 0.76, exposure: 0.1 },
     blacks: { hue: 45, chroma: 0.014 },
     shadows: { hue: 52, chroma: 0.016 },
-    midtones: { hue: 66, chroma: 0.046 },
+    midtones: { hue: 66, chroma: 0.048 },
     highlights: { hue: 72, chroma: 0.036 },
     whites: { hue: 80, chroma: 0.004 },
   },
@@ -86,13 +86,13 @@ export const CINEMATIC_GRADES = {
   },
   // Pet: dark, cool greens that set off copper and tan fur.
   forest: {
-    tone: [8, 68, 110, 182, 252],
+    tone: [14, 66, 106, 182, 252],
     chroma: { neutral: 1, muted: 1, vivid: 1 },
     hues: {
-      red: { rotation: 3, chroma: 0.92, exposure: -0.1 },
+      red: { rotation: 3, chroma: 0.92 },
       orange: { chroma: 1.08, exposure: 0.1 },
-      yellow: { rotation: 3, chroma: 0.78, exposure: -0.45 },
-      green: { rotation: 11, chroma: 0.72, exposure: -0.7 },
+      yellow: { rotation: 2, chroma: 0.8, exposure: -0.45 },
+      green: { rotation: 12, chroma: 0.72, exposure: -0.62 },
       cyan: { rotation: 4, chroma: 0.7, exposure: -0.7 },
       blue: { rotation: -8, chroma: 0.65, exposure: -0.45 },
       purple: { chroma: 0.6, exposure: -0.2 },
@@ -101,7 +101,7 @@ export const CINEMATIC_GRADES = {
     skin: { exposure: 0.15 },
     blacks: { hue: 175, chroma: 0.02 },
     shadows: { hue: 172, chroma: 0.018 },
-    midtones: { hue: 172, chroma: 0.022 },
+    midtones: { hue: 174, chroma: 0.02 },
     highlights: { hue: 165, chroma: 0.01 },
   },
   // Night: blue-green shadows under rich red and magenta signs.
@@ -109,9 +109,9 @@ export const CINEMATIC_GRADES = {
     tone: [20, 80, 149, 205, 252],
     chroma: { neutral: 1.2, muted: 1.25, vivid: 1.05 },
     hues: {
-      red: { rotation: -8, chroma: 1.05, exposure: -0.05 },
-      orange: { rotation: -14, exposure: -0.25 },
-      yellow: { rotation: -12, chroma: 0.85, exposure: -0.25 },
+      red: { rotation: -5, chroma: 1.05, exposure: -0.1 },
+      orange: { rotation: -5, chroma: 0.95, exposure: -0.25 },
+      yellow: { rotation: -13, chroma: 0.85, exposure: -0.25 },
       green: { rotation: 10, chroma: 0.85, exposure: -0.25 },
       cyan: { rotation: 6, chroma: 1.05 },
       blue: { rotation: -7, chroma: 1.08 },

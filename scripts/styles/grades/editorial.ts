@@ -4,7 +4,7 @@ import type { Grade } from "../grading/grade";
 export const EDITORIAL_GRADES = {
   // General: matte blacks, off-white highlights, low chroma except skin and reds.
   paper: {
-    tone: [25, 74, 134, 191, 241],
+    tone: [25, 73, 131, 188, 241],
     chroma: { neutral: 0.6, muted: 0.55, vivid: 0.55 },
     hues: {
       red: { chroma: 1.6, exposure: -0.15 },
@@ -124,11 +124,11 @@ export const EDITORIAL_GRADES = {
   },
   // Event: magazine flash, with firm blacks, neutral whites and jewel colors.
   velvet: {
-    tone: [0, 72, 112, 191, 254],
+    tone: [0, 75, 114, 192, 254],
     chroma: { neutral: 0.9, muted: 1.25, vivid: 1.2, dark: 1.2 },
     hues: {
-      red: { rotation: -7, exposure: -0.4 },
-      orange: { rotation: -2, chroma: 0.88, exposure: 0.12 },
+      red: { rotation: -4, exposure: -0.2 },
+      orange: { rotation: -1, chroma: 0.85, exposure: 0.15 },
       yellow: { rotation: -5, chroma: 0.85, exposure: -0.42 },
       green: { rotation: 1, chroma: 0.85, exposure: -0.68 },
       cyan: { rotation: 8, chroma: 1.05, exposure: -1 },
@@ -136,9 +136,9 @@ export const EDITORIAL_GRADES = {
       purple: { chroma: 1.1, exposure: -1 },
       magenta: { rotation: -4, exposure: -0.8 },
     },
-    skin: { rotation: -1.2, chroma: 0.98, exposure: 0.22 },
-    blacks: { hue: 280, chroma: 0.01 },
-    shadows: { hue: 275, chroma: 0.009 },
+    skin: { rotation: -1.2, chroma: 0.93, exposure: 0.18 },
+    blacks: { hue: 280, chroma: 0.014 },
+    shadows: { hue: 275, chroma: 0.012 },
     midtones: { hue: 280, chroma: 0.007 },
   },
 } satisfies Record<string, Grade>;
