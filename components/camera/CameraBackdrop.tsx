@@ -9,6 +9,7 @@ import type { Viewfinder } from "./useViewfinder";
 
 /** The image is blurred, so a small canvas scaled by this looks the same. */
 const UPSCALE_FACTOR = 4;
+const { scrim, strongScrim } = FIXED_COLORS;
 
 /** Continues the styled frame behind the controls. */
 export function CameraBackdrop({
@@ -27,13 +28,8 @@ export function CameraBackdrop({
         />
       </View>
       <LinearGradient
-        colors={[
-          FIXED_COLORS.scrim,
-          FIXED_COLORS.lightScrim,
-          FIXED_COLORS.scrim,
-          FIXED_COLORS.strongScrim,
-        ]}
-        locations={[0, 0.14, 0.7, 1]}
+        colors={[scrim, scrim, strongScrim]}
+        locations={[0, 0.7, 1]}
         style={StyleSheet.absoluteFill}
       />
     </View>
@@ -42,5 +38,5 @@ export function CameraBackdrop({
 
 const styles = StyleSheet.create({
   backdrop: { alignItems: "center", justifyContent: "center" },
-  scaled: { transform: [{ scale: UPSCALE_FACTOR }] },
+  scaled: { opacity: 0.7, transform: [{ scale: UPSCALE_FACTOR }] },
 });

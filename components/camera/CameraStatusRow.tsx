@@ -1,107 +1,40 @@
-import { useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import {
-  useAnimatedReaction,
-  withTiming,
-  type SharedValue,
-} from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import type { SharedValue } from "react-native-reanimated";
 
-import { getNextZoomStep } from "../../lib/camera/zoom";
-import { FIXED_COLORS, RADIUS } from "../../lib/theme";
-import { AppText } from "../ui/AppText";
-import { Pill } from "../ui/Pill";
-import { Touchable } from "../ui/Touchable";
-import { usePlan } from "../usePlan";
-import type { LiveCamera } from "./useLiveCamera";
+import type { CameraSession } from "../../lib/camera/camera";
+import type { CameraLayout } from "../../lib/camera/cameraLayout";
+import { CaptureCounter } from "./CaptureCounter";
+import { PositionedView } from "./PositionedView";
+import { ZoomButtons } from "./ZoomButtons";
 
-const ZOOM_STEP_DURATION_MS = 180;
-
-function ZoomButton({
-  camera: { session },
-  zoom,
-}: {
-  camera: LiveCamera;
+interface CameraStatusRowProps {
+  layout: CameraLayout;
+  session: CameraSession;
   zoom: SharedValue<number>;
-}): ReactNode {
-  const { t } = useTranslation();
-  const [roundedZoom, setRoundedZoom] = useState(1);
-  useAnimatedReaction(
-    () => Math.round(zoom.get() * 10) / 10,
-    (current, previous) => {
-      if (current !== previous) scheduleOnRN(setRoundedZoom, current);
-    },
-  );
-
-  function handlePress(): void {
-    const nextZoom = getNextZoomStep(
-      roundedZoom,
-      session.minimumZoom,
-      session.maximumZoom,
-    );
-    zoom.set(withTiming(nextZoom, { duration: ZOOM_STEP_DURATION_MS }));
-  }
-
-  return (
-    <Touchable
-      aria-label={t("camera.zoom", { zoom: roundedZoom })}
-      onPress={handlePress}
-    >
-      <View style={styles.zoom}>
-        <AppText variant="strongCaption" color="white" isCompact>
-          {t("camera.zoomFactor", { zoom: roundedZoom })}
-        </AppText>
-      </View>
-    </Touchable>
-  );
 }
 
-/** The remaining-captures counter and the zoom button. */
+/** The remaining-captures counter and the zoom buttons. */
 export function CameraStatusRow({
-  camera,
+  layout: { statusRow, counterPosition },
+  session,
   zoom,
-}: {
-  camera: LiveCamera;
-  zoom: SharedValue<number>;
-}): ReactNode {
-  const { t } = useTranslation();
-  const { remainingCounts, usageDate } = usePlan();
-  const count = remainingCounts.camera;
+}: CameraStatusRowProps): ReactNode {
   return (
-    // The watermark is always on the right, so the counter stays on the left.
-    <View style={[styles.row, { direction: "ltr" }]}>
-      <View style={styles.side}>
-        {usageDate !== null && (
-          <Pill
-            label={t("camera.capturesLeft", { count })}
-            color={count === 0 ? "warning" : "white"}
-            fill={count === 0 ? "strongControlOverPhoto" : "controlOverPhoto"}
-          />
-        )}
+    <PositionedView rect={statusRow} style={[styles.row, { direction: "ltr" }]}>
+      <View style={styles.leftSide}>
+        {counterPosition === "left" && <CaptureCounter />}
       </View>
-      <ZoomButton camera={camera} zoom={zoom} />
-      <View style={styles.side} />
-    </View>
+      <ZoomButtons session={session} zoom={zoom} />
+      <View style={styles.rightSide}>
+        {counterPosition === "right" && <CaptureCounter />}
+      </View>
+    </PositionedView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingHorizontal: 12,
-    paddingBottom: 6,
-    pointerEvents: "box-none",
-  },
-  side: { flex: 1, alignItems: "flex-start", pointerEvents: "none" },
-  zoom: {
-    minWidth: 36,
-    height: 36,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: 6,
-    borderRadius: RADIUS.pill,
-    backgroundColor: FIXED_COLORS.controlOverPhoto,
-  },
+  row: { flexDirection: "row", alignItems: "center" },
+  leftSide: { flex: 1, alignItems: "flex-start", pointerEvents: "none" },
+  rightSide: { flex: 1, alignItems: "flex-end", pointerEvents: "none" },
 });

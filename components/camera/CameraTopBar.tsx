@@ -2,89 +2,78 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { MINIMUM_TOUCH_SIZE } from "../../lib/theme";
-import { IconButton } from "../ui/IconButton";
-import { Pill } from "../ui/Pill";
-import { usePlan } from "../usePlan";
+import { TOP_CONTROL_HEIGHT } from "../../lib/camera/cameraLayout";
+import type { TimerSeconds } from "../../lib/camera/shutterController";
+import type { Rect } from "../../lib/imaging/aspectRatio";
+import { FIXED_COLORS, RADIUS } from "../../lib/theme";
+import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
+import { Touchable } from "../ui/Touchable";
+import { PositionedView } from "./PositionedView";
 import { SceneChip } from "./SceneChip";
-import type { CameraControls } from "./useCameraControls";
-import type { LiveCamera } from "./useLiveCamera";
+import { UprightView } from "./UprightView";
 
 interface CameraTopBarProps {
-  camera: LiveCamera;
-  isShutterBusy: boolean;
-  controls: CameraControls;
+  rect: Rect;
+  timerSeconds: TimerSeconds;
+  isSceneDeferred: boolean;
+  onOpenScenes: () => void;
+  onOpenOptions: () => void;
 }
 
 export function CameraTopBar({
-  camera,
-  isShutterBusy,
-  controls: { isFlashOn, toggleFlash, flipCamera },
+  rect,
+  timerSeconds: seconds,
+  isSceneDeferred,
+  onOpenScenes,
+  onOpenOptions,
 }: CameraTopBarProps): ReactNode {
   const { t } = useTranslation();
-  const { status } = usePlan();
   return (
-    <View style={styles.bar}>
-      <View style={styles.row}>
-        <View style={styles.slot}>
-          {camera.session.hasFlash && (
-            <IconButton
-              role="switch"
-              aria-checked={isFlashOn}
-              label={t("camera.flash")}
-              icon={isFlashOn ? "flash" : "flash-off"}
-              color={isFlashOn ? "textOnWhite" : "white"}
-              fill={isFlashOn ? "warning" : "controlOverPhoto"}
-              onPress={toggleFlash}
-            />
-          )}
-        </View>
-        <SceneChip />
-        <View style={styles.slot}>
-          {camera.session.canFlip && (
-            <IconButton
-              icon="camera-reverse"
-              label={t("camera.flip")}
-              disabled={isShutterBusy}
-              onPress={flipCamera}
-            />
-          )}
-        </View>
-      </View>
-      {status === "unverified" && (
-        <Pill
-          icon="cloud-offline"
-          label={t("paywall.unverifiedTitle")}
-          color="warning"
-          fill="strongControlOverPhoto"
-        />
+    <PositionedView rect={rect} style={styles.bar}>
+      <SceneChip isDeferred={isSceneDeferred} onOpenScenes={onOpenScenes} />
+      <View style={styles.spacer} />
+      {seconds > 0 && (
+        <Touchable
+          aria-label={t("camera.timerSetting", { seconds })}
+          onPress={onOpenOptions}
+        >
+          <View style={[styles.control, styles.timer]}>
+            <UprightView>
+              <Icon name="timer-outline" size={16} color="white" />
+            </UprightView>
+            <AppText variant="strongLabel" color="white" isCompact>
+              {t("camera.seconds", { seconds })}
+            </AppText>
+          </View>
+        </Touchable>
       )}
-      {camera.previewMode === "plain" && (
-        <Pill icon="color-wand" label={t("camera.plainPreview")} />
-      )}
-      {camera.isThrottled && (
-        <Pill icon="thermometer" label={t("camera.thermal")} />
-      )}
-    </View>
+      <Touchable
+        aria-label={t("camera.options")}
+        style={styles.optionsButton}
+        onPress={onOpenOptions}
+      >
+        <UprightView style={styles.control}>
+          <Icon name="ellipsis-horizontal" size={18} color="white" />
+        </UprightView>
+      </Touchable>
+    </PositionedView>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    flex: 1,
-    alignItems: "center",
-    gap: 6,
-    padding: 12,
-    paddingBottom: 4,
-    pointerEvents: "box-none",
-  },
-  row: {
+  bar: { flexDirection: "row" },
+  spacer: { flexGrow: 1, minWidth: 8, pointerEvents: "none" },
+  control: {
     flexDirection: "row",
-    alignSelf: "stretch",
-    justifyContent: "space-between",
-    gap: 6,
-    marginBottom: "auto",
-    pointerEvents: "box-none",
+    alignItems: "center",
+    justifyContent: "center",
+    minWidth: TOP_CONTROL_HEIGHT,
+    height: TOP_CONTROL_HEIGHT,
+    borderRadius: RADIUS.pill,
+    backgroundColor: FIXED_COLORS.controlOverPhoto,
   },
-  slot: { width: MINIMUM_TOUCH_SIZE },
+  timer: { gap: 5, paddingStart: 10, paddingEnd: 12 },
+  // Aligns the circle, not its larger touch target, with the end of the bar.
+  optionsButton: { marginStart: 4, marginEnd: -4, borderRadius: RADIUS.pill },
 });

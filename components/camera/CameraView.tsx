@@ -1,134 +1,98 @@
-import { LinearGradient } from "expo-linear-gradient";
-import { type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { getActiveStyle } from "../../lib/camera/sceneSelector";
-import { isShutterBusy } from "../../lib/camera/shutterController";
-import { THUMBNAIL_COUNT } from "../../lib/camera/viewfinderState";
-import type { Style } from "../../lib/catalog/styles";
-import { FIXED_COLORS } from "../../lib/theme";
+import { getShutterStatus } from "../../lib/camera/shutterController";
 import { useAppCore } from "../AppCoreContext";
-import { StylePicker } from "../styledPhoto/StylePicker";
-import { useStylePickerLayout } from "../styledPhoto/useStylePickerLayout";
-import { Icon, SCENE_ICONS } from "../ui/Icon";
+import { usePhotoImport } from "../restyle/usePhotoImport";
 import { CameraBackdrop } from "./CameraBackdrop";
+import { CameraCaptions } from "./CameraCaptions";
 import { CameraFaultPanel } from "./CameraFaultPanel";
+import { CameraOptionsSheet } from "./CameraOptionsSheet";
 import { CameraStatusRow } from "./CameraStatusRow";
+import { CameraStyleRow } from "./CameraStyleRow";
 import { CameraTopBar } from "./CameraTopBar";
-import { ImportButton } from "./ImportButton";
-import { LatestPhotoButton } from "./LatestPhotoButton";
-import { LiveImage } from "./LiveImage";
-import { ShutterButton } from "./ShutterButton";
+import { ControlScrim } from "./ControlScrim";
+import { Countdown } from "./Countdown";
+import { SceneSheet } from "./SceneSheet";
+import { ShutterRow } from "./ShutterRow";
+import { DeviceOrientationContext } from "./UprightView";
 import type { CameraControls } from "./useCameraControls";
 import { useCameraLayout } from "./useCameraLayout";
 import { useLiveCamera } from "./useLiveCamera";
 import { useShutter } from "./useShutter";
 import { ViewfinderFrame } from "./ViewfinderFrame";
 
-export function CameraView({
-  controls,
-  onRetry,
-}: {
+interface CameraViewProps {
   controls: CameraControls;
+  /** Must mount a new `CameraView`, which opens a new session. */
   onRetry: () => void;
-}): ReactNode {
-  const { sceneSelector, shutterController } = useAppCore();
-  const { frameSize, controlsHeight, tabBarHeight, overlapsFrame } =
-    useCameraLayout();
-  const { cellSize } = useStylePickerLayout();
-  const style = useStore(sceneSelector.state, getActiveStyle);
-  const isBusy = useStore(shutterController.state, isShutterBusy);
-  const camera = useLiveCamera(controls, frameSize);
-  useShutter(camera, controls, false);
+}
+
+export function CameraView({ controls, onRetry }: CameraViewProps): ReactNode {
+  const { shutterController } = useAppCore();
+  const camera = useLiveCamera(controls);
+  const layout = useCameraLayout(camera.deviceOrientation);
+  const photoImport = usePhotoImport();
+  const [sheet, setSheet] = useState<"scenes" | "options" | null>(null);
+  const isCountingDown = useStore(
+    shutterController.state,
+    (state) => getShutterStatus(state) === "countdown",
+  );
+  useShutter(camera, controls, sheet !== null || photoImport.isPicking);
 
   if (camera.fault !== null)
     return <CameraFaultPanel fault={camera.fault} onRetry={onRetry} />;
 
-  function renderThumbnail({ order, sceneId }: Style): ReactNode {
-    if (camera.previewMode !== "styled")
-      return <Icon name={SCENE_ICONS[sceneId]} color="secondaryOverPhoto" />;
-    return (
-      <LiveImage
-        image={camera.viewfinder.thumbnails}
-        width={cellSize.width}
-        height={cellSize.width}
-        cellIndex={order - 1}
-        cellCount={THUMBNAIL_COUNT}
-      />
-    );
-  }
-
   return (
-    <>
+    <DeviceOrientationContext value={camera.deviceOrientation}>
       {camera.previewMode === "styled" && (
         <CameraBackdrop image={camera.viewfinder.backdrop} />
       )}
       <View style={styles.content}>
-        <View style={StyleSheet.absoluteFill}>
+        {/* On Android, gestures would reach the frame through the transparent `Countdown`. */}
+        <View style={[styles.content, isCountingDown && styles.inert]}>
           <ViewfinderFrame
             camera={camera}
-            size={frameSize}
+            rect={layout.frame}
             zoom={controls.zoom}
           />
         </View>
-        {overlapsFrame && (
-          <LinearGradient
-            colors={[
-              FIXED_COLORS.clearScrim,
-              FIXED_COLORS.scrim,
-              FIXED_COLORS.strongScrim,
-            ]}
-            locations={[0, 0.3, 1]}
-            style={[styles.scrim, { height: controlsHeight + 16 }]}
-          />
-        )}
+        <ControlScrim layout={layout} />
         <CameraTopBar
+          rect={layout.topBar}
+          timerSeconds={controls.timerSeconds}
+          isSceneDeferred={camera.isSceneDeferred}
+          onOpenScenes={() => setSheet("scenes")}
+          onOpenOptions={() => setSheet("options")}
+        />
+        <CameraCaptions camera={camera} layout={layout} />
+        <CameraStatusRow
+          layout={layout}
+          session={camera.session}
+          zoom={controls.zoom}
+        />
+        <CameraStyleRow camera={camera} rect={layout.styleRow} />
+        {isCountingDown && <Countdown layout={layout} />}
+        <ShutterRow
           camera={camera}
           controls={controls}
-          isShutterBusy={isBusy}
+          layout={layout}
+          photoImport={photoImport}
+          isCountingDown={isCountingDown}
         />
-        <CameraStatusRow camera={camera} zoom={controls.zoom} />
-        <View
-          style={[
-            styles.controls,
-            { height: controlsHeight, paddingBottom: tabBarHeight },
-          ]}
-        >
-          <StylePicker
-            selectedStyle={style}
-            thumbnails={renderThumbnail}
-            onSelect={sceneSelector.chooseStyle}
-          />
-          <View style={styles.shutterRow}>
-            <LatestPhotoButton />
-            <ShutterButton isDisabled={!camera.canCapture} />
-            <ImportButton />
-          </View>
-        </View>
       </View>
-    </>
+      <SceneSheet visible={sheet === "scenes"} onClose={() => setSheet(null)} />
+      <CameraOptionsSheet
+        controls={controls}
+        visible={sheet === "options"}
+        onClose={() => setSheet(null)}
+      />
+    </DeviceOrientationContext>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  scrim: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    bottom: 0,
-    pointerEvents: "none",
-  },
-  controls: {
-    justifyContent: "space-evenly",
-    paddingTop: 4,
-    pointerEvents: "box-none",
-  },
-  shutterRow: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "space-between",
-    paddingHorizontal: "11%",
-  },
+  inert: { pointerEvents: "none" },
 });

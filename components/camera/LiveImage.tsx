@@ -8,15 +8,17 @@ import {
 import { memo, type ReactNode } from "react";
 import type { SharedValue } from "react-native-reanimated";
 
+import { THUMBNAIL_COUNT } from "../../lib/camera/viewfinderState";
+import type { Size } from "../../lib/imaging/size";
+import {
+  STYLE_CELL_RADIUS,
+  useStylePickerLayout,
+} from "../styledPhoto/useStylePickerLayout";
+
 const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.None };
 
 interface LiveImageProps {
   image: SharedValue<SkImage | null>;
-  width: number;
-  height: number;
-  /** Together, these select one cell of an image that is a row of equal cells. */
-  cellIndex?: number;
-  cellCount?: number;
 }
 
 /**
@@ -25,22 +27,35 @@ interface LiveImageProps {
  */
 export const LiveImage = memo(function LiveImage({
   image,
-  width,
-  height,
-  cellIndex = 0,
-  cellCount = 1,
-}: LiveImageProps): ReactNode {
+  ...size
+}: LiveImageProps & Size): ReactNode {
   return (
-    <Canvas colorSpace="srgb" style={{ width, height }}>
-      <Image
-        image={image}
-        fit="cover"
-        sampling={SAMPLING}
-        x={-cellIndex * width}
-        y={0}
-        width={cellCount * width}
-        height={height}
-      />
+    <Canvas colorSpace="srgb" style={size}>
+      <Image image={image} fit="cover" sampling={SAMPLING} {...size} />
+    </Canvas>
+  );
+});
+
+/** Like `LiveImage`, for the cells of `StylePicker`, which share one canvas. */
+export const LiveThumbnails = memo(function LiveThumbnails({
+  image,
+}: LiveImageProps): ReactNode {
+  const { rowSize, cellRects } = useStylePickerLayout();
+  return (
+    <Canvas colorSpace="srgb" style={rowSize}>
+      {cellRects.map((rect, index) => (
+        <Image
+          key={index}
+          image={image}
+          fit="fitWidth"
+          sampling={SAMPLING}
+          clip={{ rect, rx: STYLE_CELL_RADIUS, ry: STYLE_CELL_RADIUS }}
+          x={rect.x - index * rect.width}
+          y={rect.y}
+          width={THUMBNAIL_COUNT * rect.width}
+          height={rect.height}
+        />
+      ))}
     </Canvas>
   );
 });

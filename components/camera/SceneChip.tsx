@@ -1,112 +1,125 @@
 import { selectionAsync } from "expo-haptics";
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { getScene, type SceneId } from "../../lib/catalog/scenes";
-import { FIXED_COLORS, LIGHT_COLORS, RADIUS } from "../../lib/theme";
+import { TOP_CONTROL_HEIGHT } from "../../lib/camera/cameraLayout";
+import { getActiveStyle } from "../../lib/camera/sceneSelector";
+import { getScene } from "../../lib/catalog/scenes";
+import { FIXED_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { useIsNarrow } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
-import { Icon, SCENE_ICONS } from "../ui/Icon";
+import { Icon, SCENE_ICONS, type IconName } from "../ui/Icon";
 import { PopIn } from "../ui/PopIn";
 import { Touchable } from "../ui/Touchable";
 import { useAnnouncement } from "../ui/useAnnouncement";
-import { SceneSheet } from "./SceneSheet";
+import { useSinglePress } from "../ui/useSinglePress";
+import { UprightView } from "./UprightView";
 
 /** A scene that the camera only pans across is not announced. */
 const ANNOUNCEMENT_DELAY_MS = 1500;
+/** The part of the chevron's touch target that lies beyond the chip's fill. */
+const CHEVRON_OVERHANG = 14;
 
-export function SceneChip(): ReactNode {
+interface SceneChipProps {
+  /** The result of `isSceneDeferred`. There is then no scene to name or to lock. */
+  isDeferred: boolean;
+  onOpenScenes: () => void;
+}
+
+export function SceneChip({
+  isDeferred,
+  onOpenScenes,
+}: SceneChipProps): ReactNode {
   const { t } = useTranslation();
   const { sceneSelector } = useAppCore();
-  const { detectedSceneId, lockedSceneId } = useStore(sceneSelector.state);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const isNarrow = useIsNarrow();
-  const isLocked = lockedSceneId !== null;
-  const scene = getScene(lockedSceneId ?? detectedSceneId);
-  const color = isLocked ? "textOnWhite" : "white";
-  const label = t(
-    isLocked ? "scenePicker.lockedScene" : "scenePicker.automaticScene",
-    { scene: t(scene.labelKey) },
+  const { sceneId } = useStore(sceneSelector.state, getActiveStyle);
+  const isLocked = useStore(
+    sceneSelector.state,
+    ({ lockedSceneId }) => lockedSceneId !== null,
   );
-  useAnnouncement(label, ANNOUNCEMENT_DELAY_MS);
+  const showsAuto = !useIsNarrow() && !isLocked && !isDeferred;
+  const color = isLocked ? "textOnWhite" : "white";
 
-  function handleLock(sceneId: SceneId | null): void {
-    void selectionAsync();
-    sceneSelector.lockScene(sceneId);
-    setIsSheetVisible(false);
+  function getContent(): { icon: IconName; name: string; label: string } {
+    if (isDeferred) {
+      return {
+        icon: "sparkles",
+        name: t("scenePicker.automatic"),
+        label: t("scenePicker.deferredScene"),
+      };
+    }
+    const name = t(getScene(sceneId).labelKey);
+    return {
+      icon: isLocked ? "lock-closed" : SCENE_ICONS[sceneId],
+      name,
+      label: t(
+        isLocked ? "scenePicker.lockedScene" : "scenePicker.automaticScene",
+        { scene: name },
+      ),
+    };
   }
 
+  const { icon, name, label } = getContent();
+  useAnnouncement(label, ANNOUNCEMENT_DELAY_MS);
+  const toggleLock = useSinglePress(() => {
+    void selectionAsync();
+    sceneSelector.lockScene(isLocked ? null : sceneId);
+  });
+
   return (
-    <View style={[styles.chip, isLocked && styles.chipLocked]}>
+    <View style={styles.chip}>
+      <View style={[styles.fill, isLocked && styles.fillLocked]} />
       <Touchable
         aria-label={label}
-        accessibilityHint={t("scenePicker.lockHint")}
+        accessibilityHint={isDeferred ? undefined : t("scenePicker.lockHint")}
         style={styles.lockButton}
-        onPress={() => handleLock(isLocked ? null : scene.id)}
+        onPress={isDeferred ? onOpenScenes : toggleLock}
       >
-        <PopIn key={scene.id} style={styles.content}>
-          <Icon
-            name={isLocked ? "lock-closed" : SCENE_ICONS[scene.id]}
-            size={16}
-            color={color}
-          />
-          <AppText
-            variant="control"
-            color={color}
-            isCompact
-            style={styles.name}
-          >
-            {t(scene.labelKey)}
+        <PopIn key={name} style={styles.content}>
+          <UprightView>
+            <Icon name={icon} size={16} color={color} />
+          </UprightView>
+          <AppText variant="control" color={color} isCompact>
+            {name}
           </AppText>
-          {!isLocked && !isNarrow && (
+          {showsAuto && (
             <AppText variant="caption" color="secondaryOverPhoto" isCompact>
               {t("scenePicker.auto")}
             </AppText>
           )}
         </PopIn>
       </Touchable>
-      <View style={[styles.separator, isLocked && styles.separatorLocked]} />
       <Touchable
         aria-label={t("scenePicker.open")}
-        onPress={() => setIsSheetVisible(true)}
+        style={styles.chevronButton}
+        onPress={onOpenScenes}
       >
         <Icon name="chevron-down" size={16} color={color} />
       </Touchable>
-      <SceneSheet
-        visible={isSheetVisible}
-        detectedSceneId={detectedSceneId}
-        lockedSceneId={lockedSceneId}
-        onSelect={handleLock}
-        onClose={() => setIsSheetVisible(false)}
-      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: {
-    flexDirection: "row",
-    flexShrink: 1,
-    alignItems: "center",
+  chip: { flexDirection: "row", flexShrink: 1, alignItems: "center" },
+  fill: {
+    position: "absolute",
+    start: 0,
+    end: CHEVRON_OVERHANG,
+    height: TOP_CONTROL_HEIGHT,
     borderRadius: RADIUS.pill,
     backgroundColor: FIXED_COLORS.controlOverPhoto,
   },
-  chipLocked: { backgroundColor: FIXED_COLORS.white },
-  lockButton: { flexShrink: 1, paddingStart: 15, paddingEnd: 11 },
+  fillLocked: { backgroundColor: FIXED_COLORS.white },
+  lockButton: { flexShrink: 1, paddingStart: 12, paddingEnd: 2 },
   content: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 7,
+    gap: 6,
     maxWidth: "100%",
   },
-  name: { flexShrink: 0 },
-  separator: {
-    width: 1,
-    height: 16,
-    backgroundColor: FIXED_COLORS.outlineOverPhoto,
-  },
-  separatorLocked: { backgroundColor: LIGHT_COLORS.strongBorder },
+  chevronButton: { alignItems: "flex-start", paddingStart: 4 },
 });

@@ -1,43 +1,51 @@
+import { selectionAsync } from "expo-haptics";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
 
 import { getScene, SCENES, type SceneId } from "../../lib/catalog/scenes";
+import { useAppCore } from "../AppCoreContext";
 import { ChoiceCard, RadioMark } from "../ui/ChoiceCard";
 import { Icon, SCENE_ICONS } from "../ui/Icon";
 import { Sheet } from "../ui/Sheet";
 
 interface SceneSheetProps {
   visible: boolean;
-  detectedSceneId: SceneId;
-  lockedSceneId: SceneId | null;
-  /** Receives null for Automatic. */
-  onSelect: (sceneId: SceneId | null) => void;
   onClose: () => void;
 }
 
-export function SceneSheet({
-  visible,
-  detectedSceneId,
-  lockedSceneId,
-  onSelect,
-  onClose,
-}: SceneSheetProps): ReactNode {
+export function SceneSheet({ visible, onClose }: SceneSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { sceneSelector } = useAppCore();
+  const { detectedSceneId, isDetectionCurrent, lockedSceneId } = useStore(
+    sceneSelector.state,
+  );
   const isAutomatic = lockedSceneId === null;
+
+  function handleSelect(sceneId: SceneId | null): void {
+    void selectionAsync();
+    sceneSelector.lockScene(sceneId);
+    onClose();
+  }
+
   return (
     <Sheet title={t("scenePicker.title")} visible={visible} onClose={onClose}>
       <View role="radiogroup" style={styles.grid}>
         <ChoiceCard
           title={t("scenePicker.automatic")}
-          subtitle={t("scenePicker.detected", {
-            scene: t(getScene(detectedSceneId).labelKey),
-          })}
+          subtitle={
+            isDetectionCurrent
+              ? t("scenePicker.detected", {
+                  scene: t(getScene(detectedSceneId).labelKey),
+                })
+              : t("scenePicker.undetected")
+          }
           leading={<Icon name="sparkles" color="link" />}
           trailing={<RadioMark isSelected={isAutomatic} />}
           isSelected={isAutomatic}
           style={styles.fullWidth}
-          onSelect={() => onSelect(null)}
+          onSelect={() => handleSelect(null)}
         />
         {SCENES.map(({ id, labelKey }) => (
           <ChoiceCard
@@ -52,7 +60,7 @@ export function SceneSheet({
             }
             isSelected={id === lockedSceneId}
             style={styles.halfWidth}
-            onSelect={() => onSelect(id)}
+            onSelect={() => handleSelect(id)}
           />
         ))}
       </View>

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useStore } from "zustand";
 
+import { SHUTTER_SIZE } from "../../lib/camera/cameraLayout";
 import { getActiveStyle } from "../../lib/camera/sceneSelector";
 import {
   BURST_DELAY_MS,
@@ -15,8 +16,8 @@ import { useAppCore } from "../AppCoreContext";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { usePlan } from "../usePlan";
+import { UprightView } from "./UprightView";
 
-const SHUTTER_SIZE = 72;
 const PRESSED_SCALE = 0.86;
 const RELEASE_DURATION_MS = 160;
 
@@ -79,7 +80,7 @@ export function ShutterButton({
           },
         ]}
       >
-        {renderSymbol()}
+        <UprightView>{renderSymbol()}</UprightView>
       </Animated.View>
     </Pressable>
   );

@@ -1,133 +1,133 @@
-import { useEffect, type ReactNode } from "react";
+import { selectionAsync } from "expo-haptics";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View, type GestureResponderEvent } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, {
-  clamp,
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-  type SharedValue,
-} from "react-native-reanimated";
+import {
+  AccessibilityInfo,
+  StyleSheet,
+  View,
+  type AccessibilityActionEvent,
+} from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import type { SharedValue } from "react-native-reanimated";
 import { useStore } from "zustand";
 
-import { MAXIMUM_ZOOM } from "../../lib/camera/zoom";
-import type { Size } from "../../lib/imaging/size";
-import { DARK_COLORS, RADIUS } from "../../lib/theme";
+import { getActiveStyle } from "../../lib/camera/sceneSelector";
+import type { Rect } from "../../lib/imaging/aspectRatio";
+import { FIXED_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { LoadingPanel } from "../ui/LoadingPanel";
+import { FocusRing } from "./FocusRing";
+import { Grid } from "./Grid";
+import { LevelIndicator } from "./LevelIndicator";
 import { LiveImage } from "./LiveImage";
+import { PositionedView } from "./PositionedView";
+import { ShotBlink } from "./ShotBlink";
+import { useHasLasted } from "./useHasLasted";
 import type { LiveCamera } from "./useLiveCamera";
+import { useViewfinderGesture } from "./useViewfinderGesture";
 
-const FOCUS_RING_SIZE = 76;
-const FOCUS_RING_DURATION_MS = 1200;
-const BLINK_DURATION_MS = 220;
+/** An ordinary start or flip takes less than this, and shows no spinner. */
+const SPINNER_DELAY_MS = 700;
 
 interface ViewfinderFrameProps {
   camera: LiveCamera;
-  size: Size;
+  rect: Rect;
   zoom: SharedValue<number>;
 }
 
-/** The sharp 3:4 image, with tap to focus and pinch to zoom. */
+/** The part of the live image that is saved, with its gestures and guides. */
 export function ViewfinderFrame({
   camera,
-  size,
+  rect,
   zoom,
 }: ViewfinderFrameProps): ReactNode {
   const { t } = useTranslation();
-  const { focusAt, session, viewfinder } = camera;
-  const shotId = useStore(
-    useAppCore().shotStore.state,
-    (shots) => shots.at(-1)?.captureId,
-  );
-  const { minimumZoom } = session;
-  const maximumZoom = Math.min(session.maximumZoom, MAXIMUM_ZOOM);
-  const focusPoint = useSharedValue({ x: 0, y: 0 });
-  const focusOpacity = useSharedValue(0);
-  const blinkOpacity = useSharedValue(0);
+  const { sceneSelector, settingsStore } = useAppCore();
+  const { showsGrid } = useStore(settingsStore.state);
+  const showsSpinner = useHasLasted(camera.isStarting, SPINNER_DELAY_MS);
+  const [focus, setFocus] = useState({ tapCount: 0, x: 0, y: 0 });
+  const { session, showsUnstyled, viewfinder } = camera;
+  const { width, height } = rect;
 
-  useEffect(() => {
-    if (shotId === undefined) return;
-    blinkOpacity.set(0.8);
-    blinkOpacity.set(withTiming(0, { duration: BLINK_DURATION_MS }));
-  }, [blinkOpacity, shotId]);
-
-  const pinch = Gesture.Pinch()
-    .withTestId("viewfinder-pinch")
-    .onChange(({ scaleChange }) =>
-      zoom.set(clamp(zoom.get() * scaleChange, minimumZoom, maximumZoom)),
-    );
-
-  function handleTap({
-    nativeEvent: { locationX: x, locationY: y },
-  }: GestureResponderEvent): void {
-    focusPoint.set({ x, y });
-    focusOpacity.set(1);
-    // Reduce Motion would skip the delay, and with it the ring.
-    focusOpacity.set(
-      withDelay(FOCUS_RING_DURATION_MS, withTiming(0), ReduceMotion.Never),
-    );
-    focusAt({ x: x / size.width, y: y / size.height });
+  function handleTap(x: number, y: number): void {
+    setFocus({
+      tapCount: focus.tapCount + 1,
+      x: x - width / 2,
+      y: y - height / 2,
+    });
+    camera.focusAt({ x: x / width, y: y / height });
   }
 
-  const focusRingStyle = useAnimatedStyle(() => ({
-    opacity: focusOpacity.get(),
-    transform: [
-      { translateX: focusPoint.get().x },
-      { translateY: focusPoint.get().y },
-    ],
-  }));
-  const blinkStyle = useAnimatedStyle(() => ({ opacity: blinkOpacity.get() }));
+  function changeStyle(offset: 1 | -1): void {
+    void selectionAsync();
+    sceneSelector.chooseAdjacentStyle(offset);
+    const { labelKey } = getActiveStyle(sceneSelector.state.getState());
+    AccessibilityInfo.announceForAccessibility(t(labelKey));
+  }
+
+  function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
+    if (nativeEvent.actionName === "toggleUnstyled")
+      camera.setShowsUnstyled(!showsUnstyled);
+    else changeStyle(nativeEvent.actionName === "nextStyle" ? 1 : -1);
+  }
+
+  const gesture = useViewfinderGesture(session, zoom, {
+    onTap: handleTap,
+    onSwipe: changeStyle,
+    onLongPressChange: camera.setShowsUnstyled,
+  });
 
   return (
-    <GestureDetector gesture={pinch}>
-      <View
-        collapsable={false}
-        style={[styles.frame, { ...size, direction: "ltr" }]}
-      >
-        {session.plainPreview ?? (
-          <LiveImage image={viewfinder.styledFrame} {...size} />
-        )}
-        {camera.isStarting && (
-          <View style={[StyleSheet.absoluteFill, styles.starting]}>
-            <LoadingPanel label={t("camera.starting")} />
-          </View>
-        )}
-        <Animated.View style={[styles.focusRing, focusRingStyle]} />
-        <Animated.View
-          style={[StyleSheet.absoluteFill, styles.blink, blinkStyle]}
-        />
-        {/* A tap gesture would also fire through the controls above it on Android. */}
+    <PositionedView rect={rect} style={styles.frame}>
+      <GestureDetector gesture={gesture}>
         <View
-          testID="focus-area"
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={handleTap}
-        />
-      </View>
-    </GestureDetector>
+          accessible
+          role="img"
+          aria-label={t("camera.viewfinder")}
+          accessibilityActions={[
+            { name: "nextStyle", label: t("camera.nextStyle") },
+            { name: "previousStyle", label: t("camera.previousStyle") },
+            {
+              name: "toggleUnstyled",
+              label: t(
+                showsUnstyled ? "camera.showStyled" : "camera.showUnstyled",
+              ),
+            },
+          ]}
+          onAccessibilityAction={handleAction}
+          collapsable={false}
+          style={styles.layers}
+        >
+          {session.plainPreview ?? (
+            <LiveImage
+              image={viewfinder.styledFrame}
+              width={width}
+              height={height}
+            />
+          )}
+          {showsGrid && <Grid />}
+          {showsGrid && camera.canCapture && <LevelIndicator />}
+          {focus.tapCount > 0 && (
+            <FocusRing key={focus.tapCount} x={focus.x} y={focus.y} />
+          )}
+          <ShotBlink />
+        </View>
+      </GestureDetector>
+      {showsSpinner && (
+        <View style={[StyleSheet.absoluteFill, styles.starting]}>
+          <LoadingPanel label={t("camera.starting")} />
+        </View>
+      )}
+    </PositionedView>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
-    alignSelf: "center",
     overflow: "hidden",
     borderRadius: RADIUS.sheet,
+    backgroundColor: FIXED_COLORS.strongControlOverPhoto,
   },
-  starting: { backgroundColor: DARK_COLORS.strongControlOverPhoto },
-  focusRing: {
-    position: "absolute",
-    top: -FOCUS_RING_SIZE / 2,
-    left: -FOCUS_RING_SIZE / 2,
-    width: FOCUS_RING_SIZE,
-    height: FOCUS_RING_SIZE,
-    borderRadius: RADIUS.choice,
-    borderWidth: 1.5,
-    borderColor: DARK_COLORS.warning,
-  },
-  blink: { backgroundColor: DARK_COLORS.black },
+  layers: { flex: 1, alignItems: "center", justifyContent: "center" },
+  starting: { backgroundColor: FIXED_COLORS.strongControlOverPhoto },
 });

@@ -3,37 +3,25 @@ import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from "react-native-safe-area-context";
+import { useStore } from "zustand";
 
-import { fitSize, type Size } from "../../lib/imaging/size";
+import {
+  getCameraLayout,
+  type CameraLayout,
+} from "../../lib/camera/cameraLayout";
+import type { Orientation } from "../../lib/imaging/orientation";
+import { useAppCore } from "../AppCoreContext";
+import { useStylePickerLayout } from "../styledPhoto/useStylePickerLayout";
+import { usePlan } from "../usePlan";
 
-const SENSOR_ASPECT: Size = { width: 3, height: 4 };
-
-/** The height of the style row and the shutter row together. */
-const MINIMUM_CONTROLS_HEIGHT = 180;
-
-interface CameraLayout {
-  frameSize: Size;
-  /** Includes the tab bar, which floats over the controls' bottom padding. */
-  controlsHeight: number;
-  tabBarHeight: number;
-  /** True on a short phone, where the controls cover the frame's lower edge. */
-  overlapsFrame: boolean;
-}
-
-export function useCameraLayout(): CameraLayout {
+export function useCameraLayout(deviceOrientation: Orientation): CameraLayout {
   const { width, height } = useSafeAreaFrame();
-  const availableHeight = height - useSafeAreaInsets().top;
-  const tabBarHeight = useBottomTabBarHeight();
-  const frameSize = fitSize(SENSOR_ASPECT, { width, height: availableHeight });
-  const heightBelowFrame = availableHeight - frameSize.height;
-  const controlsHeight = Math.max(
-    heightBelowFrame,
-    MINIMUM_CONTROLS_HEIGHT + tabBarHeight,
-  );
-  return {
-    frameSize,
-    controlsHeight,
-    tabBarHeight,
-    overlapsFrame: controlsHeight > heightBelowFrame,
-  };
+  const barsHeight = useSafeAreaInsets().top + useBottomTabBarHeight();
+  return getCameraLayout({
+    contentSize: { width, height: height - barsHeight },
+    styleRowSize: useStylePickerLayout().rowSize,
+    aspectRatio: useStore(useAppCore().settingsStore.state).aspectRatio,
+    deviceOrientation,
+    hasWatermark: usePlan().exportPolicy.hasWatermark,
+  });
 }

@@ -7,14 +7,23 @@ import type {
   InterruptionReason,
   NormalizedPoint,
 } from "../../lib/camera/camera";
+import {
+  createCaptionTracker,
+  type CaptionTracker,
+} from "../../lib/camera/captionTracker";
 import { THROTTLED_FRAME_RATE } from "../../lib/camera/drawViewfinderFrame";
 import { mapToSensorPoint } from "../../lib/camera/mapToSensorPoint";
 import {
   createPreviewMonitor,
   type PreviewMode,
 } from "../../lib/camera/previewMode";
+import {
+  getActiveStyle,
+  isSceneDeferred,
+} from "../../lib/camera/sceneSelector";
 import { isShutterBusy } from "../../lib/camera/shutterController";
-import type { Size } from "../../lib/imaging/size";
+import type { ImageStatistics } from "../../lib/correction/imageStatistics";
+import type { Orientation } from "../../lib/imaging/orientation";
 import { logger } from "../../lib/logger";
 import { useAppCore } from "../AppCoreContext";
 import { useIsForeground } from "../useIsForeground";
@@ -33,11 +42,16 @@ export interface LiveCamera {
   session: CameraSession;
   viewfinder: Viewfinder;
   previewMode: PreviewMode;
+  caption: CaptionTracker["caption"];
+  deviceOrientation: Orientation;
   /** Whether the session is running on a visible screen. */
   canCapture: boolean;
   isStarting: boolean;
   isThrottled: boolean;
+  isSceneDeferred: boolean;
   fault: CameraFault | null;
+  showsUnstyled: boolean;
+  setShowsUnstyled: (showsUnstyled: boolean) => void;
   focusAt: (viewfinderPoint: NormalizedPoint) => void;
 }
 
@@ -46,13 +60,13 @@ function logFrameError(message: string): void {
 }
 
 /** Connects the camera session to the styled viewfinder and to scene detection. */
-export function useLiveCamera(
-  { position, zoom }: CameraControls,
-  frameSize: Size,
-): LiveCamera {
-  const { sceneSelector, services, shutterController } = useAppCore();
+export function useLiveCamera({ position, zoom }: CameraControls): LiveCamera {
+  const { sceneSelector, services, settingsStore, shutterController } =
+    useAppCore();
   const { camera } = services;
   const [previewMonitor] = useState(createPreviewMonitor);
+  const [captionTracker] = useState(createCaptionTracker);
+  const [showsUnstyled, setShowsUnstyled] = useState(false);
   const previewMode = useStore(previewMonitor.mode);
   const isBusy = useStore(shutterController.state, isShutterBusy);
   const isFocused = useIsFocused();
@@ -64,14 +78,20 @@ export function useLiveCamera(
   const isThrottled = useThermalThrottling(isBusy);
 
   const handleSample = useCallback(
-    (classifierPixels: Uint8Array) => {
+    (classifierPixels: Uint8Array, statistics: ImageStatistics) => {
+      const style = getActiveStyle(sceneSelector.state.getState());
       previewMonitor.reportEvent("frameSampled");
+      captionTracker.addSample(statistics, style);
       void sceneSelector.classifySample(classifierPixels);
     },
-    [previewMonitor, sceneSelector],
+    [captionTracker, previewMonitor, sceneSelector],
   );
-  const settings = useViewfinderSettings(deviceOrientation, isThrottled);
-  const viewfinder = useViewfinder(frameSize, settings, handleSample);
+  const settings = useViewfinderSettings({
+    deviceOrientation,
+    isThrottled,
+    showsUnstyled,
+  });
+  const viewfinder = useViewfinder(settings, handleSample);
 
   const session = camera.useSession({
     position,
@@ -102,8 +122,11 @@ export function useLiveCamera(
     [isActive, position, previewMonitor],
   );
   useEffect(
-    () => sceneSelector.resetDetection,
-    [isActive, position, sceneSelector, usesPlainPreview],
+    () => () => {
+      sceneSelector.resetDetection();
+      captionTracker.resetCaption();
+    },
+    [captionTracker, isActive, position, sceneSelector, usesPlainPreview],
   );
 
   function getFault(): CameraFault | null {
@@ -112,10 +135,10 @@ export function useLiveCamera(
   }
 
   function focusAt(viewfinderPoint: NormalizedPoint): void {
+    const { aspectRatio } = settingsStore.state.getState();
+    const transform = viewfinder.getFrameTransform();
     session
-      .focusAt(
-        mapToSensorPoint(viewfinderPoint, viewfinder.getFrameTransform()),
-      )
+      .focusAt(mapToSensorPoint(viewfinderPoint, aspectRatio, transform))
       .catch((error: unknown) =>
         logger.info("A focus request was canceled", { error }),
       );
@@ -125,10 +148,17 @@ export function useLiveCamera(
     session,
     viewfinder,
     previewMode,
+    caption: captionTracker.caption,
+    deviceOrientation,
     canCapture,
     isStarting,
     isThrottled,
+    isSceneDeferred: useStore(sceneSelector.state, (selection) =>
+      isSceneDeferred(selection, usesPlainPreview),
+    ),
     fault: getFault(),
+    showsUnstyled,
+    setShowsUnstyled,
     focusAt,
   };
 }

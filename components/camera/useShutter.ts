@@ -19,11 +19,12 @@ function playHaptic(state: ShutterState, previousState: ShutterState): void {
  * The keys keep their system function while the Camera `isCovered` by a sheet or a picker.
  */
 export function useShutter(
-  { canCapture, previewMode, session }: LiveCamera,
+  { canCapture, previewMode, session, viewfinder }: LiveCamera,
   { isFlashOn, timerSeconds }: CameraControls,
   isCovered: boolean,
 ): void {
   const { services, shutterController } = useAppCore();
+  const usesPlainPreview = previewMode === "plain";
   const usesKeys = canCapture && !isCovered;
 
   useEffect(() =>
@@ -31,10 +32,12 @@ export function useShutter(
       canCapture
         ? {
             capturePhoto: session.capturePhoto,
-            readThumbnail: async () => null,
+            readThumbnail: usesPlainPreview
+              ? async () => null
+              : viewfinder.readThumbnail,
             flashMode: isFlashOn && session.hasFlash ? "on" : "off",
             timerSeconds,
-            usesPlainPreview: previewMode === "plain",
+            usesPlainPreview,
           }
         : null,
     ),

@@ -1,13 +1,19 @@
 import type { SkImage } from "@shopify/react-native-skia";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { PixelRatio } from "react-native";
 import { useSharedValue, type SharedValue } from "react-native-reanimated";
-import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+import {
+  runOnUIAsync,
+  scheduleOnRN,
+  scheduleOnUI,
+} from "react-native-worklets";
 
 import {
   drawViewfinderFrame,
   type ViewfinderSettings,
 } from "../../lib/camera/drawViewfinderFrame";
+import { encodeShotThumbnail } from "../../lib/camera/frameCopies";
 import {
   measureSample,
   type ViewfinderSample,
@@ -25,10 +31,7 @@ import type {
   ImageTransform,
   OrientedImage,
 } from "../../lib/imaging/orientation";
-import { limitLongEdge, type Size } from "../../lib/imaging/size";
 import { useAppCore } from "../AppCoreContext";
-
-const CAMERA_FRAME_LONG_EDGE = 1920;
 
 export interface Viewfinder {
   styledFrame: SharedValue<SkImage | null>;
@@ -38,15 +41,17 @@ export interface Viewfinder {
   drawFrame: (frame: OrientedImage) => void;
   /** Returns the transform of the most recently sampled frame. */
   getFrameTransform: () => ImageTransform;
+  /** Resolves to a data URI of the latest frame, or to null before the first. */
+  readThumbnail: () => Promise<string | null>;
 }
 
 /** Draws nothing while `settings` is null. `onSample` must be a stable function. */
 export function useViewfinder(
-  frameSize: Size,
   settings: ViewfinderSettings | null,
   onSample: (classifierPixels: Uint8Array, statistics: ImageStatistics) => void,
 ): Viewfinder {
   const { snapshotSurface } = useAppCore().services;
+  const frameWidth = useSafeAreaFrame().width * PixelRatio.get();
   const styledFrame = useSharedValue<SkImage | null>(null);
   const backdrop = useSharedValue<SkImage | null>(null);
   const thumbnails = useSharedValue<SkImage | null>(null);
@@ -59,15 +64,6 @@ export function useViewfinder(
     orientation: "left",
     isMirrored: false,
   });
-  const [surfaceSize] = useState(() =>
-    limitLongEdge(
-      {
-        width: frameSize.width * PixelRatio.get(),
-        height: frameSize.height * PixelRatio.get(),
-      },
-      CAMERA_FRAME_LONG_EDGE,
-    ),
-  );
 
   useEffect(() => sharedSettings.set(settings), [settings, sharedSettings]);
 
@@ -98,7 +94,7 @@ export function useViewfinder(
       "worklet";
       const currentSettings = sharedSettings.get();
       if (currentSettings === null) return;
-      const state = sharedState.get() ?? createViewfinderState(surfaceSize);
+      const state = sharedState.get() ?? createViewfinderState(frameWidth);
       sharedState.set(state);
       const result = drawViewfinderFrame(
         state,
@@ -110,31 +106,37 @@ export function useViewfinder(
       );
       if (result === null) return;
       styledFrame.set(result.styledFrame);
-      backdrop.set(result.backdrop);
       if (result.sample === null) return;
+      backdrop.set(result.sample.backdrop);
       thumbnails.set(result.sample.thumbnails);
       const { classifierPixels, visibleSize } = result.sample;
+      const { orientation, isMirrored } = frame;
       scheduleOnRN(
         handleSample,
         { classifierPixels, visibleSize },
-        {
-          orientation: frame.orientation,
-          isMirrored: frame.isMirrored,
-        },
+        { orientation, isMirrored },
       );
     },
     [
       backdrop,
+      frameWidth,
       handleSample,
       sharedSettings,
       sharedState,
       sharedStatistics,
       snapshotSurface,
       styledFrame,
-      surfaceSize,
       thumbnails,
     ],
   );
+
+  const encodeThumbnail = (): string | null => {
+    "worklet";
+    const state = sharedState.get();
+    const image = styledFrame.get();
+    if (state === null || image === null) return null;
+    return encodeShotThumbnail(state.classifierSurface, image, snapshotSurface);
+  };
 
   return {
     styledFrame,
@@ -142,5 +144,6 @@ export function useViewfinder(
     thumbnails,
     drawFrame,
     getFrameTransform: () => frameTransformRef.current,
+    readThumbnail: () => runOnUIAsync(encodeThumbnail),
   };
 }

@@ -3,7 +3,6 @@ import { useStore } from "zustand";
 
 import type { ViewfinderSettings } from "../../lib/camera/drawViewfinderFrame";
 import { getActiveStyle } from "../../lib/camera/sceneSelector";
-import type { Orientation } from "../../lib/imaging/orientation";
 import { useAppCore } from "../AppCoreContext";
 import { useFailureHandlerFactory } from "../notices/useFailureHandlerFactory";
 import { usePlan } from "../usePlan";
@@ -11,11 +10,16 @@ import { usePlan } from "../usePlan";
 type LoadedStyles = Pick<ViewfinderSettings, "style" | "thumbnailStyles">;
 
 /** Keeps the previous styles while those of a new scene load, so no frame is dropped. */
-export function useViewfinderSettings(
-  deviceOrientation: Orientation,
-  isThrottled: boolean,
-): ViewfinderSettings | null {
-  const { sceneSelector, styleLoader } = useAppCore();
+export function useViewfinderSettings({
+  deviceOrientation,
+  isThrottled,
+  showsUnstyled,
+}: Pick<
+  ViewfinderSettings,
+  "deviceOrientation" | "isThrottled" | "showsUnstyled"
+>): ViewfinderSettings | null {
+  const { sceneSelector, settingsStore, styleLoader } = useAppCore();
+  const { aspectRatio } = useStore(settingsStore.state);
   const style = useStore(sceneSelector.state, getActiveStyle);
   const { hasWatermark } = usePlan().exportPolicy;
   const createFailureHandler = useFailureHandlerFactory();
@@ -39,10 +43,19 @@ export function useViewfinderSettings(
     () =>
       loadedStyles && {
         ...loadedStyles,
+        aspectRatio,
         hasWatermark,
+        showsUnstyled,
         deviceOrientation,
         isThrottled,
       },
-    [deviceOrientation, hasWatermark, isThrottled, loadedStyles],
+    [
+      aspectRatio,
+      deviceOrientation,
+      hasWatermark,
+      isThrottled,
+      loadedStyles,
+      showsUnstyled,
+    ],
   );
 }

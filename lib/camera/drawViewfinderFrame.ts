@@ -4,18 +4,20 @@ import {
   easeStatistics,
   type ImageStatistics,
 } from "../correction/imageStatistics";
+import type { AspectRatio } from "../imaging/aspectRatio";
 import type { Orientation, OrientedImage } from "../imaging/orientation";
 import type { SnapshotSurface } from "../imaging/snapshotSurface";
 import type { LoadedStyle } from "../rendering/drawStyledImage";
+import { drawBackdrop } from "./frameCopies";
 import { takeSnapshot } from "./surfaceOutput";
 import {
-  drawBackdrop,
-  drawOrientedWatermark,
   drawStyledFrame,
   drawThumbnails,
+  drawUnstyledFrame,
 } from "./viewfinderLayers";
 import { readSample, type ViewfinderSample } from "./viewfinderSample";
-import type { ViewfinderState } from "./viewfinderState";
+import { getFrameOutput, type ViewfinderState } from "./viewfinderState";
+import { drawWatermarkImage } from "./viewfinderWatermark";
 
 export const THROTTLED_FRAME_RATE = 15;
 const SAMPLE_INTERVAL_MS = 200;
@@ -27,7 +29,10 @@ const FRAME_JITTER_MS = 10;
 export interface ViewfinderSettings {
   style: LoadedStyle;
   thumbnailStyles: LoadedStyle[];
+  aspectRatio: AspectRatio;
   hasWatermark: boolean;
+  /** Replaces the styled frame, but not the thumbnails, with the camera's own. */
+  showsUnstyled: boolean;
   deviceOrientation: Orientation;
   /** Whether the thermal state calls for lower frame and detection rates. */
   isThrottled: boolean;
@@ -35,9 +40,9 @@ export interface ViewfinderSettings {
 
 interface ViewfinderResult {
   styledFrame: SkImage;
-  backdrop: SkImage;
   /** Present at the detection rate. */
-  sample: (ViewfinderSample & { thumbnails: SkImage }) | null;
+  sample:
+    (ViewfinderSample & { backdrop: SkImage; thumbnails: SkImage }) | null;
 }
 
 /**
@@ -64,24 +69,33 @@ export function drawViewfinderFrame(
   );
   state.lastFrameTime = now;
 
-  drawStyledFrame(state, frame, settings.style, now);
-  if (settings.hasWatermark)
-    drawOrientedWatermark(state.frame, deviceOrientation);
-  const styledFrame = takeSnapshot(state.frame, snapshotSurface);
-  drawBackdrop(state.backdrop, styledFrame);
-  const backdrop = takeSnapshot(state.backdrop, snapshotSurface);
+  const output = getFrameOutput(state, settings.aspectRatio);
+  if (settings.showsUnstyled) {
+    drawUnstyledFrame(output, frame);
+  } else {
+    drawStyledFrame(state, output, frame, settings.style, now);
+    if (settings.hasWatermark)
+      drawWatermarkImage(output, output.watermark, deviceOrientation);
+  }
+  const styledFrame = takeSnapshot(output, snapshotSurface);
 
   const sampleIntervalMs = isThrottled
     ? THROTTLED_SAMPLE_INTERVAL_MS
     : SAMPLE_INTERVAL_MS;
-  if (now - state.lastSampleTime < sampleIntervalMs - FRAME_JITTER_MS) {
-    return { styledFrame, backdrop, sample: null };
+  let sample: ViewfinderResult["sample"] = null;
+  if (now - state.lastSampleTime >= sampleIntervalMs - FRAME_JITTER_MS) {
+    const { backdrop, classifierSurface, thumbnails } = state;
+    state.lastSampleTime = now;
+    drawBackdrop(backdrop.surface, styledFrame);
+    drawThumbnails(state, frame, output.size, settings.thumbnailStyles);
+    sample = {
+      backdrop: takeSnapshot(backdrop, snapshotSurface),
+      thumbnails: takeSnapshot(thumbnails, snapshotSurface),
+      ...readSample(classifierSurface, frame, output.size, deviceOrientation),
+    };
   }
-  state.lastSampleTime = now;
-  drawThumbnails(state, frame, settings.thumbnailStyles);
-  const sample = {
-    thumbnails: takeSnapshot(state.thumbnails, snapshotSurface),
-    ...readSample(state, frame, deviceOrientation),
-  };
-  return { styledFrame, backdrop, sample };
+  // The camera reuses the buffer of `frame`, so the GPU must finish reading it.
+  // One flush serves every surface, since they share the thread's GPU context.
+  output.surface.flush(true);
+  return { styledFrame, sample };
 }

@@ -50,14 +50,14 @@ async function endShotAfterExport(
 
 /**
  * Takes one photo, or a `burst`, and passes each frame to `captureSaver` as it
- * arrives. Resolves to whether a frame was queued for export, and never rejects.
+ * arrives. Resolves once the frames are queued or pending, and never rejects.
  */
 export async function runCapture(
   capture: Capture,
   camera: CaptureCamera,
   burst: Burst | null,
   dependencies: CaptureDependencies,
-): Promise<boolean> {
+): Promise<void> {
   const { fileStore, noticeStore, planStore, shotStore } = dependencies;
   const writer = dependencies.captureSaver.startCapture(capture);
   const plan = planStore.getPlanAt(capture.pressedAt);
@@ -91,5 +91,4 @@ export async function runCapture(
   }
   await writer.finishCapture();
   void endShotAfterExport(capture.id, dependencies);
-  return isAllowed && frameCount > 0;
 }

@@ -1,3 +1,4 @@
+import { shallow } from "zustand/shallow";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { SceneId } from "../catalog/scenes";
@@ -80,7 +81,9 @@ export function createSceneSelector(
   }));
 
   function updateSelection(changes: Partial<SceneSelection>): void {
-    if (!isFrozen) state.setState(changes);
+    const selection = { ...state.getState(), ...changes };
+    if (!isFrozen && !shallow(selection, state.getState()))
+      state.setState(selection);
   }
 
   function applyPrediction(prediction: ScenePrediction): void {

@@ -54,8 +54,6 @@ export interface ShutterController {
   /** With a timer set, acts as `takePhoto` does. */
   startBurst(): void;
   cancelCountdown(): void;
-  /** Resolves once no capture runs: to false if the last one queued no export. */
-  waitForCaptures(): Promise<boolean>;
 }
 
 interface ShutterDependencies extends CaptureDependencies {
@@ -89,7 +87,6 @@ export function createShutterController(
   let camera: ShutterCamera | null = null;
   let burstController: AbortController | undefined;
   let countdownTimer: ReturnType<typeof setInterval> | undefined;
-  let latestResult = Promise.resolve(true);
 
   function createCapture(usesPlainPreview: boolean): Capture {
     const selection = sceneSelector.state.getState();
@@ -111,7 +108,7 @@ export function createShutterController(
     if (pressedCamera === null) return;
     const capture = createCapture(pressedCamera.usesPlainPreview);
     state.setState(({ captureCount }) => ({ captureCount: captureCount + 1 }));
-    latestResult = runExclusively(() =>
+    void runExclusively(() =>
       runCapture(capture, pressedCamera, burst, dependencies).finally(() =>
         state.setState(({ captureCount }) => ({
           captureCount: captureCount - 1,
@@ -180,7 +177,5 @@ export function createShutterController(
     takePhoto: () => triggerShutter(null),
     startBurst,
     cancelCountdown,
-    waitForCaptures: async () =>
-      state.getState().captureCount === 0 || latestResult,
   };
 }

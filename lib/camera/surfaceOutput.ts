@@ -37,6 +37,6 @@ export function disposeSurfaceOutput({
   surface,
 }: SurfaceOutput): void {
   "worklet";
-  snapshots.forEach((snapshot) => snapshot.dispose());
+  snapshots.splice(0).forEach((snapshot) => snapshot.dispose());
   surface.dispose();
 }

@@ -1,39 +1,38 @@
 import {
+  ClipOp,
+  FilterMode,
   Skia,
-  TileMode,
-  type SkImage,
   type SkSurface,
 } from "@shopify/react-native-skia";
 
+import type { Rect } from "../imaging/aspectRatio";
 import { runWithDisposal } from "../imaging/disposal";
-import {
-  getCoverMatrix,
-  swapsDimensions,
-  ORIENTATIONS,
-  type Orientation,
-  type OrientedImage,
-} from "../imaging/orientation";
+import { getCoverMatrix, type OrientedImage } from "../imaging/orientation";
+import { createImageShader, fillWithShader } from "../imaging/shaders";
 import type { Size } from "../imaging/size";
 import {
   drawStyledImage,
   type LoadedStyle,
 } from "../rendering/drawStyledImage";
 import { createLightMap } from "../rendering/lightMap";
-import { drawWatermark } from "../rendering/watermark";
+import { CROSS_FADE_MS } from "../theme";
 import type { SurfaceOutput } from "./surfaceOutput";
-import type { ViewfinderState } from "./viewfinderState";
-
-const CROSS_FADE_MS = 250;
-const BACKDROP_BLUR_SIGMA = 4;
+import { THUMBNAIL_COUNT, type ViewfinderState } from "./viewfinderState";
 
 interface StyleLayer {
   style: LoadedStyle;
-  /** The left edge on the surface. */
-  x: number;
+  /** The part of the surface that shows the center of the styled frame. */
+  clipRect: Rect;
   opacity: number;
 }
 
-/** Draws `frame` once for each layer. The layers share one light map. */
+/** Skia copies a surface that a snapshot shares, unless the next draw is a clear. */
+function clearSurface(surface: SkSurface): void {
+  "worklet";
+  surface.getCanvas().clear(Skia.Color("black"));
+}
+
+/** Draws `frame` at `outputSize` once for each layer. The layers share one light map. */
 function drawStyleLayers(
   { effects, easedStatistics }: ViewfinderState,
   surface: SkSurface,
@@ -48,31 +47,33 @@ function drawStyleLayers(
     outputSize,
   };
   const canvas = surface.getCanvas();
-  // Skia copies a surface that a snapshot shares, unless the next draw replaces all of it.
-  canvas.clear(Skia.Color("black"));
-  const lightMap = createLightMap(effects, surface, framedImage);
-  const analysis = { statistics: easedStatistics, lightMap };
-  canvas.save();
-  try {
-    for (const { style, x, opacity } of layers) {
-      canvas.translate(x, 0);
-      drawStyledImage(
-        canvas,
-        framedImage,
-        { effects, analysis, style, grainSeed: 0 },
-        opacity,
-      );
-      canvas.translate(-x, 0);
+  clearSurface(surface);
+  runWithDisposal((deferDisposal) => {
+    const analysis = {
+      statistics: easedStatistics,
+      lightMap: deferDisposal(createLightMap(effects, surface, framedImage)),
+    };
+    for (const { style, clipRect, opacity } of layers) {
+      const styling = { effects, analysis, style, grainSeed: 0 };
+      canvas.save();
+      try {
+        canvas.clipRect(clipRect, ClipOp.Intersect, false);
+        canvas.translate(
+          clipRect.x + (clipRect.width - outputSize.width) / 2,
+          clipRect.y + (clipRect.height - outputSize.height) / 2,
+        );
+        drawStyledImage(canvas, framedImage, styling, opacity);
+      } finally {
+        canvas.restore();
+      }
     }
-  } finally {
-    canvas.restore();
-    lightMap.dispose();
-  }
+  });
 }
 
 /** Draws `frame` in `style`: once, or twice while fading from the previous style. */
 export function drawStyledFrame(
   state: ViewfinderState,
+  { surface, size }: SurfaceOutput,
   frame: OrientedImage,
   style: LoadedStyle,
   now: number,
@@ -83,90 +84,44 @@ export function drawStyledFrame(
   } else if (state.crossFade.to.id !== style.id) {
     state.crossFade = { from: state.crossFade.to, to: style, startTime: now };
   }
-  const opacity = Math.min(
-    1,
-    (now - state.crossFade.startTime) / CROSS_FADE_MS,
-  );
-  const layers = [{ style, x: 0, opacity }];
-  if (opacity < 1)
-    layers.unshift({ style: state.crossFade.from, x: 0, opacity: 1 });
-  drawStyleLayers(state, state.frame.surface, frame, state.frame.size, layers);
+  const { from, startTime } = state.crossFade;
+  const opacity = Math.min(1, (now - startTime) / CROSS_FADE_MS);
+  const clipRect = { x: 0, y: 0, ...size };
+  const layers = [{ style, clipRect, opacity }];
+  if (opacity < 1) layers.unshift({ style: from, clipRect, opacity: 1 });
+  drawStyleLayers(state, surface, frame, size, layers);
 }
 
-/** Draws the watermark in the corner that will be the saved photo's bottom right. */
-export function drawOrientedWatermark(
+export function drawUnstyledFrame(
   { surface, size }: SurfaceOutput,
-  deviceOrientation: Orientation,
+  frame: OrientedImage,
 ): void {
   "worklet";
-  const quarterTurnCount = ORIENTATIONS.indexOf(deviceOrientation);
-  const photoSize = swapsDimensions(deviceOrientation)
-    ? { width: size.height, height: size.width }
-    : size;
-  const canvas = surface.getCanvas();
-  canvas.save();
-  try {
-    canvas.translate(size.width / 2, size.height / 2);
-    canvas.rotate(-90 * quarterTurnCount, 0, 0);
-    canvas.translate(-photoSize.width / 2, -photoSize.height / 2);
-    drawWatermark(canvas, photoSize);
-  } finally {
-    canvas.restore();
-  }
+  const matrix = getCoverMatrix(frame, size);
+  clearSurface(surface);
+  runWithDisposal((deferDisposal) => {
+    const shader = deferDisposal(
+      createImageShader(frame.image, matrix, FilterMode.Linear),
+    );
+    fillWithShader(surface.getCanvas(), shader, { x: 0, y: 0, ...size });
+  });
 }
 
+/** Draws the middle band of `frame`, as cropped to `frameSize`, in each of `styles`. */
 export function drawThumbnails(
   state: ViewfinderState,
   frame: OrientedImage,
+  frameSize: Size,
   styles: LoadedStyle[],
 ): void {
   "worklet";
   const { surface, size } = state.thumbnails;
-  const side = size.height;
+  const width = size.width / THUMBNAIL_COUNT;
+  const height = (width * frameSize.height) / frameSize.width;
   const layers = styles.map((style, index) => ({
     style,
-    x: index * side,
+    clipRect: { x: index * width, y: 0, width, height: size.height },
     opacity: 1,
   }));
-  drawStyleLayers(state, surface, frame, { width: side, height: side }, layers);
-}
-
-/** Draws a tiny blurred copy of `styledFrame`, which the screen scales up. */
-export function drawBackdrop(
-  { surface, size }: SurfaceOutput,
-  styledFrame: SkImage,
-): void {
-  "worklet";
-  runWithDisposal((deferDisposal) => {
-    const canvas = surface.getCanvas();
-    const bounds = { x: 0, y: 0, ...size };
-    const blurPaint = deferDisposal(Skia.Paint());
-    blurPaint.setImageFilter(
-      deferDisposal(
-        Skia.ImageFilter.MakeBlur(
-          BACKDROP_BLUR_SIGMA,
-          BACKDROP_BLUR_SIGMA,
-          TileMode.Clamp,
-        ),
-      ),
-    );
-    // The layer makes the blur run on the tiny copy instead of on the frame.
-    canvas.saveLayer(blurPaint);
-    try {
-      const frameBounds = {
-        x: 0,
-        y: 0,
-        width: styledFrame.width(),
-        height: styledFrame.height(),
-      };
-      canvas.drawImageRect(
-        styledFrame,
-        frameBounds,
-        bounds,
-        deferDisposal(Skia.Paint()),
-      );
-    } finally {
-      canvas.restore();
-    }
-  });
+  drawStyleLayers(state, surface, frame, { width, height }, layers);
 }

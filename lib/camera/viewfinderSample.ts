@@ -1,3 +1,5 @@
+import type { SkSurface } from "@shopify/react-native-skia";
+
 import type { ImageStatistics } from "../correction/imageStatistics";
 import { measureImage } from "../correction/measureImage";
 import {
@@ -12,9 +14,8 @@ import {
 } from "../imaging/orientation";
 import type { Size } from "../imaging/size";
 import { getSkiaSize } from "../imaging/skiaFactories";
-import type { ViewfinderState } from "./viewfinderState";
 
-/** The viewfinder's only readback, which serves detection and the correction. */
+/** The frame stream's only readback, which serves detection and the correction. */
 export interface ViewfinderSample {
   classifierPixels: Uint8Array;
   /** The centered part of `classifierPixels` that the viewfinder shows. */
@@ -44,17 +45,18 @@ function getUprightRatio(
 }
 
 export function readSample(
-  state: ViewfinderState,
+  classifierSurface: SkSurface,
   frame: OrientedImage,
+  frameSize: Size,
   deviceOrientation: Orientation,
 ): ViewfinderSample {
   "worklet";
   const source = applyDeviceOrientation(frame, deviceOrientation);
   const relativeRatio =
-    getUprightRatio(state.frame.size, deviceOrientation) /
+    getUprightRatio(frameSize, deviceOrientation) /
     getUprightRatio(getSkiaSize(source.image), source.orientation);
   return {
-    classifierPixels: readClassifierPixels(state.classifierSurface, source),
+    classifierPixels: readClassifierPixels(classifierSurface, source),
     visibleSize: {
       width: CLASSIFIER_INPUT_SIDE * Math.min(1, relativeRatio),
       height: CLASSIFIER_INPUT_SIDE * Math.min(1, 1 / relativeRatio),

@@ -1,11 +1,12 @@
-import type { SkSurface } from "@shopify/react-native-skia";
+import type { SkImage, SkSurface } from "@shopify/react-native-skia";
 
 import {
   BLANK_STATISTICS,
   type ImageStatistics,
 } from "../correction/imageStatistics";
 import { createClassifierSurface } from "../detection/classifierInput";
-import type { Size } from "../imaging/size";
+import { ASPECT_RATIO_VALUES, type AspectRatio } from "../imaging/aspectRatio";
+import { limitLongEdge, type Size } from "../imaging/size";
 import type { LoadedStyle } from "../rendering/drawStyledImage";
 import {
   compileStyleEffects,
@@ -17,18 +18,28 @@ import {
   disposeSurfaceOutput,
   type SurfaceOutput,
 } from "./surfaceOutput";
+import { createWatermarkImage } from "./viewfinderWatermark";
 
+const CAMERA_FRAME_LONG_EDGE = 1920;
 const BACKDROP_SIZE: Size = { width: 48, height: 64 };
 
-/** The thumbnails are squares in one row of one image. */
+/** The thumbnails are equal cells in one row of one image. */
 export const THUMBNAIL_COUNT = 3;
-/** About twice their size on screen, which averages out aliasing. */
-const THUMBNAIL_SIDE_PER_FRAME_WIDTH = 0.29;
+/** In frame widths. This is 1.5 times their size on screen, which reduces aliasing. */
+const RELATIVE_THUMBNAIL_SIZE: Size = { width: 0.44, height: 0.26 };
+
+export interface FrameOutput extends SurfaceOutput {
+  watermark: SkImage;
+}
 
 /** Mutable, and usable only on the thread that created it. Times are in ms. */
 export interface ViewfinderState {
   effects: StyleEffects;
-  frame: SurfaceOutput;
+  /** In pixels. */
+  frameWidth: number;
+  frameOutputs: Partial<Record<AspectRatio, FrameOutput>>;
+  /** Shared by `frameOutputs`, so that a format that is not shown retains none. */
+  frameSnapshots: SkImage[];
   backdrop: SurfaceOutput;
   thumbnails: SurfaceOutput;
   classifierSurface: SkSurface;
@@ -39,18 +50,18 @@ export interface ViewfinderState {
   lastSampleTime: number;
 }
 
-export function createViewfinderState(frameSize: Size): ViewfinderState {
+export function createViewfinderState(frameWidth: number): ViewfinderState {
   "worklet";
-  const thumbnailSide = Math.ceil(
-    frameSize.width * THUMBNAIL_SIDE_PER_FRAME_WIDTH,
-  );
+  const { width, height } = RELATIVE_THUMBNAIL_SIZE;
   return {
     effects: compileStyleEffects(),
-    frame: createSurfaceOutput(frameSize),
+    frameWidth,
+    frameOutputs: {},
+    frameSnapshots: [],
     backdrop: createSurfaceOutput(BACKDROP_SIZE),
     thumbnails: createSurfaceOutput({
-      width: thumbnailSide * THUMBNAIL_COUNT,
-      height: thumbnailSide,
+      width: Math.ceil(width * frameWidth) * THUMBNAIL_COUNT,
+      height: Math.ceil(height * frameWidth),
     }),
     classifierSurface: createClassifierSurface(),
     easedStatistics: BLANK_STATISTICS,
@@ -60,9 +71,41 @@ export function createViewfinderState(frameSize: Size): ViewfinderState {
   };
 }
 
+function createFrameOutput(
+  { frameWidth: width, frameSnapshots }: ViewfinderState,
+  aspectRatio: AspectRatio,
+): FrameOutput {
+  "worklet";
+  const size = limitLongEdge(
+    { width, height: width / ASPECT_RATIO_VALUES[aspectRatio] },
+    CAMERA_FRAME_LONG_EDGE,
+  );
+  return {
+    ...createSurfaceOutput(size),
+    snapshots: frameSnapshots,
+    watermark: createWatermarkImage(size),
+  };
+}
+
+/** Creates the output on the first use of `aspectRatio`. */
+export function getFrameOutput(
+  state: ViewfinderState,
+  aspectRatio: AspectRatio,
+): FrameOutput {
+  "worklet";
+  const output =
+    state.frameOutputs[aspectRatio] ?? createFrameOutput(state, aspectRatio);
+  state.frameOutputs[aspectRatio] = output;
+  return output;
+}
+
 export function disposeViewfinderState(state: ViewfinderState): void {
   "worklet";
-  [state.frame, state.backdrop, state.thumbnails].forEach(disposeSurfaceOutput);
+  for (const output of Object.values(state.frameOutputs)) {
+    output.watermark.dispose();
+    disposeSurfaceOutput(output);
+  }
+  [state.backdrop, state.thumbnails].forEach(disposeSurfaceOutput);
   state.classifierSurface.dispose();
   disposeStyleEffects(state.effects);
 }

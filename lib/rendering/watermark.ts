@@ -55,7 +55,11 @@ export function getWatermarkRect({ width, height }: Size): SkRect {
   };
 }
 
-function drawSymbol(canvas: SkCanvas, paint: SkPaint, opacity: number): void {
+function drawSymbolParts(
+  canvas: SkCanvas,
+  paint: SkPaint,
+  opacity: number,
+): void {
   "worklet";
   paint.setAntiAlias(true);
   paint.setStrokeWidth(STROKE_WIDTH);
@@ -71,11 +75,13 @@ function drawSymbol(canvas: SkCanvas, paint: SkPaint, opacity: number): void {
   });
 }
 
-/** Draws in the bottom right corner of the rectangle from (0, 0) to `imageSize`. */
-export function drawWatermark(canvas: SkCanvas, imageSize: Size): void {
+/** Fills `rect` with the white app symbol over a faint shadow. */
+export function drawAppSymbol(
+  canvas: SkCanvas,
+  rect: SkRect,
+  opacity: number,
+): void {
   "worklet";
-  const rect = getWatermarkRect(imageSize);
-  if (rect.width === 0) return;
   runWithDisposal((deferDisposal) => {
     const shadowPaint = deferDisposal(Skia.Paint());
     shadowPaint.setMaskFilter(
@@ -90,10 +96,17 @@ export function drawWatermark(canvas: SkCanvas, imageSize: Size): void {
     try {
       canvas.translate(rect.x, rect.y);
       canvas.scale(rect.width / SYMBOL_SIDE, rect.height / SYMBOL_SIDE);
-      drawSymbol(canvas, shadowPaint, SHADOW_OPACITY);
-      drawSymbol(canvas, symbolPaint, SYMBOL_OPACITY);
+      drawSymbolParts(canvas, shadowPaint, SHADOW_OPACITY);
+      drawSymbolParts(canvas, symbolPaint, opacity);
     } finally {
       canvas.restore();
     }
   });
+}
+
+/** Draws in the bottom right corner of the rectangle from (0, 0) to `imageSize`. */
+export function drawWatermark(canvas: SkCanvas, imageSize: Size): void {
+  "worklet";
+  const rect = getWatermarkRect(imageSize);
+  if (rect.width > 0) drawAppSymbol(canvas, rect, SYMBOL_OPACITY);
 }

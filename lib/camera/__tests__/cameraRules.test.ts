@@ -1,6 +1,6 @@
 import { mapToSensorPoint } from "../mapToSensorPoint";
 import { selectPhotoSize } from "../selectPhotoSize";
-import { getNextZoomStep } from "../zoom";
+import { getSelectedZoomStep, listZoomSteps } from "../zoom";
 
 describe("mapToSensorPoint", () => {
   const point = { x: 0.25, y: 0.125 };
@@ -14,14 +14,24 @@ describe("mapToSensorPoint", () => {
     "undoes the rotation of a frame oriented %s",
     (orientation, expected) => {
       expect(
-        mapToSensorPoint(point, { orientation, isMirrored: false }),
+        mapToSensorPoint(point, "3:4", { orientation, isMirrored: false }),
       ).toEqual(expected);
     },
   );
 
+  it.each([
+    ["1:1", { x: 0, y: 0.125 }],
+    ["9:16", { x: 0.125, y: 0 }],
+  ] as const)("undoes the crop to %s", (aspectRatio, expected) => {
+    const transform = { orientation: "up", isMirrored: false } as const;
+    expect(mapToSensorPoint({ x: 0, y: 0 }, aspectRatio, transform)).toEqual(
+      expected,
+    );
+  });
+
   it("undoes the mirror before the rotation", () => {
     expect(
-      mapToSensorPoint(point, { orientation: "left", isMirrored: true }),
+      mapToSensorPoint(point, "3:4", { orientation: "left", isMirrored: true }),
     ).toEqual({ x: 0.125, y: 0.25 });
   });
 });
@@ -46,18 +56,27 @@ describe("selectPhotoSize", () => {
   });
 });
 
-describe("getNextZoomStep", () => {
+describe("listZoomSteps", () => {
   it.each([
-    [0.5, 1],
-    [1, 2],
-    [1.4, 2],
-    [2, 0.5],
-    [6, 0.5],
-  ])("steps from %s to %s", (zoom, expected) => {
-    expect(getNextZoomStep(zoom, 0.5, 10)).toBe(expected);
-  });
+    [[0.5, 1, 5], 10, [0.5, 1, 2, 5]],
+    [[0.5, 1, 2.0000001], 10, [0.5, 1, 2.0000001]],
+    [[1], 4, [1, 2]],
+    [[1], 1, [1]],
+  ])(
+    "extends the lenses %j with a maximum zoom of %i to %j",
+    (lensZoomFactors, maximumZoom, expected) => {
+      expect(listZoomSteps({ lensZoomFactors, maximumZoom })).toEqual(expected);
+    },
+  );
+});
 
-  it("stays at 1 on a camera that cannot zoom", () => {
-    expect(getNextZoomStep(1, 1, 1)).toBe(1);
+describe("getSelectedZoomStep", () => {
+  it.each([
+    [0.6, 0.6000000238],
+    [0.99, 1],
+    [1.9, 1],
+    [6, 2],
+  ])("shows a zoom of %s on the button for %s", (zoom, expected) => {
+    expect(getSelectedZoomStep([0.6000000238, 1, 2], zoom)).toBe(expected);
   });
 });

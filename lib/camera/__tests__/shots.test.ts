@@ -1,6 +1,9 @@
+import { saveCapture } from "../../../test/captureDriver";
 import { expectLoggedError } from "../../../test/loggedErrors";
 import { flushPromises, phone } from "../../../test/testPhone";
-import { launchShutter, THUMBNAIL_URI } from "./shutterDriver";
+import type { AppCore } from "../../appCore";
+import { getLatestPhotoId } from "../latestPhoto";
+import { advanceClock, launchShutter, THUMBNAIL_URI } from "./shutterDriver";
 
 async function takePhotoAndListStatuses() {
   const { core, shutter } = await launchShutter();
@@ -53,4 +56,42 @@ it("is saved although its thumbnail cannot be read", async () => {
   shutter.takePhoto();
   await flushPromises();
   expect(phone.getStoredPhotos()).toHaveLength(1);
+});
+
+describe("the latest photo", () => {
+  function readLatestPhotoId({ exportQueue, photoStore, shotStore }: AppCore) {
+    return getLatestPhotoId(
+      shotStore.state.getState(),
+      exportQueue.jobs.getState(),
+      photoStore.state.getState().photos.at(0),
+    );
+  }
+
+  it("is a shot from the start of its capture", async () => {
+    phone.seedPhotos(1);
+    phone.camera.captureDurationMs = 1000;
+    const { core, shutter } = await launchShutter();
+    shutter.takePhoto();
+    await flushPromises();
+    const photoId = readLatestPhotoId(core);
+    await advanceClock(1000);
+    expect(photoId).toBe(phone.getStoredPhotos()[1].id);
+  });
+
+  it("is an import that is still being exported", async () => {
+    phone.seedPhotos(1);
+    const { core } = await launchShutter();
+    core.services.exportRunner.runExport = () => new Promise(() => {});
+    await saveCapture(core, { id: "exporting", source: "import" });
+    expect(readLatestPhotoId(core)).toBe("exporting");
+  });
+
+  it("is not a shot that went to the Paywall", async () => {
+    phone.seedUsage({ captures: 9 });
+    const { core, shutter } = await launchShutter();
+    shutter.takePhoto();
+    shutter.takePhoto();
+    await flushPromises();
+    expect(readLatestPhotoId(core)).toBe(phone.getStoredPhotos()[0].id);
+  });
 });

@@ -6,27 +6,59 @@ export const CAMERA_SCENARIOS: Scenarios = {
     async runScenario(app, onStateReached) {
       await app.waitForScene("travel");
       await onStateReached("camera");
+      await app.getControl(app.t("camera.viewfinder"), "img").hover();
+      await app.page.mouse.down();
+      await app.waitForText(app.t("comparison.before"));
+      await onStateReached("camera-before");
+      await app.page.mouse.up();
       await app.pressButton(
         app.t("scenePicker.automaticScene", { scene: app.t("scenes.travel") }),
       );
       await app.selectStyle("sand");
+      await app.getControl(app.t("camera.flash"), "switch").click();
       await onStateReached("camera-locked-style");
       await app.pressButton(app.t("scenePicker.open"));
       await onStateReached("scene-picker");
     },
   },
-  "camera: hot phone": {
-    query: "sample=pet-1&plan=pro&thermal=serious",
+  "camera: options": {
+    query: "sample=pet-1&plan=pro",
     async runScenario(app, onStateReached) {
+      const tenSeconds = app.t("camera.seconds", { seconds: 10 });
       await app.waitForScene("pet");
-      await onStateReached("camera-thermal");
+      await app.pressButton(app.t("camera.options"));
+      await app.getControl("1:1", "radio").click();
+      await onStateReached("camera-options");
+      for (const name of ["9:16", tenSeconds, app.t("camera.on")])
+        await app.getControl(name, "radio").click();
+      await app.closeSheet();
+      await onStateReached("camera-grid");
+      await app.pressShutter();
+      await onStateReached("camera-countdown");
+    },
+  },
+  "camera: hot phone, sideways over a table": {
+    query: "sample=food-2&thermal=serious&orientation=left&tilt=30&pitch=82",
+    async runScenario(app, onStateReached) {
+      await app.waitForScene("food");
+      await app.pressButton(app.t("camera.options"));
+      await app.getControl(app.t("camera.on"), "radio").click();
+      await app.closeSheet();
+      await onStateReached("camera-thermal-overhead");
     },
   },
   "camera: no frames": {
     query: "sample=travel-1&camera=noFrames",
     async runScenario(app, onStateReached) {
-      await app.waitForText(app.t("camera.plainPreview"));
+      await app.waitForText(app.t("camera.sceneAfterShot"));
       await onStateReached("camera-plain-preview");
+    },
+  },
+  "camera: interrupted": {
+    query: "camera=interrupted",
+    async runScenario(app, onStateReached) {
+      await app.waitForText(app.t("camera.unavailable.inUse"));
+      await onStateReached("camera-interrupted");
     },
   },
   "camera: permission denied": {

@@ -1,0 +1,179 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { selectionAsync } from "expo-haptics";
+import { State } from "react-native-gesture-handler";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
+
+import {
+  advanceTime,
+  getButton,
+  getViewfinderImage,
+  launchApp,
+  openTab,
+  pressControl,
+  runAction,
+  startBurst,
+  waitForDoubleTapTimeout,
+} from "../../test/appDriver";
+import { phone } from "../../test/testPhone";
+
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  selectionAsync: jest.fn(),
+}));
+
+beforeEach(() => launchApp());
+
+function fireGesture(name: string, events: object[]) {
+  return runAction(() =>
+    fireGestureHandler(getByGestureTestId(`viewfinder-${name}`), events),
+  );
+}
+
+function fireViewfinderAction(actionName: string) {
+  return runAction(() =>
+    fireEvent(screen.getByLabelText("Viewfinder"), "accessibilityAction", {
+      nativeEvent: { actionName },
+    }),
+  );
+}
+
+async function chooseOptions(...names: string[]) {
+  await pressControl("Camera options");
+  await waitForDoubleTapTimeout();
+  for (const name of names) await pressControl(name, "radio");
+  await pressControl("Close");
+  await waitForDoubleTapTimeout();
+}
+
+function getRadio(name: string | RegExp) {
+  return screen.getByRole("radio", { name });
+}
+
+it("hides the flash on a camera without one", async () => {
+  await pressControl("Switch camera");
+  expect(screen.queryByRole("switch", { name: "Flash" })).toBeNull();
+});
+
+it("zooms to the lens of a zoom button", async () => {
+  await pressControl("Zoom 0.5×", "radio");
+  await advanceTime(300);
+  expect(phone.camera.options.zoom.get()).toBe(0.5);
+});
+
+it("opens a shot that is still being captured from the latest-photo button", async () => {
+  await pressControl("Shutter");
+  const [previousPhoto] = phone.getStoredPhotos();
+  await advanceTime(100);
+  phone.camera.captureDurationMs = 500;
+  await pressControl("Shutter");
+  await pressControl("Latest photo");
+  await advanceTime(500);
+  await pressControl("Delete");
+  await waitForDoubleTapTimeout();
+  await pressControl("Delete photo");
+  expect(phone.getStoredPhotos()).toEqual([previousPhoto]);
+});
+
+it("shows the viewfinder's image on the latest-photo button once a shot is captured", async () => {
+  await advanceTime(phone.camera.frameIntervalMs);
+  phone.camera.captureDurationMs = 100;
+  await startBurst();
+  await advanceTime(50);
+  expect(screen.getByTestId("shot-thumbnail")).not.toBeVisible();
+  await advanceTime(50);
+  expect(screen.getByTestId("shot-thumbnail")).toBeVisible();
+});
+
+describe("the viewfinder", () => {
+  it("focuses on the sensor point under a tap", async () => {
+    await fireGesture("tap", [{ state: State.ACTIVE, x: 97.5, y: 65 }]);
+    expect(phone.camera.focusAt).toHaveBeenCalledWith({ x: 0.125, y: 0.75 });
+  });
+
+  it("limits a pinch to the camera's zoom range", async () => {
+    await fireGesture("pinch", [{ scale: 1 }, { scale: 1 }, { scale: 50 }]);
+    expect(phone.camera.options.zoom.get()).toBe(8);
+  });
+
+  it.each([
+    [-80, /^Cinema/],
+    [80, /^Paper/],
+    [10, /^Clear/],
+  ])("ends a swipe of %i pt on %s", async (translationX, expectedName) => {
+    await fireGesture("swipe", [{ state: State.END, translationX }]);
+    expect(getRadio(expectedName)).toBeChecked();
+  });
+
+  it("changes the style for a screen reader", async () => {
+    await fireViewfinderAction("nextStyle");
+    expect(getRadio(/^Cinema/)).toBeChecked();
+  });
+
+  it("shows the unstyled frame for a screen reader", async () => {
+    await fireViewfinderAction("toggleUnstyled");
+    await advanceTime(phone.camera.frameIntervalMs);
+    expect(screen.getByText("Before")).toBeOnTheScreen();
+    expect(new Set(getViewfinderImage().readPixels())).toEqual(
+      new Set(phone.camera.frame!.image.readPixels()),
+    );
+  });
+});
+
+describe("the options", () => {
+  it("keep the format and the grid, but not the timer, through a restart", async () => {
+    await chooseOptions("1:1", "3 s", "On");
+    screen.unmount();
+    await launchApp();
+    await pressControl("Camera options");
+    expect(getRadio("1:1")).toBeChecked();
+    expect(getRadio("On")).toBeChecked();
+    expect(getRadio("3 s")).not.toBeChecked();
+  });
+
+  it("set a timer whose countdown shows the remaining seconds", async () => {
+    await chooseOptions("10 s");
+    await pressControl("Shutter");
+    await advanceTime(1000);
+    expect(getButton("Tap to cancel")).toHaveTextContent(/^9/);
+  });
+
+  it.each([
+    ["a tap", () => pressControl("Tap to cancel")],
+    ["leaving the screen", () => openTab("Settings")],
+  ])("set a timer that %s cancels", async (_description, cancelTimer) => {
+    await chooseOptions("3 s");
+    await pressControl("Shutter");
+    await cancelTimer();
+    await advanceTime(3000);
+    expect(phone.getStoredPhotos()).toEqual([]);
+  });
+
+  it("show a level that plays one haptic when the phone reaches it", async () => {
+    await chooseOptions("On");
+    jest.mocked(selectionAsync).mockClear();
+    for (const x of [0.2, 0.01, 0.02, 0]) {
+      phone.camera.gravity.set({ x, y: -1, z: 0 });
+      await advanceTime(50);
+    }
+    expect(selectionAsync).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe("the volume keys", () => {
+  it("take a photo", async () => {
+    await runAction(() => phone.camera.emitCaptureKey("down"));
+    await runAction(() => phone.camera.emitCaptureKey("up"));
+    expect(phone.getStoredPhotos()).toHaveLength(1);
+  });
+
+  it.each([
+    ["on another tab", () => openTab("Settings")],
+    ["while a sheet is open", () => pressControl("Camera options")],
+  ])("change the volume %s", async (_description, leaveCamera) => {
+    await leaveCamera();
+    expect(phone.camera.captureKeyListeners.size).toBe(0);
+  });
+});

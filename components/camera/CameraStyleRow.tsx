@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { getActiveStyle } from "../../lib/camera/sceneSelector";
+import type { Rect } from "../../lib/imaging/aspectRatio";
+import { FIXED_COLORS } from "../../lib/theme";
+import { useAppCore } from "../AppCoreContext";
+import { StylePicker } from "../styledPhoto/StylePicker";
+import {
+  STYLE_CELL_RADIUS,
+  useStylePickerLayout,
+} from "../styledPhoto/useStylePickerLayout";
+import { AppText } from "../ui/AppText";
+import { Icon } from "../ui/Icon";
+import { LiveThumbnails } from "./LiveImage";
+import { PositionedView } from "./PositionedView";
+import type { LiveCamera } from "./useLiveCamera";
+
+interface CameraStyleRowProps {
+  camera: LiveCamera;
+  rect: Rect;
+}
+
+/** The scene's three styles, or a message while there is no scene to take them from. */
+export function CameraStyleRow({
+  camera: { isSceneDeferred, previewMode, viewfinder },
+  rect,
+}: CameraStyleRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { sceneSelector } = useAppCore();
+  const style = useStore(sceneSelector.state, getActiveStyle);
+  const scale = rect.width / useStylePickerLayout().rowSize.width;
+
+  if (isSceneDeferred) {
+    return (
+      <PositionedView rect={rect} style={styles.message}>
+        <Icon name="color-wand" color="white" />
+        <AppText variant="label" color="white" isCompact numberOfLines={2}>
+          {t("camera.sceneAfterShot")}
+        </AppText>
+      </PositionedView>
+    );
+  }
+  return (
+    <PositionedView rect={rect} style={styles.row}>
+      <View style={{ transform: [{ scale }] }}>
+        <StylePicker
+          selectedStyle={style}
+          thumbnails={
+            previewMode === "styled" && (
+              <LiveThumbnails image={viewfinder.thumbnails} />
+            )
+          }
+          onSelect={sceneSelector.chooseStyle}
+        />
+      </View>
+    </PositionedView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: "center", justifyContent: "center" },
+  message: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: 14,
+    borderRadius: STYLE_CELL_RADIUS,
+    borderWidth: 1,
+    borderColor: FIXED_COLORS.faintWhite,
+    backgroundColor: FIXED_COLORS.strongControlOverPhoto,
+  },
+});

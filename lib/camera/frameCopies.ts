@@ -1,0 +1,80 @@
+import {
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  Skia,
+  TileMode,
+  type SkImage,
+  type SkSurface,
+} from "@shopify/react-native-skia";
+
+import { getCropRect, type AspectRatio } from "../imaging/aspectRatio";
+import { runWithDisposal } from "../imaging/disposal";
+import { getSkiaSize } from "../imaging/skiaFactories";
+import type { SnapshotSurface } from "../imaging/snapshotSurface";
+
+const BACKDROP_BLUR_SIGMA = 4;
+/** Blending with the previous backdrop smooths its steps at the detection rate. */
+const BACKDROP_OPACITY = 0.5;
+const THUMBNAIL_JPEG_QUALITY = 80;
+
+/** Stretches the centered crop of `image` over all of `surface`. */
+function fillWithImage(
+  surface: SkSurface,
+  image: SkImage,
+  aspectRatio: AspectRatio | null,
+): void {
+  "worklet";
+  surface
+    .getCanvas()
+    .drawImageRectOptions(
+      image,
+      getCropRect(getSkiaSize(image), aspectRatio),
+      { x: 0, y: 0, ...getSkiaSize(surface) },
+      FilterMode.Linear,
+      MipmapMode.None,
+    );
+}
+
+/** Draws a tiny blurred copy of `styledFrame`, which the screen scales up. */
+export function drawBackdrop(surface: SkSurface, styledFrame: SkImage): void {
+  "worklet";
+  runWithDisposal((deferDisposal) => {
+    const canvas = surface.getCanvas();
+    const layerPaint = deferDisposal(Skia.Paint());
+    layerPaint.setAlphaf(BACKDROP_OPACITY);
+    layerPaint.setImageFilter(
+      deferDisposal(
+        Skia.ImageFilter.MakeBlur(
+          BACKDROP_BLUR_SIGMA,
+          BACKDROP_BLUR_SIGMA,
+          TileMode.Clamp,
+        ),
+      ),
+    );
+    // The layer makes the blur run on the tiny copy instead of on the frame.
+    canvas.saveLayer(layerPaint);
+    try {
+      fillWithImage(surface, styledFrame, null);
+    } finally {
+      canvas.restore();
+    }
+  });
+}
+
+/** Returns the center of `styledFrame` as a data URI. It overwrites `squareSurface`. */
+export function encodeShotThumbnail(
+  squareSurface: SkSurface,
+  styledFrame: SkImage,
+  snapshotSurface: SnapshotSurface,
+): string {
+  "worklet";
+  fillWithImage(squareSurface, styledFrame, "1:1");
+  const base64 = runWithDisposal((deferDisposal) =>
+    deferDisposal(snapshotSurface(squareSurface)).encodeToBase64(
+      ImageFormat.JPEG,
+      THUMBNAIL_JPEG_QUALITY,
+    ),
+  );
+  return `data:image/jpeg;base64,${base64}`;
+}

@@ -1,0 +1,16 @@
+import type { Photo } from "../photos/photo";
+import { isJobActive, type ExportJob } from "../save/exportJob";
+import type { Shot } from "./shotStore";
+
+/** Returns the id of the newest photo, which may still be capturing or saving. */
+export function getLatestPhotoId(
+  shots: Shot[],
+  jobs: ExportJob[],
+  newestSavedPhoto: Photo | undefined,
+): string | undefined {
+  return (
+    shots.findLast(({ status }) => status !== "ended")?.captureId ??
+    jobs.findLast(isJobActive)?.captureId ??
+    newestSavedPhoto?.id
+  );
+}
