@@ -10,6 +10,9 @@ const SOFTWARE_RENDERER_MESSAGE =
 /** Reanimated says so in development when Reduce Motion is on. */
 const REDUCED_MOTION_MESSAGE = /Reduced motion setting is enabled/;
 
+/** FlashList's sticky headers request the native driver, which a browser lacks. */
+const NATIVE_DRIVER_MESSAGE = /`useNativeDriver` is not supported/;
+
 /** Every test also fails on a console warning or on a request to another origin. */
 export const test = baseTest.extend<{ app: PreviewPage }>({
   app: async ({ baseURL, locale, page }, runTest) => {
@@ -21,6 +24,7 @@ export const test = baseTest.extend<{ app: PreviewPage }>({
       const isExpected = [
         SOFTWARE_RENDERER_MESSAGE,
         REDUCED_MOTION_MESSAGE,
+        NATIVE_DRIVER_MESSAGE,
       ].some((pattern) => pattern.test(message.text()));
       if (isProblem && !isExpected) consoleMessages.push(message.text());
     });
