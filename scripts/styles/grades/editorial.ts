@@ -5,10 +5,10 @@ export const EDITORIAL_GRADES = {
   // General: matte blacks, off-white highlights, low chroma except skin and reds.
   paper: {
     tone: [25, 73, 131, 188, 241],
-    chroma: { neutral: 0.6, muted: 0.55, vivid: 0.55 },
+    chroma: { neutral: 0.55, muted: 0.52, vivid: 0.52 },
     hues: {
-      red: { chroma: 1.6, exposure: -0.15 },
-      orange: { chroma: 1.25 },
+      red: { chroma: 1.45, exposure: -0.15 },
+      orange: { chroma: 1.15 },
     },
     skin: { chroma: 0.82 },
     midtones: { hue: 90, chroma: 0.005 },
