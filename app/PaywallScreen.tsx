@@ -25,7 +25,7 @@ import type { ProductId } from "../lib/billing/billing";
 import { FIXED_COLORS, RADIUS } from "../lib/theme";
 
 /** Below this height the prices precede the benefits, and the links scroll. */
-const SHORT_SCREEN_HEIGHT = 760;
+const SHORT_SCREEN_HEIGHT = 800;
 
 export function PaywallScreen(): ReactNode {
   const { t } = useTranslation();

@@ -58,7 +58,11 @@ export function ProductOption({
       onPress={onSelect}
     >
       <View style={isRow ? styles.rowName : styles.columnBlock}>
-        <AppText variant="strongLabel" onLayout={detectWrap}>
+        <AppText
+          variant="strongLabel"
+          style={styles.measuredText}
+          onLayout={detectWrap}
+        >
           {t(`products.${id}`)}
         </AppText>
         {discount !== null && (
@@ -72,7 +76,11 @@ export function ProductOption({
         )}
       </View>
       <View style={isRow ? styles.rowPrice : styles.columnBlock}>
-        <AppText variant={priceVariant} onLayout={detectWrap}>
+        <AppText
+          variant={priceVariant}
+          style={styles.measuredText}
+          onLayout={detectWrap}
+        >
           {convertToLatinDigits(displayPrice)}
         </AppText>
         <AppText variant="caption" color="secondaryText" isCentered>
@@ -86,6 +94,7 @@ export function ProductOption({
 const styles = StyleSheet.create({
   option: { padding: 4, borderWidth: 1, borderRadius: RADIUS.choice },
   selectedOption: { padding: 3, borderWidth: 2 },
+  measuredText: { maxWidth: "100%" },
   column: { flex: 1, gap: 1, minHeight: 102 },
   columnBlock: { alignSelf: "stretch", alignItems: "center" },
   columnBadge: {

@@ -19,6 +19,19 @@ test("saves the capture at full size without a watermark after a purchase at the
   });
 });
 
+test("stacks the products if a price does not fit its column", async ({
+  app,
+  page,
+}) => {
+  await app.openApp("cameraPermission=denied&currency=IDR");
+  await app.openTab("settings");
+  await app.pressButton("Upgrade");
+  await expect(page.getByRole("radiogroup", { name: "Plans" })).toHaveCSS(
+    "flex-direction",
+    "column",
+  );
+});
+
 test.describe("with a locked import on a 320×568 phone", () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
