@@ -44,8 +44,12 @@ describe("as the renewal date passes online", () => {
 
   beforeEach(async () => {
     phone.billing.ownedProductId = "monthly";
+    const entitlement = await phone.billing.getEntitlement();
+    jest.spyOn(phone.billing, "getEntitlement").mockResolvedValueOnce({
+      ...entitlement,
+      expiresAt: new Date(Date.now() + REMAINING_MS).toISOString(),
+    });
     await launchAndVerify();
-    jest.setSystemTime(Date.now() + 30 * DAY_MS - REMAINING_MS);
   });
 
   it(`stays pro if the store takes ${SLOW_RESPONSE_MS} ms to answer`, async () => {
