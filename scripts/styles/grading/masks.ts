@@ -1,5 +1,5 @@
-// Each mask returns a weight from 0 to 1. Narrower transitions than these turn
-// chroma noise into blotches.
+// Each mask returns a weight from 0 to 1. The transitions are wide, since a steep
+// one amplifies chroma noise.
 import { interpolatorSplineMonotone } from "culori";
 
 import { computeSmoothstep } from "../../../lib/correction/interpolation";
@@ -17,6 +17,13 @@ const HALF_WEIGHT_CHROMA = 0.21;
 /** The middle of the hue angles of skin, which run from about -10° to 25°. */
 const SKIN_HUE_ANGLE = 7;
 
+/** Over these ranges `getSkinWeight` falls from 1 to 0. The first is in degrees from `SKIN_HUE_ANGLE`. */
+const SKIN_HUE_FADE = [10, 60] as const;
+const SKIN_SATURATION_FADE = [0.34, 0.78] as const;
+
+/** `getWarmWeight` starts at this multiple of `getFullWarmth`, on the cool side of gray. */
+const WARMTH_START_RATIO = -0.13;
+
 /** The warmth at which `getWarmWeight` is 1, by gray level: skin has the most chroma in the midtones. */
 const getFullWarmth = interpolatorSplineMonotone([
   0.025, 0.055, 0.13, 0.13, 0.06,
@@ -32,13 +39,17 @@ export function getChromaticWeight(color: Channels): number {
 export function getSkinWeight(color: Channels): number {
   const hueDistance = Math.abs(getHueAngle(color) - SKIN_HUE_ANGLE);
   return (
-    (1 - computeSmoothstep(10, 60, hueDistance)) *
-    (1 - computeSmoothstep(0.34, 0.78, getSaturation(color)))
+    (1 - computeSmoothstep(...SKIN_HUE_FADE, hueDistance)) *
+    (1 - computeSmoothstep(...SKIN_SATURATION_FADE, getSaturation(color)))
   );
 }
 
 /** Selects the warm side of gray, where dark skin and a warm shadow have the same color. */
 export function getWarmWeight(color: Channels): number {
   const fullWarmth = getFullWarmth(getGrayLevel(color));
-  return computeSmoothstep(-0.13 * fullWarmth, fullWarmth, getWarmth(color));
+  return computeSmoothstep(
+    WARMTH_START_RATIO * fullWarmth,
+    fullWarmth,
+    getWarmth(color),
+  );
 }
