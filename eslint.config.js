@@ -33,6 +33,7 @@ const PHONE_ONLY_WORKLET_APIS = {
 
 /** From the top down. Each directory may import only those after it. */
 const LIB_DIRECTORIES = [
+  "detail",
   "paywall",
   "camera",
   "import",

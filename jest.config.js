@@ -22,6 +22,10 @@ function createProject(platform, testMatch) {
       "<rootDir>/test/loggedErrors.ts",
     ],
     testMatch,
+    // Metro's entry. The worklets plugin breaks the CommonJS build's hoisted exports.
+    moduleNameMapper: {
+      "^react-native-infinite-pager$": "react-native-infinite-pager/src",
+    },
     modulePathIgnorePatterns: ["<rootDir>/output"],
     transformIgnorePatterns: [
       `/node_modules/(?!(${ESM_PACKAGE_PATTERNS.join("|")}))`,

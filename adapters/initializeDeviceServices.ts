@@ -8,6 +8,7 @@ import { includeDocumentsInBackup } from "./backup";
 import { billing } from "./billing";
 import { camera } from "./camera/camera";
 import { deviceLibrary } from "./deviceLibrary";
+import { maximumDrawablePixelCount } from "./display";
 import { createExportRunner } from "./exportRunner";
 import { deleteTemporaryFiles, fileStore } from "./fileStore";
 import { restrictToForeground } from "./foregroundExportRunner";
@@ -17,6 +18,7 @@ import { modelRuntime } from "./modelRuntime";
 import { shareSheet } from "./shareSheet";
 import { snapshotSurface } from "./snapshotSurface";
 import { systemLinks } from "./systemLinks";
+import { createTextRenderer } from "./textRenderer";
 import { thermalMonitor } from "./thermalMonitor";
 
 /** Call it once per process. */
@@ -35,10 +37,12 @@ export function initializeDeviceServices(): Services {
     imageConverter,
     imagePicker,
     keyValueStore: AsyncStorage,
+    maximumDrawablePixelCount,
     modelRuntime,
     shareSheet,
     snapshotSurface,
     systemLinks,
+    textRenderer: createTextRenderer(assetReader),
     thermalMonitor,
   };
 }

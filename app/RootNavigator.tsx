@@ -22,6 +22,12 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 /** On iOS 26 a swipe anywhere goes back by default, which would take over the divider. */
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+/** A sideways slide would contradict the swipe down that closes Photo Detail. */
+const FADE = {
+  ...EDGE_SWIPE_ONLY,
+  animation: "fade",
+  animationDuration: 200,
+} as const;
 const SLIDE_FROM_BOTTOM = {
   ...EDGE_SWIPE_ONLY,
   animation: "slide_from_bottom",
@@ -52,7 +58,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen
             name="PhotoDetail"
             component={PhotoDetailScreen}
-            options={EDGE_SWIPE_ONLY}
+            options={FADE}
           />
           <Stack.Screen
             name="Restyle"

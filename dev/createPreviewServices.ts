@@ -8,6 +8,7 @@ import type { Services } from "../lib/services";
 import { loadBrowserFileStore } from "./browserFileStore";
 import { createBrowserImageConverter } from "./browserImages";
 import { createBrowserKeyValueStore } from "./browserKeyValueStore";
+import { browserTextRenderer } from "./browserTextRenderer";
 import { createInlineExportRunner } from "./inlineExportRunner";
 import { compileLiteRtModel } from "./liteRtModel";
 import { createPreviewBilling } from "./previewBilling";
@@ -88,6 +89,7 @@ export async function createPreviewServices(
       recoverPickedImage: async () => null,
     },
     keyValueStore: createBrowserKeyValueStore(isDiskFull),
+    maximumDrawablePixelCount: Infinity,
     modelRuntime: { loadModel },
     shareSheet: {
       async sharePhotos(uris) {
@@ -104,6 +106,7 @@ export async function createPreviewServices(
       openStoreTerms: async () =>
         alert("A phone opens the store's terms here."),
     },
+    textRenderer: browserTextRenderer,
     thermalMonitor: {
       isStateSerious: () => getParameter("thermal") === "serious",
       addStateListener: () => () => undefined,

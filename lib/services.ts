@@ -7,6 +7,7 @@ import type { ThermalMonitor } from "./camera/thermalMonitor";
 import type { ModelRuntime } from "./detection/modelRuntime";
 import type { ImageConverter } from "./imaging/imageConverter";
 import type { SnapshotSurface } from "./imaging/snapshotSurface";
+import type { TextRenderer } from "./imaging/textRenderer";
 import type { ImagePicker } from "./import/imagePicker";
 import type { DeviceLibrary } from "./photos/deviceLibrary";
 import type { ShareSheet } from "./photos/shareSheet";
@@ -28,9 +29,12 @@ export interface Services {
   imageConverter: ImageConverter;
   imagePicker: ImagePicker;
   keyValueStore: KeyValueStore;
+  /** The size of the largest bitmap that a view can draw. */
+  maximumDrawablePixelCount: number;
   modelRuntime: ModelRuntime;
   shareSheet: ShareSheet;
   snapshotSurface: SnapshotSurface;
   systemLinks: SystemLinks;
+  textRenderer: TextRenderer;
   thermalMonitor: ThermalMonitor;
 }

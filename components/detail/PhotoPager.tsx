@@ -1,129 +1,155 @@
-import { useLayoutEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
+import InfinitePager, {
+  type InfinitePagerImperativeApi,
+  type InfinitePagerPageProps,
+} from "react-native-infinite-pager";
+import {
+  useAnimatedReaction,
+  type DerivedValue,
 } from "react-native-reanimated";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
+import type { SwipeDirection } from "react-native-zoom-toolkit";
 
-import type { Size } from "../../lib/imaging/size";
+import {
+  getSwipeStep,
+  MINIMUM_FLING_VELOCITY,
+} from "../../lib/detail/getSwipeStep";
+import { getGroupOnPage, getPageRange } from "../../lib/detail/viewerState";
+import type { PhotoGroup } from "../../lib/photos/bursts";
 import type { Photo } from "../../lib/photos/photo";
 import { useLayoutDirection } from "../ui/appearance";
+import type { Viewer } from "./useViewer";
 
-const SWIPE_ACTIVATION_DISTANCE = 12;
-const FLING_PROJECTION_SECONDS = 0.3;
-const OVERSCROLL_PAGES = 0.15;
-const SETTLE_DURATION_MS = 200;
+const PAGE_GAP = 16;
+/** More than that of the divider and of the swipe down, which activate first. */
+const ACTIVATION_DISTANCE = 14;
+const OVERSCROLL_FRACTION = 0.3;
+const MAXIMUM_CENTERED_OFFSET = 0.02;
 
-interface PageProps {
-  index: number;
-  /** The fractional index of the page in view. */
-  position: SharedValue<number>;
-  /** The distance to the next page, which is negative from right to left. */
-  stride: number;
-  isCurrent: boolean;
-  children: ReactNode;
-}
-
-function Page({
-  index,
-  position,
-  stride,
-  isCurrent,
-  children,
-}: PageProps): ReactNode {
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (index - position.get()) * stride }],
-  }));
-  return (
-    <Animated.View
-      aria-hidden={!isCurrent}
-      style={[StyleSheet.absoluteFill, styles.page, animatedStyle]}
-    >
-      {children}
-    </Animated.View>
-  );
+export interface Page {
+  group: PhotoGroup;
+  photo: Photo;
+  isActive: boolean;
+  /** Turns the page, also while the pager `isDisabled`. */
+  onSwipe: (direction: SwipeDirection) => void;
 }
 
 interface PhotoPagerProps {
-  photos: Photo[];
-  index: number;
-  size: Size;
-  renderPhoto: (photo: Photo) => ReactNode;
-  onIndexChange: (index: number) => void;
+  viewer: Viewer;
+  isDisabled: boolean;
+  renderPage: (page: Page) => ReactNode;
 }
 
-/** Mounts only the photo at `index` and its two neighbors. */
-export function PhotoPager({
-  photos,
-  index,
-  size,
-  renderPhoto,
-  onIndexChange,
-}: PhotoPagerProps): ReactNode {
-  const stride = useLayoutDirection() === "rtl" ? -size.width : size.width;
-  const lastIndex = photos.length - 1;
-  const firstMountedIndex = Math.max(0, index - 1);
-  const lastMountedIndex = Math.min(lastIndex, index + 1);
-  const position = useSharedValue(index);
-  useLayoutEffect(() => position.set(index), [index, position]);
+interface PageFrameProps {
+  isActive: boolean;
+  /** The distance from the screen's center, in pages. */
+  offset: DerivedValue<number>;
+  children: ReactNode;
+}
 
+/** Takes no touches while it slides, so that its divider cannot catch the next swipe. */
+function PageFrame({ isActive, offset, children }: PageFrameProps): ReactNode {
+  const { width, height } = useSafeAreaFrame();
+  const [isCentered, setIsCentered] = useState(isActive);
+  useAnimatedReaction(
+    () => Math.abs(offset.get()) < MAXIMUM_CENTERED_OFFSET,
+    (value, previousValue) => {
+      if (value !== previousValue) scheduleOnRN(setIsCentered, value);
+    },
+  );
+  return (
+    <View
+      aria-hidden={!isActive}
+      collapsable={false}
+      style={[styles.page, !isCentered && styles.pageInert, { width, height }]}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Mounts the page of `viewer` and its two neighbors. */
+export function PhotoPager({
+  viewer,
+  isDisabled,
+  renderPage,
+}: PhotoPagerProps): ReactNode {
+  const { width, height } = useSafeAreaFrame();
+  const [pager, setPager] = useState<InfinitePagerImperativeApi | null>(null);
+  // The pager's indices increase to the right in every language.
+  const indexSign = useLayoutDirection() === "rtl" ? -1 : 1;
+  const endIndices = getPageRange(viewer).map(
+    (pageNumber) => pageNumber * indexSign,
+  );
+  const targetIndex = viewer.pageNumber * indexSign;
+
+  useEffect(() => {
+    pager?.setPage(targetIndex, { animated: true });
+  }, [pager, targetIndex]);
+
+  // The pager counts a swipe from where its animation is, which loses quick swipes.
+  // This gesture counts it from `targetIndex`.
   const swipe = Gesture.Pan()
-    .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
-    .onChange(({ changeX }) => {
-      position.set(
-        clamp(
-          position.get() - changeX / stride,
-          -OVERSCROLL_PAGES,
-          lastIndex + OVERSCROLL_PAGES,
-        ),
-      );
-    })
-    .onEnd(({ velocityX }) => {
-      const projectedPosition =
-        position.get() - (velocityX * FLING_PROJECTION_SECONDS) / stride;
-      const targetIndex = clamp(
-        Math.round(projectedPosition),
-        firstMountedIndex,
-        lastMountedIndex,
-      );
-      position.set(
-        withTiming(
-          targetIndex,
-          { duration: SETTLE_DURATION_MS },
-          (isFinished) => {
-            if (isFinished) scheduleOnRN(onIndexChange, targetIndex);
-          },
-        ),
-      );
+    .enabled(!isDisabled)
+    .minDistance(ACTIVATION_DISTANCE)
+    .runOnJS(true)
+    .onEnd((event) => {
+      const step = getSwipeStep(event, width + PAGE_GAP);
+      if (step === 0) pager?.setPage(targetIndex, { animated: true });
+      else viewer.turnPage(step * indexSign);
     });
+
+  function handleSwipe(direction: SwipeDirection): void {
+    if (direction === "left") viewer.turnPage(indexSign);
+    if (direction === "right") viewer.turnPage(-indexSign);
+  }
+
+  function renderIndex({
+    index,
+    focusAnim,
+  }: InfinitePagerPageProps): ReactElement {
+    const group = getGroupOnPage(viewer, index * indexSign);
+    const isActive = group === viewer.group;
+    return (
+      <PageFrame isActive={isActive} offset={focusAnim}>
+        {group &&
+          renderPage({
+            group,
+            photo: isActive ? viewer.photo : group.cover,
+            isActive,
+            onSwipe: handleSwipe,
+          })}
+      </PageFrame>
+    );
+  }
 
   return (
     <GestureDetector gesture={swipe}>
-      <View collapsable={false} style={[styles.pager, size]}>
-        {photos
-          .slice(firstMountedIndex, lastMountedIndex + 1)
-          .map((photo, offset) => (
-            <Page
-              key={photo.id}
-              index={firstMountedIndex + offset}
-              position={position}
-              stride={stride}
-              isCurrent={photo === photos[index]}
-            >
-              {renderPhoto(photo)}
-            </Page>
-          ))}
+      <View collapsable={false}>
+        <InfinitePager
+          ref={setPager}
+          width={width + PAGE_GAP}
+          height={height}
+          minIndex={Math.min(...endIndices)}
+          maxIndex={Math.max(...endIndices)}
+          minDistance={ACTIVATION_DISTANCE}
+          flingVelocity={MINIMUM_FLING_VELOCITY}
+          bouncePct={OVERSCROLL_FRACTION}
+          gesturesDisabled={isDisabled}
+          style={styles.pager}
+          renderPage={renderIndex}
+          simultaneousGestures={[swipe]}
+        />
       </View>
     </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  pager: { overflow: "hidden" },
-  page: { alignItems: "center", justifyContent: "center" },
+  pager: { alignSelf: "center" },
+  page: { marginHorizontal: PAGE_GAP / 2, overflow: "hidden" },
+  pageInert: { pointerEvents: "none" },
 });

@@ -1,31 +1,23 @@
-import { expect } from "@playwright/test";
+import { expect, type Locator } from "@playwright/test";
 
 import { test } from "./fixtures";
-import { getCenter, getSamplePath, type PreviewPage } from "./PreviewPage";
+import { getCenter, getSamplePath } from "./PreviewPage";
+import { openSeededPhoto } from "./scenarios/detail";
 
-async function openNewestPhoto(app: PreviewPage, photoCount: number) {
-  await app.openApp(`cameraPermission=denied&photoCount=${photoCount}`);
-  await app.openTab("gallery");
-  await app.getGalleryTiles().first().click();
+async function tapTwice(control: Locator, intervalMs: number) {
+  const { x, y } = await getCenter(control);
+  const page = control.page();
+  // The page times the second tap, since a busy machine delays the test's own events.
+  await page.evaluate(
+    async (tap) => {
+      for (const delayMs of [0, tap.intervalMs]) {
+        await new Promise((resolve) => setTimeout(resolve, delayMs));
+        (document.elementFromPoint(tap.x, tap.y) as HTMLElement).click();
+      }
+    },
+    { x, y, intervalMs },
+  );
 }
-
-test("moves the divider with a drag", async ({ app, page }) => {
-  await openNewestPhoto(app, 1);
-  const divider = page.getByRole("slider");
-  const center = await getCenter(divider);
-  await app.dragPointer(center, { ...center, x: 300 });
-  await expect(divider).toHaveAttribute("aria-valuenow", /^7\d$/);
-});
-
-test("shows the next photo after a swipe outside the divider", async ({
-  app,
-  page,
-}) => {
-  await openNewestPhoto(app, 2);
-  const { y } = await getCenter(page.getByRole("slider"));
-  await app.dragPointer({ x: 360, y }, { x: 40, y });
-  await expect(app.getText("Food · Fresh")).toBeVisible();
-});
 
 test("shares an import at its own size", async ({ app }) => {
   await app.openApp("cameraPermission=denied&libraryPermission=denied");
@@ -35,11 +27,42 @@ test("shares an import at its own size", async ({ app }) => {
   expect([width, height]).toEqual([1200, 1600]);
 });
 
+test("imports another photo in three taps", async ({ app, page }) => {
+  await app.openApp("cameraPermission=denied");
+  await app.importFile(getSamplePath("food-2"));
+  await app.pressButton("Save");
+  const fileChooser = page.waitForEvent("filechooser");
+  await app.pressButton("Import another");
+  await (await fileChooser).setFiles(getSamplePath("pet-1"));
+  await app.pressButton("Save");
+  await expect(page.getByRole("heading", { name: /^Pet/ })).toBeVisible();
+  await expect(app.getControl("Import another")).toBeVisible();
+});
+
+test("keeps one frame of a burst in three taps", async ({ app }) => {
+  await openSeededPhoto(app, 6, 4);
+  await app.pressButton("Keep only this one");
+  await app.pressButton("Delete 1 photo");
+  await app.pressButton("Back");
+  await expect(app.getControl("All 5", "radio")).toBeVisible();
+});
+
 test("returns to an empty Gallery after its only photo is deleted", async ({
   app,
 }) => {
-  await openNewestPhoto(app, 1);
+  await openSeededPhoto(app, 1);
   await app.pressButton("Delete");
   await app.pressButton("Delete photo");
   await expect(app.getText("No photos yet")).toBeVisible();
+});
+
+test.describe("at 375×667", () => {
+  test.use({ viewport: { width: 375, height: 667 } });
+
+  test("a double tap on Delete leaves the question open", async ({ app }) => {
+    await openSeededPhoto(app, 1);
+    await tapTwice(app.getControl("Delete"), 300);
+    await app.pressButton("Cancel");
+    await expect(app.getText("Travel · Postcard")).toBeVisible();
+  });
 });

@@ -28,6 +28,7 @@ import { FakeBackButton } from "./backButton.fake";
 import { FakeCamera } from "./camera.fake";
 import { FakeDeviceLibrary } from "./deviceLibrary.fake";
 import { FakeDisk } from "./disk.fake";
+import { FakeTextRenderer } from "./textRenderer.fake";
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -42,6 +43,7 @@ export class FakePhone {
   billing = new FakeBilling();
   camera = new FakeCamera(this.disk);
   deviceLibrary = new FakeDeviceLibrary(this.disk);
+  textRenderer = new FakeTextRenderer();
   imagePicker = {
     pickImage: jest.fn(async (): Promise<FileUri | null> => null),
     recoverPickedImage: jest.fn(async (): Promise<FileUri | null> => null),
@@ -108,6 +110,8 @@ export class FakePhone {
         },
       },
       snapshotSurface: (surface) => surface.makeImageSnapshot(),
+      maximumDrawablePixelCount: Infinity,
+      textRenderer: this.textRenderer,
       thermalMonitor: {
         isStateSerious: this.isThermalStateSerious.getState,
         addStateListener: this.isThermalStateSerious.subscribe,

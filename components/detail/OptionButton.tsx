@@ -1,0 +1,74 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { DARK_COLORS, RADIUS } from "../../lib/theme";
+import { AppText } from "../ui/AppText";
+import { Icon, type IconName } from "../ui/Icon";
+import { Spinner } from "../ui/Spinner";
+import { Touchable } from "../ui/Touchable";
+import { useSinglePress } from "../ui/useSinglePress";
+
+interface OptionButtonProps {
+  label: string;
+  /** Shown instead of `label`. */
+  icon?: IconName;
+  isBusy?: boolean;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+/** A capsule as high as the track of a `SegmentedControl`. */
+export function OptionButton({
+  label,
+  icon,
+  isBusy = false,
+  isDisabled = false,
+  onPress,
+}: OptionButtonProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isBusy || isDisabled}
+      style={[!icon && styles.shrinking, isDisabled && styles.disabled]}
+      onPress={useSinglePress(onPress)}
+    >
+      <View style={styles.capsule}>
+        {icon ? (
+          <Icon name={icon} size={18} />
+        ) : (
+          <AppText
+            variant="strongCaption"
+            isCentered
+            isCompact
+            numberOfLines={2}
+            style={[styles.label, isBusy && styles.labelHidden]}
+          >
+            {label}
+          </AppText>
+        )}
+        {isBusy && (
+          <View style={styles.spinner}>
+            <Spinner color="text" />
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrinking: { flexShrink: 1, alignItems: "stretch" },
+  disabled: { opacity: 0.4 },
+  capsule: {
+    minWidth: 36,
+    minHeight: 36,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.pill,
+    backgroundColor: DARK_COLORS.controlFill,
+  },
+  label: { maxWidth: "100%", paddingHorizontal: 10, lineHeight: 16 },
+  labelHidden: { opacity: 0 },
+  spinner: { position: "absolute" },
+});

@@ -1,0 +1,133 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  type SharedValue,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import type { ReadablePaths } from "../../lib/detail/readablePaths";
+import {
+  getPhotoFraction,
+  getZoomedResolution,
+  type Zoom,
+} from "../../lib/detail/zoomRules";
+import { fitSize, type Size } from "../../lib/imaging/size";
+import type { Photo } from "../../lib/photos/photo";
+import type { DocumentPath } from "../../lib/storage/fileStore";
+import { useAppCore } from "../AppCoreContext";
+import { ComparisonDivider } from "../styledPhoto/ComparisonDivider";
+import { ComparisonLayers } from "../styledPhoto/ComparisonLayers";
+import { Pill } from "../ui/Pill";
+import { PhotoLayer } from "./PhotoLayer";
+import { useShowsComparison } from "./useShowsComparison";
+
+interface PhotoComparisonProps {
+  photo: Photo;
+  paths: ReadablePaths;
+  size: Size;
+  /** In the screen's points, since the divider undoes `fitScale` and `zoom`. */
+  dividerSize: Size;
+  fitScale: number;
+  zoom: SharedValue<Zoom>;
+  isZoomed: boolean;
+  badgeLabel: string | null;
+  onUnreadable: (path: DocumentPath) => void;
+}
+
+/** The content of a zoom view. The divider is inside it, so that its band zooms too. */
+export function PhotoComparison({
+  photo,
+  paths: { beforePath },
+  size,
+  dividerSize,
+  fitScale,
+  zoom,
+  isZoomed,
+  badgeLabel,
+  onUnreadable,
+}: PhotoComparisonProps): ReactNode {
+  const { t } = useTranslation();
+  const { maximumDrawablePixelCount } = useAppCore().services;
+  const insets = useSafeAreaInsets();
+  const showsComparison = useShowsComparison();
+  const isComparing = showsComparison && beforePath !== null;
+  const dividerPosition = useSharedValue(0.5);
+  const layerPosition = useDerivedValue(() =>
+    getPhotoFraction(
+      ((dividerPosition.get() - 0.5) * dividerSize.width) / fitScale,
+      size.width,
+      zoom.get(),
+    ),
+  );
+  const dividerStyle = useAnimatedStyle(() => ({
+    transform: [
+      { scale: 1 / (fitScale * Math.max(1, zoom.get().scale)) },
+      { translateX: -zoom.get().translateX },
+      { translateY: -zoom.get().translateY },
+    ],
+  }));
+  const layerProps = {
+    size: fitSize(photo, size),
+    zoomedResolution: isZoomed
+      ? getZoomedResolution(photo, isComparing, maximumDrawablePixelCount)
+      : null,
+    onUnreadable,
+  };
+
+  return (
+    <View style={size}>
+      <ComparisonLayers
+        size={size}
+        before={beforePath && <PhotoLayer path={beforePath} {...layerProps} />}
+        after={
+          <PhotoLayer
+            path={photo.styledPath}
+            thumbnailPath={photo.thumbPath}
+            {...layerProps}
+          />
+        }
+        isComparing={isComparing}
+        showsLabels={!isZoomed}
+        position={layerPosition}
+      />
+      <View style={[styles.badges, isComparing && styles.badgesBelowLabels]}>
+        {badgeLabel !== null && <Pill icon="sparkles" label={badgeLabel} />}
+        {showsComparison && !isComparing && !isZoomed && (
+          <Pill icon="warning" label={t("detail.beforeMissing")} />
+        )}
+      </View>
+      {isComparing && (
+        <View style={[StyleSheet.absoluteFill, styles.dividerClip]}>
+          <Animated.View style={[dividerSize, dividerStyle]}>
+            <ComparisonDivider
+              size={dividerSize}
+              position={dividerPosition}
+              bottomInset={isZoomed ? insets.bottom : 0}
+            />
+          </Animated.View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: {
+    position: "absolute",
+    top: 10,
+    left: 10,
+    right: 10,
+    alignItems: "flex-start",
+    gap: 6,
+  },
+  badgesBelowLabels: { top: 38 },
+  dividerClip: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+  },
+});

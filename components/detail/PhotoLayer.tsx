@@ -1,0 +1,95 @@
+import { Image, type ImageProps } from "expo-image";
+import type { ReactNode } from "react";
+import { PixelRatio, StyleSheet, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+
+import { fitSize, type Size } from "../../lib/imaging/size";
+import type { DocumentPath } from "../../lib/storage/fileStore";
+import { useAppCore } from "../AppCoreContext";
+
+interface ScaledImageProps extends ImageProps {
+  size: Size;
+  /** The pixels to decode. */
+  resolution: Size;
+}
+
+/** expo-image decodes at the layout's size, so a transform scales that to `size`. */
+function ScaledImage({
+  size,
+  resolution,
+  ...imageProps
+}: ScaledImageProps): ReactNode {
+  const width = Math.ceil(resolution.width / PixelRatio.get());
+  const height = Math.ceil(resolution.height / PixelRatio.get());
+  const transform = [
+    { scaleX: size.width / width },
+    { scaleY: size.height / height },
+  ];
+  return (
+    <Image
+      enforceEarlyResizing
+      // The styled photo can be a centered crop of its original.
+      contentFit="cover"
+      cachePolicy="none"
+      style={[styles.image, { width, height, transform }]}
+      {...imageProps}
+    />
+  );
+}
+
+interface PhotoLayerProps {
+  path: DocumentPath;
+  /** Shown until `path` is decoded. */
+  thumbnailPath?: DocumentPath;
+  size: Size;
+  /** Adds a second decode of `path`, whose memory null releases. */
+  zoomedResolution: Size | null;
+  onUnreadable: (path: DocumentPath) => void;
+}
+
+/** One side of a comparison, centered in it and decoded at the screen's resolution. */
+export function PhotoLayer({
+  path,
+  thumbnailPath,
+  size,
+  zoomedResolution,
+  onUnreadable,
+}: PhotoLayerProps): ReactNode {
+  const { fileStore } = useAppCore().services;
+  const uri = fileStore.resolveUri(path);
+  const { width, height } = fitSize(size, useSafeAreaFrame());
+  const screenResolution = {
+    width: Math.max(1, PixelRatio.getPixelSizeForLayoutSize(width)),
+    height: Math.max(1, PixelRatio.getPixelSizeForLayoutSize(height)),
+  };
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
+      {thumbnailPath && (
+        <Image
+          source={fileStore.resolveUri(thumbnailPath)}
+          cachePolicy="memory"
+          style={size}
+        />
+      )}
+      <ScaledImage
+        source={uri}
+        size={size}
+        resolution={screenResolution}
+        onError={() => onUnreadable(path)}
+      />
+      {zoomedResolution && (
+        <ScaledImage
+          key={uri}
+          source={uri}
+          size={size}
+          resolution={zoomedResolution}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { alignItems: "center", justifyContent: "center" },
+  image: { position: "absolute" },
+});

@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { deleteOtherFrames } from "../../lib/detail/deletion";
+import { isBurst } from "../../lib/detail/viewerState";
+import { useAppCore } from "../AppCoreContext";
+import { usePhotoImport } from "../restyle/usePhotoImport";
+import { ComparisonToggle } from "../styledPhoto/ComparisonToggle";
+import { ConfirmationSheet } from "../ui/ConfirmationSheet";
+import { CardButton } from "./CardButton";
+import { OptionButton } from "./OptionButton";
+import { useSaveProgress } from "./useSaveProgress";
+import { useShowsComparison } from "./useShowsComparison";
+import type { VisiblePhoto } from "./visiblePhoto";
+
+function KeepOnlyButton({ group, photo, paths }: VisiblePhoto): ReactNode {
+  const { t } = useTranslation();
+  const appCore = useAppCore();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <OptionButton
+        label={t("detail.keepOnly")}
+        isBusy={useSaveProgress(group.id) === "saving"}
+        isDisabled={paths.afterPath === null}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmationSheet
+        title={t("detail.keepOnlyTitle")}
+        message={t("detail.keepOnlyMessage")}
+        confirmLabel={t("gallery.deleteConfirm", {
+          count: group.frames.length - 1,
+        })}
+        visible={isConfirming}
+        onConfirm={() => deleteOtherFrames(photo, group, appCore)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
+
+function ImportAnotherButton(): ReactNode {
+  const { t } = useTranslation();
+  const { isPicking, importPhoto } = usePhotoImport();
+  return (
+    <OptionButton
+      label={t("detail.importAnother")}
+      isBusy={isPicking}
+      onPress={importPhoto}
+    />
+  );
+}
+
+/** The row between the photo and its actions. */
+export function PhotoOptions({
+  offersImport,
+  ...visiblePhoto
+}: VisiblePhoto & { offersImport: boolean }): ReactNode {
+  const { settingsStore } = useAppCore();
+  return (
+    <View style={styles.row}>
+      <View style={styles.toggle}>
+        <ComparisonToggle
+          isComparing={useShowsComparison()}
+          onChange={(showsComparison) =>
+            settingsStore.updateSettings({ showsComparison })
+          }
+        />
+      </View>
+      <CardButton {...visiblePhoto} />
+      {isBurst(visiblePhoto.group) ? (
+        <KeepOnlyButton {...visiblePhoto} />
+      ) : (
+        offersImport && <ImportAnotherButton />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 2,
+    paddingHorizontal: 10,
+    paddingTop: 10,
+  },
+  toggle: {
+    flexDirection: "row",
+    flexGrow: 1,
+    flexBasis: 156,
+    maxWidth: 200,
+  },
+});

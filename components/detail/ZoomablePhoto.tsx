@@ -1,0 +1,137 @@
+import { useEffect, useRef, useState, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { PixelRatio, StyleSheet } from "react-native";
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import {
+  ResumableZoom,
+  type ResumableZoomRefType,
+  type SwipeDirection,
+} from "react-native-zoom-toolkit";
+
+import type { ReadablePaths } from "../../lib/detail/readablePaths";
+import { isSharpestFrame } from "../../lib/detail/viewerState";
+import { getZoomLimit, type Zoom } from "../../lib/detail/zoomRules";
+import type { Rect } from "../../lib/imaging/aspectRatio";
+import { fitSize } from "../../lib/imaging/size";
+import type { DocumentPath } from "../../lib/storage/fileStore";
+import { CROSS_FADE_MS } from "../../lib/theme";
+import { getComparisonSize } from "../styledPhoto/Comparison";
+import { PhotoComparison } from "./PhotoComparison";
+import type { Page } from "./PhotoPager";
+import type { Viewport } from "./useViewport";
+
+const MINIMUM_ZOOMED_SCALE = 1.01;
+/** `ResumableZoom` cannot disable its long press, which would block a later drag. */
+const LONG_PRESS_DURATION_MS = 60_000;
+const TIMING = { duration: CROSS_FADE_MS };
+
+export interface ZoomablePhotoProps extends Page {
+  paths: ReadablePaths;
+  /** The photo fits these while the controls are visible, and otherwise the screen. */
+  bounds: Rect;
+  viewport: Viewport;
+  onUnreadable: (path: DocumentPath) => void;
+}
+
+export function ZoomablePhoto({
+  group,
+  photo,
+  paths,
+  bounds,
+  isActive,
+  viewport: { areControlsVisible, screenSize, setZoomed, toggleControls },
+  onSwipe,
+  onUnreadable,
+}: ZoomablePhotoProps): ReactNode {
+  const { t } = useTranslation();
+  const zoomRef = useRef<ResumableZoomRefType>(null);
+  const zoom = useSharedValue<Zoom>({ scale: 1, translateX: 0, translateY: 0 });
+  const [isZoomed, setIsZoomed] = useState(false);
+
+  useAnimatedReaction(
+    () => zoom.get().scale > MINIMUM_ZOOMED_SCALE,
+    (value, previousValue) => {
+      if (value !== previousValue) scheduleOnRN(setIsZoomed, value);
+    },
+  );
+
+  useEffect(() => {
+    if (!isActive) zoomRef.current?.reset();
+  }, [isActive]);
+
+  useEffect(() => {
+    if (!isActive || !isZoomed) return undefined;
+    setZoomed(true);
+    return () => setZoomed(false);
+  }, [isActive, isZoomed, setZoomed]);
+
+  const size = getComparisonSize(photo, bounds);
+  const fittedSize =
+    areControlsVisible || isZoomed ? size : fitSize(size, screenSize);
+  const fitScale = fittedSize.width / size.width;
+  const boundsOffset = bounds.y + (bounds.height - screenSize.height) / 2;
+  const offsetFraction = useDerivedValue(() =>
+    withTiming(Number(areControlsVisible && !isZoomed), TIMING),
+  );
+  const animatedScale = useDerivedValue(() => withTiming(fitScale, TIMING));
+  const fitStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: offsetFraction.get() * boundsOffset },
+      { scale: animatedScale.get() },
+    ],
+  }));
+
+  function handleUpdate({ scale, translateX, translateY }: Zoom): void {
+    "worklet";
+    zoom.set({ scale, translateX, translateY });
+  }
+
+  function handleSwipe(direction: SwipeDirection): void {
+    "worklet";
+    scheduleOnRN(onSwipe, direction);
+  }
+
+  return (
+    <Animated.View style={[styles.container, fitStyle]}>
+      <ResumableZoom
+        ref={zoomRef}
+        extendGestures
+        maxScale={getZoomLimit(photo, size, PixelRatio.get())}
+        panEnabled={isZoomed}
+        longPressDuration={LONG_PRESS_DURATION_MS}
+        onTap={toggleControls}
+        // By default a double tap zooms further into a partly zoomed photo.
+        onDoubleTapStart={() => isZoomed && zoomRef.current?.reset()}
+        onUpdate={handleUpdate}
+        onSwipe={handleSwipe}
+      >
+        <PhotoComparison
+          photo={photo}
+          paths={paths}
+          size={size}
+          dividerSize={isZoomed ? screenSize : fittedSize}
+          fitScale={fitScale}
+          zoom={zoom}
+          isZoomed={isZoomed}
+          badgeLabel={
+            isSharpestFrame(photo, group) && areControlsVisible && !isZoomed
+              ? t("detail.sharpest")
+              : null
+          }
+          onUnreadable={onUnreadable}
+        />
+      </ResumableZoom>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});
