@@ -10,7 +10,7 @@ export const documentPathSchema = z.templateLiteral([
  * `<directory>/<file name>`, relative to the documents directory. Records store
  * only this form, since iOS moves that directory on an update.
  */
-export type DocumentPath = z.infer<typeof documentPathSchema>;
+export type DocumentPath = `${string}/${string}`;
 
 /** An absolute URI with its scheme. It is valid for one launch. */
 export type FileUri = `${string}:${string}`;
