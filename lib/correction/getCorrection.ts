@@ -7,7 +7,9 @@ import { SCENE_TARGETS } from "./sceneTargets";
 const MAXIMUM_LUMA = 0.62;
 /** The exposure raises the highlights to this level, and `headroomStops` beyond it. */
 const LIT_LEVEL = 0.83;
-/** Together, these limits lighten no skin tone by more than 0.06 in OKLab L. */
+const MAXIMUM_HAZE_LEVEL = 0.2;
+/** Together, these limits move no skin tone by more than 0.06 in OKLab L. */
+const SKIN_HAZE_LEVEL = 0.05;
 const SKIN_HEADROOM_STOPS = 0.33;
 const SKIN_SHADOW_STOPS = 0.3;
 
@@ -52,11 +54,12 @@ function getContentWeight(lumaQuantiles: number[]): number {
 function getBlackPoint(
   { hazeLevel, hazeBlueness }: ImageStatistics,
   hazeRemoval: number,
+  maximumLevel: number,
 ): Correction["blackPoint"] {
   "worklet";
   const level =
     hazeRemoval *
-    clampValue(hazeLevel - 0.01, 0, 0.2) *
+    clampValue(hazeLevel - 0.01, 0, maximumLevel) *
     computeSmoothstep(0, 0.1, hazeLevel);
   const blueness = Math.min(hazeRemoval * hazeBlueness, 0.5 * level);
   return [level, level + 0.4 * blueness, level + blueness];
@@ -135,7 +138,7 @@ export function getCorrection(
 
   const blackPoint = getBlackPoint(
     statistics,
-    contentWeight * targets.hazeRemoval,
+    contentWeight * targets.hazeRemoval, mixValues(MAXIMUM_HAZE_LEVEL, SKIN_HAZE_LEVEL, skinWeight),
   );
   const blackLevel = blackPoint[1];
   const whiteStops = clampValue(

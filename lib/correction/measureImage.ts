@@ -1,7 +1,6 @@
 import type { Size } from "../imaging/size";
 import { getQuantiles } from "./histogram";
 import { LUMA_QUANTILE_COUNT, type ImageStatistics } from "./imageStatistics";
-import { computeSmoothstep } from "./interpolation";
 import { measureWarmth } from "./measureWarmth";
 import { readSampleGrid } from "./sampleGrid";
 
@@ -13,9 +12,9 @@ const LUMA_FRACTIONS = Array.from(
 /** The share of samples that may be darker than black or brighter than white. */
 const TAIL_FRACTION = 0.003;
 
-/** In codes. They enclose tones 6 to 10 of the Monk scale. */
+/** In codes. Tones 6 to 10 of the Monk scale lie between them. */
 const MINIMUM_DARK_SKIN_LUMA = 25;
-const MAXIMUM_DARK_SKIN_LUMA = 140;
+const MAXIMUM_DARK_SKIN_LUMA = 160;
 
 function hasSkinColor(red: number, green: number, blue: number): boolean {
   "worklet";
@@ -46,9 +45,7 @@ export function measureImage(
     lowestCounts,
     highestCounts,
     redCounts,
-    blueCounts,
-    skinCounts,
-  ] = Array.from({ length: 6 }, () => new Uint32Array(256));
+    blueCounts] = Array.from({ length: 5 }, () => new Uint32Array(256));
   const sampleCount = lumas.length;
   let darkSkinCount = 0;
   for (let index = 0; index < sampleCount; index++) {
@@ -64,7 +61,6 @@ export function measureImage(
     highestCounts[highest]++;
     redCounts[red]++;
     blueCounts[blue]++;
-    skinCounts[isSkin ? blue : 255]++;
     if (
       isSkin &&
       luma > MINIMUM_DARK_SKIN_LUMA &&
@@ -74,16 +70,13 @@ export function measureImage(
   }
 
   const [blackLevel] = getLevels(lowestCounts, [TAIL_FRACTION]);
-  const [skinLevel] = getLevels(skinCounts, [0.08]);
   const [highlightLevel, whiteLevel] = getLevels(highestCounts, [
     0.97,
     1 - TAIL_FRACTION,
   ]);
   const lumaQuantiles = getLevels(lumaCounts, LUMA_FRACTIONS);
   return {
-    // Where a large area of skin is the darkest part, `blackLevel` is not haze.
-    hazeLevel:
-      blackLevel * computeSmoothstep(0.015, 0.05, skinLevel - blackLevel),
+    hazeLevel: blackLevel,
     hazeBlueness: getLevels(blueCounts, [TAIL_FRACTION])[0] - blackLevel,
     whiteLevel,
     highlightLevel,

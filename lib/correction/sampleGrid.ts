@@ -48,6 +48,8 @@ export function readSampleGrid(
       lumas[index++] = (54 * red + 183 * green + 19 * blue) >> 8;
     }
   }
+  // The first row has no samples above it, so it never counts as smooth.
+  gradients.fill(255);
   for (let sampleIndex = columns.length; sampleIndex < index; sampleIndex++) {
     const luma = lumas[sampleIndex];
     gradients[sampleIndex] =

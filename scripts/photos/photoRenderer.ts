@@ -1,8 +1,11 @@
 import path from "node:path";
 import sharp from "sharp";
 
-import type { Style } from "../../lib/catalog/styles";
+import type { SceneId } from "../../lib/catalog/scenes";
+import { getFreeStyle, type Style } from "../../lib/catalog/styles";
 import { readBitmap, type Bitmap } from "../../test/bitmap";
+import { createLutAtlas } from "../../test/imageFixtures";
+import { NEUTRAL_UNIFORMS } from "../../test/neutralStyle";
 import { createBitmapStyler, type StyleWithAtlas } from "./bitmapStyler";
 
 /** Without `atlas`, the bundled LUT of the style's `id` applies. */
@@ -27,4 +30,14 @@ export function createCpuRenderer(): RenderStyles {
   const styleBitmap = createBitmapStyler();
   return async (source, styles) =>
     styleBitmap(source, await Promise.all(styles.map(loadAtlas)));
+}
+
+/** Returns a style that applies the correction of `sceneId` and nothing else. */
+export function createCorrectionStyle(sceneId: SceneId): RenderedStyle {
+  return {
+    ...getFreeStyle(sceneId),
+    ...NEUTRAL_UNIFORMS,
+    correction: undefined,
+    atlas: createLutAtlas(),
+  };
 }

@@ -1,20 +1,17 @@
 import { mkdir } from "node:fs/promises";
 import path from "node:path";
 
-import type { SceneId } from "../../lib/catalog/scenes";
 import { getFreeStyle, getStyle, type StyleId } from "../../lib/catalog/styles";
 import type { SceneClassifier } from "../../lib/detection/sceneClassifier";
 import { limitLongEdge } from "../../lib/imaging/size";
 import { readBitmap, type Bitmap } from "../../test/bitmap";
-import { createLutAtlas } from "../../test/imageFixtures";
-import { NEUTRAL_UNIFORMS } from "../../test/neutralStyle";
 import {
   getOutputPaths,
   listPhotos,
   openBitmap,
   readPhoto,
 } from "./photoFiles";
-import type { RenderedStyle, RenderStyles } from "./photoRenderer";
+import { createCorrectionStyle, type RenderedStyle, type RenderStyles } from "./photoRenderer";
 import { createSheet, type SheetTile } from "./photoSheet";
 
 const SHEET_NAME = "before-and-after.sheet.png";
@@ -35,16 +32,6 @@ export interface StyleDirectoryOptions {
 interface PhotoServices {
   renderStyles: RenderStyles;
   classifier: Pick<SceneClassifier, "classifyEncodedImage">;
-}
-
-/** Returns a style that applies the correction of `sceneId` and nothing else. */
-export function createCorrectionStyle(sceneId: SceneId): RenderedStyle {
-  return {
-    ...getFreeStyle(sceneId),
-    ...NEUTRAL_UNIFORMS,
-    correction: undefined,
-    atlas: createLutAtlas(),
-  };
 }
 
 async function selectStyle(
