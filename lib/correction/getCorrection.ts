@@ -1,3 +1,4 @@
+import type { SceneId } from "../catalog/scenes";
 import type { Style } from "../catalog/styles";
 import type { ImageStatistics } from "./imageStatistics";
 import { clampValue, computeSmoothstep, mixValues } from "./interpolation";
@@ -12,6 +13,8 @@ const MAXIMUM_HAZE_LEVEL = 0.2;
 const SKIN_HAZE_LEVEL = 0.05;
 const SKIN_HEADROOM_STOPS = 0.33;
 const SKIN_SHADOW_STOPS = 0.3;
+/** The whole gain of a portrait whose face is already lit. */
+const LIT_FACE_STOPS = 0.2;
 
 export interface Correction {
   /** The sRGB color that becomes black. */
@@ -47,7 +50,7 @@ function getContentWeight(lumaQuantiles: number[]): number {
   "worklet";
   const mean = computeMean(lumaQuantiles);
   const variance = computeMean(lumaQuantiles.map((luma) => (luma - mean) ** 2));
-  return computeSmoothstep(0.03, 0.08, Math.sqrt(variance) / (mean + 0.02));
+  return computeSmoothstep(0.03, 0.08, Math.sqrt(variance) / (mean + 0.04));
 }
 
 /** Haze is gray or blue. Removing only its gray part would leave the shadows blue. */
@@ -87,11 +90,27 @@ function getWhiteStops(
   );
 }
 
-function getWarmthStops(warmthStops: number, castRemoval: number): number {
+function getWarmthStops(
+  statistics: ImageStatistics,
+  sceneId: SceneId,
+  castRemoval: number,
+): number {
   "worklet";
-  // Slight warmth is as likely to be cream paint or afternoon sun as a cast.
+  // At night, a frame that is warmer throughout than any skin is lamplit.
+  const { sharedWarmthStops } = statistics;
+  const lampWeight =
+    sceneId === "night" ? computeSmoothstep(1.15, 1.6, sharedWarmthStops) : 0;
+  const warmthStops = mixValues(
+    statistics.warmthStops,
+    sharedWarmthStops,
+    lampWeight,
+  );
+  // Slight warmth is as likely to be cream paint as a cast, and in a portrait it is often skin.
+  const [doubtfulStops, certainStops] =
+    sceneId === "portrait" ? [0.25, 0.75] : [0.05, 0.4];
   const cast =
-    warmthStops * computeSmoothstep(0.05, 0.4, Math.abs(warmthStops));
+    warmthStops *
+    computeSmoothstep(doubtfulStops, certainStops, Math.abs(warmthStops));
   // A strong cast keeps some warmth, so a mistaken crust or face does not turn gray.
   return castRemoval * clampValue(Math.min(cast, 0.6 + 0.35 * cast), -0.7, 1.4);
 }
@@ -103,7 +122,7 @@ function getSkinWeight({
 }: ImageStatistics): number {
   "worklet";
   return (
-    computeSmoothstep(0.07, 0.18, darkSkinShare) *
+    computeSmoothstep(0.05, 0.22, darkSkinShare) *
     (1 - computeSmoothstep(0.25, 0.6, warmthStops))
   );
 }
@@ -134,11 +153,21 @@ export function getCorrection(
   };
   const contentWeight = getContentWeight(statistics.lumaQuantiles);
   const skinWeight = getSkinWeight(statistics);
-  const maximumStops = contentWeight * targets.maximumStops;
+  const isPortrait = style.sceneId === "portrait";
+  const litFaceWeight = isPortrait
+    ? computeSmoothstep(0.002, 0.03, statistics.litSkinShare)
+    : 0;
+  const maximumStops =
+    contentWeight *
+    Math.min(
+      targets.maximumStops,
+      mixValues(targets.maximumStops, LIT_FACE_STOPS, litFaceWeight),
+    );
 
   const blackPoint = getBlackPoint(
     statistics,
-    contentWeight * targets.hazeRemoval, mixValues(MAXIMUM_HAZE_LEVEL, SKIN_HAZE_LEVEL, skinWeight),
+    contentWeight * targets.hazeRemoval,
+    mixValues(MAXIMUM_HAZE_LEVEL, SKIN_HAZE_LEVEL, skinWeight),
   );
   const blackLevel = blackPoint[1];
   const whiteStops = clampValue(
@@ -155,7 +184,7 @@ export function getCorrection(
   const litLevel = mixValues(
     statistics.highlightLevel,
     statistics.whiteLevel,
-    style.sceneId === "portrait" ? skinWeight : 0,
+    isPortrait ? skinWeight : 0,
   );
   const headroomStops =
     mixValues(targets.headroomStops, SKIN_HEADROOM_STOPS, skinWeight) +
@@ -172,11 +201,9 @@ export function getCorrection(
     mixValues(targets.maximumShadowStops, SKIN_SHADOW_STOPS, skinWeight),
     maximumStops - whiteStops - exposureStops,
   );
-  // At night, warmth that fills the frame is lamplight even without a white object.
   const warmthStops = getWarmthStops(
-    style.sceneId === "night"
-      ? statistics.sharedWarmthStops
-      : statistics.warmthStops,
+    statistics,
+    style.sceneId,
     contentWeight * targets.castRemoval,
   );
   return { blackPoint, whitePoint, warmthStops, exposureStops, shadowStops };

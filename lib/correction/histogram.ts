@@ -1,10 +1,15 @@
+export function getTotalWeight(histogram: Uint32Array): number {
+  "worklet";
+  return histogram.reduce((sum, weight) => sum + weight, 0);
+}
+
 /** Returns the bin index, interpolated, below which each of the ascending `fractions` of the total weight lies. */
 export function getQuantiles(
   histogram: Uint32Array,
   fractions: number[],
 ): number[] {
   "worklet";
-  const totalWeight = histogram.reduce((sum, weight) => sum + weight, 0);
+  const totalWeight = getTotalWeight(histogram);
   let binIndex = 0;
   let weightBelow = 0;
   return fractions.map((fraction) => {

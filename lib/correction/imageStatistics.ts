@@ -2,7 +2,7 @@ import { mixValues } from "./interpolation";
 
 export const LUMA_QUANTILE_COUNT = 16;
 
-const EASING_TIME_CONSTANT_MS = 250;
+const EASING_TIME_CONSTANT_MS = 114;
 
 /** What `getCorrection` needs to know about an image. Levels are sRGB values from 0 to 1. */
 export interface ImageStatistics {
@@ -20,6 +20,8 @@ export interface ImageStatistics {
   sharedWarmthStops: number;
   /** The share of pixels that have the color of dark skin. */
   darkSkinShare: number;
+  /** The share that have the color of any skin in good light. */
+  litSkinShare: number;
   /**
    * Evenly spaced quantiles of luma, in ascending order. A pixel counts as at
    * least 3/4 of its highest channel, so a vivid red or blue is not dark.
@@ -36,30 +38,54 @@ export const BLANK_STATISTICS: ImageStatistics = {
   warmthStops: 0,
   sharedWarmthStops: 0,
   darkSkinShare: 0,
+  litSkinShare: 0,
   lumaQuantiles: new Array<number>(LUMA_QUANTILE_COUNT).fill(0.5),
 };
 
-/** Moves `current` toward `target` exponentially, independently of the frame rate. */
-export function easeStatistics(
+function mixStatistics(
   current: ImageStatistics,
   target: ImageStatistics,
-  elapsedMs: number,
+  fraction: number,
 ): ImageStatistics {
   "worklet";
-  const fraction = 1 - Math.exp(-elapsedMs / EASING_TIME_CONSTANT_MS);
-  const easeField = (
+  const mixField = (
     name: Exclude<keyof ImageStatistics, "lumaQuantiles">,
   ): number => mixValues(current[name], target[name], fraction);
   return {
-    hazeLevel: easeField("hazeLevel"),
-    hazeBlueness: easeField("hazeBlueness"),
-    whiteLevel: easeField("whiteLevel"),
-    highlightLevel: easeField("highlightLevel"),
-    warmthStops: easeField("warmthStops"),
-    sharedWarmthStops: easeField("sharedWarmthStops"),
-    darkSkinShare: easeField("darkSkinShare"),
+    hazeLevel: mixField("hazeLevel"),
+    hazeBlueness: mixField("hazeBlueness"),
+    whiteLevel: mixField("whiteLevel"),
+    highlightLevel: mixField("highlightLevel"),
+    warmthStops: mixField("warmthStops"),
+    sharedWarmthStops: mixField("sharedWarmthStops"),
+    darkSkinShare: mixField("darkSkinShare"),
+    litSkinShare: mixField("litSkinShare"),
     lumaQuantiles: current.lumaQuantiles.map((luma, index) =>
       mixValues(luma, target.lumaQuantiles[index], fraction),
     ),
   };
+}
+
+export interface EasedStatistics extends ImageStatistics {
+  /** The output of the first filter stage. It is absent at rest. */
+  firstStage?: ImageStatistics;
+}
+
+/**
+ * Moves `current` toward `target` through two exponential stages. For the same
+ * largest step between frames, one stage would take much longer to settle.
+ */
+export function easeStatistics(
+  current: EasedStatistics,
+  target: ImageStatistics,
+  elapsedMs: number,
+): EasedStatistics {
+  "worklet";
+  const fraction = 1 - Math.exp(-elapsedMs / EASING_TIME_CONSTANT_MS);
+  const firstStage = mixStatistics(
+    current.firstStage ?? current,
+    target,
+    fraction,
+  );
+  return { ...mixStatistics(current, firstStage, fraction), firstStage };
 }

@@ -1,6 +1,7 @@
 import type { Size } from "../imaging/size";
 import { getQuantiles } from "./histogram";
 import { LUMA_QUANTILE_COUNT, type ImageStatistics } from "./imageStatistics";
+import { computeSmoothstep } from "./interpolation";
 import { measureWarmth } from "./measureWarmth";
 import { readSampleGrid } from "./sampleGrid";
 
@@ -15,6 +16,8 @@ const TAIL_FRACTION = 0.003;
 /** In codes. Tones 6 to 10 of the Monk scale lie between them. */
 const MINIMUM_DARK_SKIN_LUMA = 25;
 const MAXIMUM_DARK_SKIN_LUMA = 160;
+const DIM_SKIN_RED = 160;
+const LIT_SKIN_RED = 215;
 
 function hasSkinColor(red: number, green: number, blue: number): boolean {
   "worklet";
@@ -40,33 +43,27 @@ export function measureImage(
   "worklet";
   const grid = readSampleGrid(rgbaPixels, size, regionSize);
   const { reds, greens, blues, lumas, gradients } = grid;
-  const [
-    lumaCounts,
-    lowestCounts,
-    highestCounts,
-    redCounts,
-    blueCounts] = Array.from({ length: 5 }, () => new Uint32Array(256));
+  const [lumaCounts, lowestCounts, highestCounts, redCounts, blueCounts] =
+    Array.from({ length: 5 }, () => new Uint32Array(256));
   const sampleCount = lumas.length;
   let darkSkinCount = 0;
+  let litSkinCount = 0;
   for (let index = 0; index < sampleCount; index++) {
     const red = reds[index];
     const green = greens[index];
     const blue = blues[index];
     const luma = lumas[index];
-    const isSkin =
-      10 * gradients[index] < luma && hasSkinColor(red, green, blue);
     const highest = Math.max(red, green, blue);
     lumaCounts[Math.max(luma, (3 * highest) >> 2)]++;
     lowestCounts[Math.min(red, green, blue)]++;
     highestCounts[highest]++;
     redCounts[red]++;
     blueCounts[blue]++;
-    if (
-      isSkin &&
-      luma > MINIMUM_DARK_SKIN_LUMA &&
-      luma < MAXIMUM_DARK_SKIN_LUMA
-    )
+    const isSmooth = 10 * gradients[index] < luma;
+    if (!isSmooth || !hasSkinColor(red, green, blue)) continue;
+    if (luma > MINIMUM_DARK_SKIN_LUMA && luma < MAXIMUM_DARK_SKIN_LUMA)
       darkSkinCount++;
+    litSkinCount += computeSmoothstep(DIM_SKIN_RED, LIT_SKIN_RED, red);
   }
 
   const [blackLevel] = getLevels(lowestCounts, [TAIL_FRACTION]);
@@ -86,6 +83,7 @@ export function measureImage(
       peakBlue: getQuantiles(blueCounts, [1 - TAIL_FRACTION])[0],
     }),
     darkSkinShare: darkSkinCount / sampleCount,
+    litSkinShare: litSkinCount / sampleCount,
     lumaQuantiles,
   };
 }

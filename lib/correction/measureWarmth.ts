@@ -1,4 +1,4 @@
-import { getQuantiles } from "./histogram";
+import { getQuantiles, getTotalWeight } from "./histogram";
 import type { ImageStatistics } from "./imageStatistics";
 import { clampValue, computeSmoothstep, mixValues } from "./interpolation";
 import type { SampleGrid } from "./sampleGrid";
@@ -65,7 +65,7 @@ function countWarmth(
       luma < CLIPPED_LUMA &&
       20 * gradients[index] < luma &&
       warmth < MAXIMUM_LAMP_STOPS &&
-      redness < 0.06 + 0.23 * Math.abs(warmth);
+      redness < 0.1 + 0.25 * Math.abs(warmth);
     if (mayBeWhite) {
       whiteWeights[binIndex] +=
         FULL_WEIGHT * Math.min(1, (2 * luma) / brightLuma - 1);
@@ -84,21 +84,31 @@ function getWarmthQuantiles(
   );
 }
 
+/** Counts the white samples within 3 bins of `warmth`. */
+function countWhitesNear(whiteWeights: Uint32Array, warmth: number): number {
+  "worklet";
+  const binIndex = NEUTRAL_BIN_INDEX + Math.round(warmth * BINS_PER_STOP);
+  return (
+    getTotalWeight(whiteWeights.subarray(binIndex - 3, binIndex + 4)) /
+    FULL_WEIGHT
+  );
+}
+
 /** Returns the warmth of the white objects or, without enough of them, of the coolest samples. */
 function getWhiteWarmth(
   { sampleCounts, whiteWeights, greenCount }: WarmthHistograms,
   sampleCount: number,
 ): number {
   "worklet";
-  const [whiteWarmth] = getWarmthQuantiles(whiteWeights, [0.25]);
+  const [whiteWarmth] = getWarmthQuantiles(whiteWeights, [0.27]);
   const [lowestWarmth] = getWarmthQuantiles(sampleCounts, [0.015]);
-  const binIndex = NEUTRAL_BIN_INDEX + Math.round(whiteWarmth * BINS_PER_STOP);
-  const agreeingWeight = whiteWeights
-    .subarray(binIndex - 3, binIndex + 4)
-    .reduce((sum, weight) => sum + weight, 0);
   // Much green suggests daylight, in which a pale warm object is skin or fur.
   const confidence =
-    computeSmoothstep(0.005, 0.03, agreeingWeight / FULL_WEIGHT / sampleCount) *
+    computeSmoothstep(
+      0.005,
+      0.03,
+      countWhitesNear(whiteWeights, whiteWarmth) / sampleCount,
+    ) *
     (1 - computeSmoothstep(0.1, 0.25, greenCount / sampleCount));
   return mixValues(
     Math.min(Math.max(lowestWarmth, 0), whiteWarmth),
@@ -122,16 +132,27 @@ export function measureWarmth(
   // If no highlight is white, the peaks show the light, unless they are as vivid as a sunset.
   const peakWeight =
     computeSmoothstep(0.3, 0.65, peakWarmth) -
-    computeSmoothstep(1.2, 1.7, peakWarmth);
+    computeSmoothstep(1.4, 1.9, peakWarmth);
   const estimate = Math.max(
     getWhiteWarmth(histograms, grid.lumas.length),
     peakWeight * peakWarmth,
   );
   // A wooden table is warm in any light, so the rest of the image must agree.
-  const warmStops = Math.min(estimate, lowWarmth + 0.45, middleWarmth + 0.1);
+  const agreedStops = Math.min(estimate, lowWarmth + 0.45, middleWarmth + 0.1);
+  // A mostly orange frame without neutral whites is probably lamplit, even beside a blue window.
+  const neutralShare =
+    countWhitesNear(histograms.whiteWeights, 0) / grid.lumas.length;
+  const orangeStops =
+    0.6 *
+    computeSmoothstep(0.9, 1.6, middleWarmth) *
+    (1 - computeSmoothstep(0, 0.02, neutralShare));
   const coolStops = Math.max(peakWarmth, highWarmth);
+  // A lit subject on black has no surroundings that could agree.
+  const litShare = getTotalWeight(histograms.sampleCounts) / grid.lumas.length;
   return {
-    warmthStops: Math.max(0, warmStops) + Math.min(0, coolStops),
+    warmthStops:
+      computeSmoothstep(0.45, 0.7, litShare) *
+      (Math.max(agreedStops, orangeStops) + Math.min(0, coolStops)),
     sharedWarmthStops: Math.max(0, lowWarmth),
   };
 }

@@ -7,7 +7,8 @@ uniform shader lightMap;
 uniform shader lut;
 uniform float3 blackPoint;
 uniform float3 levelsGain;
-uniform float2 redBlueGains;
+uniform float2 lowestBalanceGains;
+uniform float2 highestBalanceGains;
 uniform float exposureGain;
 uniform float shadowGain;
 uniform float shadowFadeRate;
@@ -20,14 +21,17 @@ uniform float2 cornerLoss;
 const float3 LUMA_WEIGHTS = float3(0.2126, 0.7152, 0.0722);
 ${GRAIN_SHADER_SOURCE}
 
-// Moves red and blue toward green but not past it, so windows and highlights
-// never turn blue. What stays yellow keeps some red, or cheese would look green.
+// Moves red and blue toward green but not past it, so windows and highlights never turn blue.
 float3 balanceWhite(float3 color) {
-  float2 lowest = color.rb * min(redBlueGains, 1);
-  float2 highest = color.rb * max(redBlueGains, 1);
-  float blue = clamp(color.g, lowest.y, highest.y);
-  float red = clamp(color.g + 0.22 * (color.g - blue), lowest.x, highest.x);
-  return float3(red, color.g, blue);
+  float2 lowest = color.rb * lowestBalanceGains;
+  float2 highest = color.rb * highestBalanceGains;
+  // What stays red keeps some yellow, or skin would turn pink.
+  float blue = min(min(color.r, color.g), 1.35 * color.g - 0.35 * lowest.x);
+  // Where red and green are clipped, blue holds the only detail.
+  blue = clamp(min(blue, 0.6 + 0.4 * color.b), lowest.y, highest.y);
+  // What stays yellow keeps some red, or cheese would turn green.
+  float red = clamp(1.2 * color.g - 0.2 * blue, lowest.x, highest.x);
+  return float3(min(red, 1), color.g, blue);
 }
 
 // Returns the gain in linear light for exposure, shadows and clarity. Near a

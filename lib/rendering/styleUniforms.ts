@@ -18,9 +18,9 @@ const DETAIL_GAIN_PER_CLARITY = 5.3;
 /** The corrected luma at which `shadowStops` has faded out. */
 const SHADOW_END_LUMA = 0.8;
 /** Log2 of the gains on the sRGB red and blue that remove one stop of warmth. */
-const BALANCE_EXPONENTS = [-0.25, 0.47];
+const BALANCE_EXPONENTS = [-0.235, 0.54];
 /** Restores the brightness that the balance takes from red. */
-const EXPOSURE_PER_WARMTH = 0.35;
+const EXPOSURE_PER_WARMTH = 0.4;
 
 function getCorrectionUniforms({
   blackPoint,
@@ -33,12 +33,14 @@ function getCorrectionUniforms({
   const levelsGain = blackPoint.map((level) => 1 / (whitePoint - level));
   const exposureGain =
     2 ** (exposureStops + EXPOSURE_PER_WARMTH * Math.max(0, warmthStops));
+  const balanceGains = BALANCE_EXPONENTS.map(
+    (exponent) => 2 ** (exponent * warmthStops),
+  );
   return {
     blackPoint,
     levelsGain,
-    redBlueGains: BALANCE_EXPONENTS.map(
-      (exponent) => 2 ** (exponent * warmthStops),
-    ),
+    lowestBalanceGains: balanceGains.map((gain) => Math.min(gain, 1)),
+    highestBalanceGains: balanceGains.map((gain) => Math.max(gain, 1)),
     exposureGain,
     shadowGain: 2 ** shadowStops,
     shadowFadeRate: (levelsGain[1] * Math.sqrt(exposureGain)) / SHADOW_END_LUMA,

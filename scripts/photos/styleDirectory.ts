@@ -11,7 +11,11 @@ import {
   openBitmap,
   readPhoto,
 } from "./photoFiles";
-import { createCorrectionStyle, type RenderedStyle, type RenderStyles } from "./photoRenderer";
+import {
+  createCorrectionStyle,
+  type RenderedStyle,
+  type RenderStyles,
+} from "./photoRenderer";
 import { createSheet, type SheetTile } from "./photoSheet";
 
 const SHEET_NAME = "before-and-after.sheet.png";

@@ -2,7 +2,11 @@ import { convertLrgbToRgb, convertRgbToLrgb } from "culori";
 
 import { measureImage } from "../../../lib/correction/measureImage";
 import type { Bitmap } from "../../../test/bitmap";
-import { getOklabPixels, measureMeanDistance, type OklabPixels } from "../../styles/quality/oklabPixels";
+import {
+  getOklabPixels,
+  measureMeanDistance,
+  type OklabPixels,
+} from "../../styles/quality/oklabPixels";
 import type { ScenePhoto } from "../../styles/scenePhotos";
 import { pickProbe, type CorrectProbe } from "./corrector";
 
@@ -24,13 +28,19 @@ export const FLAWS = {
   "one stop too dark": { mapChannel: multiplyLight([0.5, 0.5, 0.5]) },
   "two stops too dark": { mapChannel: multiplyLight([0.25, 0.25, 0.25]) },
   haze: { mapChannel: (value) => 0.8 * value + 0.1 },
-  "warm light": { mapChannel: multiplyLight([1, 0.72, 0.36]), isColorOnly: true },
+  "warm light": {
+    mapChannel: multiplyLight([1, 0.72, 0.36]),
+    isColorOnly: true,
+  },
 } satisfies Record<string, Flaw>;
 
 export function applyFlaw(bitmap: Bitmap, { mapChannel }: Flaw): Bitmap {
   const pixels = new Uint8Array(bitmap.pixels);
   for (const channelIndex of [0, 1, 2]) {
-    const codes = Uint8ClampedArray.from({ length: 256 }, (_, code) => 255 * mapChannel(code / 255, channelIndex));
+    const codes = Uint8ClampedArray.from(
+      { length: 256 },
+      (_, code) => 255 * mapChannel(code / 255, channelIndex),
+    );
     for (let offset = channelIndex; offset < pixels.length; offset += 4) {
       pixels[offset] = codes[pixels[offset]];
     }
@@ -43,7 +53,10 @@ export interface CorrectedPhoto {
   after: OklabPixels;
 }
 
-export function correctPhoto(correctProbe: CorrectProbe, { bitmap, sceneId }: ScenePhoto): CorrectedPhoto {
+export function correctPhoto(
+  correctProbe: CorrectProbe,
+  { bitmap, sceneId }: ScenePhoto,
+): CorrectedPhoto {
   const probe = pickProbe(bitmap);
   return {
     before: getOklabPixels(probe.pixels),
@@ -52,9 +65,15 @@ export function correctPhoto(correctProbe: CorrectProbe, { bitmap, sceneId }: Sc
 }
 
 /** Returns the fraction of the distance between a photo and its flawed copy that the correction removes. */
-export function measureRemoval(original: CorrectedPhoto, flawed: CorrectedPhoto, { isColorOnly }: Flaw): number {
+export function measureRemoval(
+  original: CorrectedPhoto,
+  flawed: CorrectedPhoto,
+  { isColorOnly }: Flaw,
+): number {
   const selectAxes = (pixels: OklabPixels): OklabPixels =>
-    isColorOnly ? pixels.map((value, index) => (index % 3 === 0 ? 0 : value)) : pixels;
+    isColorOnly
+      ? pixels.map((value, index) => (index % 3 === 0 ? 0 : value))
+      : pixels;
   const getDistance = (stage: keyof CorrectedPhoto): number =>
     measureMeanDistance(selectAxes(original[stage]), selectAxes(flawed[stage]));
   return 1 - getDistance("after") / getDistance("before");

@@ -19,19 +19,37 @@ const COLLAR_COLOR: Rgb = [235, 235, 235];
 
 /** Averages the dither out of `colors`. */
 function getMeanOklch(colors: Rgb[]): ReturnType<typeof getOklch> {
-  return getOklch(mapChannels(colors[0], (_, index) => mean(colors.map((color) => color[index])) / MAXIMUM_CODE));
+  return getOklch(
+    mapChannels(
+      colors[0],
+      (_, index) => mean(colors.map((color) => color[index])) / MAXIMUM_CODE,
+    ),
+  );
 }
 
 /** Returns the largest offset in L of a flat sky, from 1% to 5% of the width beside a dark edge. */
-export async function measureHalo(renderStyles: RenderStyles, styles: RenderedStyle[]): Promise<number> {
+export async function measureHalo(
+  renderStyles: RenderStyles,
+  styles: RenderedStyle[],
+): Promise<number> {
   const { width, height } = HALO_CHART_SIZE;
   const offsets: number[] = [];
   for (const { land, sky } of EDGES) {
-    const chart = createBitmap(HALO_CHART_SIZE, (x) => (x < width / 2 ? land : sky));
+    const chart = createBitmap(HALO_CHART_SIZE, (x) =>
+      x < width / 2 ? land : sky,
+    );
     for (const output of await renderStyles(chart, styles)) {
       const getLightness = (percent: number): number =>
-        getMeanOklch(Array.from({ length: height }, (_, y) => getPixel(output, (width * (50 + percent)) / 100, y))).l;
-      offsets.push(...[1, 2, 3, 4, 5].map((percent) => Math.abs(getLightness(percent) - getLightness(12))));
+        getMeanOklch(
+          Array.from({ length: height }, (_, y) =>
+            getPixel(output, (width * (50 + percent)) / 100, y),
+          ),
+        ).l;
+      offsets.push(
+        ...[1, 2, 3, 4, 5].map((percent) =>
+          Math.abs(getLightness(percent) - getLightness(12)),
+        ),
+      );
     }
   }
   return Math.max(...offsets);
@@ -55,10 +73,13 @@ export async function measureSkinShift(
         return y < 18 ? skin : COLLAR_COLOR;
       });
       for (const output of await renderStyles(chart, styles)) {
-        const { l, h } = getMeanOklch(Array.from({ length: 100 }, (_, index) => getPixel(output, 5 + (index % 10), 7 + index / 10)));
+        const { l, h } = getMeanOklch(
+          Array.from({ length: 100 }, (_, index) =>
+            getPixel(output, 5 + (index % 10), 7 + index / 10),
+          ),
+        );
         shift.hueDegrees = Math.max(shift.hueDegrees, Math.abs(h - expected.h));
         shift.lightness = Math.max(shift.lightness, Math.abs(l - expected.l));
-        if(process.env.DBG&&(Math.abs(h - expected.h)>4||Math.abs(l - expected.l)>.06))console.log(skin.join(),ground,(h-expected.h).toFixed(1),(l-expected.l).toFixed(3));
       }
     }
   }

@@ -1,0 +1,74 @@
+import { SCENE_IDS } from "../../../../lib/catalog/scenes";
+import { getFreeStyle } from "../../../../lib/catalog/styles";
+import { measureMeanDistance } from "../../../styles/quality/oklabPixels";
+import { readPhoto } from "../../photoFiles";
+import { createCorrectionStyle, createCpuRenderer } from "../../photoRenderer";
+import { createCorrector } from "../corrector";
+import { applyFlaw, correctPhoto, FLAWS, measureRemoval } from "../flaws";
+import { measureFrameChange, measureSettlingTime } from "../stability";
+import { measureHalo, measureSkinShift } from "../testCharts";
+
+const correctProbe = createCorrector();
+const renderStyles = createCpuRenderer();
+
+async function readKitten(flawName?: keyof typeof FLAWS) {
+  const bitmap = await readPhoto("dev/sample-photos/pet-1.jpg", {
+    height: 256,
+  });
+  return {
+    sceneId: "pet",
+    bitmap: flawName ? applyFlaw(bitmap, FLAWS[flawName]) : bitmap,
+  } as const;
+}
+
+describe.each([
+  { flawName: "one stop too dark", minimumRemoval: 0.75 },
+  { flawName: "two stops too dark", minimumRemoval: 0.75 },
+  { flawName: "haze", minimumRemoval: 0.6 },
+  { flawName: "warm light", minimumRemoval: 0.25 },
+] as const)("with the flaw '$flawName'", ({ flawName, minimumRemoval }) => {
+  it(`the correction removes at least ${minimumRemoval} of the error`, async () => {
+    const original = correctPhoto(correctProbe, await readKitten());
+    const flawed = correctPhoto(correctProbe, await readKitten(flawName));
+
+    expect(
+      measureRemoval(original, flawed, FLAWS[flawName]),
+    ).toBeGreaterThanOrEqual(minimumRemoval);
+  });
+
+  it("a hand-held viewfinder changes by less than 0.002 between frames", async () => {
+    expect(
+      measureFrameChange(correctProbe, await readKitten(flawName)),
+    ).toBeLessThan(0.002);
+  });
+
+  it("the viewfinder shows 90% of the correction within 1 s of a cut", async () => {
+    const { bitmap } = await readKitten();
+
+    expect(
+      measureSettlingTime(correctProbe, bitmap, await readKitten(flawName)),
+    ).toBeLessThanOrEqual(1000);
+  });
+});
+
+it("changes a good photo by at most 0.015", async () => {
+  const { before, after } = correctPhoto(correctProbe, await readKitten());
+
+  expect(measureMeanDistance(before, after)).toBeLessThanOrEqual(0.015);
+});
+
+it("leaves a halo of at most 0.015 L in every free style", async () => {
+  expect(
+    await measureHalo(renderStyles, SCENE_IDS.map(getFreeStyle)),
+  ).toBeLessThanOrEqual(0.015);
+});
+
+it("moves no well-exposed skin tone by more than 4° or 0.06 L in any scene", async () => {
+  const shift = await measureSkinShift(
+    renderStyles,
+    SCENE_IDS.map(createCorrectionStyle),
+  );
+
+  expect(shift.hueDegrees).toBeLessThanOrEqual(4);
+  expect(shift.lightness).toBeLessThanOrEqual(0.06);
+});
