@@ -1,6 +1,6 @@
 import type { Size } from "../imaging/size";
 
-const SAMPLES_PER_AXIS = 72;
+const SAMPLES_PER_AXIS = 64;
 
 /** A grid of an image's pixels, row by row, in 8-bit sRGB codes. */
 export interface SampleGrid {
@@ -30,32 +30,32 @@ export function readSampleGrid(
   "worklet";
   const columns = listPositions(size.width, regionSize.width);
   const rows = listPositions(size.height, regionSize.height);
+  const columnCount = columns.length;
   const [reds, greens, blues, lumas, gradients] = Array.from(
     { length: 5 },
-    () => new Uint8Array(columns.length * rows.length),
+    () => new Uint8Array(columnCount * rows.length),
   );
   let index = 0;
   for (const y of rows) {
-    for (const x of columns) {
-      const offset = (y * size.width + x) * 4;
+    const rowStart = y * size.width;
+    // Beyond the left and top edges lies black, so samples there are not smooth.
+    let leftLuma = 0;
+    for (let column = 0; column < columnCount; column++, index++) {
+      const offset = (rowStart + columns[column]) * 4;
       const red = rgbaPixels[offset];
       const green = rgbaPixels[offset + 1];
       const blue = rgbaPixels[offset + 2];
+      // Rec. 709 weights, in 256ths.
+      const luma = (54 * red + 183 * green + 19 * blue) >> 8;
+      const upperLuma = index < columnCount ? 0 : lumas[index - columnCount];
       reds[index] = red;
       greens[index] = green;
       blues[index] = blue;
-      // Rec. 709 weights, in 256ths.
-      lumas[index++] = (54 * red + 183 * green + 19 * blue) >> 8;
+      lumas[index] = luma;
+      gradients[index] =
+        (Math.abs(luma - leftLuma) + Math.abs(luma - upperLuma)) >> 1;
+      leftLuma = luma;
     }
-  }
-  // The first row has no samples above it, so it never counts as smooth.
-  gradients.fill(255);
-  for (let sampleIndex = columns.length; sampleIndex < index; sampleIndex++) {
-    const luma = lumas[sampleIndex];
-    gradients[sampleIndex] =
-      (Math.abs(luma - lumas[sampleIndex - 1]) +
-        Math.abs(luma - lumas[sampleIndex - columns.length])) >>
-      1;
   }
   return { reds, greens, blues, lumas, gradients };
 }

@@ -30,12 +30,12 @@ float getLatticeNoise(float2 position) {
   float3 x, y, weights;
   findGrainTriangle(position, x, y, weights);
   // Normalized weights keep the variance constant, which hides the lattice.
-  return dot(hashPoints(x, y) - 0.5, normalize(weights)) * sqrt(12);
+  return (dot(hashPoints(x, y), weights) - 0.5) * inversesqrt(dot(weights, weights) / 12);
 }
 
 // Returns the difference of two uniform values: from -1 to 1, with a variance of 1/6.
 float getPixelNoise(float2 position) {
-  float hash = hashPoints(floor(position.xxx), floor(position.yyy)).x;
+  float hash = hashPoints(position.xxx, position.yyy).x;
   return hash - fract(hash * 53);
 }
 
@@ -44,10 +44,12 @@ float3 addGrainAndDither(float3 color, float2 position) {
   float luma = dot(color, LUMA_WEIGHTS);
   float midtoneWeight = 4 * luma * (1 - luma);
   float deviation = grainDeviation * midtoneWeight;
-  if (grainDeviation > 0) color += sqrt(0.8) * deviation * getLatticeNoise(position);
+  float noise = 0;
+  if (grainDeviation > 0) noise = sqrt(0.8) * deviation * getLatticeNoise(position);
   // One code, except that pure black and pure white stay exact.
   float ditherAmplitude = min(1.0 / 255, midtoneWeight / 4);
   // A fifth of the grain's variance is per pixel, so that large grains do not
   // look blurred. Where that part exceeds the dither, it replaces it.
-  return color + max(sqrt(0.2 * 6) * deviation, ditherAmplitude) * getPixelNoise(position);
+  noise += max(sqrt(0.2 * 6) * deviation, ditherAmplitude) * getPixelNoise(position);
+  return color + noise;
 }`;

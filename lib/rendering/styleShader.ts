@@ -7,8 +7,7 @@ uniform shader lightMap;
 uniform shader lut;
 uniform float3 blackPoint;
 uniform float3 levelsGain;
-uniform float2 lowestBalanceGains;
-uniform float2 highestBalanceGains;
+uniform float2 redBlueGains;
 uniform float exposureGain;
 uniform float shadowGain;
 uniform float shadowFadeRate;
@@ -23,8 +22,9 @@ ${GRAIN_SHADER_SOURCE}
 
 // Moves red and blue toward green but not past it, so windows and highlights never turn blue.
 float3 balanceWhite(float3 color) {
-  float2 lowest = color.rb * lowestBalanceGains;
-  float2 highest = color.rb * highestBalanceGains;
+  float2 balanced = color.rb * redBlueGains;
+  float2 lowest = min(color.rb, balanced);
+  float2 highest = max(color.rb, balanced);
   // What stays red keeps some yellow, or skin would turn pink.
   float blue = min(min(color.r, color.g), 1.35 * color.g - 0.35 * lowest.x);
   // Where red and green are clipped, blue holds the only detail.
@@ -55,8 +55,9 @@ float3 applyGain(float3 color, float gain) {
   return color * inversesqrt(inverseGain + slope * highest + slope * linear);
 }
 
+// mix(color, smoothstep(0, 1, color), contrast) in Horner form.
 float3 applyContrast(float3 color) {
-  return mix(color, color * color * (3 - 2 * color), contrast);
+  return color * (1 - contrast + color * (3 * contrast - 2 * contrast * color));
 }
 
 // The sampler interpolates red and green; blue blends two slices of the atlas.
@@ -79,8 +80,8 @@ float3 applyVignette(float3 color, float2 position) {
 }
 
 half4 main(float2 position) {
-  float3 color = image.eval(position).rgb;
   float3 light = lightMap.eval(position).rgb;
+  float3 color = image.eval(position).rgb;
   float gain = getGain(dot(color, LUMA_WEIGHTS), light.r, light.g);
   color = saturate((color - blackPoint) * levelsGain);
   color = applyGain(balanceWhite(color), gain);

@@ -3,7 +3,7 @@ import type { Uniforms } from "@shopify/react-native-skia";
 import type { Glow, Style } from "../catalog/styles";
 import { getCorrection, type Correction } from "../correction/getCorrection";
 import type { ImageStatistics } from "../correction/imageStatistics";
-import { computeSmoothstep } from "../correction/interpolation";
+import { computeSmoothstep } from "../correction/math";
 import type { Size } from "../imaging/size";
 
 const MAXIMUM_VIGNETTE_STOPS = 0.7;
@@ -33,14 +33,13 @@ function getCorrectionUniforms({
   const levelsGain = blackPoint.map((level) => 1 / (whitePoint - level));
   const exposureGain =
     2 ** (exposureStops + EXPOSURE_PER_WARMTH * Math.max(0, warmthStops));
-  const balanceGains = BALANCE_EXPONENTS.map(
+  const redBlueGains = BALANCE_EXPONENTS.map(
     (exponent) => 2 ** (exponent * warmthStops),
   );
   return {
     blackPoint,
     levelsGain,
-    lowestBalanceGains: balanceGains.map((gain) => Math.min(gain, 1)),
-    highestBalanceGains: balanceGains.map((gain) => Math.max(gain, 1)),
+    redBlueGains,
     exposureGain,
     shadowGain: 2 ** shadowStops,
     shadowFadeRate: (levelsGain[1] * Math.sqrt(exposureGain)) / SHADOW_END_LUMA,
