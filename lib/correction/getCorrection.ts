@@ -136,7 +136,7 @@ export function getCorrection(
     targets,
     blackPoint[1],
   );
-  const litFaceWeight = computeSmoothstep(0, 0.03, statistics.litSkinShare);
+  const litFaceWeight = computeSmoothstep(0, 0.04, statistics.litSkinShare);
   const fraction = isPortrait
     ? mixValues(1, LIT_FACE_FRACTION, litFaceWeight)
     : 1;

@@ -2,7 +2,7 @@ import { mixValues } from "./math";
 
 export const LUMA_QUANTILE_COUNT = 16;
 
-const EASING_TIME_CONSTANT_MS = 110;
+const EASING_TIME_CONSTANT_MS = 114;
 
 /** What `getCorrection` needs to know about an image. Levels are sRGB values from 0 to 1. */
 export interface ImageStatistics {

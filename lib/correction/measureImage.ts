@@ -16,6 +16,7 @@ const TAIL_FRACTION = 0.003;
 /** In codes. Tones 6 to 10 of the Monk scale lie between them. */
 const MINIMUM_DARK_SKIN_LUMA = 25;
 const MAXIMUM_DARK_SKIN_LUMA = 160;
+/** Between these codes of red, skin counts increasingly as lit. */
 const DIM_SKIN_RED = 160;
 const LIT_SKIN_RED = 215;
 

@@ -49,7 +49,7 @@ export function createStyledShader(
   const lightMapMatrix = [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1];
   return runWithDisposal((deferDisposal) =>
     createEffectShader(
-      effects.style,
+      style.grain > 0 || style.vignette > 0 ? effects.filmStyle : effects.style,
       getStyleUniforms(style, statistics, outputSize, grainSeed),
       [
         sourceShader,

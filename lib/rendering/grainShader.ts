@@ -4,7 +4,7 @@ uniform float grainDeviation;
 uniform float grainsPerPixel;
 uniform float grainSeed;
 
-// Hashes three integer points to uniform values from 0 to 1. It avoids sin(),
+// Hashes three points to uniform values from 0 to 1. It avoids sin(),
 // which a phone's GPU computes inaccurately for large arguments.
 float3 hashPoints(float3 x, float3 y) {
   float3 first = fract(x * 0.137137 + y * 0.071933 + grainSeed);
@@ -45,7 +45,7 @@ float3 addGrainAndDither(float3 color, float2 position) {
   float midtoneWeight = 4 * luma * (1 - luma);
   float deviation = grainDeviation * midtoneWeight;
   float noise = 0;
-  if (grainDeviation > 0) noise = sqrt(0.8) * deviation * getLatticeNoise(position);
+  if (HAS_FILM_EFFECTS) noise = sqrt(0.8) * deviation * getLatticeNoise(position);
   // One code, except that pure black and pure white stay exact.
   float ditherAmplitude = min(1.0 / 255, midtoneWeight / 4);
   // A fifth of the grain's variance is per pixel, so that large grains do not

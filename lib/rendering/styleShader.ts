@@ -1,5 +1,6 @@
 import { GRAIN_SHADER_SOURCE } from "./grainShader";
 
+// `compileStyleEffects` defines HAS_FILM_EFFECTS.
 // Every variable is a float, since a half has 16 bits on a phone's GPU.
 export const STYLE_SHADER_SOURCE = `
 uniform shader image;
@@ -87,6 +88,6 @@ half4 main(float2 position) {
   color = applyGain(balanceWhite(color), gain);
   color = applyLut(applyContrast(color));
   color += (1 - color) * glowColor * light.b;
-  color = applyVignette(color, position);
+  if (HAS_FILM_EFFECTS) color = applyVignette(color, position);
   return half4(addGrainAndDither(color, position), 1);
 }`;
