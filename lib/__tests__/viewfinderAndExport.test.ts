@@ -31,7 +31,7 @@ async function drawSettledViewfinder(sourceBytes: Uint8Array) {
   const image = createSkiaImage(
     await readBitmap(sharp(sourceBytes).rotate(-90)),
   );
-  const state = createViewfinderState(SIZE);
+  const state = createViewfinderState(SIZE.width);
   const drawFrame = (statistics: ImageStatistics, now: number) =>
     drawViewfinderFrame(
       state,
@@ -42,6 +42,8 @@ async function drawSettledViewfinder(sourceBytes: Uint8Array) {
         hasWatermark: false,
         deviceOrientation: "up",
         isThrottled: false,
+        aspectRatio: "3:4",
+        showsUnstyled: false,
       },
       statistics,
       (surface) => surface.makeImageSnapshot(),
