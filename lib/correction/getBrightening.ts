@@ -1,6 +1,7 @@
 import type { CorrectionTargets } from "../catalog/styles";
+import { computeMean } from "./computeMean";
 import type { ImageStatistics } from "./imageStatistics";
-import { clampValue, computeMean, computeSmoothstep } from "./math";
+import { clampValue, computeSmoothstep } from "./interpolation";
 
 /** The white point raises the mean luma no further than this. */
 const MAXIMUM_LUMA = 0.62;

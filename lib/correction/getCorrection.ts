@@ -1,8 +1,9 @@
 import type { SceneId } from "../catalog/scenes";
 import type { CorrectionTargets, Style } from "../catalog/styles";
+import { computeMean } from "./computeMean";
 import { getBrightening } from "./getBrightening";
 import type { ImageStatistics } from "./imageStatistics";
-import { clampValue, computeMean, computeSmoothstep, mixValues } from "./math";
+import { clampValue, computeSmoothstep, mixValues } from "./interpolation";
 import { SCENE_TARGETS } from "./sceneTargets";
 
 const MAXIMUM_HAZE_LEVEL = 0.2;

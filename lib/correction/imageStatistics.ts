@@ -1,4 +1,4 @@
-import { mixValues } from "./math";
+import { mixValues } from "./interpolation";
 
 export const LUMA_QUANTILE_COUNT = 16;
 

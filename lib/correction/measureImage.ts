@@ -1,7 +1,7 @@
 import type { Size } from "../imaging/size";
 import { getQuantiles } from "./histogram";
 import { LUMA_QUANTILE_COUNT, type ImageStatistics } from "./imageStatistics";
-import { computeSmoothstep } from "./math";
+import { computeSmoothstep } from "./interpolation";
 import { measureWarmth } from "./measureWarmth";
 import { readSampleGrid } from "./sampleGrid";
 

@@ -1,6 +1,6 @@
 import { getQuantiles, getTotalWeight } from "./histogram";
 import type { ImageStatistics } from "./imageStatistics";
-import { clampValue, computeSmoothstep, mixValues } from "./math";
+import { clampValue, computeSmoothstep, mixValues } from "./interpolation";
 import type { SampleGrid } from "./sampleGrid";
 
 const BINS_PER_STOP = 16;

@@ -3,7 +3,7 @@ import type { Uniforms } from "@shopify/react-native-skia";
 import type { Glow, Style } from "../catalog/styles";
 import { getCorrection, type Correction } from "../correction/getCorrection";
 import type { ImageStatistics } from "../correction/imageStatistics";
-import { computeSmoothstep } from "../correction/math";
+import { computeSmoothstep } from "../correction/interpolation";
 import type { Size } from "../imaging/size";
 
 const MAXIMUM_VIGNETTE_STOPS = 0.7;

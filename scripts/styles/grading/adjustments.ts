@@ -1,6 +1,6 @@
 import { interpolatorSplineMonotone, lerp } from "culori";
 
-import { computeSmoothstep } from "../../../lib/correction/math";
+import { computeSmoothstep } from "../../../lib/correction/interpolation";
 import { getGrayLevel, type Channels } from "../color";
 import type { Adjustment, Grade, HueBand } from "./grade";
 import { getChromaticWeight, getSkinWeight } from "./masks";

@@ -2,7 +2,7 @@
 // one amplifies chroma noise.
 import { interpolatorSplineMonotone } from "culori";
 
-import { computeSmoothstep } from "../../../lib/correction/math";
+import { computeSmoothstep } from "../../../lib/correction/interpolation";
 import { getGrayLevel, type Channels } from "../color";
 import {
   getChroma,

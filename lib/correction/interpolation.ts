@@ -22,8 +22,3 @@ export function computeSmoothstep(
   const fraction = clampValue((value - start) / (end - start), 0, 1);
   return fraction * fraction * (3 - 2 * fraction);
 }
-
-export function computeMean(values: number[]): number {
-  "worklet";
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
