@@ -1,4 +1,3 @@
-import { Skia, type SkData, type SkImage } from "@shopify/react-native-skia";
 import {
   createWorkletRuntime,
   runOnRuntimeAsync,
@@ -8,46 +7,50 @@ import {
 import type {
   EncodedImage,
   ExportRequest,
+  ExportResult,
   ExportRunner,
+  SourceRequest,
 } from "../lib/rendering/exportRunner";
 import {
   createExportContext,
+  renderConversion,
   renderExport,
   type ExportContext,
 } from "../lib/rendering/renderExport";
+import { decodeImage } from "./decodeImage";
 
 declare global {
   /** A global of the export runtime, since a worklet cannot assign a captured variable. */
   var exportContext: ExportContext | undefined;
 }
 
-/** Native Skia defers decoding until the pixels are copied or drawn. */
-function decodeImage(data: SkData): SkImage | null {
-  "worklet";
-  const lazyImage = Skia.Image.MakeImageFromEncoded(data);
-  if (lazyImage === null) return null;
-  try {
-    return lazyImage.makeNonTextureImage();
-  } finally {
-    lazyImage.dispose();
-  }
-}
-
-function renderOnExportThread(request: ExportRequest): EncodedImage {
+function getContext(): ExportContext {
   "worklet";
   // A GPU surface works only on the thread that created it, and the `initializer`
   // option of `createWorkletRuntime` runs on the JS thread.
   globalThis.exportContext ??= createExportContext(decodeImage);
-  return renderExport(globalThis.exportContext, request);
+  return globalThis.exportContext;
+}
+
+function exportOnThread(request: ExportRequest): ExportResult {
+  "worklet";
+  return renderExport(getContext(), request);
+}
+
+function convertOnThread(request: SourceRequest): EncodedImage {
+  "worklet";
+  return renderConversion(getContext(), request);
 }
 
 /** Runs requests in order on one thread, which the first request starts. */
 export function createExportRunner(): ExportRunner {
   let runtime: WorkletRuntime | undefined;
+  const getRuntime = (): WorkletRuntime =>
+    (runtime ??= createWorkletRuntime({ name: "export" }));
   return {
-    async runExport(request) {
-      runtime ??= createWorkletRuntime({ name: "export" });
-      return runOnRuntimeAsync(runtime, renderOnExportThread, request);
-    },
+    runExport: async (request) =>
+      runOnRuntimeAsync(getRuntime(), exportOnThread, request),
+    runConversion: async (request) =>
+      runOnRuntimeAsync(getRuntime(), convertOnThread, request),
   };
 }

@@ -17,6 +17,7 @@ import { imagePicker } from "./imagePicker";
 import { modelRuntime } from "./modelRuntime";
 import { shareSheet } from "./shareSheet";
 import { snapshotSurface } from "./snapshotSurface";
+import { createStillRunner } from "./stillRunner";
 import { systemLinks } from "./systemLinks";
 import { createTextRenderer } from "./textRenderer";
 import { thermalMonitor } from "./thermalMonitor";
@@ -41,6 +42,7 @@ export function initializeDeviceServices(): Services {
     modelRuntime,
     shareSheet,
     snapshotSurface,
+    stillRunner: createStillRunner(),
     systemLinks,
     textRenderer: createTextRenderer(assetReader),
     thermalMonitor,

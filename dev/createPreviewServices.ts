@@ -9,7 +9,10 @@ import { loadBrowserFileStore } from "./browserFileStore";
 import { createBrowserImageConverter } from "./browserImages";
 import { createBrowserKeyValueStore } from "./browserKeyValueStore";
 import { browserTextRenderer } from "./browserTextRenderer";
-import { createInlineExportRunner } from "./inlineExportRunner";
+import {
+  createInlineExportRunner,
+  createInlineStillRunner,
+} from "./inlineExportRunner";
 import { compileLiteRtModel } from "./liteRtModel";
 import { createPreviewBilling } from "./previewBilling";
 import { getParameter } from "./previewParameters";
@@ -97,6 +100,7 @@ export async function createPreviewServices(
       },
     },
     snapshotSurface,
+    stillRunner: createInlineStillRunner(),
     systemLinks: {
       openAppSettings: async () => alert("A phone opens its settings here."),
       openSubscriptionManagement: async () =>

@@ -15,6 +15,7 @@ import {
 } from "./billing/purchaseStore";
 import {
   createSceneSelector,
+  getActiveStyle,
   type SceneSelector,
 } from "./camera/sceneSelector";
 import { createShotStore, type ShotStore } from "./camera/shotStore";
@@ -136,10 +137,7 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
   });
   const previewRenderer = createPreviewRenderer(services, styleLoader);
   const sceneClassifier = createSceneClassifier(services.modelRuntime);
-  const detectPhotoScene = createPhotoSceneDetector(
-    previewRenderer,
-    sceneClassifier,
-  );
+  const detectPhotoScene = createPhotoSceneDetector(services, sceneClassifier);
 
   function handlePhotoSaved(photo: Photo): void {
     noticeStore.showNotice("saved");
@@ -164,16 +162,17 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     fileStore,
     planStore,
   });
+  const sceneSelector = createSceneSelector(sceneClassifier);
   const importSession = createImportSession({
     ...services,
     captureSaver,
     exportQueue,
     noticeStore,
     photoStore,
-    previewRenderer,
     sceneClassifier,
+    getSceneStyle: (lockedSceneId) =>
+      getActiveStyle({ ...sceneSelector.state.getState(), lockedSceneId }),
   });
-  const sceneSelector = createSceneSelector(sceneClassifier);
   const shotStore = createShotStore();
   const shutterController = createShutterController({
     captureSaver,

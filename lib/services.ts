@@ -12,6 +12,7 @@ import type { ImagePicker } from "./import/imagePicker";
 import type { DeviceLibrary } from "./photos/deviceLibrary";
 import type { ShareSheet } from "./photos/shareSheet";
 import type { ExportRunner } from "./rendering/exportRunner";
+import type { StillRunner } from "./rendering/renderStill";
 import type { AssetReader } from "./storage/assetReader";
 import type { FileStore } from "./storage/fileStore";
 import type { KeyValueStore } from "./storage/keyValueStore";
@@ -34,6 +35,7 @@ export interface Services {
   modelRuntime: ModelRuntime;
   shareSheet: ShareSheet;
   snapshotSurface: SnapshotSurface;
+  stillRunner: StillRunner;
   systemLinks: SystemLinks;
   textRenderer: TextRenderer;
   thermalMonitor: ThermalMonitor;

@@ -21,6 +21,7 @@ import {
 } from "../../test/imageFixtures";
 import { isolateWorklet } from "../../test/isolateWorklet";
 import { createExportRunner } from "../exportRunner";
+import { createStillRunner } from "../stillRunner";
 
 jest.mock("react-native-worklets", () => ({
   createWorkletRuntime: jest.fn(),
@@ -38,18 +39,19 @@ async function createRequest(
       (image) => image.withIccProfile("p3").jpeg({ quality: 100 }),
     ),
     settings: { aspectRatio: null },
-    style: null,
+    style: createTestStyle(),
     maximumLongEdge: null,
     hasWatermark: false,
     grainSeed: 0.5,
+    measuresSharpness: true,
     ...overrides,
   };
 }
 
 async function exportBitmap(overrides?: Partial<ExportRequest>) {
   const request = await createRequest(overrides);
-  const { bytes } = await createExportRunner().runExport(request);
-  return decodeBitmap(bytes);
+  const { styled } = await createExportRunner().runExport(request);
+  return decodeBitmap(styled.bytes);
 }
 
 beforeEach(() => {
@@ -99,6 +101,22 @@ it("draws the watermark in an isolated runtime", async () => {
   expect(brightPixels.length).toBeGreaterThan(0);
 });
 
+it("converts a source without a style in an isolated runtime", async () => {
+  const { bytes } = await createExportRunner().runConversion(
+    await createRequest(),
+  );
+
+  expect(getQuadrantError(await decodeBitmap(bytes))).toBeLessThanOrEqual(4);
+});
+
+it("renders a still in an isolated runtime", async () => {
+  const request = await createRequest({ maximumLongEdge: 32 });
+
+  const still = await createStillRunner().runStill(request);
+
+  expect(still.size).toEqual({ width: 24, height: 32 });
+});
+
 it("starts no runtime before the first request", () => {
   createExportRunner();
 
@@ -116,7 +134,7 @@ it("reuses its runtime for a second request", async () => {
 
 it("compiles no shader for a second request", async () => {
   const runner = createExportRunner();
-  const request = await createRequest({ style: createTestStyle() });
+  const request = await createRequest();
   await runner.runExport(request);
   const compileShader = jest.spyOn(Skia.RuntimeEffect, "Make");
 
@@ -140,5 +158,5 @@ it("runs the next request after one fails", async () => {
     runner.runExport({ ...request, sourceBytes: new Uint8Array(8) }),
   ]);
 
-  expect(await runner.runExport(request)).toMatchObject(SOURCE_SIZE);
+  expect((await runner.runExport(request)).styled).toMatchObject(SOURCE_SIZE);
 });

@@ -4,32 +4,35 @@ import { AppState, Platform, type AppStateStatus } from "react-native";
 import type {
   EncodedImage,
   ExportRequest,
+  SourceRequest,
 } from "../../lib/rendering/exportRunner";
 import { restrictToForeground } from "../foregroundExportRunner";
 
-const REQUEST: ExportRequest = {
+const REQUEST: SourceRequest = {
   sourceBytes: Uint8Array.of(1),
   settings: { aspectRatio: null },
-  style: null,
   maximumLongEdge: null,
-  hasWatermark: false,
-  grainSeed: 0,
 };
 const IMAGE: EncodedImage = { width: 3, height: 4, bytes: Uint8Array.of(2) };
 const BLANK_IMAGE: EncodedImage = { ...IMAGE, bytes: Uint8Array.of(0) };
 
 const appStateListeners = new Set<(appState: AppStateStatus) => void>();
-const runNativeExport = jest.fn<Promise<EncodedImage>, [ExportRequest]>();
+const runNativeExport = jest.fn();
 
 function setAppState(appState: AppStateStatus) {
   AppState.currentState = appState;
   [...appStateListeners].forEach((listener) => listener(appState));
 }
 
+function createRunner() {
+  return restrictToForeground({
+    runExport: runNativeExport,
+    runConversion: runNativeExport,
+  });
+}
+
 function runExport() {
-  return restrictToForeground({ runExport: runNativeExport }).runExport(
-    REQUEST,
-  );
+  return createRunner().runExport(REQUEST as ExportRequest);
 }
 
 beforeEach(() => {
@@ -119,4 +122,13 @@ it("runs a request in the background on Android", async () => {
   void runExport();
 
   expect(runNativeExport).toHaveBeenCalledTimes(1);
+});
+
+it("starts no conversion in the background", async () => {
+  setAppState("background");
+
+  void createRunner().runConversion(REQUEST);
+  await flushPromises();
+
+  expect(runNativeExport).not.toHaveBeenCalled();
 });

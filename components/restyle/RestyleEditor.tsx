@@ -1,57 +1,61 @@
-import { Image } from "expo-image";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-import { SCENES } from "../../lib/catalog/scenes";
-import { getFreeStyle } from "../../lib/catalog/styles";
+import { getActiveStyle } from "../../lib/camera/sceneSelector";
+import { SCENES, type SceneId } from "../../lib/catalog/scenes";
+import type { Style } from "../../lib/catalog/styles";
 import type { ImportSource } from "../../lib/import/importSource";
 import { useAppCore } from "../AppCoreContext";
-import { Comparison, getComparisonSize } from "../styledPhoto/Comparison";
-import { ComparisonImage } from "../styledPhoto/ComparisonImage";
 import { ComparisonToggle } from "../styledPhoto/ComparisonToggle";
 import { StylePicker } from "../styledPhoto/StylePicker";
-import { useStylePreviews } from "../styledPhoto/useStylePreviews";
 import { Button } from "../ui/Button";
 import { ChipRow } from "../ui/ChipRow";
 import { SCENE_ICONS } from "../ui/Icon";
-import { MeasuredView } from "../ui/MeasuredView";
-import { usePlan } from "../usePlan";
+import { RestyleFootnote } from "./RestyleFootnote";
+import { RestylePhoto } from "./RestylePhoto";
+import { RestyleThumbnails } from "./RestyleThumbnails";
+
+/** Below this height, the gaps between the controls shrink in favor of the photo. */
+const COMPACT_SCREEN_HEIGHT = 700;
+
+interface RestyleEditorProps {
+  source: ImportSource;
+  isSaving: boolean;
+}
 
 export function RestyleEditor({
   source,
   isSaving,
-}: {
-  isSaving: boolean;
-  source: ImportSource;
-}): ReactNode {
+}: RestyleEditorProps): ReactNode {
   const { t } = useTranslation();
-  const { hasWatermark } = usePlan().exportPolicy;
-  const [style, setStyle] = useState(getFreeStyle(source.suggestedSceneId));
+  const { importSession, sceneSelector } = useAppCore();
+  const isCompact = useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT;
+  const [style, setStyle] = useState(source.initialStyle);
   const [isComparing, setIsComparing] = useState(true);
-  const previewUris = useStylePreviews(
-    source.preview,
-    style.sceneId,
-    hasWatermark,
-  );
-  const { importSession } = useAppCore();
+
+  function selectScene(sceneId: SceneId): void {
+    setStyle(
+      getActiveStyle({
+        ...sceneSelector.state.getState(),
+        lockedSceneId: sceneId,
+      }),
+    );
+  }
+
+  function selectStyle(selectedStyle: Style): void {
+    sceneSelector.chooseStyle(selectedStyle);
+    setStyle(selectedStyle);
+  }
 
   return (
-    <View style={styles.editor}>
-      <MeasuredView>
-        {(bounds) => (
-          <Comparison
-            size={getComparisonSize(source.preview, bounds)}
-            before={<ComparisonImage uri={source.preview.uri} />}
-            after={
-              <ComparisonImage
-                uri={previewUris[style.id] ?? source.preview.uri}
-              />
-            }
-            isComparing={isComparing}
-          />
-        )}
-      </MeasuredView>
+    <View style={[styles.editor, isCompact && styles.compactEditor]}>
+      <RestylePhoto
+        still={source.still}
+        style={style}
+        isComparing={isComparing}
+      />
       <ComparisonToggle isComparing={isComparing} onChange={setIsComparing} />
       <ChipRow
         label={t("scenePicker.title")}
@@ -63,27 +67,25 @@ export function RestyleEditor({
         }))}
         selectedValue={style.sceneId}
         isDisabled={isSaving}
-        onSelect={(sceneId) => setStyle(getFreeStyle(sceneId))}
+        onSelect={selectScene}
       />
-      <StylePicker
-        selectedStyle={style}
-        isDisabled={isSaving}
-        thumbnails={({ id }) => (
-          <Image
-            source={previewUris[id]}
-            cachePolicy="none"
-            transition={250}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-        onSelect={setStyle}
-      />
+      <View style={styles.stylePicker}>
+        <StylePicker
+          selectedStyle={style}
+          isDisabled={isSaving}
+          thumbnails={
+            <RestyleThumbnails still={source.still} sceneId={style.sceneId} />
+          }
+          onSelect={selectStyle}
+        />
+      </View>
       <View style={styles.footer}>
         <Button
           label={t("common.save")}
           isBusy={isSaving}
           onPress={() => importSession.saveImport(style.id)}
         />
+        <RestyleFootnote isDownscaled={source.isDownscaled} />
       </View>
     </View>
   );
@@ -91,5 +93,7 @@ export function RestyleEditor({
 
 const styles = StyleSheet.create({
   editor: { flex: 1, gap: 12 },
-  footer: { paddingHorizontal: 16, paddingVertical: 4 },
+  compactEditor: { gap: 1 },
+  stylePicker: { paddingTop: 4, paddingBottom: 9 },
+  footer: { gap: 6, paddingHorizontal: 16, paddingBottom: 8 },
 });

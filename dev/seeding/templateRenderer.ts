@@ -7,12 +7,7 @@ import { createExportJob } from "../../lib/save/exportJob";
 import { writePhotoFiles } from "../../lib/save/writePhotoFiles";
 import type { Services } from "../../lib/services";
 import { loadBrowserFileStore } from "../browserFileStore";
-import {
-  createBrowserImageConverter,
-  createCanvasContext,
-  encodeJpeg,
-  loadBitmap,
-} from "../browserImages";
+import { createCanvasContext, encodeJpeg, loadBitmap } from "../browserImages";
 import { getSampleUri } from "../samplePhotos";
 import type { PhotoTemplate } from "./photoTimeline";
 
@@ -55,7 +50,6 @@ export async function loadTemplateRenderer({
   exportRunner,
 }: RenderingServices): Promise<TemplateRenderer> {
   const fileStore = await loadBrowserFileStore(false);
-  const imageConverter = createBrowserImageConverter(fileStore);
   const styleLoader = createStyleLoader(assetReader);
 
   return {
@@ -78,7 +72,7 @@ export async function loadTemplateRenderer({
       const photo = await writePhotoFiles(
         { ...job, sourcePath: SOURCE_PATH },
         await styleLoader.loadStyle(styleId),
-        { exportRunner, fileStore, imageConverter },
+        { exportRunner, fileStore },
       );
       await fileStore.deleteFile(fileStore.resolveUri(SOURCE_PATH));
       return photo;

@@ -70,18 +70,19 @@ it.each([
         .toBuffer(),
     );
 
-    const { bytes } = await createInlineExportRunner().runExport({
+    const { styled } = await createInlineExportRunner().runExport({
       sourceBytes,
       settings: { aspectRatio: "3:4" },
       style: STYLE,
       maximumLongEdge: SIZE.height,
       hasWatermark: false,
       grainSeed: 0.5,
+      measuresSharpness: false,
     });
 
     expect(
       getMeanDistance(
-        await decodeBitmap(bytes),
+        await decodeBitmap(styled.bytes),
         await drawSettledViewfinder(sourceBytes),
       ),
     ).toBeLessThanOrEqual(0.008);

@@ -1,4 +1,4 @@
-import { Skia, type SkSurface } from "@shopify/react-native-skia";
+import { Skia, type SkImage, type SkSurface } from "@shopify/react-native-skia";
 import pLimit from "p-limit";
 
 import { DEFAULT_SCENE_ID, type SceneId } from "../catalog/scenes";
@@ -24,6 +24,11 @@ export interface SceneClassifier {
    * NaN, and with `ModelLoadError` if it fails to load; the next call loads it again.
    */
   classifyPixels(rgbaPixels: Uint8Array): Promise<ScenePrediction>;
+  /**
+   * Classifies an upright sRGB image on the JS thread, and needs it only during the
+   * call. Resolves to General below `MINIMUM_CONFIDENCE`, and to null on any failure.
+   */
+  classifyImage(image: SkImage): Promise<SceneId | null>;
   /**
    * Classifies an upright sRGB image of about 1280 px, on the JS thread.
    * Resolves to General below `MINIMUM_CONFIDENCE` and on any failure.
@@ -80,5 +85,22 @@ export function createSceneClassifier(
     }
   }
 
-  return { classifyPixels, classifyEncodedImage };
+  async function classifyImage(image: SkImage): Promise<SceneId | null> {
+    try {
+      surface ??= createClassifierSurface();
+      const { sceneId, confidence } = await classifyPixels(
+        readClassifierPixels(surface, {
+          image,
+          orientation: "up",
+          isMirrored: false,
+        }),
+      );
+      return confidence >= MINIMUM_CONFIDENCE ? sceneId : DEFAULT_SCENE_ID;
+    } catch (error) {
+      logger.error("classifyImage failed", { error });
+      return null;
+    }
+  }
+
+  return { classifyPixels, classifyImage, classifyEncodedImage };
 }

@@ -3,6 +3,17 @@ export interface Size {
   height: number;
 }
 
+export function isSameSize(first: Size, second: Size): boolean {
+  "worklet";
+  return first.width === second.width && first.height === second.height;
+}
+
+/** Returns the rectangle of `size` at the origin. */
+export function getBounds({ width, height }: Size): Size & { x: 0; y: 0 } {
+  "worklet";
+  return { x: 0, y: 0, width, height };
+}
+
 /** Scales `size` down to `maximumLongEdge`. Never upscales or returns a 0 edge. */
 export function limitLongEdge(size: Size, maximumLongEdge: number): Size {
   "worklet";

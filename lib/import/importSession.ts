@@ -6,12 +6,14 @@ import { createId } from "../createId";
 import { logger } from "../logger";
 import type { NoticeStore } from "../notices";
 import type { PhotoStore } from "../photos/photoStore";
+import { disposeStill } from "../rendering/renderStill";
 import type { Capture } from "../save/capture";
 import type { CaptureSaver } from "../save/captureSaver";
 import type { ExportQueue } from "../save/exportQueue";
 import { getSaveFailure } from "../save/saveFailure";
 import { discardFiles } from "../storage/discardFiles";
 import {
+  copySourceFile,
   loadImportSource,
   type ImportInput,
   type ImportSource,
@@ -27,7 +29,7 @@ export type ImportState =
   | { status: "saving"; source: ImportSource; photoId: string | null }
   | { status: "saved"; source: ImportSource; photoId: string };
 
-/** The one open import or restyle. It owns the picked file and its conversion. */
+/** The one open import or restyle. It owns the picked file, its conversion and its still. */
 export interface ImportSession {
   state: StoreApi<ImportState>;
   /** Closes the previous import, also if that one is still loading. */
@@ -54,14 +56,17 @@ export function createImportSession(
   // A source must not be deleted while `saveImport` copies it.
   const runExclusively = pLimit(1);
 
-  function discardTemporarySource(importState: ImportState): void {
-    if ("source" in importState && importState.source.photo === null)
-      void runExclusively(discardFiles, fileStore, [importState.source.uri]);
+  function releaseSource(importState: ImportState): void {
+    if (!("source" in importState)) return;
+    const { photo, still, uri } = importState.source;
+    disposeStill(still);
+    if (photo === null) void runExclusively(discardFiles, fileStore, [uri]);
   }
 
   function closeImport(): void {
-    discardTemporarySource(state.getState());
+    const importState = state.getState();
     state.setState({ status: "closed" }, true);
+    releaseSource(importState);
   }
 
   async function loadState(input: ImportInput): Promise<ImportState> {
@@ -84,7 +89,7 @@ export function createImportSession(
     state.setState(loadingState, true);
     const loadedState = await loadState(input);
     if (state.getState() === loadingState) state.setState(loadedState, true);
-    else discardTemporarySource(loadedState);
+    else releaseSource(loadedState);
   }
 
   /** Ends "saving" once the photo is saved or its capture is discarded. */
@@ -119,10 +124,7 @@ export function createImportSession(
       importedUri: source.uri,
     };
     try {
-      const copyUri = await fileStore.copyToTemporaryFile(
-        source.uri,
-        "source.jpg",
-      );
+      const copyUri = await copySourceFile(source, fileStore);
       await captureSaver.saveCapture(capture, [copyUri]);
       return { status: "saving", source, photoId: capture.id };
     } catch (error) {

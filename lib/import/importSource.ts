@@ -1,19 +1,23 @@
-import type { SceneId } from "../catalog/scenes";
+import { ImageFormat } from "@shopify/react-native-skia";
+
+import { DEFAULT_SCENE_ID, type SceneId } from "../catalog/scenes";
+import { getStyle, type Style } from "../catalog/styles";
 import type { SceneClassifier } from "../detection/sceneClassifier";
+import { readMetadata } from "../imaging/readMetadata";
+import { writeMetadata } from "../imaging/writeMetadata";
 import {
   getUnstyledPath,
   isUnstyledFileDownscaled,
   type Photo,
 } from "../photos/photo";
-import type {
-  PreviewImage,
-  PreviewRenderer,
-} from "../rendering/previewRenderer";
+import { loadStill, type StillServices } from "../rendering/loadStill";
+import type { Still } from "../rendering/renderStill";
 import { discardFiles } from "../storage/discardFiles";
-import type { FileUri } from "../storage/fileStore";
+import type { FileStore, FileUri } from "../storage/fileStore";
 import { prepareImport, type ImportServices } from "./prepareImport";
 
-const PREVIEW_LONG_EDGE = 1280;
+const BACKDROP_JPEG_QUALITY = 40;
+const COPY_FILE_NAME = "source.jpg";
 
 /** `openImport` takes ownership of the temporary file at `pickedUri`. */
 export type ImportInput = { pickedUri: FileUri } | { photo: Photo };
@@ -23,42 +27,75 @@ export interface ImportSource {
   uri: FileUri;
   /** The saved photo that is restyled. */
   photo: Photo | null;
-  preview: PreviewImage;
+  /** It has the crop of `photo`. */
+  still: Still;
+  /** A small data URI, which spares the blurred backdrop a decode of `uri`. */
+  backdropUri: string;
   isDownscaled: boolean;
-  suggestedSceneId: SceneId;
+  /** The model's answer, or null if the model failed. */
+  suggestedSceneId: SceneId | null;
+  initialStyle: Style;
 }
 
-export interface SourceDependencies extends ImportServices {
-  previewRenderer: PreviewRenderer;
+export interface SourceDependencies extends ImportServices, StillServices {
   sceneClassifier: SceneClassifier;
+  /** Returns the style last picked for `sceneId`, or else its free style. */
+  getSceneStyle: (sceneId: SceneId) => Style;
 }
 
-/** No temporary file remains after a rejection. */
+/** The caller disposes `still`. No temporary file remains after a rejection. */
 export async function loadImportSource(
   input: ImportInput,
   dependencies: SourceDependencies,
 ): Promise<ImportSource> {
-  const { fileStore, previewRenderer, sceneClassifier } = dependencies;
+  const { fileStore, getSceneStyle, sceneClassifier } = dependencies;
   const [photo, uri] =
     "photo" in input
       ? [input.photo, fileStore.resolveUri(getUnstyledPath(input.photo))]
       : [null, await prepareImport(input.pickedUri, dependencies)];
   try {
-    const preview = await previewRenderer.renderUnstyledPreview(
+    const still = await loadStill(
       uri,
-      PREVIEW_LONG_EDGE,
+      photo?.aspectRatio ?? null,
+      dependencies,
+    );
+    const suggestedSceneId = await sceneClassifier.classifyImage(still.image);
+    const backdropBase64 = still.smallImage.encodeToBase64(
+      ImageFormat.JPEG,
+      BACKDROP_JPEG_QUALITY,
     );
     return {
       uri,
       photo,
-      preview,
+      still,
+      backdropUri: `data:image/jpeg;base64,${backdropBase64}`,
       isDownscaled: photo !== null && isUnstyledFileDownscaled(photo),
-      suggestedSceneId:
-        photo?.sceneId ??
-        (await sceneClassifier.classifyEncodedImage(preview.bytes)),
+      suggestedSceneId,
+      initialStyle:
+        photo === null
+          ? getSceneStyle(suggestedSceneId ?? DEFAULT_SCENE_ID)
+          : getStyle(photo.styleId),
     };
   } catch (error) {
     if (photo === null) await discardFiles(fileStore, [uri]);
     throw error;
   }
+}
+
+/**
+ * Resolves to a temporary copy of the source's file. That of a saved photo gets
+ * the record's `capturedAt`, since the files of version 1.0.0 hold no date.
+ */
+export async function copySourceFile(
+  { uri, photo }: ImportSource,
+  fileStore: FileStore,
+): Promise<FileUri> {
+  if (photo === null) return fileStore.copyToTemporaryFile(uri, COPY_FILE_NAME);
+  const bytes = await fileStore.readBytes(uri);
+  const { metadata, encoding } = await readMetadata(bytes);
+  const { capturedAt } = photo;
+  return fileStore.writeTemporaryFile(
+    writeMetadata(bytes, { ...metadata, capturedAt }, encoding),
+    COPY_FILE_NAME,
+  );
 }

@@ -5,6 +5,7 @@ import { SCENE_IDS } from "../catalog/scenes";
 import { STYLE_IDS } from "../catalog/styles";
 import { ASPECT_RATIOS } from "../imaging/aspectRatio";
 import { formatLocalDateTime } from "../localTime";
+import { UNSTYLED_COPY_LONG_EDGE } from "../rendering/exportRunner";
 import { defineRecord } from "../storage/defineRecord";
 import { documentPathSchema, type DocumentPath } from "../storage/fileStore";
 
@@ -56,8 +57,6 @@ type PhotoPaths = Record<
   DocumentPath
 >;
 
-export const UNSTYLED_COPY_LONG_EDGE = 2048;
-
 export const PHOTO_KEY_PREFIX = "scenetone/photo/";
 
 /** Keys sort by time, so the newest photo is found without reading the others. */
@@ -87,3 +86,4 @@ export function isUnstyledFileDownscaled(photo: Photo): boolean {
     Math.max(photo.width, photo.height) >= UNSTYLED_COPY_LONG_EDGE
   );
 }
+export { UNSTYLED_COPY_LONG_EDGE };

@@ -1,5 +1,6 @@
 import {
   FilterMode,
+  MipmapMode,
   Skia,
   TileMode,
   type SkCanvas,
@@ -12,6 +13,14 @@ import {
 import { runWithDisposal } from "../imaging/disposal";
 import { isJpegWithoutIccProfile } from "../imaging/jpegSegments";
 import { fillWithShader } from "../imaging/shaders";
+import {
+  getBounds,
+  isSameSize,
+  limitLongEdge,
+  type Size,
+} from "../imaging/size";
+import { createCpuSurface, getSkiaSize } from "../imaging/skiaFactories";
+import { ANALYZED_LONG_EDGE } from "./analyzeImage";
 
 export interface ExportSource {
   /** Upright, in CPU memory and in the file's color space. */
@@ -44,6 +53,36 @@ export function decodeSource(
   return { image, isKnownSrgb: isJpegWithoutIccProfile(bytes) };
 }
 
+/** Returns a source for an `image` that is already opaque and in sRGB. */
+export function wrapImage(image: SkImage): ExportSource {
+  "worklet";
+  return { image, isKnownSrgb: true };
+}
+
+/** Scales `rect` of `image` to `size`. `drawImageRect` would ignore the mipmaps. */
+function drawRegion(
+  canvas: SkCanvas,
+  image: SkImage,
+  rect: SkRect,
+  size: Size,
+): void {
+  "worklet";
+  canvas.save();
+  canvas.scale(size.width / rect.width, size.height / rect.height);
+  if (isSameSize(size, rect)) {
+    canvas.drawImage(image, -rect.x, -rect.y);
+  } else {
+    canvas.drawImageOptions(
+      image,
+      -rect.x,
+      -rect.y,
+      FilterMode.Linear,
+      MipmapMode.Nearest,
+    );
+  }
+  canvas.restore();
+}
+
 /**
  * A phone's surfaces have no color space, so drawing an image onto one converts
  * nothing, and the API cannot create an sRGB surface. For such a destination a
@@ -53,12 +92,13 @@ function drawRegionInSrgb(
   canvas: SkCanvas,
   image: SkImage,
   rect: SkRect,
+  size: Size,
 ): void {
   "worklet";
   runWithDisposal((deferDisposal) => {
-    const bounds = { ...rect, x: 0, y: 0 };
+    const bounds = getBounds(size);
     const recorder = deferDisposal(Skia.PictureRecorder());
-    recorder.beginRecording(bounds).drawImage(image, -rect.x, -rect.y);
+    drawRegion(recorder.beginRecording(bounds), image, rect, size);
     const picture = deferDisposal(recorder.finishRecordingAsPicture());
     const shader = deferDisposal(
       picture.makeShader(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest),
@@ -67,19 +107,40 @@ function drawRegionInSrgb(
   });
 }
 
-/** Returns `rect` of `source` in sRGB, composited on white, using `cpuSurface`. */
+/** Returns `rect` of `source` at `size`, in sRGB and composited on white, using `cpuSurface`. */
 export function copySourceRegion(
   cpuSurface: SkSurface,
-  source: ExportSource,
+  { image, isKnownSrgb }: ExportSource,
   rect: SkRect,
+  size: Size,
 ): SkImage {
   "worklet";
   const canvas = cpuSurface.getCanvas();
   canvas.clear(Skia.Color("white"));
-  if (source.isKnownSrgb) {
-    canvas.drawImage(source.image, -rect.x, -rect.y);
-  } else {
-    drawRegionInSrgb(canvas, source.image, rect);
-  }
-  return cpuSurface.makeImageSnapshot({ ...rect, x: 0, y: 0 });
+  if (isKnownSrgb) drawRegion(canvas, image, rect, size);
+  else drawRegionInSrgb(canvas, image, rect, size);
+  return cpuSurface.makeImageSnapshot(getBounds(size));
+}
+
+/**
+ * Like `copySourceRegion`, limited to `longEdge`. It needs no GPU, and its
+ * filter suits a screen or a thumbnail; `renderTiles` aliases less.
+ */
+export function reduceSourceRegion(
+  source: ExportSource,
+  rect: SkRect,
+  longEdge: number,
+): SkImage {
+  "worklet";
+  const size = limitLongEdge(rect, longEdge);
+  return runWithDisposal((deferDisposal) =>
+    copySourceRegion(deferDisposal(createCpuSurface(size)), source, rect, size),
+  );
+}
+
+/** Returns the copy of an opaque sRGB `image` that is analyzed and drawn as a thumbnail. */
+export function createSmallImage(image: SkImage): SkImage {
+  "worklet";
+  const bounds = getBounds(getSkiaSize(image));
+  return reduceSourceRegion(wrapImage(image), bounds, ANALYZED_LONG_EDGE);
 }

@@ -46,13 +46,14 @@ export function createPreviewRenderer(
       );
     },
     async renderStyledPreview(unstyledPreview, styleId, hasWatermark) {
-      const image = await exportRunner.runExport({
+      const { styled: image } = await exportRunner.runExport({
         sourceBytes: unstyledPreview.bytes,
         settings: { aspectRatio: null },
         style: await styleLoader.loadStyle(styleId),
         maximumLongEdge: null,
         hasWatermark,
         grainSeed: 0,
+        measuresSharpness: false,
       });
       return addDataUri(image);
     },

@@ -1,29 +1,28 @@
 import {
   ImageFormat,
-  type SkRect,
+  type SkImage,
   type SkSurface,
 } from "@shopify/react-native-skia";
 
 import { getCropRect } from "../imaging/aspectRatio";
 import { runWithDisposal } from "../imaging/disposal";
-import { limitLongEdge } from "../imaging/size";
-import {
-  createCpuSurface,
-  getSkiaSize,
-  requireResult,
-} from "../imaging/skiaFactories";
-import {
-  ANALYZED_LONG_EDGE,
-  analyzeImage,
-  type ImageAnalysis,
-} from "./analyzeImage";
+import { measureSharpness } from "../imaging/measureSharpness";
+import { getBounds, isSameSize, limitLongEdge } from "../imaging/size";
+import { getSkiaSize, requireResult } from "../imaging/skiaFactories";
+import { analyzeImage } from "./analyzeImage";
 import type { Styling } from "./drawStyledImage";
-import type { EncodedImage, ExportRequest } from "./exportRunner";
 import {
-  copySourceRegion,
+  UNSTYLED_COPY_LONG_EDGE,
+  type EncodedImage,
+  type ExportRequest,
+  type ExportResult,
+  type SourceRequest,
+} from "./exportRunner";
+import {
+  createSmallImage,
   decodeSource,
+  wrapImage,
   type DecodeImage,
-  type ExportSource,
 } from "./exportSource";
 import {
   createTileContext,
@@ -34,6 +33,8 @@ import { compileStyleEffects, type StyleEffects } from "./styleEffects";
 import { drawWatermark } from "./watermark";
 
 export const JPEG_QUALITY = 95;
+/** For the unstyled copy and the thumbnail. */
+const COPY_JPEG_QUALITY = 90;
 
 /** What successive exports reuse. It belongs to the thread that created it. */
 export interface ExportContext extends TileContext {
@@ -50,67 +51,122 @@ export function createExportContext(decodeImage: DecodeImage): ExportContext {
   };
 }
 
-/** Analyzes a copy whose size does not depend on the output's, so all sizes look alike. */
-function analyzeCrop(
-  effects: StyleEffects,
-  source: ExportSource,
-  cropRect: SkRect,
-): ImageAnalysis {
+/** Disposes `surface`. */
+function convertToImage(surface: SkSurface): SkImage {
   "worklet";
-  const size = limitLongEdge(cropRect, ANALYZED_LONG_EDGE);
-  return runWithDisposal((deferDisposal) => {
-    const surface = deferDisposal(createCpuSurface(size));
-    surface
-      .getCanvas()
-      .scale(size.width / cropRect.width, size.height / cropRect.height);
-    return analyzeImage(
-      effects,
-      deferDisposal(copySourceRegion(surface, source, cropRect)),
-    );
+  return runWithDisposal((deferDisposal) =>
+    deferDisposal(surface).makeImageSnapshot(),
+  );
+}
+
+/** Disposes `image`. */
+function convertToJpeg(image: SkImage, quality: number): EncodedImage {
+  "worklet";
+  const size = getSkiaSize(image);
+  const bytes = runWithDisposal((deferDisposal) =>
+    deferDisposal(image).encodeToBytes(ImageFormat.JPEG, quality),
+  );
+  return { ...size, bytes: requireResult(bytes, "encodeToBytes", size) };
+}
+
+/** Returns the source cropped, scaled, opaque and in sRGB. The caller disposes it. */
+function renderSource(
+  context: ExportContext,
+  { sourceBytes, settings, maximumLongEdge }: SourceRequest,
+): SkImage {
+  "worklet";
+  const source = decodeSource(sourceBytes, context.decodeImage);
+  const sourceSize = getSkiaSize(source.image);
+  const cropRect = getCropRect(sourceSize, settings.aspectRatio);
+  const outputSize = limitLongEdge(cropRect, maximumLongEdge ?? Infinity);
+  if (source.isKnownSrgb && isSameSize(sourceSize, outputSize))
+    return source.image;
+  const surface = runWithDisposal((deferDisposal) => {
+    deferDisposal(source.image);
+    return renderTiles(context, {
+      source,
+      cropRect,
+      outputSize,
+      styling: null,
+    });
+  });
+  return convertToImage(surface);
+}
+
+function renderImage(
+  context: ExportContext,
+  image: SkImage,
+  maximumLongEdge: number,
+  styling: Styling | null,
+): SkSurface {
+  "worklet";
+  const size = getSkiaSize(image);
+  return renderTiles(context, {
+    source: wrapImage(image),
+    cropRect: getBounds(size),
+    outputSize: limitLongEdge(size, maximumLongEdge),
+    styling,
   });
 }
 
-function renderOutput(
+/** Disposes `image` before the snapshot, which can be a third buffer of its size. */
+function convertToStyledImage(
   context: ExportContext,
-  { sourceBytes, settings, style, maximumLongEdge, grainSeed }: ExportRequest,
-): SkSurface {
+  image: SkImage,
+  styling: Styling,
+  hasWatermark: boolean,
+): SkImage {
   "worklet";
-  const { effects, decodeImage } = context;
-  return runWithDisposal((deferDisposal) => {
-    const source = decodeSource(sourceBytes, decodeImage);
-    const cropRect = getCropRect(
-      getSkiaSize(deferDisposal(source.image)),
-      settings.aspectRatio,
-    );
-    const outputSize = limitLongEdge(cropRect, maximumLongEdge ?? Infinity);
-    let styling: Styling | null = null;
-    if (style !== null) {
-      const analysis = analyzeCrop(effects, source, cropRect);
-      deferDisposal(analysis.lightMap);
-      styling = { effects, analysis, style, grainSeed };
-    }
-    return renderTiles(context, { source, cropRect, outputSize, styling });
-  });
+  const surface = runWithDisposal((deferDisposal) =>
+    renderImage(context, deferDisposal(image), Infinity, styling),
+  );
+  if (hasWatermark) drawWatermark(surface.getCanvas(), getSkiaSize(surface));
+  return convertToImage(surface);
+}
+
+/** Decodes, crops, scales and encodes one image without a style, synchronously. */
+export function renderConversion(
+  context: ExportContext,
+  request: SourceRequest,
+): EncodedImage {
+  "worklet";
+  return convertToJpeg(renderSource(context, request), JPEG_QUALITY);
 }
 
 /**
- * Decodes, crops, scales, styles and encodes one photo, synchronously. Each
- * stage releases its input, so at most two full-size buffers exist at a time.
+ * Renders the images of one photo from one decode, synchronously. At most two
+ * full-size buffers exist at a time.
  */
 export function renderExport(
   context: ExportContext,
   request: ExportRequest,
-): EncodedImage {
+): ExportResult {
   "worklet";
-  const image = runWithDisposal((deferDisposal) => {
-    const output = deferDisposal(renderOutput(context, request));
-    if (request.hasWatermark)
-      drawWatermark(output.getCanvas(), getSkiaSize(output));
-    return output.makeImageSnapshot();
+  const { effects } = context;
+  const { style, grainSeed, hasWatermark, measuresSharpness } = request;
+  // The conversions dispose these images early; a second `dispose` does nothing.
+  return runWithDisposal((deferDisposal) => {
+    const image = deferDisposal(renderSource(context, request));
+    const copy = deferDisposal(
+      convertToImage(
+        renderImage(context, image, UNSTYLED_COPY_LONG_EDGE, null),
+      ),
+    );
+    const smallImage = deferDisposal(createSmallImage(copy));
+    const unstyledCopy = convertToJpeg(copy, COPY_JPEG_QUALITY);
+
+    const sharpness = measuresSharpness ? measureSharpness(smallImage) : null;
+    const analysis = analyzeImage(effects, smallImage);
+    deferDisposal(analysis.lightMap);
+    const styling = { effects, analysis, style, grainSeed };
+    const thumbnail = convertToJpeg(
+      convertToStyledImage(context, smallImage, styling, hasWatermark),
+      COPY_JPEG_QUALITY,
+    );
+    const styled = convertToJpeg(
+      convertToStyledImage(context, image, styling, hasWatermark),
+      JPEG_QUALITY,
+    );
+    return { styled, unstyledCopy, thumbnail, sharpness };
   });
-  const size = getSkiaSize(image);
-  const bytes = runWithDisposal((deferDisposal) =>
-    deferDisposal(image).encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY),
-  );
-  return { ...size, bytes: requireResult(bytes, "encodeToBytes", size) };
 }

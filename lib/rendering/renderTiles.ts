@@ -8,7 +8,7 @@ import type {
 
 import { runWithDisposal } from "../imaging/disposal";
 import { fillWithShader } from "../imaging/shaders";
-import type { Size } from "../imaging/size";
+import { isSameSize, type Size } from "../imaging/size";
 import {
   createCpuSurface,
   createGpuSurface,
@@ -68,14 +68,20 @@ function rasterizeShader(
 
 function renderTile(
   context: TileContext,
-  { source, outputSize, styling }: TileJob,
+  { source, cropRect, outputSize, styling }: TileJob,
   tile: ExportTile,
 ): SkImage {
   "worklet";
+  const { sourceRect } = tile;
+  const region = copySourceRegion(
+    context.cpuSurface,
+    source,
+    sourceRect,
+    sourceRect,
+  );
+  if (styling === null && isSameSize(cropRect, outputSize)) return region;
   return runWithDisposal((deferDisposal) => {
-    const region = deferDisposal(
-      copySourceRegion(context.cpuSurface, source, tile.sourceRect),
-    );
+    deferDisposal(region);
     let shader = deferDisposal(
       createDownscaleShader(context.downscaleEffect, region, tile.matrix),
     );

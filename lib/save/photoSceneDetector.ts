@@ -1,25 +1,23 @@
 import { DEFAULT_SCENE_ID, type SceneId } from "../catalog/scenes";
 import type { SceneClassifier } from "../detection/sceneClassifier";
 import { logger } from "../logger";
-import type { PreviewRenderer } from "../rendering/previewRenderer";
+import { loadStill, type StillServices } from "../rendering/loadStill";
+import { disposeStill } from "../rendering/renderStill";
 import type { FileUri } from "../storage/fileStore";
-
-const DETECTION_LONG_EDGE = 640;
 
 /** Classifies an image file. Resolves to `DEFAULT_SCENE_ID` on any failure. */
 export type DetectPhotoScene = (uri: FileUri) => Promise<SceneId>;
 
 export function createPhotoSceneDetector(
-  previewRenderer: PreviewRenderer,
+  services: StillServices,
   sceneClassifier: SceneClassifier,
 ): DetectPhotoScene {
   return async (uri) => {
     try {
-      const { bytes } = await previewRenderer.renderUnstyledPreview(
-        uri,
-        DETECTION_LONG_EDGE,
-      );
-      return await sceneClassifier.classifyEncodedImage(bytes);
+      const still = await loadStill(uri, null, services);
+      const sceneId = await sceneClassifier.classifyImage(still.image);
+      disposeStill(still);
+      return sceneId ?? DEFAULT_SCENE_ID;
     } catch (error) {
       logger.error("Failed to detect the scene of a file", { uri, error });
       return DEFAULT_SCENE_ID;

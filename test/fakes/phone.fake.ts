@@ -2,7 +2,10 @@ import { readFileSync } from "node:fs";
 import { createStore } from "zustand";
 
 import { FakeBilling } from "../../dev/billing.fake";
-import { createInlineExportRunner } from "../../dev/inlineExportRunner";
+import {
+  createInlineExportRunner,
+  createInlineStillRunner,
+} from "../../dev/inlineExportRunner";
 import { loadAppCore } from "../../lib/appCore";
 import {
   ENTITLEMENT_KEY,
@@ -32,8 +35,9 @@ import { FakeTextRenderer } from "./textRenderer.fake";
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** Shared between tests, since it keeps its compiled shaders and its surface. */
+/** Shared between tests, since they keep their compiled shaders and surfaces. */
 const exportRunner = createInlineExportRunner();
+const stillRunner = createInlineStillRunner();
 
 /** A phone with fake hardware, storage and store. The shader and LUTs are real. */
 export class FakePhone {
@@ -95,6 +99,7 @@ export class FakePhone {
       shareSheet,
       systemLinks,
       exportRunner: { ...exportRunner },
+      stillRunner,
       // In Jest an asset's id is its path.
       assetReader: {
         readAssetBytes: async (assetId) =>

@@ -27,16 +27,17 @@ async function exportBitmap(
   source: Bitmap,
   options: Partial<ExportRequest> = {},
 ) {
-  const { bytes } = await runner.runExport({
+  const { styled } = await runner.runExport({
     sourceBytes: await encodeBitmap(source, (image) => image.png()),
     settings: { aspectRatio: null },
     style: STYLE,
     maximumLongEdge: null,
     hasWatermark: false,
     grainSeed: 0.5,
+    measuresSharpness: false,
     ...options,
   });
-  return decodeBitmap(bytes);
+  return decodeBitmap(styled.bytes);
 }
 
 /** Returns a dim and hazy photo, stretched to the given size. */

@@ -12,28 +12,46 @@ import {
   getColorError,
   getPixel,
   listPixels,
+  type Rgb,
 } from "../../../test/imageFixtures";
 import { listLeakedObjects } from "../../../test/trackSkiaObjects";
 import type { ExportRequest } from "../exportRunner";
 import { TILE_SIDE } from "../exportTiles";
-import { createExportContext, renderExport } from "../renderExport";
+import {
+  createExportContext,
+  renderConversion,
+  renderExport,
+} from "../renderExport";
 
 const context = createExportContext((data) =>
   Skia.Image.MakeImageFromEncoded(data),
 );
 const DEFAULTS = {
   settings: { aspectRatio: null },
-  style: null,
+  style: createTestStyle(),
   maximumLongEdge: null,
   hasWatermark: false,
   grainSeed: 0.5,
+  measuresSharpness: true,
 };
 
+function encodePng(source: Bitmap) {
+  return encodeBitmap(source, (image) => image.png());
+}
+
+async function exportImages(source: Bitmap, options: Partial<ExportRequest>) {
+  const sourceBytes = await encodePng(source);
+  return renderExport(context, { ...DEFAULTS, sourceBytes, ...options });
+}
+
 async function exportBitmap(source: Bitmap, options: Partial<ExportRequest>) {
-  const sourceBytes = await encodeBitmap(source, (image) => image.png());
-  return decodeBitmap(
-    renderExport(context, { ...DEFAULTS, sourceBytes, ...options }).bytes,
-  );
+  return decodeBitmap((await exportImages(source, options)).styled.bytes);
+}
+
+async function scaleBitmap(source: Bitmap, maximumLongEdge: number) {
+  const sourceBytes = await encodePng(source);
+  const request = { ...DEFAULTS, sourceBytes, maximumLongEdge };
+  return decodeBitmap(renderConversion(context, request).bytes);
 }
 
 function getLargestError(actual: Bitmap, expected: Bitmap) {
@@ -72,12 +90,47 @@ describe("renderExport", () => {
     },
   );
 
-  it.each([true, false])("obeys hasWatermark: %s", async (hasWatermark) => {
-    const source = createBitmap({ width: 400, height: 40 }, () => [0, 0, 0]);
+  it.each([
+    ["styled", true, true],
+    ["styled", false, false],
+    ["thumbnail", true, true],
+    ["unstyledCopy", true, false],
+  ] as const)(
+    "%s for hasWatermark %s has a watermark: %s",
+    async (name, hasWatermark, expected) => {
+      const source = createBitmap({ width: 400, height: 40 }, () => [0, 0, 0]);
 
-    const output = await exportBitmap(source, { hasWatermark });
+      const images = await exportImages(source, { hasWatermark });
 
-    expect(getLargestError(output, source) > 100).toBe(hasWatermark);
+      const output = await decodeBitmap(images[name].bytes);
+      expect(getLargestError(output, source) > 100).toBe(expected);
+    },
+  );
+
+  it.each(["styled", "unstyledCopy", "thumbnail"] as const)(
+    "crops %s to the center",
+    async (name) => {
+      const getColor = (_x: number, y: number): Rgb =>
+        y < 8 || y >= 24 ? [0, 0, 0] : [200, 200, 200];
+      const source = createBitmap({ width: 16, height: 32 }, getColor);
+
+      const images = await exportImages(source, {
+        settings: { aspectRatio: "1:1" },
+      });
+
+      const output = await decodeBitmap(images[name].bytes);
+      expect(output).toMatchObject({ width: 16, height: 16 });
+      expect(Math.min(...listPixels(output).flat())).toBeGreaterThan(190);
+    },
+  );
+
+  it("decodes the source once", async () => {
+    const decodeImage = jest.fn(context.decodeImage);
+    const sourceBytes = await encodePng(createQuadrantBitmap());
+
+    renderExport({ ...context, decodeImage }, { ...DEFAULTS, sourceBytes });
+
+    expect(decodeImage).toHaveBeenCalledTimes(1);
   });
 
   it.each([
@@ -105,7 +158,7 @@ describe("renderExport", () => {
     async ({ width, height, maximumLongEdge }) => {
       const source = createStripes(width, height, (4 * 4032) / maximumLongEdge);
 
-      const output = await exportBitmap(source, { maximumLongEdge });
+      const output = await scaleBitmap(source, maximumLongEdge);
 
       // The stripes repeat every 4 output pixels, except in the outer JPEG blocks.
       const getColor = (offset: number) =>
@@ -128,7 +181,7 @@ describe("renderExport", () => {
     async ({ maximumLongEdge, period }) => {
       const source = createStripes(1008, 8, period);
 
-      const output = await exportBitmap(source, { maximumLongEdge });
+      const output = await scaleBitmap(source, maximumLongEdge);
 
       expect(
         statistics.standardDeviation(listPixels(output).flat()) /
@@ -140,10 +193,7 @@ describe("renderExport", () => {
   it("disposes every object that it creates", async () => {
     const request = {
       ...DEFAULTS,
-      sourceBytes: await encodeBitmap(createQuadrantBitmap(), (image) =>
-        image.png(),
-      ),
-      style: createTestStyle(),
+      sourceBytes: await encodePng(createQuadrantBitmap()),
       maximumLongEdge: 32,
       hasWatermark: true,
     };

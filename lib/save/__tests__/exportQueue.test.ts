@@ -182,7 +182,7 @@ it("refunds no free quota for a paid user's Discard", async () => {
   expect(phone.getStoredUsage().captures).toBe(4);
 });
 
-describe.each(["originals/", "scenetone/photo/"])(
+describe.each(["previews/", "thumbnails/", "originals/", "scenetone/photo/"])(
   "a disk that refuses only %s",
   (prefix) => {
     beforeEach(async () => {
