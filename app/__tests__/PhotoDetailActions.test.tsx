@@ -28,6 +28,23 @@ describe("Save", () => {
     expect(phone.deviceLibrary.getFileNames()).toEqual([`${FILE_NAME}.jpg`]);
   });
 
+  it("only opens its sheet for a double tap if an original is kept", async () => {
+    phone.seedPhotos(1);
+    await openSeededPhoto();
+    await pressControl("Save to device library");
+    await advanceTime(300);
+    await pressControl("Save original");
+    expect(phone.deviceLibrary.getFileNames()).toEqual([]);
+  });
+
+  it("links to the system settings if library access is refused", async () => {
+    phone.seedPhotos(1, { originalPath: null });
+    phone.deviceLibrary.requestAddPermission.mockResolvedValue(false);
+    await openSeededPhoto();
+    await pressControl("Save to device library");
+    expect(getButton("Open Settings")).toBeOnTheScreen();
+  });
+
   it("reads In library once a copy exists", async () => {
     phone.seedPhotos(1, { originalPath: null });
     await openSeededPhoto();
@@ -111,5 +128,16 @@ describe("the before and after card", () => {
     await pressSheetButton("Before and after card", "Share card");
     expect(getSharedFileNames()).toEqual([`${FILE_NAME}-before-after.jpg`]);
     expect(phone.getStoredUsage().imports).toBe(5);
+  });
+
+  it("can be rendered again after a failure", async () => {
+    phone.seedPhotos(1);
+    const { services } = await openSeededPhoto();
+    jest
+      .spyOn(services.fileStore, "readBytes")
+      .mockRejectedValueOnce(new Error("EIO"));
+    expectLoggedError("Failed to render a card");
+    await pressSheetButton("Before and after card", "Try again");
+    expect(getButton("Share card")).toBeEnabled();
   });
 });

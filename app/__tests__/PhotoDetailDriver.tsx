@@ -5,6 +5,7 @@ import { Image } from "expo-image";
 import { Text } from "react-native";
 
 import { AppCoreContext } from "../../components/AppCoreContext";
+import { NoticeLayout } from "../../components/notices/NoticeLayout";
 import type { StackRoutes } from "../../components/routes";
 import type { AppCore } from "../../lib/appCore";
 import {
@@ -31,10 +32,12 @@ export async function renderPhotoDetail(
   renderComponent(
     <AppCoreContext value={core}>
       <NavigationContainer initialState={{ routes }}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Tabs" component={PreviousScreen} />
-          <Stack.Screen name="PhotoDetail" component={PhotoDetailScreen} />
-        </Stack.Navigator>
+        <NoticeLayout>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Tabs" component={PreviousScreen} />
+            <Stack.Screen name="PhotoDetail" component={PhotoDetailScreen} />
+          </Stack.Navigator>
+        </NoticeLayout>
       </NavigationContainer>
     </AppCoreContext>,
   );

@@ -34,11 +34,12 @@ interface PhotoComparisonProps {
   fitScale: number;
   zoom: SharedValue<Zoom>;
   isZoomed: boolean;
-  badgeLabel: string | null;
+  isSharpest: boolean;
+  showsLabels: boolean;
   onUnreadable: (path: DocumentPath) => void;
 }
 
-/** The content of a zoom view. The divider is inside it, so that its band zooms too. */
+/** The divider is inside the zoom view, so that a pinch or a tap works on its band. */
 export function PhotoComparison({
   photo,
   paths: { beforePath },
@@ -47,7 +48,8 @@ export function PhotoComparison({
   fitScale,
   zoom,
   isZoomed,
-  badgeLabel,
+  isSharpest,
+  showsLabels,
   onUnreadable,
 }: PhotoComparisonProps): ReactNode {
   const { t } = useTranslation();
@@ -71,6 +73,7 @@ export function PhotoComparison({
     ],
   }));
   const layerProps = {
+    photoSize: photo,
     size: fitSize(photo, size),
     zoomedResolution: isZoomed
       ? getZoomedResolution(photo, isComparing, maximumDrawablePixelCount)
@@ -91,15 +94,17 @@ export function PhotoComparison({
           />
         }
         isComparing={isComparing}
-        showsLabels={!isZoomed}
+        showsLabels={showsLabels}
         position={layerPosition}
       />
-      <View style={[styles.badges, isComparing && styles.badgesBelowLabels]}>
-        {badgeLabel !== null && <Pill icon="sparkles" label={badgeLabel} />}
-        {showsComparison && !isComparing && !isZoomed && (
-          <Pill icon="warning" label={t("detail.beforeMissing")} />
-        )}
-      </View>
+      {showsLabels && (
+        <View style={[styles.badges, isComparing && styles.badgesBelowLabels]}>
+          {isSharpest && <Pill icon="sparkles" label={t("detail.sharpest")} />}
+          {showsComparison && !isComparing && (
+            <Pill icon="warning" label={t("detail.beforeMissing")} />
+          )}
+        </View>
+      )}
       {isComparing && (
         <View style={[StyleSheet.absoluteFill, styles.dividerClip]}>
           <Animated.View style={[dividerSize, dividerStyle]}>

@@ -41,8 +41,9 @@ interface PhotoLayerProps {
   path: DocumentPath;
   /** Shown until `path` is decoded. */
   thumbnailPath?: DocumentPath;
+  photoSize: Size;
   size: Size;
-  /** Adds a second decode of `path`, whose memory null releases. */
+  /** If set, `path` is also decoded at this size and drawn on top. */
   zoomedResolution: Size | null;
   onUnreadable: (path: DocumentPath) => void;
 }
@@ -51,13 +52,14 @@ interface PhotoLayerProps {
 export function PhotoLayer({
   path,
   thumbnailPath,
+  photoSize,
   size,
   zoomedResolution,
   onUnreadable,
 }: PhotoLayerProps): ReactNode {
   const { fileStore } = useAppCore().services;
   const uri = fileStore.resolveUri(path);
-  const { width, height } = fitSize(size, useSafeAreaFrame());
+  const { width, height } = fitSize(photoSize, useSafeAreaFrame());
   const screenResolution = {
     width: Math.max(1, PixelRatio.getPixelSizeForLayoutSize(width)),
     height: Math.max(1, PixelRatio.getPixelSizeForLayoutSize(height)),
@@ -83,6 +85,8 @@ export function PhotoLayer({
           source={uri}
           size={size}
           resolution={zoomedResolution}
+          // On iOS, early resizing fits the whole file, which shrinks a cropped one.
+          enforceEarlyResizing={zoomedResolution.width < photoSize.width}
         />
       )}
     </View>

@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { PixelRatio, StyleSheet } from "react-native";
 import Animated, {
   useAnimatedReaction,
@@ -50,7 +49,6 @@ export function ZoomablePhoto({
   onSwipe,
   onUnreadable,
 }: ZoomablePhotoProps): ReactNode {
-  const { t } = useTranslation();
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const zoom = useSharedValue<Zoom>({ scale: 1, translateX: 0, translateY: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
@@ -76,9 +74,10 @@ export function ZoomablePhoto({
   const fittedSize =
     areControlsVisible || isZoomed ? size : fitSize(size, screenSize);
   const fitScale = fittedSize.width / size.width;
+  const isInBounds = areControlsVisible && !isZoomed;
   const boundsOffset = bounds.y + (bounds.height - screenSize.height) / 2;
   const offsetFraction = useDerivedValue(() =>
-    withTiming(Number(areControlsVisible && !isZoomed), TIMING),
+    withTiming(Number(isInBounds), TIMING),
   );
   const animatedScale = useDerivedValue(() => withTiming(fitScale, TIMING));
   const fitStyle = useAnimatedStyle(() => ({
@@ -120,11 +119,8 @@ export function ZoomablePhoto({
           fitScale={fitScale}
           zoom={zoom}
           isZoomed={isZoomed}
-          badgeLabel={
-            isSharpestFrame(photo, group) && areControlsVisible && !isZoomed
-              ? t("detail.sharpest")
-              : null
-          }
+          isSharpest={isSharpestFrame(photo, group)}
+          showsLabels={isInBounds}
           onUnreadable={onUnreadable}
         />
       </ResumableZoom>

@@ -1,4 +1,5 @@
 import { getSamplePath } from "../../test/browser/PreviewPage";
+import { damageFiles, openTile } from "../../test/browser/scenarios/detail";
 import type { Scenarios } from "../../test/browser/scenarios/scenario";
 
 /** The states that are transient or log an error, which would fail a browser test. */
@@ -39,6 +40,23 @@ export const FAULT_SCENARIOS: Scenarios = {
       await app.page.goto("/?camera=crash");
       await app.waitForText(app.t("crash.title"));
       await onStateReached("crash");
+    },
+  },
+  "faults: detail files": {
+    query: "cameraPermission=denied",
+    async runScenario(app, onStateReached) {
+      await app.importFile(getSamplePath("food-2"));
+      await app.pressButton(app.t("common.save"));
+      await app.waitForText(app.t("detail.inLibrary"));
+      await app.page.evaluate(
+        "Blob.prototype.arrayBuffer = () => Promise.reject(new Error('Injected fault')); null",
+      );
+      await app.pressButton(app.t("card.open"));
+      await onStateReached("detail-card-failed");
+      await damageFiles(app.page, "previews");
+      await app.page.reload();
+      await openTile(app, 0);
+      await onStateReached("detail-before-missing");
     },
   },
 };

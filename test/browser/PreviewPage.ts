@@ -51,7 +51,7 @@ export class PreviewPage {
   getGalleryTiles(): Locator {
     return this.page.getByRole("button", {
       name: new RegExp(
-        `^${this.t("gallery.photo", { scene: "", date: new Date() }).match(/[\p{L}\p{M}]+/u)}`,
+        `^${this.t("gallery.photo", { scene: "", date: new Date() }).match(/.+?\p{P}/u)}`,
       ),
     });
   }

@@ -1,3 +1,5 @@
+import type { Page } from "@playwright/test";
+
 import { getSamplePath, type PreviewPage } from "../PreviewPage";
 import type { Scenarios } from "./scenario";
 
@@ -23,18 +25,18 @@ export async function openSeededPhoto(
   await openTile(app, tileIndex);
 }
 
-/** Deletes the styled files from the preview's database, which a reload then reads. */
-function deleteStyledFiles(): Promise<unknown> {
-  return new Promise((resolve) => {
-    const request = indexedDB.open("scenetone-files");
-    request.onsuccess = () => {
-      const transaction = request.result.transaction("files", "readwrite");
-      transaction
-        .objectStore("files")
-        .delete(IDBKeyRange.bound("photos/", "photos/\uffff"));
-      transaction.oncomplete = () => resolve(null);
+/** Overwrites each stored file in `directory` with text. A reload reads them. */
+export function damageFiles(page: Page, directory: string): Promise<unknown> {
+  return page.evaluate(`new Promise((resolve) => {
+    indexedDB.open("scenetone-files").onsuccess = ({ target }) => {
+      const files = target.result.transaction("files", "readwrite").objectStore("files");
+      files.transaction.oncomplete = () => resolve(null);
+      files.getAllKeys().onsuccess = (event) => {
+        for (const path of event.target.result)
+          if (path.startsWith("${directory}/")) files.put(new Blob(["text"]), path);
+      };
     };
-  });
+  })`);
 }
 
 /** Suspends every read of a file, and so every export, until `resumeReads()`. */
@@ -69,7 +71,7 @@ export const DETAIL_SCENARIOS: Scenarios = {
       await app.getControl(t("card.open"), "img").waitFor();
       await onStateReached("detail-card");
 
-      await page.evaluate(deleteStyledFiles);
+      await damageFiles(page, "photos");
       await page.reload();
       await openTile(app, 0);
       await app.waitForText(t("detail.missingTitle"));
