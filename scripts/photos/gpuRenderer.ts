@@ -1,14 +1,97 @@
-import { chromium } from "@playwright/test";
+import { chromium, type JSHandle, type Page } from "@playwright/test";
 import path from "node:path";
 
 import type { Bitmap } from "../../test/bitmap";
 import { findChromium } from "../findChromium";
 import { openSkiaPage } from "../headless/openSkiaPage";
-import { loadAtlas, type RenderStyles } from "./photoRenderer";
-import type { SerializedBitmap } from "./rendererPage";
+import {
+  loadAtlas,
+  type RenderedStyle,
+  type RenderStyles,
+} from "./photoRenderer";
 
-function serializeBitmap({ width, height, pixels }: Bitmap): SerializedBitmap {
-  return { width, height, base64: Buffer.from(pixels).toString("base64") };
+/** Chromium limits the size of a DevTools message, so pixels cross in chunks. */
+const CHUNK_BYTE_COUNT = 6_000_000;
+
+function encodeBase64(bytes: Uint8Array): string {
+  return Buffer.from(bytes).toString("base64");
+}
+
+async function uploadBytes(
+  page: Page,
+  bytes: Uint8Array,
+): Promise<JSHandle<Uint8Array>> {
+  const handle = await page.evaluateHandle(
+    (length) => new Uint8Array(length),
+    bytes.length,
+  );
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
+    const base64 = encodeBase64(
+      bytes.subarray(offset, offset + CHUNK_BYTE_COUNT),
+    );
+    await handle.evaluate(
+      (target, chunk) =>
+        target.set(window.rendererPage.toByteArray(chunk.base64), chunk.offset),
+      { base64, offset },
+    );
+  }
+  return handle;
+}
+
+async function downloadPixels(
+  outputs: JSHandle<Bitmap[]>,
+  index: number,
+  byteCount: number,
+): Promise<Uint8Array> {
+  const pixels = Buffer.alloc(byteCount);
+  for (let start = 0; start < byteCount; start += CHUNK_BYTE_COUNT) {
+    const base64 = await outputs.evaluate(
+      (bitmaps, chunk) =>
+        window.rendererPage.fromByteArray(
+          bitmaps[chunk.index].pixels.subarray(chunk.start, chunk.end),
+        ),
+      { index, start, end: start + CHUNK_BYTE_COUNT },
+    );
+    pixels.write(base64, start, "base64");
+  }
+  return pixels;
+}
+
+async function renderInPage(
+  page: Page,
+  { pixels, width, height }: Bitmap,
+  styles: RenderedStyle[],
+): Promise<Bitmap[]> {
+  const encodedStyles = (await Promise.all(styles.map(loadAtlas))).map(
+    (style) => ({
+      ...style,
+      atlas: { ...style.atlas, pixels: encodeBase64(style.atlas.pixels) },
+    }),
+  );
+  const source = await uploadBytes(page, pixels);
+  const outputs = await source.evaluateHandle(
+    async (sourcePixels, request) => {
+      const { loadingStyler, toByteArray } = window.rendererPage;
+      return (await loadingStyler)(
+        { ...request.size, pixels: sourcePixels },
+        request.encodedStyles.map((style) => ({
+          ...style,
+          atlas: { ...style.atlas, pixels: toByteArray(style.atlas.pixels) },
+        })),
+      );
+    },
+    { size: { width, height }, encodedStyles },
+  );
+  const bitmaps: Bitmap[] = [];
+  for (const index of styles.keys()) {
+    bitmaps.push({
+      width,
+      height,
+      pixels: await downloadPixels(outputs, index, pixels.length),
+    });
+  }
+  await Promise.all([source.dispose(), outputs.dispose()]);
+  return bitmaps;
 }
 
 /** Gives `callback` a renderer on Chromium's WebGL, which is far faster than Skia's CPU backend. */
@@ -21,23 +104,9 @@ export async function runWithGpuRenderer<Result>(
       browser,
       path.join(__dirname, "rendererPage.ts"),
     );
-    return await callback(async (source, styles) => {
-      const loadedStyles = await Promise.all(styles.map(loadAtlas));
-      const outputs = await page.evaluate(
-        (request) => window.renderSerializedStyles(request),
-        {
-          source: serializeBitmap(source),
-          styles: loadedStyles.map((style) => ({
-            ...style,
-            atlas: serializeBitmap(style.atlas),
-          })),
-        },
-      );
-      return outputs.map((base64) => ({
-        ...source,
-        pixels: Buffer.from(base64, "base64"),
-      }));
-    });
+    return await callback((source, styles) =>
+      renderInPage(page, source, styles),
+    );
   } finally {
     await browser.close();
   }
