@@ -92,10 +92,12 @@ function getWarmthStops(
   castRemoval: number,
 ): number {
   "worklet";
-  // At night, a frame that is warmer throughout than any skin is lamplit.
+  // At night or at an event, a frame that is warmer throughout than any skin is lamplit.
   const { sharedWarmthStops } = statistics;
   const lampWeight =
-    sceneId === "night" ? computeSmoothstep(1.15, 1.6, sharedWarmthStops) : 0;
+    sceneId === "night" || sceneId === "event"
+      ? computeSmoothstep(1.15, 1.6, sharedWarmthStops)
+      : 0;
   const warmthStops = mixValues(
     statistics.warmthStops,
     sharedWarmthStops,
@@ -107,8 +109,9 @@ function getWarmthStops(
   const cast =
     warmthStops *
     computeSmoothstep(doubtfulStops, certainStops, Math.abs(warmthStops));
-  // A strong cast keeps some warmth, so a mistaken crust or face does not turn gray.
-  return castRemoval * clampValue(Math.min(cast, 0.6 + 0.35 * cast), -0.7, 1.4);
+  // Up to 1.45 stops may be a crust or a face, which must not turn gray. More is a lamp.
+  const reducedCast = 0.6 + 0.35 * cast + 0.55 * Math.max(0, cast - 1.45);
+  return castRemoval * clampValue(Math.min(cast, reducedCast), -0.7, 1.75);
 }
 
 /** Returns what brings an image toward the targets of the scene of `style`. */

@@ -54,6 +54,8 @@ function countWarmth(
     const short = 20 * red + 80 * green + 900 * blue;
     const warmth = Math.log2(long / short);
     const redness = Math.log2(long / medium);
+    // A red object is warm in any light.
+    if (warmth > 1 && redness > 0.55 * warmth) continue;
     // Grass and yellow flowers lack blue too, but only lamplight also has redness.
     const lampWarmth =
       warmth > 0 ? clampValue(12 * redness, 0, warmth) : warmth;
@@ -147,11 +149,12 @@ export function measureWarmth(
     computeSmoothstep(0.9, 1.6, middleWarmth) *
     (1 - computeSmoothstep(0, 0.02, neutralShare));
   const coolStops = Math.max(peakWarmth, highWarmth);
-  // A lit subject on black has no surroundings that could agree.
-  const litShare = getTotalWeight(histograms.sampleCounts) / grid.lumas.length;
+  // A lit subject on black or red has no surroundings that could agree.
+  const usableShare =
+    getTotalWeight(histograms.sampleCounts) / grid.lumas.length;
   return {
     warmthStops:
-      computeSmoothstep(0.45, 0.7, litShare) *
+      computeSmoothstep(0.45, 0.7, usableShare) *
       (Math.max(agreedStops, orangeStops) + Math.min(0, coolStops)),
     sharedWarmthStops: Math.max(0, lowWarmth),
   };

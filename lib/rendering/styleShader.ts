@@ -9,8 +9,9 @@ uniform shader lut;
 uniform float3 blackPoint;
 uniform float3 levelsGain;
 uniform float2 redBlueGains;
+uniform float greenToBlue;
 uniform float exposureGain;
-uniform float shadowGain;
+uniform float shadowLift;
 uniform float shadowFadeRate;
 uniform float detailGain;
 uniform float contrast;
@@ -24,6 +25,7 @@ ${GRAIN_SHADER_SOURCE}
 // Moves red and blue toward green but not past it, so windows and highlights never turn blue.
 float3 balanceWhite(float3 color) {
   float2 balanced = color.rb * redBlueGains;
+  balanced.y += greenToBlue * color.g;
   float2 lowest = min(color.rb, balanced);
   float2 highest = max(color.rb, balanced);
   // What stays red keeps some yellow, or skin would turn pink.
@@ -43,7 +45,7 @@ float getGain(float luma, float localMean, float detailWeight) {
   float darknessSquared = darkness * darkness;
   // From 0 at black to 1 at a darkness of 0.8, and back to 0.
   float shadowWeight = 12.2 * darknessSquared * darknessSquared * (1 - darkness);
-  return exposureGain * mix(1, shadowGain, shadowWeight) * (1 + detailGain * detail);
+  return (exposureGain + shadowLift * shadowWeight) * (1 + detailGain * detail);
 }
 
 // Multiplies linear light, taken as the square, by a gain that falls to 1 at

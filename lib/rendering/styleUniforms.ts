@@ -40,8 +40,10 @@ function getCorrectionUniforms({
     blackPoint,
     levelsGain,
     redBlueGains,
+    // A strong cast clips blue to 0, where no gain can restore it.
+    greenToBlue: 0.3 * Math.max(0, warmthStops - 1.15),
     exposureGain,
-    shadowGain: 2 ** shadowStops,
+    shadowLift: exposureGain * (2 ** shadowStops - 1),
     shadowFadeRate: (levelsGain[1] * Math.sqrt(exposureGain)) / SHADOW_END_LUMA,
   };
 }

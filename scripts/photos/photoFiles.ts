@@ -1,4 +1,4 @@
-import { readdir } from "node:fs/promises";
+import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import sharp, { type ResizeOptions, type Sharp } from "sharp";
 
@@ -43,12 +43,12 @@ export function getOutputPaths(photoPaths: string[]): string[] {
 }
 
 /** Decodes a photo as the app does: upright, in sRGB and composited on white. */
-export function readPhoto(
+export async function readPhoto(
   filePath: string,
   resizeOptions?: ResizeOptions,
 ): Promise<Bitmap> {
   return readBitmap(
-    sharp(filePath, { failOn: "error" })
+    sharp(await readFile(filePath), { failOn: "error" })
       .autoOrient()
       .flatten({ background: "white" })
       .resize(resizeOptions)

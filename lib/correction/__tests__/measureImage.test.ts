@@ -97,6 +97,10 @@ describe("warmthStops", () => {
       subject: "a blue plate on a pale wooden table",
       bands: { "#506878": 30, "#e0b07c": 68, white: 2 },
     },
+    {
+      subject: "a face before a red curtain",
+      bands: { "#e8c0a0": 30, white: 1, "#701018": 69 },
+    },
     { subject: "a pink wall", bands: { "#c8a0ac": 90, "#333": 10 } },
   ])("is below 0.2 for $subject", ({ bands }) => {
     expect(Math.abs(measureChart(bands).warmthStops)).toBeLessThan(0.2);

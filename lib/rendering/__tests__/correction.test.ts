@@ -60,6 +60,15 @@ describe("a dinner under a warm lamp", () => {
   });
 });
 
+it("restores the blue that a strong lamp has clipped at an event", () => {
+  const [, wall] = correctBands(
+    { white: 2, "#c07800": 60, "#603000": 38 },
+    "event",
+  );
+
+  expect(wall[2]).toBeGreaterThan(10);
+});
+
 it("turns no cheese cyan on a pizza that fills the frame", async () => {
   const isCyan = ([red, green, blue]: number[]) =>
     green > 200 && Math.min(green, blue) > red + 4;

@@ -147,6 +147,14 @@ describe("an input", () => {
     expect(await readdir(outputDirectory)).toEqual(["b.png"]);
   });
 
+  it("that is empty is reported", async () => {
+    await writeFile(path.join(inputDirectory, "a.jpg"), "");
+
+    expect(await runCommand()).toEqual([
+      expect.stringMatching(/^a.jpg: .*empty/),
+    ]);
+  });
+
   it("that is truncated is reported", async () => {
     const bytes = await encodeBitmap(createQuadrantBitmap());
     await writeFile(
