@@ -1,9 +1,11 @@
 import { mkdir } from "node:fs/promises";
 import path from "node:path";
 
+import { DEFAULT_SCENE_ID } from "../../lib/catalog/scenes";
 import { getFreeStyle, getStyle, type StyleId } from "../../lib/catalog/styles";
 import type { SceneClassifier } from "../../lib/detection/sceneClassifier";
 import { limitLongEdge } from "../../lib/imaging/size";
+import { createOpaqueImage } from "../../lib/imaging/skiaFactories";
 import { readBitmap, type Bitmap } from "../../test/bitmap";
 import {
   getOutputPaths,
@@ -35,7 +37,7 @@ export interface StyleDirectoryOptions {
 
 interface PhotoServices {
   renderStyles: RenderStyles;
-  classifier: Pick<SceneClassifier, "classifyEncodedImage">;
+  classifier: Pick<SceneClassifier, "classifyImage">;
 }
 
 async function selectStyle(
@@ -44,12 +46,12 @@ async function selectStyle(
   { classifier }: PhotoServices,
 ): Promise<RenderedStyle> {
   if (styleId !== undefined) return getStyle(styleId);
-  const sceneId = await classifier.classifyEncodedImage(
-    await openBitmap(photo)
-      .resize(limitLongEdge(photo, CLASSIFIED_LONG_EDGE))
-      .png({ compressionLevel: 0 })
-      .toBuffer(),
+  const copy = await readBitmap(
+    openBitmap(photo).resize(limitLongEdge(photo, CLASSIFIED_LONG_EDGE)),
   );
+  const image = createOpaqueImage(copy.pixels, copy);
+  const sceneId = (await classifier.classifyImage(image)) ?? DEFAULT_SCENE_ID;
+  image.dispose();
   return isCorrectionOnly
     ? createCorrectionStyle(sceneId)
     : getFreeStyle(sceneId);

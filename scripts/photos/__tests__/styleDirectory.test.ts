@@ -51,7 +51,7 @@ function runCommand(
       hasSheet: false,
       ...options,
     },
-    { renderStyles, classifier: { classifyEncodedImage: async () => "food" } },
+    { renderStyles, classifier: { classifyImage: async () => "food" } },
   );
 }
 
