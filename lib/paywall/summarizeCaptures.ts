@@ -3,8 +3,8 @@ import {
   type PurchaseState,
 } from "../billing/purchaseState";
 import type { Style } from "../catalog/styles";
-import { UNSTYLED_COPY_LONG_EDGE } from "../photos/photo";
 import type { Plan } from "../plan/planStore";
+import { UNSTYLED_COPY_LONG_EDGE } from "../rendering/exportRunner";
 import {
   checkSaveEligibility,
   type SaveRestriction,
