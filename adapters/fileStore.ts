@@ -36,10 +36,20 @@ function prepareDocumentFile(path: DocumentPath): File {
 }
 
 /** Each file has its own directory, so `fileName` need not be unique. */
-function prepareTemporaryFile(fileName: string): File {
-  return createParentDirectories(
+async function createTemporaryFile(
+  fileName: string,
+  writeContent: (file: File) => unknown,
+): Promise<FileUri> {
+  const file = createParentDirectories(
     new File(Paths.cache, "Temporary", createId(), fileName),
   );
+  try {
+    await writeContent(file);
+  } catch (error) {
+    file.parentDirectory.delete();
+    throw error;
+  }
+  return file.uri as FileUri;
 }
 
 function writeAllBytes(file: File, bytes: Uint8Array): void {
@@ -72,17 +82,11 @@ export const fileStore: FileStore = {
     await new File(sourceUri).move(destination, { overwrite: true });
   },
 
-  async copyToTemporaryFile(sourceUri, fileName) {
-    const destination = prepareTemporaryFile(fileName);
-    await new File(sourceUri).copy(destination);
-    return destination.uri as FileUri;
-  },
+  copyToTemporaryFile: (sourceUri, fileName) =>
+    createTemporaryFile(fileName, (file) => new File(sourceUri).copy(file)),
 
-  async writeTemporaryFile(bytes, fileName) {
-    const file = prepareTemporaryFile(fileName);
-    writeAllBytes(file, bytes);
-    return file.uri as FileUri;
-  },
+  writeTemporaryFile: (bytes, fileName) =>
+    createTemporaryFile(fileName, (file) => writeAllBytes(file, bytes)),
 
   async deleteFile(uri) {
     const file = new File(uri);

@@ -103,11 +103,13 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
       logger.error("Failed to preload the default styles", { error }),
     );
   const noticeStore = createNoticeStore();
-  const [settingsStore, usageStore, entitlementStore] = await Promise.all([
-    loadSettingsStore(keyValueStore, noticeStore),
-    loadUsageStore(keyValueStore),
-    loadEntitlementStore(keyValueStore, services.billing),
-  ]);
+  // In sequence: AsyncStorage merges concurrent reads, which then fail together.
+  const settingsStore = await loadSettingsStore(keyValueStore, noticeStore);
+  const usageStore = await loadUsageStore(keyValueStore);
+  const entitlementStore = await loadEntitlementStore(
+    keyValueStore,
+    services.billing,
+  );
   const clock = startClock();
   const planStore = createPlanStore({
     clock,

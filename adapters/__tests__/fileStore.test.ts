@@ -1,5 +1,5 @@
 // jest-expo backs expo-file-system's real classes with an in-memory native module.
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 
 import { logger } from "../../lib/logger";
 import type { DocumentPath, FileUri } from "../../lib/storage/fileStore";
@@ -125,6 +125,16 @@ describe("a temporary file", () => {
     await fileStore.writeTemporaryFile(new Uint8Array(10), "a.jpg");
 
     expect(await fileStore.readBytes(uri)).toEqual(BYTES);
+  });
+
+  it("is deleted after a short write", async () => {
+    jest.spyOn(File.prototype, "write").mockImplementationOnce(() => {});
+
+    await expect(fileStore.writeTemporaryFile(BYTES, "a.jpg")).rejects.toThrow(
+      "Wrote 0 of 3 bytes",
+    );
+
+    expect(new Directory(Paths.cache, "Temporary").list()).toEqual([]);
   });
 
   it("is deleted by deleteTemporaryFiles", async () => {

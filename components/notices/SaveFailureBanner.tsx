@@ -20,7 +20,7 @@ export function SaveFailureBanner(): ReactNode {
   const failedJobs = useStore(exportQueue.jobs).filter(
     ({ status }) => status === "failed",
   );
-  // A job that fails while the question is open is not part of it.
+  // Excludes a job that fails while the confirmation is visible.
   const [jobsToDiscard, setJobsToDiscard] = useState<ExportJob[]>([]);
   const [isConfirming, setIsConfirming] = useState(false);
   const failure = failedJobs.at(-1)?.failure;

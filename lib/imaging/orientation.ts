@@ -28,7 +28,7 @@ export function swapsDimensions(orientation: Orientation): boolean {
 
 /**
  * Returns the matrix from the pixels of `source` to an output of `outputSize`
- * in which the image is upright, centred and scaled to cover.
+ * in which the image is upright, centered and scaled to cover.
  */
 export function getCoverMatrix(
   source: OrientedImage,

@@ -13,6 +13,8 @@ import {
 /** Holds one empty marker file, named by photo id, for each unfinished deletion. */
 const MARKER_DIRECTORY = "deletions";
 
+const PHOTO_COUNT_PER_RENDER = 20;
+
 function getMarkerPath(photoId: string): DocumentPath {
   return `${MARKER_DIRECTORY}/${photoId}`;
 }
@@ -21,18 +23,27 @@ function getLastSegment(keyOrPath: string): string {
   return keyOrPath.slice(keyOrPath.lastIndexOf("/") + 1);
 }
 
+/** Resolves to whether the marker was written, which a full disk can prevent. */
+function writeMarker(fileStore: FileStore, photoId: string): Promise<boolean> {
+  return fileStore.writeBytes(getMarkerPath(photoId), new Uint8Array()).then(
+    () => true,
+    (error: unknown) => {
+      logger.info("Failed to write a deletion marker", { photoId, error });
+      return false;
+    },
+  );
+}
+
+/** Rejects only if no file was deleted. */
 async function deletePhotoFiles(
   fileStore: FileStore,
   photoId: string,
 ): Promise<void> {
-  // A full disk can refuse even an empty marker, and deleting must work there.
-  await fileStore
-    .writeBytes(getMarkerPath(photoId), new Uint8Array())
-    .catch((error: unknown) =>
-      logger.info("Deleting without a marker", { photoId, error }),
-    );
-  for (const path of Object.values(getPhotoPaths(photoId)))
-    await fileStore.deleteFile(fileStore.resolveUri(path));
+  const hasMarker = await writeMarker(fileStore, photoId);
+  const { styledPath, ...otherPaths } = getPhotoPaths(photoId);
+  await fileStore.deleteFile(fileStore.resolveUri(styledPath));
+  await discardPaths(fileStore, Object.values(otherPaths));
+  if (!hasMarker) await writeMarker(fileStore, photoId);
 }
 
 /**
@@ -57,6 +68,9 @@ export async function deleteStoredPhotos(
       await discardPaths(fileStore, [getMarkerPath(photo.id)]);
     }
     onProgress?.(index + 1);
+    // The phone's file calls are synchronous, so only a timer lets React render.
+    if ((index + 1) % PHOTO_COUNT_PER_RENDER === 0)
+      await new Promise((resolve) => setTimeout(resolve));
   }
   try {
     await keyValueStore.multiRemove(deletedPhotos.map(getPhotoKey));

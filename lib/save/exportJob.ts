@@ -45,12 +45,12 @@ export function createExportJob(
   const identity = {
     id: frameIndex === 0 ? capture.id : createId(),
     captureId: capture.id,
+    source: capture.source,
     // The 1 ms offsets keep the frames of a burst adjacent and in order.
     createdAt: new Date(capture.pressedAt.getTime() + frameIndex).toISOString(),
   };
   return {
     ...identity,
-    source: capture.source,
     burstId: null,
     sourcePath: getSourcePath(identity),
     renderSettings: capture.renderSettings,

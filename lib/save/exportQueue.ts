@@ -27,7 +27,7 @@ export interface ExportQueue {
   /** Takes ownership of the temporary file `frameUri` and moves it to `job.sourcePath`. */
   addJob(job: ExportJob, frameUri: FileUri): Promise<void>;
   /** Starts the jobs of `captureId`. Call it after the last `addJob`. */
-  startJobs(captureId: string): Promise<void>;
+  startJobs(captureId: string): void;
   /** Does nothing unless the job has failed. */
   retryJob(jobId: string): Promise<void>;
   /** Does nothing unless the job has failed. Refunds a capture that saved no frame. */
@@ -59,7 +59,7 @@ export function startExportQueue(
   const addedCaptureIds = new Set<string>();
   const runExclusively = pLimit(1);
 
-  function isCounted({ captureId }: ExportJob): boolean {
+  function hasMovedFrame({ captureId }: ExportJob): boolean {
     return getCaptureJobs(captureId).some(({ id }) => !temporaryUris.has(id));
   }
 
@@ -72,7 +72,7 @@ export function startExportQueue(
     const temporaryUri = temporaryUris.get(job.id);
     if (temporaryUri === undefined) return;
     await fileStore.moveFile(temporaryUri, job.sourcePath);
-    if (!isCounted(job)) changeCount(job, 1);
+    if (!hasMovedFrame(job)) changeCount(job, 1);
     temporaryUris.delete(job.id);
   }
 
@@ -96,7 +96,7 @@ export function startExportQueue(
     return { ...job, ...changes };
   }
 
-  /** The jobs outlast the library copy, so that a launch after a kill makes it. */
+  /** Removes the jobs after `autoSaveToLibrary`, so that the next launch can repeat it. */
   async function finishCaptureIfSaved(captureId: string): Promise<void> {
     const captureJobs = getCaptureJobs(captureId);
     if (captureJobs.some(({ status }) => status !== "saved")) return;
@@ -107,9 +107,12 @@ export function startExportQueue(
   }
 
   async function runJob(job: ExportJob): Promise<void> {
-    await updateJob(job, { status: "exporting" });
+    const isStored = await updateJob(job, { status: "exporting" });
     try {
       await moveFrame(job);
+      // Without the stored status, a fatal export would repeat at every launch.
+      if (!isStored)
+        throw new Error(`Failed to store the status of job ${job.id}`);
       const photo = await savePhoto(await resolveStyle(job), dependencies);
       void updateJob(job, { status: "saved" });
       dependencies.onPhotoSaved(photo);
@@ -138,17 +141,11 @@ export function startExportQueue(
         error,
       }),
     );
-    await setCaptureJobs(job.captureId, [
-      ...getCaptureJobs(job.captureId),
-      job,
-    ]);
+    void setCaptureJobs(job.captureId, [...getCaptureJobs(job.captureId), job]);
   }
 
-  async function startJobs(captureId: string): Promise<void> {
-    await setCaptureJobs(
-      captureId,
-      queueCaptureJobs(getCaptureJobs(captureId)),
-    );
+  function startJobs(captureId: string): void {
+    void setCaptureJobs(captureId, queueCaptureJobs(getCaptureJobs(captureId)));
     void runExclusively(runNextJob);
   }
 
@@ -162,19 +159,23 @@ export function startExportQueue(
     const job = findFailedJob(jobId);
     if (job === undefined) return;
     usageStore.rewriteCounts();
-    await updateJob(job, { status: "queued", failure: null });
+    await updateJob(job, {
+      status: "queued",
+      failure: null,
+      interruptionCount: 0,
+    });
     void runExclusively(runNextJob);
   }
 
   async function discardJob(jobId: string): Promise<void> {
     const job = findFailedJob(jobId);
     if (job === undefined) return;
-    const wasCounted = isCounted(job);
+    const wasCounted = hasMovedFrame(job);
     void setCaptureJobs(
       job.captureId,
       getCaptureJobs(job.captureId).filter(({ id }) => id !== jobId),
     );
-    if (wasCounted && !isCounted(job)) changeCount(job, -1);
+    if (wasCounted && !hasMovedFrame(job)) changeCount(job, -1);
     void finishCaptureIfSaved(job.captureId);
     await discardPartialPhoto(job, dependencies);
     await discardFiles(fileStore, [

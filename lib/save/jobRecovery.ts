@@ -28,7 +28,6 @@ function createJobForSource(
 ): ExportJob {
   const identity = parseSourcePath(sourcePath, new Date());
   return {
-    source: "camera",
     burstId: null,
     renderSettings: {
       styleId: getFreeStyle(DEFAULT_SCENE_ID).id,
@@ -46,7 +45,7 @@ function createJobForSource(
   };
 }
 
-/** A record alone is no proof, since iOS can persist a write that it rejected. */
+/** Checks the files too, since iOS can persist a record whose `setItem` rejected. */
 async function isPhotoComplete(
   job: ExportJob,
   { fileStore, photoStore }: RecoveryDependencies,

@@ -6,15 +6,15 @@ import { compareJobs, type ExportJob } from "./exportJob";
 import { JOB_KEY_PREFIX, jobRecord } from "./jobRecord";
 
 /**
- * Each change updates `state` synchronously and then storage. None rejects,
- * since `recoverJobs` needs only a job's source file.
+ * Each change updates `state` synchronously and resolves to whether it was also
+ * stored. None rejects, since `recoverJobs` needs only a job's source file.
  */
 export interface JobStore {
   /** Oldest first. */
   state: StoreApi<ExportJob[]>;
   getCaptureJobs(captureId: string): ExportJob[];
-  setCaptureJobs(captureId: string, jobs: ExportJob[]): Promise<void>;
-  updateJob(job: ExportJob, changes: Partial<ExportJob>): Promise<void>;
+  setCaptureJobs(captureId: string, jobs: ExportJob[]): Promise<boolean>;
+  updateJob(job: ExportJob, changes: Partial<ExportJob>): Promise<boolean>;
 }
 
 export function createJobStore(keyValueStore: KeyValueStore): JobStore {
@@ -27,7 +27,7 @@ export function createJobStore(keyValueStore: KeyValueStore): JobStore {
   async function setCaptureJobs(
     captureId: string,
     jobs: ExportJob[],
-  ): Promise<void> {
+  ): Promise<boolean> {
     const otherJobs = state
       .getState()
       .filter((job) => job.captureId !== captureId);
@@ -36,15 +36,17 @@ export function createJobStore(keyValueStore: KeyValueStore): JobStore {
     try {
       if (jobs.length === 0) await keyValueStore.multiRemove([key]);
       else await keyValueStore.setItem(key, jobRecord.serializeValue(jobs));
+      return true;
     } catch (error) {
       logger.info("Failed to store export jobs", { captureId, error });
+      return false;
     }
   }
 
   function updateJob(
     { id, captureId }: ExportJob,
     changes: Partial<ExportJob>,
-  ): Promise<void> {
+  ): Promise<boolean> {
     return setCaptureJobs(
       captureId,
       getCaptureJobs(captureId).map((job) =>

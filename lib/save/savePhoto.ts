@@ -18,7 +18,8 @@ export async function discardPartialPhoto(
   { fileStore, keyValueStore }: PersistentStorage,
 ): Promise<void> {
   await discardPaths(fileStore, Object.values(getPhotoPaths(job.id)));
-  // iOS keeps a rejected write in memory, and drops it here even if this rejects.
+  // On iOS a rejected `setItem` stays in the in-memory manifest. `multiRemove`
+  // deletes that entry even if its own write is rejected.
   await keyValueStore
     .multiRemove([getPhotoKey(job)])
     .catch((error: unknown) =>

@@ -1,3 +1,4 @@
+import type { PhotoSource } from "../catalog/photoSources";
 import type { DocumentPath } from "../storage/fileStore";
 
 /** Holds each frame from its capture until its photo is saved or discarded. */
@@ -7,22 +8,29 @@ export interface FrameIdentity {
   id: string;
   captureId: string;
   createdAt: string;
+  source: PhotoSource;
 }
 
-/** The file name holds the identity, since a full disk renames but stores no job. */
+/** Encodes the identity in the name, for `recoverJobs` to use if no job was stored. */
 export function getSourcePath({
   id,
   captureId,
   createdAt,
+  source,
 }: FrameIdentity): DocumentPath {
-  return `${SOURCE_DIRECTORY}/${id}.${captureId}.${Date.parse(createdAt)}.jpg`;
+  return `${SOURCE_DIRECTORY}/${id}.${captureId}.${Date.parse(createdAt)}.${source}.jpg`;
 }
 
-/** A name of format version 1, `<id>.jpg`, has no time and takes `now`. */
+/** A name of format version 1, `<id>.jpg`, gives a camera frame taken at `now`. */
 export function parseSourcePath(path: DocumentPath, now: Date): FrameIdentity {
-  const [id, captureId = id, timeMs] = path
+  const [id, captureId = id, timeMs, source = "camera"] = path
     .slice(SOURCE_DIRECTORY.length + 1, -".jpg".length)
     .split(".");
   const time = timeMs === undefined ? now : new Date(Number(timeMs));
-  return { id, captureId, createdAt: time.toISOString() };
+  return {
+    id,
+    captureId,
+    createdAt: time.toISOString(),
+    source: source as PhotoSource,
+  };
 }

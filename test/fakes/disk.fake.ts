@@ -98,7 +98,8 @@ export class FakeDisk {
             path,
           ).catch((error) => {
             // A failed write is not atomic.
-            this.files.set(resolveUri(path), bytes.slice(0, 1));
+            if (bytes.length > 0)
+              this.files.set(resolveUri(path), bytes.slice(0, 1));
             throw error;
           }),
         copyToTemporaryFile: (uri, fileName) =>

@@ -179,6 +179,16 @@ describe("deletion", () => {
     expect(getPhotos(await launchAndLoadPhotos())).toEqual([photos[0]]);
   });
 
+  it("is finished after a kill if the disk refused the first marker", async () => {
+    const photos = phone.seedPhotos(1);
+    phone.disk.isFullFor = () => phone.disk.files.size > 0;
+    const { photoStore, services } = await launchAndLoadPhotos();
+    services.keyValueStore.multiRemove = () => new Promise(() => {});
+    void photoStore.deletePhotos(photos);
+    await flushPromises();
+    expect(getPhotos(await launchAndLoadPhotos())).toEqual([]);
+  });
+
   it("works on a full disk", async () => {
     const photos = phone.seedPhotos(2);
     phone.disk.isFullFor = () => true;
