@@ -55,7 +55,7 @@ export function createCaptureSaver(
     async function finishCapture(): Promise<void> {
       if (plan === undefined) return;
       if (checkSaveEligibility(capture, plan) === "allowed")
-        await exportQueue.startJobs(capture.id);
+        exportQueue.startJobs(capture.id);
       else await holdCapture({ ...capture, frameUris });
     }
 

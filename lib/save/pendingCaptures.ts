@@ -87,7 +87,7 @@ export function createPendingCaptureStore(
       if (checkSaveEligibility(capture, plan) !== "allowed") continue;
       for (const [index, uri] of capture.frameUris.entries())
         await exportQueue.addJob(createExportJob(capture, index, plan), uri);
-      await exportQueue.startJobs(capture.id);
+      exportQueue.startJobs(capture.id);
       queuedCaptures.push(capture);
     }
     releaseCaptures(queuedCaptures);
