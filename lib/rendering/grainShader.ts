@@ -25,31 +25,31 @@ void findGrainTriangle(float2 position, out float3 x, out float3 y, out float3 w
   weights = float3(1 - max(offset.x, offset.y), abs(offset.x - offset.y), min(offset.x, offset.y));
 }
 
-// Returns noise with a variance of 1, correlated over about one grain.
-float getLatticeNoise(float2 position) {
+// Returns noise with a variance of 1, correlated over about one grain, in x.
+// y is a uniform value from 0 to 1 for this pixel, derived to save a hash.
+float2 getLatticeNoise(float2 position) {
   float3 x, y, weights;
   findGrainTriangle(position, x, y, weights);
+  float value = dot(hashPoints(x, y), weights);
   // Normalized weights keep the variance constant, which hides the lattice.
-  return (dot(hashPoints(x, y), weights) - 0.5) * inversesqrt(dot(weights, weights) / 12);
-}
-
-// Returns the difference of two uniform values: from -1 to 1, with a variance of 1/6.
-float getPixelNoise(float2 position) {
-  float hash = hashPoints(position.xxx, position.yyy).x;
-  return hash - fract(hash * 53);
+  float noise = (value - 0.5) * inversesqrt(dot(weights, weights) / 12);
+  return float2(noise, fract(977 * value * (value + 1)));
 }
 
 // Adds the same value to every channel, which changes only the lightness.
 float3 addGrainAndDither(float3 color, float2 position) {
   float luma = dot(color, LUMA_WEIGHTS);
   float midtoneWeight = 4 * luma * (1 - luma);
-  float deviation = grainDeviation * midtoneWeight;
-  float noise = 0;
-  if (HAS_FILM_EFFECTS) noise = sqrt(0.8) * deviation * getLatticeNoise(position);
+  float deviation = HAS_FILM_EFFECTS ? grainDeviation * midtoneWeight : 0;
+  float2 noise = HAS_FILM_EFFECTS
+    ? getLatticeNoise(position)
+    : float2(0, hashPoints(position.xxx, position.yyy).x);
+  // The difference of two uniform values: from -1 to 1, with a variance of 1/6.
+  float pixelNoise = noise.y - fract(noise.y * 53);
   // One code, except that pure black and pure white stay exact.
   float ditherAmplitude = min(1.0 / 255, midtoneWeight / 4);
   // A fifth of the grain's variance is per pixel, so that large grains do not
   // look blurred. Where that part exceeds the dither, it replaces it.
-  noise += max(sqrt(0.2 * 6) * deviation, ditherAmplitude) * getPixelNoise(position);
-  return color + noise;
+  float pixelAmplitude = max(sqrt(0.2 * 6) * deviation, ditherAmplitude);
+  return color + (sqrt(0.8) * deviation * noise.x + pixelAmplitude * pixelNoise);
 }`;

@@ -143,7 +143,7 @@ describe("the vignette", () => {
       );
 
     expect(cropCenter(applyStyle(source, style))).toEqual(
-      cropCenter(applyStyle(source, createTestStyle())),
+      cropCenter(applyStyle(source, createTestStyle({ vignette: 0.001 }))),
     );
   });
 
