@@ -1,6 +1,10 @@
 import sharp from "sharp";
 
-import { saveCapture, type CaptureOptions } from "../../../test/captureDriver";
+import {
+  createCapture,
+  saveCapture,
+  type CaptureOptions,
+} from "../../../test/captureDriver";
 import {
   createBitmap,
   decodeBitmap,
@@ -58,11 +62,15 @@ it.each([
   },
 );
 
-it("leaves the original unstyled", async () => {
-  const { originalPath } = await savePhoto(await encodeBitmap(RED_BITMAP), {
+it.each([
+  ["thumbPath", true],
+  ["unstyledPreviewPath", false],
+  ["originalPath", false],
+] as const)("applies the style to %s: %s", async (pathKey, expected) => {
+  const photo = await savePhoto(await encodeBitmap(RED_BITMAP), {
     styleId: "ink",
   });
-  expect(await isMonochrome(originalPath)).toBe(false);
+  expect(await isMonochrome(photo[pathKey])).toBe(expected);
 });
 
 it("does not invert a CMYK source", async () => {
@@ -91,6 +99,45 @@ it("limits the unstyled copy to 2048 px and the thumbnail to 512 px", async () =
     (path) => getImageSize(phone.disk.getFile(path)).width,
   );
   expect(widths).toEqual([2048, 512]);
+});
+
+it("crops every file but the original", async () => {
+  const photo = await savePhoto(createGrayJpeg({ width: 6, height: 8 }), {
+    aspectRatio: "1:1",
+  });
+  const paths = [
+    photo.styledPath,
+    photo.unstyledPreviewPath,
+    photo.thumbPath,
+    photo.originalPath,
+  ];
+  const heights = paths.map(
+    (path) => getImageSize(phone.disk.getFile(path)).height,
+  );
+  expect(heights).toEqual([6, 6, 6, 8]);
+});
+
+it("measures no sharpness for a single photo", async () => {
+  expect((await savePhoto(createGrayJpeg())).sharpness).toBeNull();
+});
+
+it("lets Auto-save copy only the sharpest frame of a burst", async () => {
+  const frames = await Promise.all(
+    [1.2, 0.4, 0.8].map((sigma) =>
+      sharp("dev/sample-photos/pet-1.jpg").resize(48).blur(sigma).toBuffer(),
+    ),
+  );
+  const { captureSaver } = await phone.launchCore();
+  await captureSaver.saveCapture(
+    createCapture(),
+    frames.map((bytes) =>
+      phone.disk.createTemporaryFile(new Uint8Array(bytes)),
+    ),
+  );
+  await flushPromises();
+  expect(phone.getStoredPhotos().map(({ isInLibrary }) => isInLibrary)).toEqual(
+    [false, true, false],
+  );
 });
 
 it("writes the original of a PNG source as a JPEG", async () => {
