@@ -5,43 +5,57 @@ import path from "node:path";
 
 import { findChromium } from "./findChromium";
 
-const PORT = 8083;
-const DEV_DIRECTORY = path.join(__dirname, "../dev");
-const EXPO_ARGUMENTS = ["--env-file=expo.env", require.resolve("expo/bin/cli")];
+export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8083);
+export const ROOT_DIRECTORY = path.join(__dirname, "..");
+/** Relative to dev/. */
+const EXPO_ARGUMENTS = ["--env-file=expo.env", "../node_modules/expo/bin/cli"];
 
-type PreviewTask<Result> = (
-  browser: Browser,
-  baseURL: string,
-) => Promise<Result>;
-
-async function runWithBrowser<Result>(
-  task: PreviewTask<Result>,
-  baseURL: string,
-): Promise<Result> {
-  const browser = await chromium.launch({ executablePath: findChromium() });
-  return task(browser, baseURL).finally(() => browser.close());
-}
-
-/** Runs `task` on the preview at `PREVIEW_URL`, or else on a new production build. */
-export async function runWithPreview<Result>(
-  task: PreviewTask<Result>,
-): Promise<Result> {
-  if (process.env.PREVIEW_URL)
-    return runWithBrowser(task, process.env.PREVIEW_URL);
+/** Makes a production build of the checkout at `rootDirectory` and returns its directory. */
+export function buildPreview(rootDirectory: string): string {
+  const devDirectory = path.join(rootDirectory, "dev");
   execFileSync(
     process.execPath,
     [...EXPO_ARGUMENTS, "export", "--platform", "web"],
-    { cwd: DEV_DIRECTORY },
+    { cwd: devDirectory },
   );
+  return path.join(devDirectory, "dist");
+}
+
+export async function runWithServer<Result>(
+  buildDirectory: string,
+  port: number,
+  task: (baseURL: string) => Promise<Result>,
+): Promise<Result> {
   const server = spawn(
     process.execPath,
-    [...EXPO_ARGUMENTS, "serve", "--port", String(PORT)],
-    { cwd: DEV_DIRECTORY, stdio: ["ignore", "pipe", "inherit"] },
+    [...EXPO_ARGUMENTS, "serve", buildDirectory, "--port", String(port)],
+    {
+      cwd: path.join(ROOT_DIRECTORY, "dev"),
+      stdio: ["ignore", "pipe", "inherit"],
+    },
   );
   try {
     await once(server.stdout, "data");
-    return await runWithBrowser(task, `http://localhost:${PORT}`);
+    return await task(`http://localhost:${port}`);
   } finally {
     server.kill();
   }
+}
+
+export async function runWithBrowser<Result>(
+  task: (browser: Browser) => Promise<Result>,
+): Promise<Result> {
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  return task(browser).finally(() => browser.close());
+}
+
+/** Runs `task` on the preview at `PREVIEW_URL`, or else on a new production build. */
+export function runWithPreview<Result>(
+  task: (browser: Browser, baseURL: string) => Promise<Result>,
+): Promise<Result> {
+  const runTask = (baseURL: string): Promise<Result> =>
+    runWithBrowser((browser) => task(browser, baseURL));
+  return process.env.PREVIEW_URL
+    ? runTask(process.env.PREVIEW_URL)
+    : runWithServer(buildPreview(ROOT_DIRECTORY), PREVIEW_PORT, runTask);
 }

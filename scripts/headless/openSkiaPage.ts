@@ -2,7 +2,7 @@ import type { Browser, Page } from "@playwright/test";
 import { build } from "esbuild";
 import path from "node:path";
 
-async function bundleScript(entryPath: string): Promise<string> {
+export async function bundleScript(entryPath: string): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [entryPath],
     bundle: true,
