@@ -8,16 +8,14 @@ import type { ImageConverter } from "../lib/imaging/imageConverter";
 import type { FileUri } from "../lib/storage/fileStore";
 
 export const imageConverter: ImageConverter = {
-  async convertImage(sourceUri, { size, quality }) {
+  async convertImage(sourceUri) {
     const context = ImageManipulator.manipulate(sourceUri);
     let image: ImageRef | undefined;
     try {
-      if (size !== null)
-        context.resize({ width: size.width, height: size.height });
       image = await context.renderAsync();
       const { uri, width, height } = await image.saveAsync({
         format: SaveFormat.JPEG,
-        compress: quality,
+        compress: 1,
       });
       return { uri: uri as FileUri, width, height };
     } finally {

@@ -34,15 +34,14 @@ export function createBrowserImageConverter(
   fileStore: BrowserFileStore,
 ): ImageConverter {
   return {
-    async convertImage(sourceUri, { size, quality }) {
+    async convertImage(sourceUri) {
       const bitmap = await loadBitmap(sourceUri);
-      const { width, height } = size ?? bitmap;
+      const { width, height } = bitmap;
       const context = createCanvasContext({ width, height });
-      context.imageSmoothingQuality = "medium";
-      context.drawImage(bitmap, 0, 0, width, height);
+      context.drawImage(bitmap, 0, 0);
       bitmap.close();
       return {
-        uri: fileStore.createTemporaryFile(encodeJpeg(context, quality)),
+        uri: fileStore.createTemporaryFile(encodeJpeg(context, 1)),
         width,
         height,
       };

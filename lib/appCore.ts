@@ -49,10 +49,6 @@ import { createPhotoSharer, type PhotoSharer } from "./photos/photoSharer";
 import { createPhotoStore, type PhotoStore } from "./photos/photoStore";
 import { createPlanStore, type PlanStore } from "./plan/planStore";
 import { loadUsageStore } from "./plan/usageStore";
-import {
-  createPreviewRenderer,
-  type PreviewRenderer,
-} from "./rendering/previewRenderer";
 import { createStyleLoader, type StyleLoader } from "./rendering/styleLoader";
 import { createCaptureSaver, type CaptureSaver } from "./save/captureSaver";
 import { startExportQueue, type ExportQueue } from "./save/exportQueue";
@@ -80,7 +76,6 @@ export interface AppCore {
   photoSharer: PhotoSharer;
   photoStore: PhotoStore;
   planStore: PlanStore;
-  previewRenderer: PreviewRenderer;
   purchaseStore: PurchaseStore;
   sceneClassifier: SceneClassifier;
   sceneSelector: SceneSelector;
@@ -137,7 +132,6 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     photoStore,
     settingsStore,
   });
-  const previewRenderer = createPreviewRenderer(services, styleLoader);
   const sceneClassifier = createSceneClassifier(services.modelRuntime);
   const detectPhotoScene = createPhotoSceneDetector(services, sceneClassifier);
 
@@ -217,7 +211,6 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     photoSharer,
     photoStore,
     planStore,
-    previewRenderer,
     purchaseStore,
     sceneClassifier,
     sceneSelector,

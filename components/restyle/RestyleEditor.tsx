@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   editor: { flex: 1, gap: 12 },
   compactEditor: { gap: 1 },
   stylePicker: { paddingTop: 4, paddingBottom: 9 },
-  footer: { gap: 6, paddingHorizontal: 16, paddingBottom: 8 },
+  footer: { gap: 5, paddingHorizontal: 16 },
 });

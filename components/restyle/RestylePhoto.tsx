@@ -15,7 +15,7 @@ import { MeasuredView } from "../ui/MeasuredView";
 import { usePlan } from "../usePlan";
 
 /** Also reserved without a caption, so that a style change does not move the photo. */
-const CAPTION_HEIGHT = 26;
+const CAPTION_HEIGHT = 24;
 
 interface RestylePhotoProps {
   still: Still;
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 5,
     height: CAPTION_HEIGHT,
-    paddingTop: 6,
+    paddingTop: 4,
     paddingHorizontal: 16,
   },
 });

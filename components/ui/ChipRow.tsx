@@ -53,6 +53,7 @@ export function ChipRow<Value>({
   const scrollViewRef = useRef<ScrollView>(null);
   const rowRef = useRef<View>(null);
   const selectedChipRef = useRef<View>(null);
+  const previousValueRef = useRef(selectedValue);
 
   const centerSelection = useCallback(
     (animated: boolean) =>
@@ -65,7 +66,10 @@ export function ChipRow<Value>({
     [screenWidth],
   );
   useEffect(() => {
-    centerSelection(!isMotionReduced);
+    // On mount, an animated scroll would add to that of `onContentSizeChange`.
+    if (previousValueRef.current !== selectedValue)
+      centerSelection(!isMotionReduced);
+    previousValueRef.current = selectedValue;
   }, [centerSelection, isMotionReduced, selectedValue]);
 
   // The platforms disagree on the origin of a right-to-left scroll offset, so the

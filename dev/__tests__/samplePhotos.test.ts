@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import { createSceneClassifier } from "../../lib/detection/sceneClassifier";
+import { decodeImage } from "../../test/skiaFixtures";
 import { nodeModelRuntime } from "../nodeModelRuntime";
 import { getSampleSceneId, SAMPLE_NAMES } from "../samplePhotos";
 
@@ -8,7 +9,7 @@ const classifier = createSceneClassifier(nodeModelRuntime);
 
 it.each(SAMPLE_NAMES)("detects %s as the scene in its name", async (name) => {
   const bytes = new Uint8Array(readFileSync(`dev/sample-photos/${name}.jpg`));
-  expect(await classifier.classifyEncodedImage(bytes)).toBe(
+  expect(await classifier.classifyImage(decodeImage(bytes))).toBe(
     getSampleSceneId(name),
   );
 });

@@ -1,8 +1,7 @@
-import { Skia, type SkImage, type SkSurface } from "@shopify/react-native-skia";
+import type { SkImage, SkSurface } from "@shopify/react-native-skia";
 import pLimit from "p-limit";
 
 import { DEFAULT_SCENE_ID, type SceneId } from "../catalog/scenes";
-import { runWithDisposal } from "../imaging/disposal";
 import { logger } from "../logger";
 import {
   createClassifierSurface,
@@ -29,30 +28,6 @@ export interface SceneClassifier {
    * call. Resolves to General below `MINIMUM_CONFIDENCE`, and to null on any failure.
    */
   classifyImage(image: SkImage): Promise<SceneId | null>;
-  /**
-   * Classifies an upright sRGB image of about 1280 px, on the JS thread.
-   * Resolves to General below `MINIMUM_CONFIDENCE` and on any failure.
-   */
-  classifyEncodedImage(bytes: Uint8Array): Promise<SceneId>;
-}
-
-function decodeClassifierPixels(
-  surface: SkSurface,
-  bytes: Uint8Array,
-): Uint8Array {
-  return runWithDisposal((deferDisposal) => {
-    const image = Skia.Image.MakeImageFromEncoded(
-      deferDisposal(Skia.Data.fromBytes(bytes)),
-    );
-    if (image === null) {
-      throw new Error(`Cannot decode ${bytes.length} bytes as an image`);
-    }
-    return readClassifierPixels(surface, {
-      image: deferDisposal(image),
-      orientation: "up",
-      isMirrored: false,
-    });
-  });
 }
 
 /** Loads the model on first use, and runs one inference at a time. */
@@ -73,18 +48,6 @@ export function createSceneClassifier(
     });
   }
 
-  async function classifyEncodedImage(bytes: Uint8Array): Promise<SceneId> {
-    try {
-      surface ??= createClassifierSurface();
-      const rgbaPixels = decodeClassifierPixels(surface, bytes);
-      const { sceneId, confidence } = await classifyPixels(rgbaPixels);
-      return confidence >= MINIMUM_CONFIDENCE ? sceneId : DEFAULT_SCENE_ID;
-    } catch (error) {
-      logger.error("classifyEncodedImage failed", { error });
-      return DEFAULT_SCENE_ID;
-    }
-  }
-
   async function classifyImage(image: SkImage): Promise<SceneId | null> {
     try {
       surface ??= createClassifierSurface();
@@ -102,5 +65,5 @@ export function createSceneClassifier(
     }
   }
 
-  return { classifyPixels, classifyImage, classifyEncodedImage };
+  return { classifyPixels, classifyImage };
 }

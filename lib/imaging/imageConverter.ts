@@ -8,11 +8,8 @@ export interface ImageFile extends Size {
 /** Decodes with the system's codecs, which include HEIC on a phone. */
 export interface ImageConverter {
   /**
-   * Writes an upright JPEG copy of `uri` without EXIF data to a temporary file that
-   * the caller owns. A null `size` keeps the source's size.
+   * Writes an upright JPEG copy of `uri`, at quality 100 and without EXIF data, to
+   * a temporary file that the caller owns.
    */
-  convertImage(
-    uri: FileUri,
-    options: { size: Size | null; quality: number },
-  ): Promise<ImageFile>;
+  convertImage(uri: FileUri): Promise<ImageFile>;
 }

@@ -54,13 +54,15 @@ function isCompleteGif(bytes: Uint8Array): boolean {
     flags & 0x80 ? 3 * 2 ** ((flags & 0x07) + 1) : 0;
   let offset = 13 + getPaletteByteCount(bytes[10]);
   while (bytes[offset] !== GIF_BLOCK_TYPES.trailer) {
-    if (bytes[offset] === GIF_BLOCK_TYPES.extension) offset += 2;
-    else if (bytes[offset] === GIF_BLOCK_TYPES.image)
-      offset += 11 + getPaletteByteCount(bytes[offset + 9]);
+    const isImage = bytes[offset] === GIF_BLOCK_TYPES.image;
+    if (isImage) offset += 11 + getPaletteByteCount(bytes[offset + 9]);
+    else if (bytes[offset] === GIF_BLOCK_TYPES.extension) offset += 2;
     else return false;
     // Length-prefixed sub-blocks follow, up to one of length 0.
     while (bytes[offset] > 0) offset += 1 + bytes[offset];
     offset += 1;
+    // Some encoders omit the trailer.
+    if (isImage && offset === bytes.length) return true;
   }
   return true;
 }

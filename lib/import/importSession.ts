@@ -24,9 +24,11 @@ import { ImportError, type ImportErrorReason } from "./prepareImport";
 export type ImportState =
   | { status: "closed" | "loading" }
   | { status: "rejected"; reason: ImportErrorReason }
-  | { status: "ready"; source: ImportSource }
-  /** Lasts while the capture is pending, queued or awaiting Retry. */
-  | { status: "saving"; source: ImportSource; photoId: string | null }
+  /**
+   * "saving" lasts while the capture is pending, queued or awaiting Retry. `photoId`
+   * outlasts it, since a purchase can still save a capture that was deferred.
+   */
+  | { status: "ready" | "saving"; source: ImportSource; photoId: string | null }
   | { status: "saved"; source: ImportSource; photoId: string };
 
 /** The one open import or restyle. It owns the picked file, its conversion and its still. */
@@ -74,6 +76,7 @@ export function createImportSession(
       return {
         status: "ready",
         source: await loadImportSource(input, dependencies),
+        photoId: null,
       };
     } catch (error) {
       if (error instanceof ImportError)
@@ -92,26 +95,32 @@ export function createImportSession(
     else releaseSource(loadedState);
   }
 
-  /** Ends "saving" once the photo is saved or its capture is discarded. */
+  /** Derives the status from the capture, job or photo with the submitted `photoId`. */
   function updateSaveStatus(): void {
     const importState = state.getState();
-    if (importState.status !== "saving" || importState.photoId === null) return;
+    if (importState.status !== "ready" && importState.status !== "saving")
+      return;
     const { photoId, source } = importState;
+    if (photoId === null) return;
     const hasPhotoId = ({ id }: { id: string }): boolean => id === photoId;
+    const isSaved = photoStore.state.getState().photos.some(hasPhotoId);
     const isInProgress = [
       ...captureSaver.pendingCaptures.getState(),
       ...exportQueue.jobs.getState(),
     ].some(hasPhotoId);
-    if (photoStore.state.getState().photos.some(hasPhotoId))
-      state.setState({ status: "saved", source, photoId }, true);
-    else if (!isInProgress) state.setState({ status: "ready", source }, true);
+    const status = isSaved ? "saved" : isInProgress ? "saving" : "ready";
+    if (status !== importState.status)
+      state.setState({ status, source, photoId }, true);
   }
 
-  /** The capture owns a copy, so the source outlasts a discarded capture. */
+  /**
+   * Resolves to the capture's id, or to null on failure. The capture owns a copy,
+   * so the source outlasts a discarded capture.
+   */
   async function submitCapture(
     source: ImportSource,
     styleId: StyleId,
-  ): Promise<ImportState> {
+  ): Promise<string | null> {
     const capture: Capture = {
       id: createId(),
       source: "import",
@@ -126,11 +135,11 @@ export function createImportSession(
     try {
       const copyUri = await copySourceFile(source, fileStore);
       await captureSaver.saveCapture(capture, [copyUri]);
-      return { status: "saving", source, photoId: capture.id };
+      return capture.id;
     } catch (error) {
       logger.info("Failed to copy the source of an import", { error });
       noticeStore.showNotice(getSaveFailure(fileStore));
-      return { status: "ready", source };
+      return null;
     }
   }
 
@@ -144,9 +153,12 @@ export function createImportSession(
       photoId: null,
     };
     state.setState(savingState, true);
-    const submittedState = await runExclusively(submitCapture, source, styleId);
+    const captureId = await runExclusively(submitCapture, source, styleId);
     if (state.getState() !== savingState) return;
-    state.setState(submittedState, true);
+    state.setState(
+      captureId === null ? importState : { ...savingState, photoId: captureId },
+      true,
+    );
     updateSaveStatus();
   }
 

@@ -150,7 +150,7 @@ async function convertToJpeg(
   { fileStore, imageConverter }: ImportServices,
 ): Promise<Uint8Array> {
   const converted = await imageConverter
-    .convertImage(uri, { size: null, quality: 1 })
+    .convertImage(uri)
     .catch((cause: unknown) => {
       throw createWriteError(failureReason, fileStore, cause);
     });

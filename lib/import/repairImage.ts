@@ -12,6 +12,7 @@ import { renderUnstyledCopy } from "../rendering/renderUnstyledCopy";
 const END_OF_IMAGE = [0xff, JPEG_MARKERS.endOfImage];
 /** More than the decoder reads ahead of the last block. */
 const PADDING_BYTE_COUNT = 16;
+const MAXIMUM_TRAILING_ZERO_COUNT = 16;
 const COMPARISON_LONG_EDGE = 256;
 
 /**
@@ -35,6 +36,13 @@ export async function repairImage(
     null,
   );
   return writeMetadata(stored.bytes, metadata, encoding);
+}
+
+/** An interrupted download can end in zeros, which would decode as valid blocks. */
+function trimTrailingZeros(bytes: Uint8Array): Uint8Array {
+  let length = bytes.length;
+  while (bytes[length - 1] === 0) length--;
+  return bytes.subarray(0, length + MAXIMUM_TRAILING_ZERO_COUNT);
 }
 
 /**
@@ -77,7 +85,8 @@ export async function repairUnterminatedJpeg(
   bytes: Uint8Array,
   exportRunner: ExportRunner,
 ): Promise<Uint8Array | null> {
-  if (!(await hasCompleteScan(bytes, exportRunner))) return null;
+  if (!(await hasCompleteScan(trimTrailingZeros(bytes), exportRunner)))
+    return null;
   const { metadata, encoding } = await readMetadata(bytes);
   const terminated = concatenateBytes([
     writeMetadata(bytes, metadata, encoding),

@@ -86,4 +86,3 @@ export function isUnstyledFileDownscaled(photo: Photo): boolean {
     Math.max(photo.width, photo.height) >= UNSTYLED_COPY_LONG_EDGE
   );
 }
-export { UNSTYLED_COPY_LONG_EDGE };

@@ -106,8 +106,8 @@ export class FakePhone {
           new Uint8Array(readFileSync(assetId)),
       },
       imageConverter: {
-        convertImage: async (uri, { size }) => {
-          const outputSize = size ?? getImageSize(disk.readFile(uri));
+        convertImage: async (uri) => {
+          const outputSize = getImageSize(disk.readFile(uri));
           return {
             ...outputSize,
             uri: disk.createTemporaryFile(createGrayJpeg(outputSize)),

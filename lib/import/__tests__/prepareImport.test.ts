@@ -5,7 +5,7 @@ import {
   insertSegment,
   readExifTags,
 } from "../../../test/metadataFixtures";
-import { createGrayJpeg } from "../../../test/skiaFixtures";
+import { createGrayJpeg, getImageSize } from "../../../test/skiaFixtures";
 import { concatenateBytes } from "../../imaging/bytes";
 import type { FileStore } from "../../storage/fileStore";
 import { prepareImport, type ImportError } from "../prepareImport";
@@ -135,6 +135,13 @@ describe("an accepted import", () => {
       expect(await getRejectionReason(bytes)).toBeNull();
     },
   );
+
+  it("can be a GIF without its trailer", async () => {
+    const bytes = (await createFile("gif")).slice(0, -1);
+
+    expect(await getRejectionReason(bytes)).toBeNull();
+    expect(getImageSize(bytes)).toEqual({ width: 48, height: 64 });
+  });
 
   it("can be a JPEG with malformed EXIF data", async () => {
     const bytes = insertSegment(

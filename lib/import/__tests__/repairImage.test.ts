@@ -1,3 +1,5 @@
+import sharp from "sharp";
+
 import { createInlineExportRunner } from "../../../dev/inlineExportRunner";
 import {
   createBitmap,
@@ -105,6 +107,7 @@ describe("repairUnterminatedJpeg", () => {
 
   it.each([
     ["nothing", ""],
+    ["zeros", "\0".repeat(500)],
     ["a video", videoTrailer],
   ])(
     "restores the last pixel of a complete scan that is followed by %s",
@@ -120,6 +123,18 @@ describe("repairUnterminatedJpeg", () => {
       );
     },
   );
+
+  it("returns null for a download whose last 40% is zeros", async () => {
+    const jpeg = new Uint8Array(
+      await sharp("dev/sample-photos/food-2.jpg")
+        .resize(96)
+        .jpeg({ quality: 100 })
+        .toBuffer(),
+    );
+    jpeg.fill(0, Math.floor(0.6 * jpeg.length));
+
+    expect(await repairUnterminatedJpeg(jpeg, exportRunner)).toBeNull();
+  });
 
   it("keeps no trailing data", async () => {
     const repaired = await repairUnterminatedJpeg(
