@@ -50,7 +50,7 @@ const STYLE_TABLE = {
   cinema: { sceneId: "general", order: 2, contrast: 0.4, clarity: 0.35, grain: 0.5, vignette: 0.43, glow: { strength: 0.22, tint: [1, 0.25, 0.15] } },
   paper: { sceneId: "general", order: 3, contrast: 0.22, clarity: 0.12, grain: 0.2, vignette: 0 },
   fresh: { sceneId: "food", order: 1, contrast: 0.32, clarity: 0.45, grain: 0, vignette: 0, correction: { minimumLuma: 0.55, headroomStops: 0.72, castRemoval: 0.75, maximumShadowStops: 0.5 } },
-  candle: { sceneId: "food", order: 2, contrast: 0.52, clarity: 0.7, grain: 0.2, vignette: 1, glow: { strength: 0.3, tint: [1, 0.62, 0.25] }, correction: { minimumLuma: 0.36, headroomStops: 0.8, castRemoval: 0.4, maximumShadowStops: 0 } },
+  candle: { sceneId: "food", order: 2, contrast: 0.52, clarity: 0.7, grain: 0.2, vignette: 1, glow: { strength: 0.3, tint: [1, 0.62, 0.25] }, correction: { minimumLuma: 0.35, headroomStops: 0.8, castRemoval: 0.4, maximumShadowStops: 0 } },
   linen: { sceneId: "food", order: 3, contrast: 0.1, clarity: 0.3, grain: 0, vignette: 0, correction: { minimumLuma: 0.6, headroomStops: 0.9, castRemoval: 0.85, maximumShadowStops: 0.6 } },
   soft: { sceneId: "portrait", order: 1, contrast: 0.24, clarity: 0.1, grain: 0, vignette: 0, glow: { strength: 0.05, tint: [1, 0.95, 0.9] }, correction: { minimumLuma: 0.49, headroomStops: 0.45, maximumShadowStops: 0.9 } },
   sunset: { sceneId: "portrait", order: 2, contrast: 0.44, clarity: 0.12, grain: 0.2, vignette: 0.5, glow: { strength: 0.32, tint: [1, 0.68, 0.28] }, correction: { minimumLuma: 0.48, castRemoval: 0.5, maximumShadowStops: 0.1 } },
@@ -62,14 +62,14 @@ const STYLE_TABLE = {
   forest: { sceneId: "pet", order: 2, contrast: 0.44, clarity: 0.55, grain: 0.2, vignette: 1, correction: { minimumLuma: 0.46, maximumShadowStops: 0.4 } },
   wool: { sceneId: "pet", order: 3, contrast: 0, clarity: -0.05, grain: 0.2, vignette: 0, glow: { strength: 0.1, tint: [1, 0.95, 0.9] }, correction: { minimumLuma: 0.48, maximumShadowStops: 0.8 } },
   evening: { sceneId: "night", order: 1, contrast: 0.4, clarity: 0.4, grain: 0, vignette: 0, glow: { strength: 0.07, tint: [1, 0.95, 0.9] }, correction: { minimumLuma: 0.32, headroomStops: 0.35, maximumShadowStops: 0.4 } },
-  neon: { sceneId: "night", order: 2, contrast: 0.42, clarity: 0.4, grain: 0.2, vignette: 0.43, glow: { strength: 0.5, tint: [1, 0.18, 0.35] }, correction: { minimumLuma: 0.3, headroomStops: 0.3, castRemoval: 1, maximumShadowStops: 0.5 } },
+  neon: { sceneId: "night", order: 2, contrast: 0.42, clarity: 0.4, grain: 0.2, vignette: 0.43, glow: { strength: 0.5, tint: [1, 0.18, 0.35] }, correction: { minimumLuma: 0.3, headroomStops: 0.3, castRemoval: 1, maximumShadowStops: 0.56 } },
   moon: { sceneId: "night", order: 3, contrast: 0.28, clarity: 0.45, grain: 0.2, vignette: 0.86, glow: { strength: 0.3, tint: [0.45, 0.68, 1] }, correction: { minimumLuma: 0.31, castRemoval: 1, maximumShadowStops: 0.4 } },
   daylight: { sceneId: "street", order: 1, contrast: 0.42, clarity: 0.45, grain: 0, vignette: 0, correction: { minimumLuma: 0.46 } },
   rain: { sceneId: "street", order: 2, contrast: 0.45, clarity: 0.45, grain: 0.5, vignette: 0.86, correction: { minimumLuma: 0.51, maximumShadowStops: 1.7 } },
   ink: { sceneId: "street", order: 3, contrast: 0.76, clarity: 0.6, grain: 0.9, vignette: 0.43, correction: { maximumShadowStops: 0.4 } },
   joy: { sceneId: "event", order: 1, contrast: 0.34, clarity: 0.3, grain: 0, vignette: 0, correction: { minimumLuma: 0.44, maximumShadowStops: 0.65 } },
   stage: { sceneId: "event", order: 2, contrast: 0.45, clarity: 0.2, grain: 0.5, vignette: 0.86, glow: { strength: 0.32, tint: [1, 0.65, 0.3] }, correction: { maximumShadowStops: 0.6 } },
-  velvet: { sceneId: "event", order: 3, contrast: 0.66, clarity: 0.42, grain: 0.2, vignette: 1, correction: { minimumLuma: 0.25, castRemoval: 1, hazeRemoval: 1, maximumShadowStops: 0 } },
+  velvet: { sceneId: "event", order: 3, contrast: 0.66, clarity: 0.42, grain: 0.2, vignette: 1, correction: { minimumLuma: 0.26, castRemoval: 1, hazeRemoval: 1, maximumShadowStops: 0 } },
 } satisfies Record<string, StyleTableRow>;
 
 export type StyleId = keyof typeof STYLE_TABLE;
