@@ -52,7 +52,7 @@ export function CameraCaptions({
       {caption !== null && !camera.showsUnstyled && (
         <Animated.View
           key={caption}
-          style={!isMotionReduced && animations.fadeInAndOut}
+          style={[styles.caption, !isMotionReduced && animations.fadeInAndOut]}
         >
           <Pill icon="sparkles" label={t(caption)} />
         </Animated.View>
@@ -63,6 +63,7 @@ export function CameraCaptions({
 
 const styles = StyleSheet.create({
   column: { alignItems: "flex-start", gap: 6, paddingTop: 4 },
+  caption: { pointerEvents: "none" },
 });
 
 const animations = css.create({

@@ -62,6 +62,8 @@ const styles = css.create({
     borderWidth: 1,
     borderColor: FIXED_COLORS.white,
     pointerEvents: "none",
+    // Reanimated tracks the previous opacity only while this is set.
+    transitionProperty: "opacity",
     animationDuration: 380,
     animationTimingFunction: cubicBezier(0.2, 0.8, 0.2, 1),
   },
@@ -69,7 +71,6 @@ const styles = css.create({
   saving: { opacity: 1 },
   ended: {
     opacity: 0,
-    transitionProperty: "opacity",
     // The saved thumbnail beneath it loads meanwhile.
     transitionDelay: CROSS_FADE_MS,
     transitionDuration: CROSS_FADE_MS,

@@ -59,6 +59,7 @@ export function ViewfinderFrame({
   }
 
   function changeStyle(offset: 1 | -1): void {
+    if (camera.isSceneDeferred) return;
     void selectionAsync();
     sceneSelector.chooseAdjacentStyle(offset);
     const { labelKey } = getActiveStyle(sceneSelector.state.getState());

@@ -110,8 +110,9 @@ export function useLiveCamera({ position, zoom }: CameraControls): LiveCamera {
   const canCapture = isVisible && session.isRunning;
   const isStarting = isVisible && !session.isRunning;
   const hasTimedOut = useHasLasted(isStarting, START_TIMEOUT_MS);
+  const isStreaming = canCapture && !usesPlainPreview;
   // A capture can pause the frame stream.
-  const expectsFrames = canCapture && !isBusy && !usesPlainPreview;
+  const expectsFrames = isStreaming && !isBusy;
 
   useEffect(
     () => (expectsFrames ? previewMonitor.startWatchdog() : undefined),
@@ -125,8 +126,9 @@ export function useLiveCamera({ position, zoom }: CameraControls): LiveCamera {
     () => () => {
       sceneSelector.resetDetection();
       captionTracker.resetCaption();
+      setShowsUnstyled(false);
     },
-    [captionTracker, isActive, position, sceneSelector, usesPlainPreview],
+    [captionTracker, isStreaming, sceneSelector],
   );
 
   function getFault(): CameraFault | null {

@@ -1,5 +1,5 @@
-import { shallow } from "zustand/shallow";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 
 import type { SceneId } from "../catalog/scenes";
 import { getFreeStyle, getSceneStyles, type Style } from "../catalog/styles";
