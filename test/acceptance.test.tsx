@@ -62,7 +62,7 @@ async function launchAppFacingFood() {
   };
   phone.camera.frameIntervalMs = 200;
   await launchApp();
-  await advanceTime(600);
+  await advanceTime(800);
 }
 
 describe("1. Fresh install", () => {

@@ -16,8 +16,9 @@ import { createBitmap, createSkiaImage } from "../../test/imageFixtures";
 import { expectLoggedError } from "../../test/loggedErrors";
 import { phone } from "../../test/testPhone";
 
-async function advanceThreeFrames() {
-  await advanceTime(3 * phone.camera.frameIntervalMs);
+/** The first frame has no sample. */
+async function advanceThreeSamples() {
+  await advanceTime(4 * phone.camera.frameIntervalMs);
 }
 
 describe("the session", () => {
@@ -46,7 +47,7 @@ describe("the session", () => {
     await launchApp();
     await advanceTime(phone.camera.frameIntervalMs);
     const { options } = phone.camera;
-    await advanceThreeFrames();
+    await advanceThreeSamples();
     expect(phone.camera.options).toBe(options);
   });
 
@@ -70,7 +71,7 @@ describe("the scene chip", () => {
     phone.predictedSceneId = "pet";
     await launchApp();
     await pressControl("Scene: General, Auto");
-    await advanceThreeFrames();
+    await advanceThreeSamples();
     expect(getButton("Scene: General, locked")).toBeOnTheScreen();
   });
 
@@ -94,7 +95,7 @@ describe("the scene chip", () => {
     await launchApp();
     await pressControl("Choose a scene");
     expect(screen.queryByText(/^Looks like/)).toBeNull();
-    await advanceTime(phone.camera.frameIntervalMs);
+    await advanceThreeSamples();
     expect(screen.getByText("Looks like General right now")).toBeOnTheScreen();
   });
 
@@ -105,7 +106,7 @@ describe("the scene chip", () => {
     phone.camera.frameIntervalMs = 200;
     phone.predictedSceneId = "pet";
     await launchApp();
-    await advanceThreeFrames();
+    await advanceThreeSamples();
     phone.camera.frame = null;
     await advanceTime(1500);
     expect(announce.mock.calls).toEqual([["Scene: Pet, Auto"]]);
@@ -122,7 +123,7 @@ it.each([
   expectLoggedError("Failed to classify a camera frame");
   phone.modelRuntime = { loadModel };
   await launchApp();
-  await advanceThreeFrames();
+  await advanceThreeSamples();
   await pressControl("Shutter");
   expect(phone.getStoredPhotos()).toMatchObject([{ sceneId: "general" }]);
 });
@@ -134,10 +135,11 @@ it("loads a model that failed again when the camera next starts", async () => {
     .spyOn(phone.modelRuntime, "loadModel")
     .mockRejectedValueOnce(new Error("Out of memory"));
   await launchApp();
-  await advanceTime(phone.camera.frameIntervalMs);
+  await advanceThreeSamples();
+  expect(getButton("Scene: General, Auto")).toBeOnTheScreen();
   await setAppState("background");
   await setAppState("active");
-  await advanceThreeFrames();
+  await advanceThreeSamples();
   expect(getButton("Scene: Pet, Auto")).toBeOnTheScreen();
 });
 
@@ -148,7 +150,7 @@ it("captions a dim scene for 2 s without rendering the Camera again", async () =
   await launchApp();
   await advanceTime(1000);
   const { options } = phone.camera;
-  await advanceTime(1000);
+  await advanceTime(2000);
   expect(screen.getByText("Brightened")).toBeOnTheScreen();
   await advanceTime(2000);
   expect(screen.queryByText("Brightened")).toBeNull();

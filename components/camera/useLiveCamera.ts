@@ -77,21 +77,25 @@ export function useLiveCamera({ position, zoom }: CameraControls): LiveCamera {
   const deviceOrientation = camera.useDeviceOrientation();
   const isThrottled = useThermalThrottling(isBusy);
 
+  const reportFrame = useCallback(
+    () => previewMonitor.reportEvent("frameDrawn"),
+    [previewMonitor],
+  );
   const handleSample = useCallback(
     (classifierPixels: Uint8Array, statistics: ImageStatistics) => {
       const style = getActiveStyle(sceneSelector.state.getState());
-      previewMonitor.reportEvent("frameSampled");
+      reportFrame();
       captionTracker.addSample(statistics, style);
       void sceneSelector.classifySample(classifierPixels);
     },
-    [captionTracker, previewMonitor, sceneSelector],
+    [captionTracker, reportFrame, sceneSelector],
   );
   const settings = useViewfinderSettings({
     deviceOrientation,
     isThrottled,
     showsUnstyled,
   });
-  const viewfinder = useViewfinder(settings, handleSample);
+  const viewfinder = useViewfinder(settings, reportFrame, handleSample);
 
   const session = camera.useSession({
     position,

@@ -21,6 +21,7 @@ import {
 import {
   createViewfinderState,
   disposeViewfinderState,
+  getSampleOutputs,
   type ViewfinderState,
 } from "../../lib/camera/viewfinderState";
 import {
@@ -45,9 +46,10 @@ export interface Viewfinder {
   readThumbnail: () => Promise<string | null>;
 }
 
-/** Draws nothing while `settings` is null. `onSample` must be a stable function. */
+/** Draws nothing while `settings` is null. Both callbacks must be stable. */
 export function useViewfinder(
   settings: ViewfinderSettings | null,
+  onFirstFrame: () => void,
   onSample: (classifierPixels: Uint8Array, statistics: ImageStatistics) => void,
 ): Viewfinder {
   const { snapshotSurface } = useAppCore().services;
@@ -105,6 +107,7 @@ export function useViewfinder(
         performance.now(),
       );
       if (result === null) return;
+      if (styledFrame.get() === null) scheduleOnRN(onFirstFrame);
       styledFrame.set(result.styledFrame);
       if (result.sample === null) return;
       backdrop.set(result.sample.backdrop);
@@ -121,6 +124,7 @@ export function useViewfinder(
       backdrop,
       frameWidth,
       handleSample,
+      onFirstFrame,
       sharedSettings,
       sharedState,
       sharedStatistics,
@@ -135,7 +139,8 @@ export function useViewfinder(
     const state = sharedState.get();
     const image = styledFrame.get();
     if (state === null || image === null) return null;
-    return encodeShotThumbnail(state.classifierSurface, image, snapshotSurface);
+    const { classifierSurface } = getSampleOutputs(state);
+    return encodeShotThumbnail(classifierSurface, image, snapshotSurface);
   };
 
   return {

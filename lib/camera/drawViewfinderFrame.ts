@@ -16,7 +16,11 @@ import {
   drawUnstyledFrame,
 } from "./viewfinderLayers";
 import { readSample, type ViewfinderSample } from "./viewfinderSample";
-import { getFrameOutput, type ViewfinderState } from "./viewfinderState";
+import {
+  getFrameOutput,
+  getSampleOutputs,
+  type ViewfinderState,
+} from "./viewfinderState";
 import { drawWatermarkImage } from "./viewfinderWatermark";
 
 export const THROTTLED_FRAME_RATE = 15;
@@ -67,6 +71,7 @@ export function drawViewfinderFrame(
     statistics,
     now - state.lastFrameTime,
   );
+  const isFirstFrame = state.lastFrameTime === -Infinity;
   state.lastFrameTime = now;
 
   const output = getFrameOutput(state, settings.aspectRatio);
@@ -82,12 +87,21 @@ export function drawViewfinderFrame(
   const sampleIntervalMs = isThrottled
     ? THROTTLED_SAMPLE_INTERVAL_MS
     : SAMPLE_INTERVAL_MS;
+  const isSampleDue =
+    now - state.lastSampleTime >= sampleIntervalMs - FRAME_JITTER_MS;
   let sample: ViewfinderResult["sample"] = null;
-  if (now - state.lastSampleTime >= sampleIntervalMs - FRAME_JITTER_MS) {
-    const { backdrop, classifierSurface, thumbnails } = state;
+  // The first sample compiles several GPU programs, which would delay the first frame.
+  if (isSampleDue && !isFirstFrame) {
+    const { backdrop, classifierSurface, thumbnails } = getSampleOutputs(state);
     state.lastSampleTime = now;
     drawBackdrop(backdrop.surface, styledFrame);
-    drawThumbnails(state, frame, output.size, settings.thumbnailStyles);
+    drawThumbnails(
+      state,
+      thumbnails,
+      frame,
+      output.size,
+      settings.thumbnailStyles,
+    );
     sample = {
       backdrop: takeSnapshot(backdrop, snapshotSurface),
       thumbnails: takeSnapshot(thumbnails, snapshotSurface),

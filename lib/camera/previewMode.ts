@@ -13,7 +13,7 @@ const STALL_TICK_COUNT = 8;
 export type PreviewMode = "starting" | "styled" | "plain" | "failed";
 
 export type PreviewEvent =
-  "frameSampled" | "framesStalled" | "sessionFailed" | "sessionStopped";
+  "frameDrawn" | "framesStalled" | "sessionFailed" | "sessionStopped";
 
 export function reducePreviewMode(
   mode: PreviewMode,
@@ -21,7 +21,7 @@ export function reducePreviewMode(
 ): PreviewMode {
   if (mode === "failed") return mode;
   switch (event) {
-    case "frameSampled":
+    case "frameDrawn":
       return mode === "starting" ? "styled" : mode;
     case "framesStalled":
       return "plain";
@@ -36,7 +36,7 @@ export function reducePreviewMode(
 export interface PreviewMonitor {
   mode: StoreApi<PreviewMode>;
   reportEvent(event: PreviewEvent): void;
-  /** Reports "framesStalled" after 2 s without "frameSampled". Returns the stop function. */
+  /** Reports "framesStalled" after 2 s without "frameDrawn". Returns the stop function. */
   startWatchdog(): () => void;
 }
 
@@ -45,7 +45,7 @@ export function createPreviewMonitor(): PreviewMonitor {
   let idleTickCount = 0;
 
   function reportEvent(event: PreviewEvent): void {
-    if (event === "frameSampled") idleTickCount = 0;
+    if (event === "frameDrawn") idleTickCount = 0;
     mode.setState(reducePreviewMode(mode.getState(), event));
   }
 

@@ -110,12 +110,12 @@ export function drawUnstyledFrame(
 /** Draws the middle band of `frame`, as cropped to `frameSize`, in each of `styles`. */
 export function drawThumbnails(
   state: ViewfinderState,
+  { surface, size }: SurfaceOutput,
   frame: OrientedImage,
   frameSize: Size,
   styles: LoadedStyle[],
 ): void {
   "worklet";
-  const { surface, size } = state.thumbnails;
   const width = size.width / THUMBNAIL_COUNT;
   const height = (width * frameSize.height) / frameSize.width;
   const layers = styles.map((style, index) => ({

@@ -8,6 +8,7 @@ import { createClassifierSurface } from "../detection/classifierInput";
 import { ASPECT_RATIO_VALUES, type AspectRatio } from "../imaging/aspectRatio";
 import { limitLongEdge, type Size } from "../imaging/size";
 import type { LoadedStyle } from "../rendering/drawStyledImage";
+import { LIGHT_MAP_LONG_EDGE } from "../rendering/lightMap";
 import {
   compileStyleEffects,
   disposeStyleEffects,
@@ -25,11 +26,18 @@ const BACKDROP_SIZE: Size = { width: 48, height: 64 };
 
 /** The thumbnails are equal cells in one row of one image. */
 export const THUMBNAIL_COUNT = 3;
-/** In frame widths. This is 1.5 times their size on screen, which reduces aliasing. */
-const RELATIVE_THUMBNAIL_SIZE: Size = { width: 0.44, height: 0.26 };
+/** In frame widths. It exceeds their size on screen, which reduces aliasing. */
+const RELATIVE_THUMBNAIL_SIZE: Size = { width: 0.35, height: 0.205 };
 
 export interface FrameOutput extends SurfaceOutput {
   watermark: SkImage;
+}
+
+/** The surfaces that are drawn at the detection rate. */
+interface SampleOutputs {
+  backdrop: SurfaceOutput;
+  thumbnails: SurfaceOutput;
+  classifierSurface: SkSurface;
 }
 
 /** Mutable, and usable only on the thread that created it. Times are in ms. */
@@ -40,9 +48,7 @@ export interface ViewfinderState {
   frameOutputs: Partial<Record<AspectRatio, FrameOutput>>;
   /** Shared by `frameOutputs`, so that a format that is not shown retains none. */
   frameSnapshots: SkImage[];
-  backdrop: SurfaceOutput;
-  thumbnails: SurfaceOutput;
-  classifierSurface: SkSurface;
+  sampleOutputs: SampleOutputs | null;
   /** Follows the measured statistics, so the correction never jumps. */
   easedStatistics: ImageStatistics;
   crossFade: { from: LoadedStyle; to: LoadedStyle; startTime: number } | null;
@@ -52,18 +58,12 @@ export interface ViewfinderState {
 
 export function createViewfinderState(frameWidth: number): ViewfinderState {
   "worklet";
-  const { width, height } = RELATIVE_THUMBNAIL_SIZE;
   return {
     effects: compileStyleEffects(),
     frameWidth,
     frameOutputs: {},
     frameSnapshots: [],
-    backdrop: createSurfaceOutput(BACKDROP_SIZE),
-    thumbnails: createSurfaceOutput({
-      width: Math.ceil(width * frameWidth) * THUMBNAIL_COUNT,
-      height: Math.ceil(height * frameWidth),
-    }),
-    classifierSurface: createClassifierSurface(),
+    sampleOutputs: null,
     easedStatistics: BLANK_STATISTICS,
     crossFade: null,
     lastFrameTime: -Infinity,
@@ -99,13 +99,35 @@ export function getFrameOutput(
   return output;
 }
 
+/** Creates the outputs on their first use. */
+export function getSampleOutputs(state: ViewfinderState): SampleOutputs {
+  "worklet";
+  const { width, height } = RELATIVE_THUMBNAIL_SIZE;
+  state.sampleOutputs ??= {
+    backdrop: createSurfaceOutput(BACKDROP_SIZE),
+    thumbnails: createSurfaceOutput({
+      width: Math.ceil(width * state.frameWidth) * THUMBNAIL_COUNT,
+      // `createLightMap` also draws on this surface.
+      height: Math.max(
+        Math.ceil(height * state.frameWidth),
+        LIGHT_MAP_LONG_EDGE,
+      ),
+    }),
+    classifierSurface: createClassifierSurface(),
+  };
+  return state.sampleOutputs;
+}
+
 export function disposeViewfinderState(state: ViewfinderState): void {
   "worklet";
   for (const output of Object.values(state.frameOutputs)) {
     output.watermark.dispose();
     disposeSurfaceOutput(output);
   }
-  [state.backdrop, state.thumbnails].forEach(disposeSurfaceOutput);
-  state.classifierSurface.dispose();
+  if (state.sampleOutputs !== null) {
+    const { backdrop, thumbnails, classifierSurface } = state.sampleOutputs;
+    [backdrop, thumbnails].forEach(disposeSurfaceOutput);
+    classifierSurface.dispose();
+  }
   disposeStyleEffects(state.effects);
 }

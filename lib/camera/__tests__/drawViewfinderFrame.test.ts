@@ -13,7 +13,11 @@ import { getCoverMatrix, swapsDimensions } from "../../imaging/orientation";
 import { createCpuSurface, getSkiaSize } from "../../imaging/skiaFactories";
 import { drawWatermark } from "../../rendering/watermark";
 import { encodeShotThumbnail } from "../frameCopies";
-import { disposeViewfinderState, getFrameOutput } from "../viewfinderState";
+import {
+  disposeViewfinderState,
+  getFrameOutput,
+  getSampleOutputs,
+} from "../viewfinderState";
 import {
   BLACK_STYLE,
   createViewfinder,
@@ -77,7 +81,7 @@ describe("the styled frame", () => {
   it("becomes the thumbnail of a shot", () => {
     const { state, drawFrame } = createViewfinder();
     const uri = isolateWorklet(encodeShotThumbnail)(
-      state.classifierSurface,
+      getSampleOutputs(state).classifierSurface,
       drawFrame(0, { style: GRAY_STYLE })!.styledFrame,
       snapshotSurface,
     );
@@ -137,10 +141,17 @@ describe("a frame", () => {
 
   it("waits for the GPU once, also with a sample", () => {
     const { state, drawFrame } = createViewfinder();
-    const surfacePrototype = Object.getPrototypeOf(state.classifierSurface);
-    const flush = jest.spyOn(surfacePrototype, "flush");
+    const surfacePrototype = Object.getPrototypeOf(
+      getSampleOutputs(state).classifierSurface,
+    );
     drawFrame(0);
+    const flush = jest.spyOn(surfacePrototype, "flush");
+    drawFrame(200);
     expect(flush.mock.calls).toEqual([[true]]);
+  });
+
+  it("has no sample if it is the first", () => {
+    expect(createViewfinder().drawFrame(0)!.sample === null).toBe(true);
   });
 
   it("reuses the watermark of the previous frame", () => {

@@ -1,13 +1,13 @@
 import { createPreviewMonitor, reducePreviewMode } from "../previewMode";
 
 it.each([
-  ["starting", "frameSampled", "styled"],
+  ["starting", "frameDrawn", "styled"],
   ["starting", "framesStalled", "plain"],
   ["starting", "sessionFailed", "plain"],
   ["styled", "framesStalled", "plain"],
   ["styled", "sessionFailed", "failed"],
   ["styled", "sessionStopped", "styled"],
-  ["plain", "frameSampled", "plain"],
+  ["plain", "frameDrawn", "plain"],
   ["plain", "sessionFailed", "failed"],
   ["plain", "sessionStopped", "starting"],
   ["failed", "framesStalled", "failed"],
@@ -23,7 +23,7 @@ describe("the watchdog", () => {
     const monitor = createPreviewMonitor();
     monitor.startWatchdog();
     jest.advanceTimersByTime(1500);
-    monitor.reportEvent("frameSampled");
+    monitor.reportEvent("frameDrawn");
     jest.advanceTimersByTime(1999);
     expect(monitor.mode.getState()).toBe("styled");
     jest.advanceTimersByTime(1);

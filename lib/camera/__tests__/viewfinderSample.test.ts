@@ -20,6 +20,7 @@ let drawFrame: ReturnType<typeof createViewfinder>["drawFrame"];
 
 beforeEach(() => {
   ({ drawFrame } = createViewfinder());
+  drawFrame(-1000);
 });
 
 function readClassifierInput(...parameters: Parameters<typeof drawFrame>) {
@@ -32,21 +33,22 @@ it("shows the frame in each thumbnail style", () => {
   const image = readImage(
     drawFrame(0, { thumbnailStyles })!.sample!.thumbnails,
   );
+  const y = image.height / 2 - 2;
   const greenLevels = [0, 1, 2].map(
     (index) =>
-      Math.round(getPixel(image, (index * image.width) / 3, 0)[1] / 10) * 10,
+      Math.round(getPixel(image, (index * image.width) / 3, y)[1] / 10) * 10,
   );
   expect(greenLevels).toEqual([0, 200, TOP_LEFT[1]]);
 });
 
 it("blends the backdrop, to its edges, toward the styled frame's color", () => {
   const backdrops = Array.from(
-    { length: 8 },
+    { length: 12 },
     (_, index) =>
       drawFrame(index * 200, { style: GRAY_STYLE })!.sample!.backdrop,
   );
   expect(
-    getColorError(getPixel(readImage(backdrops[7]), 0, 0), [200, 200, 200]),
+    getColorError(getPixel(readImage(backdrops[11]), 0, 0), [200, 200, 200]),
   ).toBeLessThan(4);
 });
 
