@@ -1,6 +1,22 @@
+import type { Page } from "@playwright/test";
+
 import { getSamplePath } from "../../test/browser/PreviewPage";
-import { damageFiles, openTile } from "../../test/browser/scenarios/detail";
+import { openTile } from "../../test/browser/scenarios/detail";
 import type { Scenarios } from "../../test/browser/scenarios/scenario";
+
+/** Overwrites each stored file in `directory` with text. A reload reads them. */
+function damageFiles(page: Page, directory: string): Promise<unknown> {
+  return page.evaluate(`new Promise((resolve) => {
+    indexedDB.open("scenetone-files").onsuccess = ({ target }) => {
+      const files = target.result.transaction("files", "readwrite").objectStore("files");
+      files.transaction.oncomplete = () => resolve(null);
+      files.getAllKeys().onsuccess = (event) => {
+        for (const path of event.target.result)
+          if (path.startsWith("${directory}/")) files.put(new Blob(["text"]), path);
+      };
+    };
+  })`);
+}
 
 /** The states that are transient or log an error, which would fail a browser test. */
 export const FAULT_SCENARIOS: Scenarios = {
@@ -57,6 +73,10 @@ export const FAULT_SCENARIOS: Scenarios = {
       await app.page.reload();
       await openTile(app, 0);
       await onStateReached("detail-before-missing");
+      await damageFiles(app.page, "photos");
+      await app.page.reload();
+      await openTile(app, 0);
+      await onStateReached("detail-missing-file");
     },
   },
 };
