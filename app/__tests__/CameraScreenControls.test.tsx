@@ -137,11 +137,11 @@ describe("the options", () => {
     await chooseOptions("10 s");
     await pressControl("Shutter");
     await advanceTime(1000);
-    expect(getButton("Tap to cancel")).toHaveTextContent(/^9/);
+    expect(getButton(/Tap to cancel/)).toHaveTextContent(/^9/);
   });
 
   it.each([
-    ["a tap", () => pressControl("Tap to cancel")],
+    ["a tap", () => pressControl(/Tap to cancel/)],
     ["leaving the screen", () => openTab("Settings")],
   ])("set a timer that %s cancels", async (_description, cancelTimer) => {
     await chooseOptions("3 s");

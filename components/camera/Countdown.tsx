@@ -28,7 +28,6 @@ export function Countdown({
   return (
     <Pressable
       role="button"
-      aria-label={t("camera.cancelTimer")}
       style={styles.overlay}
       onPress={shutterController.cancelCountdown}
     >

@@ -1,6 +1,5 @@
-import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { Image, StyleSheet } from "react-native";
 import Animated, {
   css,
   cubicBezier,
@@ -45,8 +44,8 @@ export function ShotThumbnail({
     >
       <Image
         aria-hidden
-        source={thumbnailUri}
-        cachePolicy="none"
+        source={{ uri: thumbnailUri }}
+        fadeDuration={0}
         style={StyleSheet.absoluteFill}
       />
     </Animated.View>

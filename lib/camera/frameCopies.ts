@@ -53,7 +53,8 @@ export function drawBackdrop(surface: SkSurface, styledFrame: SkImage): void {
       ),
     );
     // The layer makes the blur run on the tiny copy instead of on the frame.
-    canvas.saveLayer(layerPaint);
+    // Without its bounds, the blur would make the edges transparent.
+    canvas.saveLayer(layerPaint, { x: 0, y: 0, ...getSkiaSize(surface) });
     try {
       fillWithImage(surface, styledFrame, null);
     } finally {
