@@ -2,7 +2,7 @@ import { mixValues } from "./interpolation";
 
 export const LUMA_QUANTILE_COUNT = 16;
 
-const EASING_TIME_CONSTANT_MS = 114;
+const EASING_TIME_CONSTANT_MS = 92;
 
 /** What `getCorrection` needs to know about an image. Levels are sRGB values from 0 to 1. */
 export interface ImageStatistics {
@@ -67,13 +67,13 @@ function mixStatistics(
 }
 
 export interface EasedStatistics extends ImageStatistics {
-  /** The output of the first filter stage. It is absent at rest. */
-  firstStage?: ImageStatistics;
+  /** The outputs of the first two filter stages. Absent before the first step. */
+  stages?: [ImageStatistics, ImageStatistics];
 }
 
 /**
- * Moves `current` toward `target` through two exponential stages. For the same
- * largest step between frames, one stage would take much longer to settle.
+ * Moves `current` toward `target` through three exponential stages. For the same
+ * largest step between frames, fewer stages take longer to settle.
  */
 export function easeStatistics(
   current: EasedStatistics,
@@ -82,10 +82,11 @@ export function easeStatistics(
 ): EasedStatistics {
   "worklet";
   const fraction = 1 - Math.exp(-elapsedMs / EASING_TIME_CONSTANT_MS);
-  const firstStage = mixStatistics(
-    current.firstStage ?? current,
-    target,
-    fraction,
-  );
-  return { ...mixStatistics(current, firstStage, fraction), firstStage };
+  const previousStages = current.stages ?? [current, current];
+  const firstStage = mixStatistics(previousStages[0], target, fraction);
+  const secondStage = mixStatistics(previousStages[1], firstStage, fraction);
+  return {
+    ...mixStatistics(current, secondStage, fraction),
+    stages: [firstStage, secondStage],
+  };
 }
