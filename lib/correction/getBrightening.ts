@@ -37,7 +37,7 @@ function getWhiteStops(
     1 - 1.1 * (0.93 - whiteLevel),
     whiteLevel / 0.95,
   );
-  // Haze dulls the whites too, and removing it from the blacks alone would darken the image.
+  // Mirrors `blackLevel`, since a black point alone would darken the image.
   const hazyWhitePoint = Math.max(1 - blackLevel, whiteLevel);
   const lowestWhitePoint =
     blackLevel + (computeMean(lumaQuantiles) - blackLevel) / MAXIMUM_LUMA;

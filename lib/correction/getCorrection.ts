@@ -36,7 +36,10 @@ function getContentWeight(lumaQuantiles: number[]): number {
   return computeSmoothstep(0.03, 0.08, Math.sqrt(variance) / (mean + 0.04));
 }
 
-/** Returns 1 if a large area may be dark skin. Under a lamp, white walls have that color too. */
+/**
+ * Rises from 0 to 1 with `darkSkinShare`. It falls with `warmthStops`, since
+ * `darkSkinShare` also counts neutral surfaces under warm light.
+ */
 function getSkinWeight({
   darkSkinShare,
   warmthStops,
@@ -92,7 +95,7 @@ function getWarmthStops(
   castRemoval: number,
 ): number {
   "worklet";
-  // At night or at an event, a frame that is warmer throughout than any skin is lamplit.
+  // In Night and Event, `sharedWarmthStops` above the range of skin is taken as the cast.
   const { sharedWarmthStops } = statistics;
   const lampWeight =
     sceneId === "night" || sceneId === "event"
@@ -103,13 +106,14 @@ function getWarmthStops(
     sharedWarmthStops,
     lampWeight,
   );
-  // Slight warmth is as likely to be cream paint as a cast, and in a portrait it is often skin.
-  const [doubtfulStops, certainStops] =
+  // A small `warmthStops` is often an object's own color, such as skin, so it fades to 0.
+  const [fadeStartStops, fadeEndStops] =
     sceneId === "portrait" ? [0.25, 0.75] : [0.05, 0.4];
   const cast =
     warmthStops *
-    computeSmoothstep(doubtfulStops, certainStops, Math.abs(warmthStops));
-  // Up to 1.45 stops may be a crust or a face, which must not turn gray. More is a lamp.
+    computeSmoothstep(fadeStartStops, fadeEndStops, Math.abs(warmthStops));
+  // The slope is 0.35 up to a `cast` of 1.45 stops, which skin and baked food
+  // reach in neutral light, and 0.9 above it.
   const reducedCast = 0.6 + 0.35 * cast + 0.55 * Math.max(0, cast - 1.45);
   return castRemoval * clampValue(Math.min(cast, reducedCast), -0.7, 1.75);
 }
@@ -129,7 +133,7 @@ export function getCorrection(
   );
 
   const isPortrait = style.sceneId === "portrait";
-  // In a portrait of dark skin, even a small white area shows that the exposure is right.
+  // For dark skin in a portrait, `whiteLevel` limits the exposure, so a small white area suffices.
   const highlightLevel = mixValues(
     statistics.highlightLevel,
     statistics.whiteLevel,

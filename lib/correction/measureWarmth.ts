@@ -9,7 +9,7 @@ const NEUTRAL_BIN_INDEX = 5 * BINS_PER_STOP;
 /** In codes. The color of a darker sample is mostly noise. */
 const MINIMUM_LUMA = 12;
 const CLIPPED_LUMA = 248;
-/** A warmer sample is an orange or yellow object, not a white one. */
+/** The highest warmth of a white object under a lamp. */
 const MAXIMUM_LAMP_STOPS = 2.8;
 /** The weight in `whiteWeights` of a sample at `brightLuma`. */
 const FULL_WEIGHT = 100;
@@ -54,9 +54,9 @@ function countWarmth(
     const short = 20 * red + 80 * green + 900 * blue;
     const warmth = Math.log2(long / short);
     const redness = Math.log2(long / medium);
-    // A red object is warm in any light.
+    // Skips red objects, whose `warmth` is high in any light.
     if (warmth > 1 && redness > 0.55 * warmth) continue;
-    // Grass and yellow flowers lack blue too, but only lamplight also has redness.
+    // `redness` limits `warmth`, which green and yellow objects also raise.
     const lampWarmth =
       warmth > 0 ? clampValue(12 * redness, 0, warmth) : warmth;
     const binIndex = NEUTRAL_BIN_INDEX + Math.round(lampWarmth * BINS_PER_STOP);
@@ -104,7 +104,7 @@ function getWhiteWarmth(
   "worklet";
   const [whiteWarmth] = getWarmthQuantiles(whiteWeights, [0.27]);
   const [lowestWarmth] = getWarmthQuantiles(sampleCounts, [0.015]);
-  // Much green suggests daylight, in which a pale warm object is skin or fur.
+  // A high `greenCount` indicates daylight, where `whiteWarmth` comes from skin or fur.
   const confidence =
     computeSmoothstep(
       0.005,
@@ -131,7 +131,7 @@ export function measureWarmth(
   );
   const peakWarmth =
     WARMTH_PER_CODE_STOP * Math.log2((peakRed + 1) / (peakBlue + 1));
-  // If no highlight is white, the peaks show the light, unless they are as vivid as a sunset.
+  // `peakWarmth` is a second estimate. It fades out from 1.4 stops, which a sunset reaches.
   const peakWeight =
     computeSmoothstep(0.3, 0.65, peakWarmth) -
     computeSmoothstep(1.4, 1.9, peakWarmth);
@@ -139,9 +139,13 @@ export function measureWarmth(
     getWhiteWarmth(histograms, grid.lumas.length),
     peakWeight * peakWarmth,
   );
-  // A wooden table is warm in any light, so the rest of the image must agree.
-  const agreedStops = Math.min(estimate, lowWarmth + 0.45, middleWarmth + 0.1);
-  // A mostly orange frame without neutral whites is probably lamplit, even beside a blue window.
+  // The quantiles of all samples limit `estimate`, so one warm object gives no cast.
+  const limitedEstimate = Math.min(
+    estimate,
+    lowWarmth + 0.45,
+    middleWarmth + 0.1,
+  );
+  // A high `middleWarmth` without neutral whites indicates a lamp, even if a window lowers `lowWarmth`.
   const neutralShare =
     countWhitesNear(histograms.whiteWeights, 0) / grid.lumas.length;
   const orangeStops =
@@ -149,13 +153,13 @@ export function measureWarmth(
     computeSmoothstep(0.9, 1.6, middleWarmth) *
     (1 - computeSmoothstep(0, 0.02, neutralShare));
   const coolStops = Math.max(peakWarmth, highWarmth);
-  // A lit subject on black or red has no surroundings that could agree.
+  // `warmthStops` fades to 0 if `countWarmth` skipped most samples as dark or red.
   const usableShare =
     getTotalWeight(histograms.sampleCounts) / grid.lumas.length;
   return {
     warmthStops:
       computeSmoothstep(0.45, 0.7, usableShare) *
-      (Math.max(agreedStops, orangeStops) + Math.min(0, coolStops)),
+      (Math.max(limitedEstimate, orangeStops) + Math.min(0, coolStops)),
     sharedWarmthStops: Math.max(0, lowWarmth),
   };
 }

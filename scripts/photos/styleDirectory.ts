@@ -23,7 +23,7 @@ import { createSheet, type SheetTile } from "./photoSheet";
 const SHEET_NAME = "before-and-after.sheet.png";
 const SHEET_COLUMN_COUNT = 6;
 const SHEET_TILE_SIDE = 400;
-/** The size at which the app classifies an import. */
+/** Approximates the screen-sized still on which the app classifies an import. */
 const CLASSIFIED_LONG_EDGE = 1280;
 
 export interface StyleDirectoryOptions {
