@@ -154,6 +154,7 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     onPhotoSaved: handlePhotoSaved,
   });
   const captureSaver = createCaptureSaver({
+    detectPhotoScene,
     exportQueue,
     fileStore,
     planStore,

@@ -42,7 +42,7 @@ export function isPurchaseUnresolved(purchase: PurchaseState): boolean {
   return purchase.activeRequest !== null || purchase.status === "pending";
 }
 
-/** False wherever a second product could be charged beside the first. */
+/** False while an earlier purchase may still be charged. */
 export function canStartPurchase(purchase: PurchaseState): boolean {
   return !isPurchaseUnresolved(purchase) && purchase.status !== "suspended";
 }

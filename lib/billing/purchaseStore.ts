@@ -27,7 +27,7 @@ const INACTIVE_NOTICES: Record<InactiveReason, NoticeKind> = {
 /** Runs one Purchase or Restore at a time, beyond any screen. No method rejects. */
 export interface PurchaseStore {
   state: StoreApi<PurchaseState>;
-  /** Does nothing unless `canStartPurchase`. */
+  /** Does nothing if the user has Pro, or unless `canStartPurchase`. */
   purchaseProduct(productId: ProductId): Promise<void>;
   /** Reports its outcome as a notice. */
   restorePurchases(): Promise<void>;
@@ -76,16 +76,17 @@ export function createPurchaseStore({
   }
 
   async function purchaseProduct(productId: ProductId): Promise<void> {
-    if (!canStartPurchase(state.getState())) return;
+    const isPro = entitlementStore.state.getState()?.isPro;
+    if (isPro || !canStartPurchase(state.getState())) return;
     startAttempt("purchase");
     try {
       const status = await entitlementStore.purchaseProduct(productId);
       setAttempt(status === "declined" ? { kind: "purchase", status } : null);
     } catch (error) {
       logger.info("A purchase gave no result", { productId, error });
-      setAttempt({ kind: "purchase", status: "failed" });
-      // Withdraws the products until the store confirms that nothing was bought.
+      // The payment may have been made, so the attempt runs until the entitlement is refreshed.
       await offerStore.loadOffer();
+      setAttempt({ kind: "purchase", status: "failed" });
     }
   }
 

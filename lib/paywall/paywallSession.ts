@@ -2,7 +2,6 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { EventTracker } from "../analytics/eventTracker";
 import type { OfferStore } from "../billing/offerStore";
-import { isPurchaseUnresolved } from "../billing/purchaseState";
 import type { PurchaseStore } from "../billing/purchaseStore";
 import type { SceneSelector } from "../camera/sceneSelector";
 import type { NoticeStore } from "../notices";
@@ -49,7 +48,7 @@ export function createPaywallSession({
   sceneSelector,
 }: PaywallDependencies): PaywallSession {
   /** Null while the Paywall is closed. */
-  let visit: { hasCaptures: boolean } | null = null;
+  let openSession: { hasCaptures: boolean } | null = null;
   const state = createStore(computeState);
 
   function computeState(): PaywallState {
@@ -61,14 +60,15 @@ export function createPaywallSession({
       status: getPaywallStatus(offer.status, purchase.status, plan.status),
       summary: summarizeCaptures(captures, plan, purchase),
       isComplete:
-        visit !== null &&
-        (plan.status === "pro" || (visit.hasCaptures && captures.length === 0)),
+        openSession !== null &&
+        (plan.status === "pro" ||
+          (openSession.hasCaptures && captures.length === 0)),
     };
   }
 
   function openPaywall(): void {
     const capture = state.getState().summary?.newestCapture;
-    visit = { hasCaptures: capture !== undefined };
+    openSession = { hasCaptures: capture !== undefined };
     state.setState(computeState());
     eventTracker.trackEvent(
       "paywall_opened",
@@ -78,7 +78,7 @@ export function createPaywallSession({
   }
 
   function closePaywall(): void {
-    visit = null;
+    openSession = null;
     if (state.getState().summary?.closeEffect === "keep")
       captureSaver.deferPendingCaptures();
     else void captureSaver.discardPendingCaptures();
@@ -92,10 +92,17 @@ export function createPaywallSession({
     await captureSaver.savePendingCapturesInFreeStyle();
   }
 
-  /** Deferred captures outlast a failed purchase, so that the user decides on them. */
-  function reportDeferredCaptures(): void {
+  /** Deferred captures stay held if Pro does not start, until the user saves or discards them. */
+  function reportDeferredCaptures(
+    { summary }: PaywallState,
+    previous: PaywallState,
+  ): void {
+    const hasDeferralEnded =
+      previous.summary?.closeEffect === "keep" &&
+      summary !== null &&
+      summary.closeEffect !== "keep";
     const isPro = planStore.getPlanAt(new Date()).status === "pro";
-    if (visit === null && !isPro && state.getState().summary !== null)
+    if (hasDeferralEnded && openSession === null && !isPro)
       noticeStore.showNotice("purchaseIncomplete");
   }
 
@@ -106,11 +113,7 @@ export function createPaywallSession({
     purchaseStore.state,
   ])
     input.subscribe(() => state.setState(computeState()));
-
-  purchaseStore.state.subscribe((purchase, previous) => {
-    if (isPurchaseUnresolved(previous) && !isPurchaseUnresolved(purchase))
-      reportDeferredCaptures();
-  });
+  state.subscribe(reportDeferredCaptures);
 
   return { state, openPaywall, closePaywall, saveForFree };
 }

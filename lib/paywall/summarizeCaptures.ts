@@ -24,7 +24,7 @@ export interface FreeSave {
 /** What the Paywall says about the held captures. */
 export interface CaptureSummary {
   newestCapture: PendingCapture;
-  /** That of `newestCapture`, which is "allowed" again after midnight. */
+  /** The result of `checkSaveEligibility` for `newestCapture` and the current plan. */
   eligibility: "allowed" | SaveRestriction;
   /** The limit on `newestCapture` that Pro does not lift, in pixels. */
   maximumLongEdge: number | null;
@@ -51,9 +51,11 @@ function getFreeSave(captures: PendingCapture[], plan: Plan): FreeSave | null {
 
 function getCloseEffect(
   captures: PendingCapture[],
+  plan: Plan,
   purchase: PurchaseState,
 ): CaptureSummary["closeEffect"] {
-  if (isPurchaseUnresolved(purchase)) return "keep";
+  if (plan.status === "unverified" || isPurchaseUnresolved(purchase))
+    return "keep";
   return captures.length === 1 && captures[0].source === "import"
     ? "cancelImport"
     : "discard";
@@ -74,7 +76,7 @@ export function summarizeCaptures(
       ? UNSTYLED_COPY_LONG_EDGE
       : null,
     photoCount: countPhotos(captures),
-    closeEffect: getCloseEffect(captures, purchase),
+    closeEffect: getCloseEffect(captures, plan, purchase),
     // A free save during a request would leave a paying user a watermarked copy.
     freeSave:
       purchase.activeRequest === null ? getFreeSave(captures, plan) : null,

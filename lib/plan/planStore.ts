@@ -24,6 +24,8 @@ export interface PlanStore {
   /** The current plan. The object changes only when one of its values does. */
   state: StoreApi<Plan>;
   getPlanAt(time: Date): Plan;
+  /** Recomputes `state`, which otherwise follows the time only once a minute. */
+  updatePlan(): void;
 }
 
 interface PlanInputs {
@@ -66,5 +68,5 @@ export function createPlanStore({
   for (const input of [clock, entitlementStore, settingsStore, usageStore])
     input.state.subscribe(updatePlan);
 
-  return { state, getPlanAt };
+  return { state, getPlanAt, updatePlan };
 }

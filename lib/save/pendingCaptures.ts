@@ -9,6 +9,7 @@ import type { Capture } from "./capture";
 import { checkSaveEligibility } from "./checkSaveEligibility";
 import { createExportJob } from "./exportJob";
 import type { ExportQueue } from "./exportQueue";
+import type { DetectPhotoScene } from "./photoSceneDetector";
 
 /** A capture that the plan does not allow. It is never persisted. */
 export interface PendingCapture extends Capture {
@@ -32,6 +33,7 @@ export interface PendingCaptureStore {
 }
 
 export interface CaptureDependencies {
+  detectPhotoScene: DetectPhotoScene;
   exportQueue: ExportQueue;
   fileStore: FileStore;
   planStore: PlanStore;
@@ -45,9 +47,16 @@ export function countPhotos(captures: PendingCapture[]): number {
   return captures.flatMap(({ frameUris }) => frameUris).length;
 }
 
+function applyStyle(capture: PendingCapture, style: Style): PendingCapture {
+  return {
+    ...capture,
+    renderSettings: { ...capture.renderSettings, styleId: style.id },
+    needsDetection: false,
+  };
+}
+
 function applyFreeStyle(capture: PendingCapture): PendingCapture {
-  const styleId = getCaptureFreeStyle(capture).id;
-  return { ...capture, renderSettings: { ...capture.renderSettings, styleId } };
+  return applyStyle(capture, getCaptureFreeStyle(capture));
 }
 
 function isSameImport(first: Capture, second: Capture): boolean {
@@ -60,7 +69,7 @@ function isSameImport(first: Capture, second: Capture): boolean {
 
 /** `runExclusively` must be the one that serializes every other save. */
 export function createPendingCaptureStore(
-  { exportQueue, fileStore, planStore }: CaptureDependencies,
+  { detectPhotoScene, exportQueue, fileStore, planStore }: CaptureDependencies,
   runExclusively: LimitFunction,
 ): PendingCaptureStore {
   const heldCaptures = createStore<PendingCapture[]>(() => []);
@@ -116,11 +125,23 @@ export function createPendingCaptureStore(
     );
   }
 
+  /** The Paywall shows the scene's styles, so detection cannot wait for the export. */
+  async function resolveStyle(
+    capture: PendingCapture,
+  ): Promise<PendingCapture> {
+    if (!capture.needsDetection) return capture;
+    const sceneId = await detectPhotoScene(capture.frameUris[0]);
+    return applyStyle(capture, getFreeStyle(sceneId));
+  }
+
   async function holdCapture(capture: PendingCapture): Promise<void> {
+    const resolvedCapture = await resolveStyle(capture);
     await discardCaptures(
       heldCaptures.getState().filter((held) => isSameImport(held, capture)),
     );
-    updateLists((others) => [...others, capture]);
+    // An outdated "pro" status would close the Paywall, discarding `capture`.
+    planStore.updatePlan();
+    updateLists((others) => [...others, resolvedCapture]);
     await queueHeldCapturesIfPro();
   }
 

@@ -123,6 +123,13 @@ describe.each(["pending", "askToBuy"] as const)(
   },
 );
 
+it("sells nothing beside an active plan", async () => {
+  phone.seedProPlan();
+  await launchCore("ok");
+  await core.purchaseStore.purchaseProduct("monthly");
+  expect(phone.billing.ownedProductId).toBe("yearly");
+});
+
 it("sells nothing beside a suspended subscription", async () => {
   phone.seedProPlan();
   await launchCore("suspended");

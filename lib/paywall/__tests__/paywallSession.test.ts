@@ -134,6 +134,17 @@ describe.each(["cancelled", "declined", "offline"] as const)(
   },
 );
 
+it("saves the capture if a rejected purchase proves to be paid after Close", async () => {
+  phone.billing.purchase = async (productId) => {
+    phone.billing.ownedProductId = productId;
+    throw new Error("The connection was lost");
+  };
+  await startPurchase("slow");
+  await closePaywall();
+  await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
+  expect(phone.getStoredPhotos()).toMatchObject([PAID_PHOTO]);
+});
+
 it("forgets a declined payment on Close", async () => {
   await startPurchase("declined");
   await closePaywall();

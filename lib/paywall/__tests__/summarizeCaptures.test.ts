@@ -63,6 +63,12 @@ describe("at the daily limit", () => {
     phone.seedUsage({ captures: 10 });
   });
 
+  it("gives a plain-preview shot the style of its detected scene", async () => {
+    phone.predictedSceneId = "pet";
+    const getSummary = await holdCaptures({ needsDetection: true });
+    expect(getSummary().newestCapture.renderSettings.styleId).toBe("sunny");
+  });
+
   it("offers no free save", async () => {
     const getSummary = await holdCaptures({});
     expect(getSummary().freeSave).toBeNull();
