@@ -48,7 +48,7 @@ export function ControlsOverlay({
     >
       <View style={[barStyle, { paddingTop: insets.top }]}>{header}</View>
       <View style={styles.photoArea} onLayout={handleLayout}>
-        {children}
+        <View style={barStyle}>{children}</View>
       </View>
       <View style={[barStyle, { paddingBottom: Math.max(insets.bottom, 8) }]}>
         {footer}

@@ -70,7 +70,8 @@ export async function loadTemplateRenderer({
         SOURCE_PATH,
       );
       const photo = await writePhotoFiles(
-        { ...job, sourcePath: SOURCE_PATH },
+        // Only a job with a `burstId` gets a `sharpness`.
+        { ...job, burstId: job.id, sourcePath: SOURCE_PATH },
         await styleLoader.loadStyle(styleId),
         { exportRunner, fileStore },
       );
