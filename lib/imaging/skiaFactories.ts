@@ -4,6 +4,7 @@ import {
   Skia,
   type SkCanvas,
   type SkImage,
+  type SkPoint,
   type SkSurface,
 } from "@shopify/react-native-skia";
 
@@ -59,14 +60,14 @@ export function getSkiaSize(bitmap: SkImage | SkSurface): Size {
   return { width: bitmap.width(), height: bitmap.height() };
 }
 
-/** Returns the top left `size` of `source` as RGBA bytes. */
+/** Returns a rectangle of `source` as RGBA bytes, by default the top left one. */
 export function readOpaquePixels(
   source: SkCanvas | SkImage,
-  { width, height }: Size,
+  { x = 0, y = 0, width, height }: Size & Partial<SkPoint>,
 ): Uint8Array {
   "worklet";
   const imageInfo = { width, height, ...OPAQUE_RGBA_FORMAT };
   // readPixels returns a Float32Array only for a floating-point colorType.
-  const pixels = source.readPixels(0, 0, imageInfo) as Uint8Array | null;
+  const pixels = source.readPixels(x, y, imageInfo) as Uint8Array | null;
   return requireResult(pixels, "readPixels", imageInfo);
 }

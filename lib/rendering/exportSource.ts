@@ -11,7 +11,7 @@ import {
 } from "@shopify/react-native-skia";
 
 import { runWithDisposal } from "../imaging/disposal";
-import { isJpegWithoutIccProfile } from "../imaging/jpegSegments";
+import { isSrgbJpeg } from "../imaging/isSrgbJpeg";
 import { fillWithShader } from "../imaging/shaders";
 import {
   getBounds,
@@ -50,7 +50,7 @@ export function decodeSource(
   if (image === null) {
     throw new Error(`Skia cannot decode sourceBytes of length ${bytes.length}`);
   }
-  return { image, isKnownSrgb: isJpegWithoutIccProfile(bytes) };
+  return { image, isKnownSrgb: isSrgbJpeg(bytes) };
 }
 
 /** Returns a source for an `image` that is already opaque and in sRGB. */
@@ -123,8 +123,8 @@ export function copySourceRegion(
 }
 
 /**
- * Like `copySourceRegion`, limited to `longEdge`. It needs no GPU, and its
- * filter suits a screen or a thumbnail; `renderTiles` aliases less.
+ * Like `copySourceRegion`, limited to `longEdge`. It needs no upload or readback,
+ * but aliases slightly more than `renderTiles`, which scales the styled file.
  */
 export function reduceSourceRegion(
   source: ExportSource,
@@ -138,9 +138,15 @@ export function reduceSourceRegion(
   );
 }
 
-/** Returns the copy of an opaque sRGB `image` that is analyzed and drawn as a thumbnail. */
-export function createSmallImage(image: SkImage): SkImage {
+/** Returns a copy of the opaque sRGB `image`, limited to `longEdge`. */
+export function createReducedCopy(image: SkImage, longEdge: number): SkImage {
   "worklet";
   const bounds = getBounds(getSkiaSize(image));
-  return reduceSourceRegion(wrapImage(image), bounds, ANALYZED_LONG_EDGE);
+  return reduceSourceRegion(wrapImage(image), bounds, longEdge);
+}
+
+/** Returns the copy of `image` that is analyzed and drawn as a thumbnail. */
+export function createSmallImage(image: SkImage): SkImage {
+  "worklet";
+  return createReducedCopy(image, ANALYZED_LONG_EDGE);
 }

@@ -19,6 +19,7 @@ import {
   type SourceRequest,
 } from "./exportRunner";
 import {
+  createReducedCopy,
   createSmallImage,
   decodeSource,
   wrapImage,
@@ -59,13 +60,10 @@ function convertToImage(surface: SkSurface): SkImage {
   );
 }
 
-/** Disposes `image`. */
-function convertToJpeg(image: SkImage, quality: number): EncodedImage {
+function encodeJpeg(image: SkImage, quality: number): EncodedImage {
   "worklet";
   const size = getSkiaSize(image);
-  const bytes = runWithDisposal((deferDisposal) =>
-    deferDisposal(image).encodeToBytes(ImageFormat.JPEG, quality),
-  );
+  const bytes = image.encodeToBytes(ImageFormat.JPEG, quality);
   return { ...size, bytes: requireResult(bytes, "encodeToBytes", size) };
 }
 
@@ -93,22 +91,6 @@ function renderSource(
   return convertToImage(surface);
 }
 
-function renderImage(
-  context: ExportContext,
-  image: SkImage,
-  maximumLongEdge: number,
-  styling: Styling | null,
-): SkSurface {
-  "worklet";
-  const size = getSkiaSize(image);
-  return renderTiles(context, {
-    source: wrapImage(image),
-    cropRect: getBounds(size),
-    outputSize: limitLongEdge(size, maximumLongEdge),
-    styling,
-  });
-}
-
 /** Disposes `image` before the snapshot, which can be a third buffer of its size. */
 function convertToStyledImage(
   context: ExportContext,
@@ -117,11 +99,32 @@ function convertToStyledImage(
   hasWatermark: boolean,
 ): SkImage {
   "worklet";
-  const surface = runWithDisposal((deferDisposal) =>
-    renderImage(context, deferDisposal(image), Infinity, styling),
-  );
+  const outputSize = getSkiaSize(image);
+  const cropRect = getBounds(outputSize);
+  const surface = runWithDisposal((deferDisposal) => {
+    const source = wrapImage(deferDisposal(image));
+    return renderTiles(context, { source, cropRect, outputSize, styling });
+  });
   if (hasWatermark) drawWatermark(surface.getCanvas(), getSkiaSize(surface));
   return convertToImage(surface);
+}
+
+/** The caller disposes `smallImage`. */
+function renderCopies(image: SkImage): {
+  unstyledCopy: EncodedImage;
+  smallImage: SkImage;
+} {
+  "worklet";
+  return runWithDisposal((deferDisposal) => {
+    const copy =
+      Math.max(image.width(), image.height()) > UNSTYLED_COPY_LONG_EDGE
+        ? deferDisposal(createReducedCopy(image, UNSTYLED_COPY_LONG_EDGE))
+        : image;
+    return {
+      unstyledCopy: encodeJpeg(copy, COPY_JPEG_QUALITY),
+      smallImage: createSmallImage(copy),
+    };
+  });
 }
 
 /** Decodes, crops, scales and encodes one image without a style, synchronously. */
@@ -130,7 +133,9 @@ export function renderConversion(
   request: SourceRequest,
 ): EncodedImage {
   "worklet";
-  return convertToJpeg(renderSource(context, request), JPEG_QUALITY);
+  return runWithDisposal((deferDisposal) =>
+    encodeJpeg(deferDisposal(renderSource(context, request)), JPEG_QUALITY),
+  );
 }
 
 /**
@@ -144,29 +149,24 @@ export function renderExport(
   "worklet";
   const { effects } = context;
   const { style, grainSeed, hasWatermark, measuresSharpness } = request;
-  // The conversions dispose these images early; a second `dispose` does nothing.
+  // `convertToStyledImage` disposes its input early; a second `dispose` does nothing.
   return runWithDisposal((deferDisposal) => {
     const image = deferDisposal(renderSource(context, request));
-    const copy = deferDisposal(
-      convertToImage(
-        renderImage(context, image, UNSTYLED_COPY_LONG_EDGE, null),
+    const { unstyledCopy, smallImage } = renderCopies(image);
+    const analysis = analyzeImage(effects, deferDisposal(smallImage));
+    deferDisposal(analysis.lightMap);
+    const sharpness = measuresSharpness ? measureSharpness(smallImage) : null;
+    const styling = { effects, analysis, style, grainSeed };
+    const [thumbnail, styled] = [smallImage, image].map((input) =>
+      deferDisposal(
+        convertToStyledImage(context, input, styling, hasWatermark),
       ),
     );
-    const smallImage = deferDisposal(createSmallImage(copy));
-    const unstyledCopy = convertToJpeg(copy, COPY_JPEG_QUALITY);
-
-    const sharpness = measuresSharpness ? measureSharpness(smallImage) : null;
-    const analysis = analyzeImage(effects, smallImage);
-    deferDisposal(analysis.lightMap);
-    const styling = { effects, analysis, style, grainSeed };
-    const thumbnail = convertToJpeg(
-      convertToStyledImage(context, smallImage, styling, hasWatermark),
-      COPY_JPEG_QUALITY,
-    );
-    const styled = convertToJpeg(
-      convertToStyledImage(context, image, styling, hasWatermark),
-      JPEG_QUALITY,
-    );
-    return { styled, unstyledCopy, thumbnail, sharpness };
+    return {
+      styled: encodeJpeg(styled, JPEG_QUALITY),
+      thumbnail: encodeJpeg(thumbnail, COPY_JPEG_QUALITY),
+      unstyledCopy,
+      sharpness,
+    };
   });
 }

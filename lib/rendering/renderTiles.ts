@@ -8,7 +8,7 @@ import type {
 
 import { runWithDisposal } from "../imaging/disposal";
 import { fillWithShader } from "../imaging/shaders";
-import { isSameSize, type Size } from "../imaging/size";
+import { getBounds, isSameSize, type Size } from "../imaging/size";
 import {
   createCpuSurface,
   createGpuSurface,
@@ -63,7 +63,7 @@ function rasterizeShader(
   } finally {
     canvas.restore();
   }
-  return createOpaqueImage(readOpaquePixels(canvas, rect), rect);
+  return createOpaqueImage(readOpaquePixels(canvas, getBounds(rect)), rect);
 }
 
 function renderTile(
@@ -73,12 +73,9 @@ function renderTile(
 ): SkImage {
   "worklet";
   const { sourceRect } = tile;
-  const region = copySourceRegion(
-    context.cpuSurface,
-    source,
-    sourceRect,
-    sourceRect,
-  );
+  const region = source.isKnownSrgb
+    ? createOpaqueImage(readOpaquePixels(source.image, sourceRect), sourceRect)
+    : copySourceRegion(context.cpuSurface, source, sourceRect, sourceRect);
   if (styling === null && isSameSize(cropRect, outputSize)) return region;
   return runWithDisposal((deferDisposal) => {
     deferDisposal(region);

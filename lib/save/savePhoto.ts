@@ -37,7 +37,7 @@ export async function savePhoto(
     const style = await styleLoader.loadStyle(job.renderSettings.styleId);
     const photo = await writePhotoFiles(job, style, dependencies);
     await photoStore.addPhoto(photo);
-    await discardPaths(fileStore, [job.sourcePath]);
+    void discardPaths(fileStore, [job.sourcePath]);
     return photo;
   } catch (error) {
     await discardPartialPhoto(job, dependencies);

@@ -10,13 +10,15 @@ import { getPhotoPaths, type Photo } from "../photos/photo";
 import type { LoadedStyle } from "../rendering/drawStyledImage";
 import type { ExportRunner } from "../rendering/exportRunner";
 import { renderUnstyledCopy } from "../rendering/renderUnstyledCopy";
-import type { FileStore } from "../storage/fileStore";
+import type { DocumentPath, FileStore } from "../storage/fileStore";
 import type { ExportJob } from "./exportJob";
 
 export interface PhotoFileServices {
   exportRunner: ExportRunner;
   fileStore: FileStore;
 }
+
+type PhotoFile = [path: DocumentPath, bytes: Uint8Array];
 
 interface Source {
   bytes: Uint8Array;
@@ -48,6 +50,18 @@ async function createOriginal(
   return writeMetadata(converted.bytes, metadata);
 }
 
+/** Rejects only after every write has ended, so that the caller can delete all files. */
+async function writeFiles(
+  files: PhotoFile[],
+  fileStore: FileStore,
+): Promise<void> {
+  const writes = files.map(([path, bytes]) =>
+    fileStore.writeBytes(path, bytes),
+  );
+  await Promise.allSettled(writes);
+  await Promise.all(writes);
+}
+
 /** Renders `job` to its files and returns the record that names them. */
 export async function writePhotoFiles(
   job: ExportJob,
@@ -69,21 +83,17 @@ export async function writePhotoFiles(
     });
 
   const paths = getPhotoPaths(job.id);
-  await fileStore.writeBytes(
-    paths.styledPath,
-    writeMetadata(styled.bytes, metadata),
-  );
-  await fileStore.writeBytes(
-    paths.unstyledPreviewPath,
-    writeMetadata(unstyledCopy.bytes, metadata),
-  );
-  await fileStore.writeBytes(paths.thumbPath, thumbnail.bytes);
-  if (keepsOriginal) {
-    await fileStore.writeBytes(
+  const files: PhotoFile[] = [
+    [paths.styledPath, writeMetadata(styled.bytes, metadata)],
+    [paths.unstyledPreviewPath, writeMetadata(unstyledCopy.bytes, metadata)],
+    [paths.thumbPath, thumbnail.bytes],
+  ];
+  if (keepsOriginal)
+    files.push([
       paths.originalPath,
       await createOriginal(source, exportRunner),
-    );
-  }
+    ]);
+  await writeFiles(files, fileStore);
 
   return {
     id: job.id,
