@@ -5,7 +5,7 @@ import { getFreeStyle } from "../../lib/catalog/styles";
 import { loadSkia } from "../headless/skia";
 import { measureMeanDistance } from "../styles/quality/oklabPixels";
 import { readScenePhotos, type ScenePhoto } from "../styles/scenePhotos";
-import { createCorrectionStyle, createCpuRenderer } from "./photoRenderer";
+import { createCpuRenderer } from "./photoRenderer";
 import { createCorrector } from "./quality/corrector";
 import {
   applyFlaw,
@@ -82,10 +82,7 @@ async function printCharts(): Promise<void> {
   const renderStyles = createCpuRenderer();
   const halo = await measureHalo(renderStyles, SCENE_IDS.map(getFreeStyle));
   console.log(`Largest halo in a free style: ${halo.toFixed(4)} L`);
-  const { hueDegrees, lightness } = await measureSkinShift(
-    renderStyles,
-    SCENE_IDS.map(createCorrectionStyle),
-  );
+  const { hueDegrees, lightness } = await measureSkinShift(renderStyles);
   console.log(
     `Largest skin shift: ${hueDegrees.toFixed(1)}°, ${lightness.toFixed(3)} L`,
   );

@@ -1,9 +1,15 @@
 import { mean } from "simple-statistics";
 
+import { SCENE_IDS } from "../../../lib/catalog/scenes";
+import { STYLES } from "../../../lib/catalog/styles";
 import { createBitmap, getPixel, type Rgb } from "../../../test/imageFixtures";
 import { getOklch, mapChannels, MAXIMUM_CODE } from "../../styles/color";
 import { getMonkTones } from "../../styles/quality/swatches";
-import type { RenderedStyle, RenderStyles } from "../photoRenderer";
+import {
+  createCorrectionStyle,
+  type RenderedStyle,
+  type RenderStyles,
+} from "../photoRenderer";
 
 const HALO_CHART_SIZE = { width: 200, height: 12 };
 /** A rock against a hazy sky, and a hill against a blue one and a dim one. */
@@ -16,6 +22,14 @@ const EDGES: Record<"land" | "sky", Rgb>[] = [
 const SKIN_CHART_SIZE = { width: 20, height: 20 };
 const GROUND_CODES = [0, 30, 225];
 const COLLAR_COLOR: Rgb = [235, 235, 235];
+/** The correction alone, with the targets of each scene and the overrides of each style. */
+const CORRECTION_STYLES: RenderedStyle[] = [
+  ...SCENE_IDS.map(createCorrectionStyle),
+  ...STYLES.map(({ sceneId, correction }) => ({
+    ...createCorrectionStyle(sceneId),
+    correction,
+  })),
+];
 
 /** Averages the dither out of `colors`. */
 function getMeanOklch(colors: Rgb[]): ReturnType<typeof getOklch> {
@@ -61,7 +75,6 @@ export async function measureHalo(
  */
 export async function measureSkinShift(
   renderStyles: RenderStyles,
-  styles: RenderedStyle[],
 ): Promise<Record<"hueDegrees" | "lightness", number>> {
   const shift = { hueDegrees: 0, lightness: 0 };
   for (const tone of getMonkTones(1, 10)) {
@@ -72,7 +85,7 @@ export async function measureSkinShift(
         if (x < 4 || x >= 16 || y < 6) return [ground, ground, ground];
         return y < 18 ? skin : COLLAR_COLOR;
       });
-      for (const output of await renderStyles(chart, styles)) {
+      for (const output of await renderStyles(chart, CORRECTION_STYLES)) {
         const { l, h } = getMeanOklch(
           Array.from({ length: 100 }, (_, index) =>
             getPixel(output, 5 + (index % 10), 7 + index / 10),

@@ -20,7 +20,7 @@ export const NATURAL_GRADES = {
   },
   // Food: white plates, golden crusts, lively herbs and textured reds.
   fresh: {
-    tone: [0, 74, 138, 190, 254],
+    tone: [0, 74, 138, 195, 254],
     chroma: { neutral: 0.95, muted: 1.37, vivid: 1.12, dark: 0.8, light: 1.03 },
     hues: {
       red: { rotation: 2, chroma: 0.86, exposure: -0.15 },
