@@ -1,12 +1,6 @@
-import { useFocusEffect, useScrollToTop } from "@react-navigation/native";
+import { useIsFocused, useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import {
-  useCallback,
-  useMemo,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from "react";
+import { useMemo, useRef, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { PhotoGroup } from "../../lib/photos/bursts";
@@ -33,12 +27,18 @@ function scrollRowIntoView(
 ): void {
   const { startIndex, endIndex } = list.computeVisibleIndices();
   // The first and the last visible rows can be covered almost completely.
-  if (index <= startIndex || index >= endIndex)
+  if (index <= startIndex || index >= endIndex) {
     void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  } else {
+    // A covered scroll view can lose its offset without a scroll event.
+    const offset = list.getAbsoluteLastScrollOffset();
+    list.scrollToOffset({ offset, animated: false });
+  }
 }
 
 export function GalleryGrid({ groups, onOpen }: GalleryGridProps): ReactNode {
   const { viewedGroupId } = useAppCore();
+  const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<GalleryRow>>(null);
   const rows = useMemo(() => getGalleryRows(groups), [groups]);
   const headerIndices = useMemo(
@@ -48,19 +48,18 @@ export function GalleryGrid({ groups, onOpen }: GalleryGridProps): ReactNode {
   );
   useScrollToTop(listRef);
 
-  useFocusEffect(
-    useCallback(() => {
-      const groupId = viewedGroupId.getState();
-      if (groupId === null) return;
-      viewedGroupId.setState(null, true);
-      const index = rows.findIndex(
-        (row) =>
-          row.kind === "tiles" && row.groups.some(({ id }) => id === groupId),
-      );
-      if (index !== -1 && listRef.current)
-        scrollRowIntoView(listRef.current, index);
-    }, [rows, viewedGroupId]),
-  );
+  /** Runs after each layout, since a covered list can have measured its rows as empty. */
+  function showViewedGroup(): void {
+    const groupId = viewedGroupId.getState();
+    if (!isFocused || groupId === null) return;
+    viewedGroupId.setState(null, true);
+    const index = rows.findIndex(
+      (row) =>
+        row.kind === "tiles" && row.groups.some(({ id }) => id === groupId),
+    );
+    if (index !== -1 && listRef.current)
+      scrollRowIntoView(listRef.current, index);
+  }
 
   function renderRow({ item: row }: { item: GalleryRow }): ReactElement {
     if (row.kind === "dayHeader") return <DayHeader groups={row.groups} />;
@@ -88,6 +87,7 @@ export function GalleryGrid({ groups, onOpen }: GalleryGridProps): ReactNode {
       // By default a photo added at the top would be inserted out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
+      onCommitLayoutEffect={showViewedGroup}
     />
   );
 }
