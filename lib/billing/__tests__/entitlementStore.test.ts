@@ -1,4 +1,4 @@
-import { phone } from "../../../test/testPhone";
+import { flushPromises, phone } from "../../../test/testPhone";
 import { ENTITLEMENT_KEY } from "../entitlementStore";
 
 it("ignores a slow free response that arrives after a purchase", async () => {
@@ -42,6 +42,28 @@ describe.each(["refreshEntitlement", "restorePurchases"] as const)(
     );
   },
 );
+
+it("ignores a notification without Pro that the store does not confirm", async () => {
+  const freeEntitlement = await phone.billing.getEntitlement();
+  const addListener = jest.spyOn(phone.billing, "addEntitlementListener");
+  phone.seedProPlan();
+  const { entitlementStore } = await phone.launchCore();
+  const [listener] = addListener.mock.calls[0];
+  listener(freeEntitlement);
+  await flushPromises();
+  expect(entitlementStore.state.getState()?.isPro).toBe(true);
+});
+
+it("keeps a pending purchase if an offline store lists nothing", async () => {
+  phone.billing.mode = "pending";
+  const { entitlementStore } = await phone.launchCore();
+  await entitlementStore.purchaseProduct("yearly");
+  phone.billing.mode = "empty";
+  await expect(entitlementStore.refreshEntitlement()).rejects.toThrow(
+    "offline",
+  );
+  expect(entitlementStore.state.getState()?.inactiveReason).toBe("pending");
+});
 
 it("keeps a purchase for the next launch", async () => {
   await (await phone.launchCore()).entitlementStore.purchaseProduct("monthly");

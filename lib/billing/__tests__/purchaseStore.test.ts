@@ -49,6 +49,11 @@ describe("a slow purchase", () => {
     expect(core.purchaseStore.state.getState().activeRequest).toBe("purchase");
   });
 
+  it("is not ended by clearFailure", () => {
+    core.purchaseStore.clearFailure();
+    expect(getStatus()).toBe("running");
+  });
+
   it("sends one event if its success is delivered twice", async () => {
     phone.billing.grantProduct("yearly");
     await jest.advanceTimersByTimeAsync(SLOW_RESPONSE_MS);
@@ -85,6 +90,16 @@ it("finds a payment that was made although the purchase rejected", async () => {
   };
   await core.purchaseStore.purchaseProduct("yearly");
   expect(core.planStore.state.getState().status).toBe("pro");
+});
+
+it("is pending, not failed, if the store lists a rejected purchase as pending", async () => {
+  await launchCore("ok");
+  phone.billing.purchase = async (productId) => {
+    phone.billing.pendingProductId = productId;
+    throw new Error("The connection was lost");
+  };
+  await core.purchaseStore.purchaseProduct("yearly");
+  expect(getStatus()).toBe("pending");
 });
 
 describe.each(["pending", "askToBuy"] as const)(

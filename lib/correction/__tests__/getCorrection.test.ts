@@ -136,6 +136,15 @@ describe("the black point", () => {
     ).toEqual(new Array(3).fill(expect.closeTo(0.18)));
   });
 
+  it("stays low if the darkest area is dark skin", () => {
+    const { blackPoint } = correctChart(
+      { "#604134": 40, "#ddd": 60 },
+      "general",
+    );
+
+    expect(Math.max(...blackPoint)).toBeLessThan(0.05);
+  });
+
   it("removes the blue of a blue haze, so the shadows take no cast", () => {
     const [red, , blue] = correctChart(
       { "#333a44": 30, "#bbb": 70 },

@@ -107,6 +107,15 @@ it.each([
   },
 );
 
+it("resets the daily limit offline if midnight passed in the background", async () => {
+  phone.seedUsage({ captures: 10 });
+  phone.billing.mode = "offline";
+  core = await phone.launchCore();
+  jest.setSystemTime(Date.now() + DAY_MS);
+  startPlanVerification(core.clock, core.entitlementStore);
+  expect(core.planStore.state.getState().remainingCounts.camera).toBe(10);
+});
+
 it("does not poll the store while the cache is valid", async () => {
   phone.seedProPlan();
   await launchAndVerify();

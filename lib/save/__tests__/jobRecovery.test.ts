@@ -142,6 +142,25 @@ it("saves the source of a job that does not parse", async () => {
   expect(phone.getStoredPhotos()).toHaveLength(1);
 });
 
+it.each([
+  "styledPath",
+  "originalPath",
+  "unstyledPreviewPath",
+  "thumbPath",
+] as const)(
+  "repeats the export of a source whose photo lacks its %s",
+  async (pathName) => {
+    phone.seedProPlan();
+    const core = await launchAndRecover();
+    // Stalls the save between writing the record and deleting the source.
+    core.services.fileStore.deleteFile = () => new Promise(() => {});
+    const [photo] = await saveCapture(core);
+    phone.disk.files.delete(phone.disk.documentsUri + photo[pathName]);
+    await launchAndRecover();
+    expect(phone.getMissingUris()).toEqual([]);
+  },
+);
+
 it("recovers an import whose job was not stored as an import", async () => {
   phone.disk.isFullFor = () => true;
   await launchAndSaveCapture({ source: "import" });
