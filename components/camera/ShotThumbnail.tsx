@@ -61,8 +61,9 @@ const styles = css.create({
     borderWidth: 1,
     borderColor: FIXED_COLORS.white,
     pointerEvents: "none",
-    // Reanimated tracks the previous opacity only while this is set.
+    // Reanimated tracks the previous opacity only while a transition is set.
     transitionProperty: "opacity",
+    transitionDuration: 0,
     animationDuration: 380,
     animationTimingFunction: cubicBezier(0.2, 0.8, 0.2, 1),
   },
