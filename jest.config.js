@@ -31,6 +31,8 @@ function createProject(platform, testMatch) {
       `/node_modules/(?!(${ESM_PACKAGE_PATTERNS.join("|")}))`,
     ],
     transform: {
+      // The preset omits .mjs, the only extension that d3-random ships.
+      "\\.mjs$": "babel-jest",
       "/assets/(luts|models)/": "<rootDir>/test/jest/assetPathTransformer.js",
     },
   };

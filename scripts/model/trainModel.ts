@@ -3,38 +3,44 @@ import { writeFileSync } from "node:fs";
 import * as statistics from "simple-statistics";
 
 import { BUNDLED_MODEL_PATH } from "../../dev/nodeModelRuntime";
+import { listPhotos, type LabeledPhoto } from "./dataset/manifest";
+import { computeMetrics } from "./evaluation/metrics";
 import {
-  listPhotos,
-  readPhotoSources,
-  resolveSplitDirectory,
-  type LabelledPhoto,
-} from "./dataset";
-import { formatConfusionMatrix, formatMetrics } from "./metrics";
-import { compileGraph } from "./tflite/compileGraph";
+  formatConfusionMatrix,
+  formatMeasureTable,
+  listAccuracyRows,
+} from "./evaluation/report";
 import type { GraphTensor } from "./tflite/graph";
 import { writeModel } from "./tflite/writeModel";
-import { readOriginalView } from "./training/augmentation";
 import { readBackbone } from "./training/backbone";
 import { buildBackboneGraph } from "./training/backboneGraph";
-import { measureActivations } from "./training/calibration";
 import { buildFeatures, buildProbabilities } from "./training/classifierGraph";
-import { extractExamples } from "./training/examples";
+import { crossValidate, type HeldOutLogits } from "./training/crossValidate";
+import { extractCalibrationShots, extractExamples } from "./training/examples";
 import { assignFolds } from "./training/folds";
+import { scaleLayer } from "./training/linearLayer";
+import {
+  fitLogitScale,
+  predictScene,
+  scoreLogitScale,
+} from "./training/logitScale";
+import { measureActivations } from "./training/measureActivations";
 import { pruneBlock } from "./training/pruneBlock";
 import { trainHead } from "./training/trainHead";
+import { readOriginalView } from "./views/trainingViews";
 
 const SEED = 1;
-const CALIBRATION_PHOTO_COUNT = 64;
+const QUANTIZATION_PHOTO_COUNT = 64;
 const FIRST_POOLED_BLOCK_INDEX = 3;
 
 /** Prunes and quantizes the backbone on a sample of `photos`. */
 async function buildFeatureExtractor(
-  photos: LabelledPhoto[],
+  photos: LabeledPhoto[],
   randomSource: () => number,
 ): Promise<GraphTensor> {
   const sample = statistics.sample(
     photos,
-    CALIBRATION_PHOTO_COUNT,
+    QUANTIZATION_PHOTO_COUNT,
     randomSource,
   );
   const images = await Promise.all(
@@ -54,14 +60,26 @@ async function buildFeatureExtractor(
   );
 }
 
+function printHeldOutResults(heldOut: HeldOutLogits, logitScale: number): void {
+  const predictions = heldOut.photos.map(({ logits, expectedSceneId }) => ({
+    ...predictScene(logits, logitScale),
+    expectedSceneId,
+  }));
+  const rows = listAccuracyRows(
+    computeMetrics(predictions),
+    scoreLogitScale(heldOut.shots, logitScale),
+  );
+  console.log(`\nHeld-out sources, at a logit scale of ${logitScale}:\n`);
+  console.log(formatMeasureTable(rows));
+  console.log(formatConfusionMatrix(predictions));
+}
+
 async function main(): Promise<void> {
   const [directory] = process.argv.slice(2);
   if (!directory) {
     throw new Error("Usage: npm run train:model -- <directory>");
   }
-  const splitDirectory = resolveSplitDirectory(directory, "train");
-  const photos = listPhotos(splitDirectory);
-  const foldIndices = assignFolds(readPhotoSources(splitDirectory, photos));
+  const photos = assignFolds(listPhotos(directory, "train"));
   const randomSource = randomLcg(SEED);
 
   console.log("Pruning and quantizing the backbone");
@@ -70,19 +88,22 @@ async function main(): Promise<void> {
   console.log(
     `Extracting ${features.shape[1]} features from ${photos.length} photos`,
   );
-  const runBackbone = await compileGraph([features]);
-  const examples = await extractExamples(
-    runBackbone,
+  const backboneBytes = writeModel([features]);
+  const examples = await extractExamples(backboneBytes, photos, randomSource);
+  console.log("Extracting features from hand-held shots");
+  const shots = await extractCalibrationShots(
+    backboneBytes,
     photos,
-    foldIndices,
     randomSource,
   );
 
-  console.log(`Fitting the head to ${examples.length} examples`);
-  const { head, heldOutPredictions } = trainHead(examples);
-  console.log(`\n${formatConfusionMatrix(heldOutPredictions)}\n`);
-  console.log(`Held-out sources: ${formatMetrics(heldOutPredictions)}`);
+  console.log("Cross-validating the head");
+  const heldOut = crossValidate(examples, shots, randomSource);
+  const logitScale = fitLogitScale(heldOut.shots);
+  printHeldOutResults(heldOut, logitScale);
 
+  console.log(`Fitting the head to all ${examples.length} examples`);
+  const head = scaleLayer(trainHead(examples, randomSource), logitScale);
   const modelBytes = writeModel([buildProbabilities(features, head)]);
   writeFileSync(BUNDLED_MODEL_PATH, modelBytes);
   console.log(`Wrote ${modelBytes.length} bytes to ${BUNDLED_MODEL_PATH}`);

@@ -5,7 +5,7 @@ import * as statistics from "simple-statistics";
 import { compileLiteRtModel } from "../../../dev/liteRtModel";
 import { nodeModelRuntime } from "../../../dev/nodeModelRuntime";
 import type { SceneModel } from "../../../lib/detection/modelRuntime";
-import { createBlankFrame } from "../blankFrame";
+import { createBlankFrame } from "../views/blankFrame";
 
 /** Median times of one inference in LiteRT's WebAssembly build, on one thread. */
 export interface ModelSpeed {

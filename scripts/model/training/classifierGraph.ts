@@ -5,7 +5,7 @@ import {
   createInt32Constant,
   type GraphTensor,
 } from "../tflite/graph";
-import type { LinearLayer } from "./trainHead";
+import type { LinearLayer } from "./linearLayer";
 
 const SPATIAL_AXES = createInt32Constant("spatial_axes", [1, 2]);
 

@@ -1,49 +1,83 @@
-import { DEFAULT_SCENE_ID, SCENE_IDS } from "../../../lib/catalog/scenes";
-import { createBlankFrame } from "../blankFrame";
-import type { LabelledPhoto } from "../dataset";
-import type { GraphRunner } from "../tflite/compileGraph";
-import { readAugmentedViews, readOriginalView } from "./augmentation";
-import { FOLD_COUNT } from "./folds";
+import * as statistics from "simple-statistics";
+
+import {
+  DEFAULT_SCENE_ID,
+  SCENE_IDS,
+  type SceneId,
+} from "../../../lib/catalog/scenes";
+import { runModelOnBlankFrames } from "../inference/runModelOnBlankFrames";
+import { runModelOnPhotos } from "../inference/runModelOnPhotos";
+import { FOLD_COUNT, type TrainingPhoto } from "./folds";
 
 export interface Example {
   features: Float32Array;
-  classIndex: number;
+  sceneId: SceneId;
   foldIndex: number;
   /** False for an augmented view or a blank frame. */
   isOriginal: boolean;
 }
 
+/** A hand-held shot of a training photo. No head is fitted to these features. */
+export interface CalibrationShot {
+  featuresByRun: Float32Array[];
+  sceneId: SceneId;
+  foldIndex: number;
+}
+
 const BLANK_FRAME_COUNT = 400;
+const SHOT_COUNT_PER_SCENE = 100;
 
 /** Extracts the features of every view of `photos`, and of blank frames. */
 export async function extractExamples(
-  runBackbone: GraphRunner,
-  photos: LabelledPhoto[],
-  foldIndices: number[],
+  backboneBytes: Uint8Array,
+  photos: TrainingPhoto[],
   randomSource: () => number,
 ): Promise<Example[]> {
-  const examples: Example[] = [];
-  for (const [photoIndex, { filePath, sceneId }] of photos.entries()) {
-    const originalView = await readOriginalView(filePath);
-    const augmentedViews = await readAugmentedViews(filePath, randomSource);
-    for (const view of [originalView, ...augmentedViews]) {
-      const [features] = await runBackbone(view);
-      examples.push({
+  const photoFeatures = await runModelOnPhotos(
+    backboneBytes,
+    photos,
+    "training",
+  );
+  const blankFeatures = await runModelOnBlankFrames(
+    backboneBytes,
+    BLANK_FRAME_COUNT,
+    randomSource,
+  );
+  return [
+    ...photos.flatMap(({ sceneId, foldIndex }, photoIndex) =>
+      photoFeatures[photoIndex].map((features, viewIndex) => ({
         features,
-        classIndex: SCENE_IDS.indexOf(sceneId),
-        foldIndex: foldIndices[photoIndex],
-        isOriginal: view === originalView,
-      });
-    }
-  }
-  for (let index = 0; index < BLANK_FRAME_COUNT; index++) {
-    const [features] = await runBackbone(createBlankFrame(randomSource));
-    examples.push({
+        sceneId,
+        foldIndex,
+        isOriginal: viewIndex === 0,
+      })),
+    ),
+    ...blankFeatures.map((features, index) => ({
       features,
-      classIndex: SCENE_IDS.indexOf(DEFAULT_SCENE_ID),
+      sceneId: DEFAULT_SCENE_ID,
       foldIndex: index % FOLD_COUNT,
       isOriginal: false,
-    });
-  }
-  return examples;
+    })),
+  ];
+}
+
+/** Extracts the features of hand-held shots of a balanced sample of `photos`. */
+export async function extractCalibrationShots(
+  backboneBytes: Uint8Array,
+  photos: TrainingPhoto[],
+  randomSource: () => number,
+): Promise<CalibrationShot[]> {
+  const sample = SCENE_IDS.flatMap((id) =>
+    statistics.sample(
+      photos.filter(({ sceneId }) => sceneId === id),
+      SHOT_COUNT_PER_SCENE,
+      randomSource,
+    ),
+  );
+  const features = await runModelOnPhotos(backboneBytes, sample, "handHeld");
+  return sample.map(({ sceneId, foldIndex }, index) => ({
+    featuresByRun: features[index],
+    sceneId,
+    foldIndex,
+  }));
 }

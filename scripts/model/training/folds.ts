@@ -1,22 +1,29 @@
+import type { LabeledPhoto } from "../dataset/manifest";
+
 export const FOLD_COUNT = 5;
 
+export interface TrainingPhoto extends LabeledPhoto {
+  foldIndex: number;
+}
+
 /**
- * Returns a cross-validation fold index for each photo's source. The four
- * largest sources are one fold each, and all others share the last.
+ * Assigns each photo a cross-validation fold by its source. The four largest
+ * sources are one fold each, and all others share the last.
  */
-export function assignFolds(photoSources: string[]): number[] {
+export function assignFolds(photos: LabeledPhoto[]): TrainingPhoto[] {
   function countPhotos(source: string): number {
-    return photoSources.filter((item) => item === source).length;
+    return photos.filter((photo) => photo.source === source).length;
   }
-  const rankedSources = [...new Set(photoSources)].sort(
+  const rankedSources = [...new Set(photos.map(({ source }) => source))].sort(
     (a, b) => countPhotos(b) - countPhotos(a),
   );
   if (rankedSources.length < FOLD_COUNT) {
     throw new Error(
-      `photoSources must name at least ${FOLD_COUNT} sources, received ${rankedSources.length}`,
+      `photos must come from at least ${FOLD_COUNT} sources, received ${rankedSources.length}`,
     );
   }
-  return photoSources.map((source) =>
-    Math.min(rankedSources.indexOf(source), FOLD_COUNT - 1),
-  );
+  return photos.map((photo) => ({
+    ...photo,
+    foldIndex: Math.min(rankedSources.indexOf(photo.source), FOLD_COUNT - 1),
+  }));
 }

@@ -1,44 +1,56 @@
-import * as statistics from "simple-statistics";
-
-import type { SceneId } from "../../../lib/catalog/scenes";
-import { getScenePrediction } from "../../../lib/detection/scenePrediction";
+import {
+  getScenePrediction,
+  type ScenePrediction,
+} from "../../../lib/detection/scenePrediction";
 import { createRange } from "../createRange";
-import { computeMetrics, type LabelledPrediction } from "../metrics";
+import {
+  scoreShuffledSequences,
+  type SequenceScore,
+} from "../evaluation/scoreSequence";
+import type { HeldOutShot } from "./crossValidate";
+import { computeSoftmax } from "./linearLayer";
 
-export interface ScoredPhoto {
-  /** One regression output per class. */
-  scores: number[];
-  expectedSceneId: SceneId;
-}
+const MAXIMUM_STALE_RATE = 0.02;
 
-/** A higher rate detects more scenes and makes more confident errors. */
-const TARGET_CONFIDENT_RATE = 0.88;
+/** From 1 to 10.75, ascending. */
+const CANDIDATE_SCALES = createRange(40).map((index) => 1 + index / 4);
 
-/** From 0.25 to 50, ascending. */
-const CANDIDATE_SCALES = createRange(200).map((index) => (index + 1) / 4);
-
-/** Applies softmax to each photo's scores, multiplied by `logitScale`. */
-export function predictScenes(
-  photos: ScoredPhoto[],
+export function predictScene(
+  logits: number[],
   logitScale: number,
-): LabelledPrediction[] {
-  return photos.map(({ scores, expectedSceneId }) => {
-    const exponentials = scores.map((score) => Math.exp(score * logitScale));
-    const sum = statistics.sum(exponentials);
-    const probabilities = Float32Array.from(exponentials, (term) => term / sum);
-    return { ...getScenePrediction(probabilities), expectedSceneId };
-  });
+): ScenePrediction {
+  const probabilities = computeSoftmax(
+    logits.map((logit) => logit * logitScale),
+  );
+  return getScenePrediction(Float32Array.from(probabilities));
 }
 
-/** Returns the lowest scale that reaches `TARGET_CONFIDENT_RATE` on `photos`. */
-export function fitLogitScale(photos: ScoredPhoto[]): number {
-  const logitScale = CANDIDATE_SCALES.find((scale) => {
-    const { confidentRate } = computeMetrics(predictScenes(photos, scale));
-    return confidentRate >= TARGET_CONFIDENT_RATE;
-  });
+export function scoreLogitScale(
+  shots: HeldOutShot[],
+  logitScale: number,
+): SequenceScore {
+  return scoreShuffledSequences(
+    shots.map(({ expectedSceneId, logitsByRun }) => ({
+      expectedSceneId,
+      predictions: logitsByRun.map((logits) =>
+        predictScene(logits, logitScale),
+      ),
+    })),
+  );
+}
+
+/**
+ * Returns the lowest scale at which `shots` stay within `MAXIMUM_STALE_RATE`.
+ * A higher scale lifts more runs over `MINIMUM_CONFIDENCE`, which leaves fewer
+ * stale scenes and causes more wrong switches.
+ */
+export function fitLogitScale(shots: HeldOutShot[]): number {
+  const logitScale = CANDIDATE_SCALES.find(
+    (scale) => scoreLogitScale(shots, scale).staleRate <= MAXIMUM_STALE_RATE,
+  );
   if (logitScale === undefined) {
     throw new Error(
-      `No logitScale reaches a confidentRate of ${TARGET_CONFIDENT_RATE}`,
+      `No logitScale gives a staleRate of at most ${MAXIMUM_STALE_RATE}`,
     );
   }
   return logitScale;

@@ -2,7 +2,7 @@ import * as statistics from "simple-statistics";
 
 import { createRange } from "../createRange";
 import type { Block, Convolution } from "./backbone";
-import type { ChannelStatistics } from "./calibration";
+import type { ChannelStatistics } from "./measureActivations";
 
 /** A channel is dead below this fraction of its block's mean importance. */
 const IMPORTANCE_THRESHOLD = 0.05;

@@ -1,85 +1,64 @@
-import * as statistics from "simple-statistics";
-
 import { SCENE_IDS } from "../../../lib/catalog/scenes";
-import { createRange } from "../createRange";
-import type { LabelledPrediction } from "../metrics";
 import type { Example } from "./examples";
-import { FOLD_COUNT } from "./folds";
-import { computeDotProduct } from "./linearAlgebra";
-import { fitLogitScale, predictScenes, type ScoredPhoto } from "./logitScale";
+import { fitWeights, type WeightedExample } from "./gradientDescent";
 import {
-  accumulateNormalEquations,
-  solveRidgeRegression,
-  type WeightedExample,
-} from "./ridgeRegression";
-
-export interface LinearLayer {
-  /** One row per class, with one weight per feature. */
-  weights: Float64Array[];
-  biases: number[];
-}
-
-export interface TrainingResult {
-  /** Maps raw features to logits. */
-  head: LinearLayer;
-  /** For each photo, the prediction of a head fitted without the photo's fold. */
-  heldOutPredictions: LabelledPrediction[];
-}
+  addScaledVector,
+  computeDotProduct,
+  computeSoftmax,
+  type LinearLayer,
+} from "./linearLayer";
 
 interface Standardization {
-  means: Float64Array;
-  scales: Float64Array;
+  means: Float32Array;
+  scales: Float32Array;
 }
-
-const L2_PENALTY = 0.05;
 
 /** Added to each deviation, so that scaling does not amplify a flat feature. */
 const DEVIATION_OFFSET = 0.05;
 
-/** Gives every class the same total weight, and all examples a total of 1. */
-function balanceClasses(examples: Example[]): (Example & WeightedExample)[] {
-  return SCENE_IDS.flatMap((_, index) => {
-    const members = examples.filter(({ classIndex }) => classIndex === index);
-    const weight = 1 / SCENE_IDS.length / members.length;
+/** Gives every scene the same total weight. */
+function balanceScenes(examples: Example[]): WeightedExample[] {
+  return SCENE_IDS.flatMap((id) => {
+    const members = examples.filter(({ sceneId }) => sceneId === id);
+    const weight = examples.length / SCENE_IDS.length / members.length;
     return members.map((example) => ({ ...example, weight }));
   });
 }
 
-/**
- * Centring on the weighted mean gives every class the same intercept. Softmax
- * ignores a shared offset, so the regression fits none.
- */
+/** Centers on the weighted mean, which takes the place of a fitted intercept. */
 function fitStandardization(examples: WeightedExample[]): Standardization {
-  const means = new Float64Array(examples[0].features.length);
-  const scales = new Float64Array(means.length);
-  for (const index of means.keys()) {
-    const values = examples.map(({ features }) => features[index]);
-    means[index] = statistics.sum(
-      examples.map(({ weight }, row) => weight * values[row]),
-    );
-    scales[index] =
-      1 / (statistics.standardDeviation(values) + DEVIATION_OFFSET);
+  const means = new Float32Array(examples[0].features.length);
+  for (const { features, weight } of examples) {
+    addScaledVector(means, features, weight / examples.length);
   }
+  const variances = new Float32Array(means.length);
+  for (const { features } of examples) {
+    const squares = features.map((value, index) => (value - means[index]) ** 2);
+    addScaledVector(variances, squares, 1 / examples.length);
+  }
+  const scales = variances.map(
+    (variance) => 1 / (Math.sqrt(variance) + DEVIATION_OFFSET),
+  );
   return { means, scales };
 }
 
-function scoreOriginalPhotos(
-  examples: Example[],
-  weights: Float64Array[],
-): ScoredPhoto[] {
-  return examples
-    .filter(({ isOriginal }) => isOriginal)
-    .map(({ features, classIndex }) => ({
-      scores: weights.map((row) =>
-        computeDotProduct(row, new Float64Array(features)),
-      ),
-      expectedSceneId: SCENE_IDS[classIndex],
-    }));
+/**
+ * The first-order expansion of softmax around 0. As an `Activation` it gives a
+ * least-squares fit whose logits have the scale of a logistic regression's.
+ */
+function computeLinearizedSoftmax(logits: number[]): number[] {
+  return logits.map((logit) => (1 + logit) / logits.length);
 }
 
-/** Fits a ridge regression, and sets its confidence by cross-validation. */
-export function trainHead(examples: Example[]): TrainingResult {
-  const weightedExamples = balanceClasses(examples);
+/**
+ * Returns the mean of a logistic and a least-squares regression, as one layer
+ * over raw features. The mean has a higher held-out recall than either.
+ */
+export function trainHead(
+  examples: Example[],
+  randomSource: () => number,
+): LinearLayer {
+  const weightedExamples = balanceScenes(examples);
   const { means, scales } = fitStandardization(weightedExamples);
   const standardizedExamples = weightedExamples.map((example) => ({
     ...example,
@@ -87,28 +66,18 @@ export function trainHead(examples: Example[]): TrainingResult {
       (value, index) => (value - means[index]) * scales[index],
     ),
   }));
-  const folds = createRange(FOLD_COUNT).map((index) =>
-    standardizedExamples.filter(({ foldIndex }) => foldIndex === index),
+  const [logistic, leastSquares] = [
+    computeSoftmax,
+    computeLinearizedSoftmax,
+  ].map((activation) =>
+    fitWeights(standardizedExamples, activation, randomSource),
   );
-  const equations = folds.map((fold) =>
-    accumulateNormalEquations(fold, SCENE_IDS.length),
-  );
-
-  const heldOutPhotos = folds.flatMap((fold, index) => {
-    const otherEquations = equations.toSpliced(index, 1);
-    return scoreOriginalPhotos(
-      fold,
-      solveRidgeRegression(otherEquations, L2_PENALTY),
-    );
-  });
-  const logitScale = fitLogitScale(heldOutPhotos);
-
-  const weights = solveRidgeRegression(equations, L2_PENALTY).map((row) =>
-    row.map((weight, index) => weight * scales[index] * logitScale),
+  const weights = logistic.map((row, classIndex) =>
+    row.map(
+      (weight, index) =>
+        ((weight + leastSquares[classIndex][index]) / 2) * scales[index],
+    ),
   );
   const biases = weights.map((row) => -computeDotProduct(row, means));
-  return {
-    head: { weights, biases },
-    heldOutPredictions: predictScenes(heldOutPhotos, logitScale),
-  };
+  return { weights, biases };
 }

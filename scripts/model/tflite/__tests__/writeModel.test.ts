@@ -29,7 +29,7 @@ it("LiteRT runs a written model", async () => {
   expect([...output]).toEqual([101, 197]);
 });
 
-it("writes each operator once, after those it depends on", () => {
+it("each operator is written once, after those it depends on", () => {
   const operators = readOperators(Buffer.from(writeModel([SUM, DEQUANTIZED])));
   expect(operators.map(({ output }) => output.name)).toEqual([
     "dequantized",

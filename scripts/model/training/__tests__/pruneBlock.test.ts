@@ -30,17 +30,17 @@ const BLOCK: Block = {
   projection: createLayer(1, 16),
 };
 
-it("removes constant channels", () => {
+it("pruning removes constant channels", () => {
   const { depthwise } = pruneBlock(BLOCK, createChannels(8));
   expect(depthwise.biases).toEqual([8, 9, 10, 11, 12, 13, 14, 15]);
 });
 
-it("adds the removed channels' means to the projection's bias", () => {
+it("pruning adds the removed channels' means to the projection's bias", () => {
   const { projection } = pruneBlock(BLOCK, createChannels(8));
   expect(projection.biases).toEqual([16]);
 });
 
-it("rounds the channel count up to a multiple of 8", () => {
+it("pruning rounds the channel count up to a multiple of 8", () => {
   const { depthwise } = pruneBlock(BLOCK, createChannels(7));
   expect(depthwise.biases).toHaveLength(16);
 });

@@ -1,6 +1,6 @@
 import { randomUniform } from "d3-random";
 
-import { CLASSIFIER_INPUT_SIDE as SIDE } from "../../lib/detection/classifierInput";
+import { CLASSIFIER_INPUT_SIDE as SIDE } from "../../../lib/detection/classifierInput";
 
 /** Returns the RGB bytes of a noisy gradient, like a covered lens or a wall. */
 export function createBlankFrame(randomSource: () => number): Uint8Array {

@@ -1,11 +1,11 @@
-import type { SkSurface } from "@shopify/react-native-skia";
 import { randomUniform } from "d3-random";
-import sharp from "sharp";
+import type { Region } from "sharp";
 
-import { readBitmap, type Bitmap } from "../../../test/bitmap";
-import { applyExposure, applyMotionBlur } from "../degradation";
-import { preprocessFrame, readCameraFrame } from "./cameraFrame";
-import { RUNS_PER_SECOND } from "./scoreSequence";
+import type { Size } from "../../../lib/imaging/size";
+import { RUNS_PER_SECOND } from "../evaluation/scoreSequence";
+import { readCameraFrame } from "./cameraFrame";
+import { applyLighting, applyMotionBlur } from "./degradation";
+import { resampleRegion } from "./resampleRegion";
 
 const SHOT_SECONDS = 4;
 const PHOTO_SHORT_EDGE = 480;
@@ -28,24 +28,17 @@ function createDrift(randomSource: () => number): (seconds: number) => number {
 }
 
 /** `x` and `y` run from 0, at the photo's top left, to 1. */
-function cropView(
-  { pixels, width, height }: Bitmap,
-  x: number,
-  y: number,
-): Promise<Bitmap> {
-  return readBitmap(
-    sharp(pixels, { raw: { width, height, channels: 4 } }).extract({
-      left: Math.floor(x * width * (1 - VIEW_FRACTION)),
-      top: Math.floor(y * height * (1 - VIEW_FRACTION)),
-      width: Math.floor(width * VIEW_FRACTION),
-      height: Math.floor(height * VIEW_FRACTION),
-    }),
-  );
+function getViewRegion({ width, height }: Size, x: number, y: number): Region {
+  return {
+    left: Math.floor(x * width * (1 - VIEW_FRACTION)),
+    top: Math.floor(y * height * (1 - VIEW_FRACTION)),
+    width: Math.floor(width * VIEW_FRACTION),
+    height: Math.floor(height * VIEW_FRACTION),
+  };
 }
 
 /** Yields the model's input for each run while a hand-held camera views a photo. */
-export async function* simulateHandHeldShot(
-  surface: SkSurface,
+export async function* generateHandHeldViews(
   filePath: string,
   randomSource: () => number,
 ): AsyncGenerator<Uint8Array> {
@@ -55,19 +48,19 @@ export async function* simulateHandHeldShot(
   const getDriftY = createDrift(randomSource);
   for (let index = 0; index < SHOT_SECONDS * RUNS_PER_SECOND; index++) {
     const seconds = index / RUNS_PER_SECOND;
-    const frame = await cropView(photo, getDriftX(seconds), getDriftY(seconds));
+    const region = getViewRegion(photo, getDriftX(seconds), getDriftY(seconds));
     const blurLength =
       INITIAL_BLUR_LENGTHS.at(index) ??
       Math.round(createUniform(1, MAXIMUM_STEADY_BLUR_LENGTH)());
     const blurredBytes = applyMotionBlur(
-      preprocessFrame(surface, frame),
+      resampleRegion(photo, region),
       blurLength,
       createUniform(0, Math.PI)(),
     );
-    const stops = createUniform(
+    const exposureStops = createUniform(
       -EXPOSURE_JITTER_STOPS,
       EXPOSURE_JITTER_STOPS,
     )();
-    yield applyExposure(blurredBytes, stops);
+    yield applyLighting(blurredBytes, { exposureStops });
   }
 }
