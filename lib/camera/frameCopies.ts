@@ -10,6 +10,7 @@ import {
 
 import { getCropRect, type AspectRatio } from "../imaging/aspectRatio";
 import { runWithDisposal } from "../imaging/disposal";
+import { getBounds } from "../imaging/size";
 import { getSkiaSize } from "../imaging/skiaFactories";
 import type { SnapshotSurface } from "../imaging/snapshotSurface";
 
@@ -30,7 +31,7 @@ function fillWithImage(
     .drawImageRectOptions(
       image,
       getCropRect(getSkiaSize(image), aspectRatio),
-      { x: 0, y: 0, ...getSkiaSize(surface) },
+      getBounds(getSkiaSize(surface)),
       FilterMode.Linear,
       MipmapMode.None,
     );
@@ -52,9 +53,12 @@ export function drawBackdrop(surface: SkSurface, styledFrame: SkImage): void {
         ),
       ),
     );
+    const { width, height } = getSkiaSize(surface);
+    // Native `saveLayer` reads a plain object's rectangle after freeing it.
+    const bounds = deferDisposal(Skia.XYWHRect(0, 0, width, height));
     // The layer makes the blur run on the tiny copy instead of on the frame.
-    // Without its bounds, the blur would make the edges transparent.
-    canvas.saveLayer(layerPaint, { x: 0, y: 0, ...getSkiaSize(surface) });
+    // Without `bounds`, the blur would make the edges transparent.
+    canvas.saveLayer(layerPaint, bounds);
     try {
       fillWithImage(surface, styledFrame, null);
     } finally {

@@ -9,7 +9,7 @@ import type { Rect } from "../imaging/aspectRatio";
 import { runWithDisposal } from "../imaging/disposal";
 import { getCoverMatrix, type OrientedImage } from "../imaging/orientation";
 import { createImageShader, fillWithShader } from "../imaging/shaders";
-import type { Size } from "../imaging/size";
+import { getBounds, type Size } from "../imaging/size";
 import {
   drawStyledImage,
   type LoadedStyle,
@@ -86,7 +86,7 @@ export function drawStyledFrame(
   }
   const { from, startTime } = state.crossFade;
   const opacity = Math.min(1, (now - startTime) / CROSS_FADE_MS);
-  const clipRect = { x: 0, y: 0, ...size };
+  const clipRect = getBounds(size);
   const layers = [{ style, clipRect, opacity }];
   if (opacity < 1) layers.unshift({ style: from, clipRect, opacity: 1 });
   drawStyleLayers(state, surface, frame, size, layers);
@@ -103,7 +103,7 @@ export function drawUnstyledFrame(
     const shader = deferDisposal(
       createImageShader(frame.image, matrix, FilterMode.Linear),
     );
-    fillWithShader(surface.getCanvas(), shader, { x: 0, y: 0, ...size });
+    fillWithShader(surface.getCanvas(), shader, getBounds(size));
   });
 }
 

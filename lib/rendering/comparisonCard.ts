@@ -11,7 +11,7 @@ import {
 
 import type { Rect } from "../imaging/aspectRatio";
 import { runWithDisposal } from "../imaging/disposal";
-import { fitSize, type Size } from "../imaging/size";
+import { fitSize, getBounds, type Size } from "../imaging/size";
 import { createCpuSurface, getSkiaSize } from "../imaging/skiaFactories";
 import { FIXED_COLORS } from "../theme";
 import {
@@ -53,7 +53,7 @@ function drawCover(
   rect: Rect,
   paint: SkPaint | null = null,
 ): void {
-  const bounds = { x: 0, y: 0, ...getSkiaSize(image) };
+  const bounds = getBounds(getSkiaSize(image));
   canvas.drawImageRectOptions(
     image,
     centerSize(fitSize(rect, bounds), bounds),
@@ -78,10 +78,11 @@ function drawBackground(canvas: SkCanvas, image: SkImage): void {
     );
     const surface = deferDisposal(createCpuSurface(BACKGROUND_RECT));
     drawCover(surface.getCanvas(), image, BACKGROUND_RECT, paint);
-    drawCover(canvas, deferDisposal(surface.makeImageSnapshot()), {
-      ...BACKGROUND_RECT,
-      ...CARD_SIZE,
-    });
+    drawCover(
+      canvas,
+      deferDisposal(surface.makeImageSnapshot()),
+      getBounds(CARD_SIZE),
+    );
     canvas.drawColor(Skia.Color(FIXED_COLORS.controlOverPhoto));
   });
 }

@@ -1,3 +1,5 @@
+import { Skia } from "@shopify/react-native-skia";
+
 import {
   createBitmap,
   createSkiaImage,
@@ -39,6 +41,13 @@ it("shows the frame in each thumbnail style", () => {
       Math.round(getPixel(image, (index * image.width) / 3, y)[1] / 10) * 10,
   );
   expect(greenLevels).toEqual([0, 200, TOP_LEFT[1]]);
+});
+
+it("passes saveLayer a Skia rectangle, since native Skia frees a plain one too early", () => {
+  const canvas = Skia.Surface.Make(1, 1)!.getCanvas();
+  const saveLayer = jest.spyOn(Object.getPrototypeOf(canvas), "saveLayer");
+  drawFrame(0);
+  expect(saveLayer.mock.calls[0][1]).toHaveProperty("__typename__", "Rect");
 });
 
 it("blends the backdrop, to its edges, toward the styled frame's color", () => {
