@@ -126,6 +126,8 @@ export function createShutterController(
   function advanceCountdown(): void {
     const remainingSeconds = state.getState().remainingSeconds - 1;
     if (remainingSeconds === 0) {
+      // The press is about to cancel this countdown, and would otherwise start another.
+      if (state.getState().isPressed) return;
       clearInterval(countdownTimer);
       queueCapture(null);
     }

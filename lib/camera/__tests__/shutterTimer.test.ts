@@ -39,6 +39,18 @@ it("takes the scene when it fires", async () => {
   expect(phone.getStoredPhotos()).toMatchObject([{ sceneId: "pet" }]);
 });
 
+it("is canceled by a press that begins just before it fires", async () => {
+  const { shutter } = await launchShutter({ timerSeconds: 3 });
+  shutter.takePhoto();
+  await advanceClock(2950);
+  shutter.startPress();
+  await advanceClock(100);
+  shutter.takePhoto();
+  shutter.endPress();
+  await advanceClock(5000);
+  expect(phone.getStoredPhotos()).toEqual([]);
+});
+
 it.each<[string, (shutter: ShutterController) => void]>([
   ["cancelCountdown", (shutter) => shutter.cancelCountdown()],
   ["a second press", (shutter) => shutter.takePhoto()],
