@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
@@ -40,6 +41,8 @@ export function CameraView({ controls, onRetry }: CameraViewProps): ReactNode {
     (state) => getShutterStatus(state) === "countdown",
   );
   useShutter(camera, controls, sheet !== null || photoImport.isPicking);
+  // A sheet is a modal, which would cover a Paywall that opens after a slow capture.
+  useFocusEffect(useCallback(() => () => setSheet(null), []));
 
   if (camera.fault !== null)
     return <CameraFaultPanel fault={camera.fault} onRetry={onRetry} />;
@@ -50,14 +53,11 @@ export function CameraView({ controls, onRetry }: CameraViewProps): ReactNode {
         <CameraBackdrop image={camera.viewfinder.backdrop} />
       )}
       <View style={styles.content}>
-        {/* On Android, gestures would reach the frame through the transparent `Countdown`. */}
-        <View style={[styles.content, isCountingDown && styles.inert]}>
-          <ViewfinderFrame
-            camera={camera}
-            rect={layout.frame}
-            zoom={controls.zoom}
-          />
-        </View>
+        <ViewfinderFrame
+          camera={camera}
+          rect={layout.frame}
+          zoom={controls.zoom}
+        />
         <ControlScrim layout={layout} />
         <CameraTopBar
           rect={layout.topBar}
@@ -94,5 +94,4 @@ export function CameraView({ controls, onRetry }: CameraViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  inert: { pointerEvents: "none" },
 });

@@ -9,6 +9,7 @@ import { useAppCore } from "../AppCoreContext";
 import { AppText } from "../ui/AppText";
 import { Pill } from "../ui/Pill";
 import { PopIn } from "../ui/PopIn";
+import { GESTURE_BLOCKING_STYLE } from "../ui/Touchable";
 import { useAnnouncement } from "../ui/useAnnouncement";
 import { UprightView } from "./UprightView";
 
@@ -20,10 +21,10 @@ export function Countdown({
 }: {
   layout: CameraLayout;
 }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { shutterController } = useAppCore();
   const { remainingSeconds } = useStore(shutterController.state);
-  const seconds = remainingSeconds.toLocaleString(i18n.language);
+  const seconds = String(remainingSeconds);
   useAnnouncement(seconds);
   return (
     <Pressable
@@ -48,7 +49,12 @@ export function Countdown({
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: "absolute", inset: 0, overflow: "hidden" },
+  overlay: {
+    ...GESTURE_BLOCKING_STYLE,
+    position: "absolute",
+    inset: 0,
+    overflow: "hidden",
+  },
   column: {
     alignItems: "center",
     justifyContent: "center",

@@ -26,7 +26,7 @@ export function ShutterButton({
 }: {
   isDisabled: boolean;
 }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { sceneSelector, shutterController } = useAppCore();
   const state = useStore(shutterController.state);
   const style = useStore(sceneSelector.state, getActiveStyle);
@@ -39,7 +39,7 @@ export function ShutterButton({
     if (status === "bursting") {
       return (
         <AppText variant="headline" color="white" isCompact>
-          {state.burstFrameCount.toLocaleString(i18n.language)}
+          {state.burstFrameCount}
         </AppText>
       );
     }

@@ -13,6 +13,7 @@ import {
   listZoomSteps,
   roundZoom,
 } from "../../lib/camera/zoom";
+import { convertToLatinDigits } from "../../lib/localization/rightToLeftText";
 import type { RadioOption } from "../ui/Radio";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { UprightView } from "./UprightView";
@@ -26,7 +27,8 @@ interface ZoomButtonsProps {
 
 /** Shortens "0.5" to ".5". U+200E keeps the point on the left in Arabic. */
 function formatStep(factor: number, language: string): string {
-  return factor.toLocaleString(language).replace(/^0\./, "\u200E.");
+  const text = convertToLatinDigits(factor.toLocaleString(language));
+  return text.replace(/^0\./, "\u200E.");
 }
 
 /** The selected button shows the current zoom, also between steps. */

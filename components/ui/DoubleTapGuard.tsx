@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
 import { StyleSheet, View, type GestureResponderEvent } from "react-native";
 
+import { GESTURE_BLOCKING_STYLE } from "./Touchable";
 import { DOUBLE_TAP_TIMEOUT_MS } from "./useSinglePress";
 
 /** The maximum distance on each axis between the taps of a double tap. */
@@ -58,7 +59,11 @@ export function DoubleTapGuard({
             { direction: "ltr" },
           ]}
         >
-          <View collapsable={false} style={[styles.blocker, blockedPosition]} />
+          <View
+            testID="tap-blocker"
+            collapsable={false}
+            style={[styles.blocker, blockedPosition]}
+          />
         </View>
       )}
     </View>
@@ -69,6 +74,7 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   overlay: { pointerEvents: "box-none" },
   blocker: {
+    ...GESTURE_BLOCKING_STYLE,
     position: "absolute",
     width: 2 * DOUBLE_TAP_SLOP,
     height: 2 * DOUBLE_TAP_SLOP,

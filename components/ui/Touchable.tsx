@@ -10,6 +10,12 @@ import {
 
 import { MINIMUM_TOUCH_SIZE } from "../../lib/theme";
 
+/**
+ * On Android, Gesture Handler passes a touch through a view that has no background
+ * drawable. Any `borderRadius` creates one; a transparent color does not.
+ */
+export const GESTURE_BLOCKING_STYLE = { borderRadius: 0 };
+
 export interface TouchableProps extends PressableProps {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
@@ -35,6 +41,7 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   target: {
+    ...GESTURE_BLOCKING_STYLE,
     minWidth: MINIMUM_TOUCH_SIZE,
     minHeight: MINIMUM_TOUCH_SIZE,
     alignItems: "center",
