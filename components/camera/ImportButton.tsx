@@ -6,6 +6,7 @@ import type { usePhotoImport } from "../restyle/usePhotoImport";
 import { Icon } from "../ui/Icon";
 import { Spinner } from "../ui/Spinner";
 import { Touchable } from "../ui/Touchable";
+import { useSinglePress } from "../ui/useSinglePress";
 
 export function ImportButton({
   isPicking,
@@ -19,7 +20,7 @@ export function ImportButton({
       aria-busy={isPicking}
       disabled={isPicking}
       style={{ borderRadius: RADIUS.pill, backgroundColor: DARK_COLORS[fill] }}
-      onPress={importPhoto}
+      onPress={useSinglePress(importPhoto)}
     >
       {isPicking ? (
         <Spinner color="white" />

@@ -13,6 +13,7 @@ import { useStackNavigation } from "../routes";
 import { Icon } from "../ui/Icon";
 import { Spinner } from "../ui/Spinner";
 import { Touchable } from "../ui/Touchable";
+import { useSinglePress } from "../ui/useSinglePress";
 import { ShotThumbnail, type ShotThumbnailProps } from "./ShotThumbnail";
 import { UprightView } from "./UprightView";
 
@@ -27,7 +28,7 @@ export function LatestPhotoButton({
   const isSaving = useStore(exportQueue.jobs, (jobs) => jobs.some(isJobActive));
   const photo = useStore(photoStore.state, ({ photos }) => photos.at(0));
 
-  function handlePress(): void {
+  function openLatestPhoto(): void {
     const photoId = getLatestPhotoId(shots, exportQueue.jobs.getState(), photo);
     if (photoId === undefined)
       navigation.navigate("Tabs", { screen: "Gallery" });
@@ -39,7 +40,7 @@ export function LatestPhotoButton({
       aria-label={t("camera.latestPhoto")}
       aria-busy={isSaving}
       style={styles.button}
-      onPress={handlePress}
+      onPress={useSinglePress(openLatestPhoto)}
     >
       <UprightView
         style={[styles.tile, { backgroundColor: DARK_COLORS[fill] }]}

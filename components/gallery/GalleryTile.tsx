@@ -14,6 +14,7 @@ import { useColors } from "../ui/appearance";
 import { Icon, SCENE_ICONS } from "../ui/Icon";
 import { Pill } from "../ui/Pill";
 import { Touchable } from "../ui/Touchable";
+import { useSinglePress } from "../ui/useSinglePress";
 import { SelectionMark } from "./SelectionMark";
 
 const FADE_IN_MS = 200;
@@ -38,6 +39,7 @@ export function GalleryTile({ group, onOpen }: GalleryTileProps): ReactNode {
     scene: t(getScene(cover.sceneId).labelKey),
     date: new Date(cover.createdAt),
   };
+  const openCover = useSinglePress(() => onOpen(cover));
 
   function toggleSelection(): void {
     void selectionAsync();
@@ -54,7 +56,7 @@ export function GalleryTile({ group, onOpen }: GalleryTileProps): ReactNode {
           : t("gallery.photo", labelValues)
       }
       style={[styles.tile, { backgroundColor: colors.border }]}
-      onPress={isSelecting ? toggleSelection : () => onOpen(cover)}
+      onPress={isSelecting ? toggleSelection : openCover}
       onLongPress={toggleSelection}
     >
       {unreadablePhotoId === cover.id && (

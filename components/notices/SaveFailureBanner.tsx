@@ -12,6 +12,7 @@ import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Touchable } from "../ui/Touchable";
 import { useAnnouncement } from "../ui/useAnnouncement";
+import { useSinglePress } from "../ui/useSinglePress";
 
 /** Not modal, so that the user can delete photos to make room before retrying. */
 export function SaveFailureBanner(): ReactNode {
@@ -26,6 +27,9 @@ export function SaveFailureBanner(): ReactNode {
   const failure = failedJobs.at(-1)?.failure;
   const title = failure ? t(`notices.${failure}`) : null;
   useAnnouncement(title);
+  const retryJobs = useSinglePress(() =>
+    failedJobs.forEach(({ id }) => exportQueue.retryJob(id)),
+  );
   if (title === null) return null;
 
   function handleDiscardPress(): void {
@@ -42,10 +46,7 @@ export function SaveFailureBanner(): ReactNode {
           {t("saveFailure.waitingPhotos", { count: failedJobs.length })}
         </AppText>
       </View>
-      <Touchable
-        style={styles.retryButton}
-        onPress={() => failedJobs.forEach(({ id }) => exportQueue.retryJob(id))}
-      >
+      <Touchable style={styles.retryButton} onPress={retryJobs}>
         <AppText variant="strongCaption" color="link" isCentered>
           {t("saveFailure.retry")}
         </AppText>
