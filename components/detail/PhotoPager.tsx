@@ -93,11 +93,12 @@ export function PhotoPager({
   // The pager counts a swipe from where its animation is, which loses quick swipes.
   // This gesture counts it from `targetIndex`.
   const swipe = Gesture.Pan()
+    .withTestId("pager-swipe")
     .enabled(!isDisabled)
     .minDistance(ACTIVATION_DISTANCE)
     .runOnJS(true)
-    .onEnd((event) => {
-      const step = getSwipeStep(event, width + PAGE_GAP);
+    .onEnd((event, isCompleted) => {
+      const step = isCompleted ? getSwipeStep(event, width + PAGE_GAP) : 0;
       if (step === 0) pager?.setPage(targetIndex, { animated: true });
       else viewer.turnPage(step * indexSign);
     });

@@ -36,6 +36,7 @@ export function SwipeToClose({
   const translation = useSharedValue({ x: 0, y: 0 });
 
   const drag = Gesture.Pan()
+    .withTestId("close-swipe")
     .enabled(isEnabled)
     .maxPointers(1)
     .activeOffsetY(ACTIVATION_DISTANCE)

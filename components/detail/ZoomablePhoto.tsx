@@ -61,8 +61,9 @@ export function ZoomablePhoto({
   );
 
   useEffect(() => {
-    if (!isActive) zoomRef.current?.reset();
-  }, [isActive]);
+    // A `reset` during the animation that ends a pinch leaves the taps disabled.
+    if (!isActive && isZoomed) zoomRef.current?.reset();
+  }, [isActive, isZoomed]);
 
   useEffect(() => {
     if (!isActive || !isZoomed) return undefined;

@@ -1,0 +1,43 @@
+import { screen } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
+
+import { runAction } from "../../test/appDriver";
+import { phone } from "../../test/testPhone";
+import { openSeededPhoto } from "./PhotoDetailDriver";
+
+function fireSwipe(testId: string, lastEvent: object) {
+  return runAction(() =>
+    fireGestureHandler(getByGestureTestId(testId), [
+      { state: State.ACTIVE },
+      { state: State.END, ...lastEvent },
+    ]),
+  );
+}
+
+it.each([
+  ["shows the older photo after a swipe to the left", State.END, "seeded-1"],
+  [
+    "keeps the photo if the system cancels a swipe",
+    State.CANCELLED,
+    "seeded-0",
+  ],
+])("%s", async (_title, state, expectedId) => {
+  phone.seedPhotos(2);
+  const core = await openSeededPhoto();
+  await fireSwipe("pager-swipe", { state, translationX: -200 });
+  expect(core.viewedGroupId.getState()).toBe(expectedId);
+});
+
+it.each([
+  ["closes after a long swipe down", 200, 1],
+  ["stays open after a short swipe down", 60, 0],
+])("%s", async (_title, translationY, expectedCount) => {
+  phone.seedPhotos(1);
+  await openSeededPhoto();
+  await fireSwipe("close-swipe", { translationY, velocityY: 0 });
+  expect(screen.queryAllByText("Previous screen")).toHaveLength(expectedCount);
+});
