@@ -25,11 +25,8 @@ const SCRIM_COLORS = [
 
 interface StylePickerProps {
   selectedStyle: Style;
-  /**
-   * Either a function that fills one cell, or one layer behind all three that
-   * draws into the rectangles of `useStylePickerLayout`.
-   */
-  thumbnails: ReactNode | ((style: Style) => ReactNode);
+  /** A layer behind the cells that draws into the `cellRects` of `useStylePickerLayout`. */
+  thumbnails: ReactNode;
   isDisabled?: boolean;
   onSelect: (style: Style) => void;
 }
@@ -51,11 +48,9 @@ export function StylePicker({
       aria-label={t("stylePicker.title")}
       style={[styles.row, rowSize]}
     >
-      {typeof thumbnails !== "function" && (
-        <View aria-hidden style={StyleSheet.absoluteFill}>
-          {thumbnails}
-        </View>
-      )}
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        {thumbnails}
+      </View>
       {getSceneStyles(selectedStyle.sceneId).map((style) => {
         const isSelected = style.id === selectedStyle.id;
         const isLocked = isStyleLocked(style, status);
@@ -72,14 +67,6 @@ export function StylePicker({
             onPress={() => onSelect(style)}
           >
             <View style={[styles.cell, cellSize]}>
-              {typeof thumbnails === "function" && (
-                <View
-                  aria-hidden
-                  style={[StyleSheet.absoluteFill, styles.thumbnail]}
-                >
-                  {thumbnails(style)}
-                </View>
-              )}
               <LinearGradient colors={SCRIM_COLORS} style={styles.scrim}>
                 <PopIn key={style.id} initialScale={1}>
                   <AppText
@@ -116,11 +103,6 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     overflow: "hidden",
     borderRadius: STYLE_CELL_RADIUS,
-  },
-  thumbnail: {
-    alignItems: "center",
-    justifyContent: "center",
-    backgroundColor: FIXED_COLORS.faintWhite,
   },
   scrim: { paddingHorizontal: 4, paddingTop: 9, paddingBottom: 3 },
   lockBadge: {
