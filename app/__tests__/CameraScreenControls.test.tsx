@@ -5,6 +5,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
+import { getAnimatedStyle } from "react-native-reanimated";
 
 import {
   advanceTime,
@@ -57,6 +58,45 @@ it("hides the flash on a camera without one", async () => {
   expect(screen.queryByRole("switch", { name: "Flash" })).toBeNull();
 });
 
+it("cannot switch cameras during a capture", async () => {
+  phone.camera.captureDurationMs = 500;
+  await pressControl("Shutter");
+  await pressControl("Switch camera");
+  expect(phone.camera.options.position).toBe("back");
+});
+
+it("turns an icon counterclockwise when the phone turns clockwise", async () => {
+  await runAction(() =>
+    phone.camera.state.setState({ deviceOrientation: "left" }),
+  );
+  await advanceTime(500);
+  const icon = getButton("Camera options").find(
+    ({ props }) => "jestAnimatedStyle" in props,
+  );
+  expect(getAnimatedStyle(icon)).toMatchObject({
+    transform: [{ rotate: "-90deg" }],
+  });
+});
+
+it("opens the picker once for a double tap on Import", async () => {
+  await pressControl("Import a photo");
+  await advanceTime(300);
+  await pressControl("Import a photo");
+  expect(phone.imagePicker.pickImage).toHaveBeenCalledTimes(1);
+});
+
+it("closes a sheet when a slow capture opens the Paywall", async () => {
+  phone.camera.captureDurationMs = 500;
+  await pressControl(/^Cinema/, "radio");
+  await pressControl("Shutter");
+  await pressControl("Camera options");
+  await advanceTime(500);
+  await waitForDoubleTapTimeout();
+  expect(
+    screen.queryByText("9:16", { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
 it("zooms to the lens of a zoom button", async () => {
   await pressControl("Zoom 0.5×", "radio");
   await advanceTime(300);
@@ -107,6 +147,12 @@ describe("the viewfinder", () => {
     expect(getRadio(expectedName)).toBeChecked();
   });
 
+  it("stops showing the unstyled frame when a long press ends", async () => {
+    await fireViewfinderAction("toggleUnstyled");
+    await fireGesture("long-press", [{ state: State.END }]);
+    expect(screen.queryByText("Before")).toBeNull();
+  });
+
   it("changes the style for a screen reader", async () => {
     await fireViewfinderAction("nextStyle");
     expect(getRadio(/^Cinema/)).toBeChecked();
@@ -149,6 +195,12 @@ describe("the options", () => {
     await cancelTimer();
     await advanceTime(3000);
     expect(phone.getStoredPhotos()).toEqual([]);
+  });
+
+  it("show the grid lines only while the grid is on", async () => {
+    expect(screen.queryAllByTestId("grid-band")).toHaveLength(0);
+    await chooseOptions("On");
+    expect(screen.queryAllByTestId("grid-band")).toHaveLength(2);
   });
 
   it("show a level that plays one haptic when the phone reaches it", async () => {

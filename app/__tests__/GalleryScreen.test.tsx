@@ -75,6 +75,18 @@ it("loads on Try again after a failed read", async () => {
   expect(getTiles()).toHaveLength(2);
 });
 
+it("selects every photo of a day from its header", async () => {
+  phone.seedPhotos(3);
+  await openGallery();
+  await pressControl("Select");
+  await runAction(() =>
+    fireEvent.press(screen.getAllByRole("checkbox", { name: "Today" })[0]),
+  );
+  expect(
+    screen.getAllByRole("checkbox", { name: /^Photo/, checked: true }),
+  ).toHaveLength(3);
+});
+
 describe("a burst selected by a long press", () => {
   beforeEach(async () => {
     phone.seedPhotos(3, { burstId: "burst" });

@@ -9,8 +9,8 @@ const ONE_THIRD = "33.33%";
 export function Grid(): ReactNode {
   return (
     <>
-      <View style={[styles.band, styles.middleColumn]} />
-      <View style={[styles.band, styles.middleRow]} />
+      <View testID="grid-band" style={[styles.band, styles.middleColumn]} />
+      <View testID="grid-band" style={[styles.band, styles.middleRow]} />
     </>
   );
 }

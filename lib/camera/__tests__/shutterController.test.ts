@@ -104,9 +104,24 @@ describe("a capture that fails", () => {
     expect(getNoticeKinds(await takeFailingPhoto())).toEqual(["captureFailed"]);
   });
 
+  it("names a full disk as the cause", async () => {
+    phone.disk.isFullFor = (target) => target.startsWith("photos/");
+    expect(getNoticeKinds(await takeFailingPhoto())).toEqual([
+      "captureDiskFull",
+    ]);
+  });
+
   it("is not counted", async () => {
     await takeFailingPhoto();
     expect(phone.getStoredUsage().captures).toBe(0);
+  });
+
+  it("to settle within 10 s has its late file deleted", async () => {
+    phone.camera.captureDurationMs = 11_000;
+    const { shutter } = await launchShutter();
+    shutter.takePhoto();
+    await advanceClock(11_000);
+    expect(phone.disk.files.size).toBe(0);
   });
 
   it("to settle releases the shutter after 10 s", async () => {

@@ -88,10 +88,10 @@ describe("replaceGroups", () => {
       isInLibrary: true,
     }));
     const state = replaceGroups(
-      openPhoto("frame-3"),
+      openPhoto("frame-1"),
       groupPhotos(updatedPhotos),
     );
-    expect(state?.photo).toMatchObject({ id: "frame-3", isInLibrary: true });
+    expect(state?.photo).toMatchObject({ id: "frame-1", isInLibrary: true });
   });
 
   it.each([

@@ -111,6 +111,25 @@ describe("renderCard", () => {
     ).toBeLessThan(15);
   });
 
+  it("keeps the detail of a cropped original at the panel's resolution", async () => {
+    const squareSize = { width: 560, height: 560 };
+    const stripes = createBitmap({ width: 560, height: 746 }, (x) =>
+      x % 2 === 0 ? [0, 0, 0] : [255, 255, 255],
+    );
+    const card = await renderFiles(
+      await encodeBitmap(stripes),
+      createGrayJpeg(squareSize),
+      { aspectRatio: "1:1" },
+    );
+    const { x, y } = getCardLayout(squareSize).beforePanel;
+    expect(
+      getColorError(
+        getPixel(card, x + 300, y + 300),
+        getPixel(card, x + 301, y + 300),
+      ),
+    ).toBeGreaterThan(220);
+  });
+
   it("starts the caption at the right for rtl text", async () => {
     const file = createGrayJpeg();
     const card = await renderFiles(file, file, {

@@ -1,0 +1,34 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+
+import { waitForDoubleTapTimeout } from "../../../test/appDriver";
+import { DoubleTapGuard } from "../DoubleTapGuard";
+
+function createGuard(routeKey: string) {
+  return <DoubleTapGuard routeKey={routeKey}>{null}</DoubleTapGuard>;
+}
+
+beforeEach(() => {
+  render(createGuard("first"));
+  fireEvent(screen.root, "startShouldSetResponderCapture", {
+    currentTarget: { getBoundingClientRect: () => ({ x: 10, y: 20 }) },
+    nativeEvent: { pageX: 110, pageY: 220 },
+  });
+});
+
+it("blocks nothing after a tap that keeps the route", () => {
+  expect(screen.queryByTestId("tap-blocker")).toBeNull();
+});
+
+it("blocks the position of a tap that changes the route", () => {
+  screen.rerender(createGuard("second"));
+  expect(screen.getByTestId("tap-blocker")).toHaveStyle({
+    left: 100,
+    top: 200,
+  });
+});
+
+it("stops blocking after the double tap timeout", async () => {
+  screen.rerender(createGuard("second"));
+  await waitForDoubleTapTimeout();
+  expect(screen.queryByTestId("tap-blocker")).toBeNull();
+});
