@@ -144,6 +144,7 @@ it("leaves no temporary file after saves, Paywall closes and abandoned imports",
   await pressControl("Shutter");
   await importImage();
   await pressControl("Close");
+  await waitForDoubleTapTimeout();
   await importImage();
   await pressControl(/^Paper/, "radio");
   await pressControl("Save");

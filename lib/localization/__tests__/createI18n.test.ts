@@ -48,13 +48,13 @@ describe("dates", () => {
 
 describe("numbers", () => {
   it.each([
-    ["en", "123,456 photos"],
-    ["de", "123.456 Fotos"],
-    ["hi", "1,23,456 फ़ोटो"],
+    ["en", "123,456 selected"],
+    ["de", "123.456 gewählt"],
+    ["hi", "1,23,456 चुनी गईं"],
   ] as const)("uses the digit grouping of %s", (language, expected) => {
     const { t } = createI18n(language);
 
-    expect(t("gallery.photoCount", { count: 123_456 })).toBe(expected);
+    expect(t("gallery.selectedCount", { count: 123_456 })).toBe(expected);
   });
 
   it.each([
