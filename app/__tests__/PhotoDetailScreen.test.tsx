@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 
 import {
   advanceTime,
@@ -88,6 +89,13 @@ describe("Photo Detail", () => {
     expect(
       photos.map(({ styledPath }) => getImages(styledPath).length),
     ).toEqual([0, 1, 0]);
+  });
+
+  it("does not transform the image view, whose frame sets the decoded size on iOS", async () => {
+    const [{ styledPath }] = phone.seedPhotos(1);
+    await openSeededPhoto();
+    const [{ props }] = getImages(styledPath);
+    expect(StyleSheet.flatten(props.style)).not.toHaveProperty("transform");
   });
 
   it("finds both sides after an update moves the documents directory", async () => {

@@ -13,7 +13,10 @@ interface ScaledImageProps extends ImageProps {
   resolution: Size;
 }
 
-/** expo-image decodes at the layout's size, so a transform scales that to `size`. */
+/**
+ * expo-image decodes at the layout's size, so a parent scales that to `size`. On
+ * iOS, a transform on the image itself would also reduce its decoded size.
+ */
 function ScaledImage({
   size,
   resolution,
@@ -26,14 +29,19 @@ function ScaledImage({
     { scaleY: size.height / height },
   ];
   return (
-    <Image
-      enforceEarlyResizing
-      // The styled photo can be a centered crop of its original.
-      contentFit="cover"
-      cachePolicy="none"
-      style={[styles.image, { width, height, transform }]}
-      {...imageProps}
-    />
+    <View
+      collapsable={false}
+      style={[styles.scaled, { width, height, transform }]}
+    >
+      <Image
+        enforceEarlyResizing
+        // The styled photo can be a centered crop of its original.
+        contentFit="cover"
+        cachePolicy="none"
+        style={{ width, height }}
+        {...imageProps}
+      />
+    </View>
   );
 }
 
@@ -95,5 +103,5 @@ export function PhotoLayer({
 
 const styles = StyleSheet.create({
   layer: { alignItems: "center", justifyContent: "center" },
-  image: { position: "absolute" },
+  scaled: { position: "absolute" },
 });
