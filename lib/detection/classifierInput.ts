@@ -1,6 +1,4 @@
 import {
-  AlphaType,
-  ColorType,
   FilterMode,
   Skia,
   type SkCanvas,
@@ -15,11 +13,11 @@ import {
   type OrientedImage,
 } from "../imaging/orientation";
 import { createImageShader } from "../imaging/shaders";
-import { createGpuSurface, requireResult } from "../imaging/skiaFactories";
+import { createGpuSurface, readOpaquePixels } from "../imaging/skiaFactories";
 
 export const CLASSIFIER_INPUT_SIDE = 224;
 
-const INPUT_SIZE = {
+export const CLASSIFIER_INPUT_SIZE = {
   width: CLASSIFIER_INPUT_SIDE,
   height: CLASSIFIER_INPUT_SIDE,
 };
@@ -30,15 +28,15 @@ const MAXIMUM_ASPECT_RATIO = 3 / 2;
 /** The width, in source pixels, that one bilinear sample averages. */
 const BILINEAR_SAMPLE_WIDTH = 2;
 
-/** Callers cache the surface: in a browser, each one is a WebGL context. */
+/** Returns a surface for camera frames, which are GPU textures. */
 export function createClassifierSurface(): SkSurface {
   "worklet";
-  return createGpuSurface(INPUT_SIZE);
+  return createGpuSurface(CLASSIFIER_INPUT_SIZE);
 }
 
 /**
  * Returns the matrix that stretches the upright image to the square input. An
- * image longer than `MAXIMUM_ASPECT_RATIO` is cropped to its centre first.
+ * image longer than `MAXIMUM_ASPECT_RATIO` is cropped to its center first.
  */
 function getStretchMatrix(source: OrientedImage): Matrix3 {
   "worklet";
@@ -100,13 +98,7 @@ export function readClassifierPixels(
   "worklet";
   const canvas = surface.getCanvas();
   drawSupersampledImage(canvas, source);
-  const pixels = canvas.readPixels(0, 0, {
-    ...INPUT_SIZE,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Premul,
-  });
-  // readPixels returns a Float32Array only for a floating-point colorType.
-  return requireResult(pixels, "readPixels", INPUT_SIZE) as Uint8Array;
+  return readOpaquePixels(canvas, CLASSIFIER_INPUT_SIZE);
 }
 
 /** Converts RGBA pixels to the packed RGB bytes that the model takes. */

@@ -1,10 +1,12 @@
-import type { SkImage, SkSurface } from "@shopify/react-native-skia";
+import type { SkImage } from "@shopify/react-native-skia";
 import pLimit from "p-limit";
 
 import { DEFAULT_SCENE_ID, type SceneId } from "../catalog/scenes";
+import { runWithDisposal } from "../imaging/disposal";
+import { createCpuSurface } from "../imaging/skiaFactories";
 import { logger } from "../logger";
 import {
-  createClassifierSurface,
+  CLASSIFIER_INPUT_SIZE,
   readClassifierPixels,
   removeAlphaChannel,
 } from "./classifierInput";
@@ -30,13 +32,22 @@ export interface SceneClassifier {
   classifyImage(image: SkImage): Promise<SceneId | null>;
 }
 
+/** Draws on the CPU, since iOS refuses GPU work while the app is in the background. */
+function readImagePixels(image: SkImage): Uint8Array {
+  return runWithDisposal((deferDisposal) =>
+    readClassifierPixels(
+      deferDisposal(createCpuSurface(CLASSIFIER_INPUT_SIZE)),
+      { image, orientation: "up", isMirrored: false },
+    ),
+  );
+}
+
 /** Loads the model on first use, and runs one inference at a time. */
 export function createSceneClassifier(
   modelRuntime: ModelRuntime,
 ): SceneClassifier {
   const runExclusively = pLimit(1);
   let model: SceneModel | undefined;
-  let surface: SkSurface | undefined;
 
   function classifyPixels(rgbaPixels: Uint8Array): Promise<ScenePrediction> {
     return runExclusively(async () => {
@@ -50,13 +61,8 @@ export function createSceneClassifier(
 
   async function classifyImage(image: SkImage): Promise<SceneId | null> {
     try {
-      surface ??= createClassifierSurface();
       const { sceneId, confidence } = await classifyPixels(
-        readClassifierPixels(surface, {
-          image,
-          orientation: "up",
-          isMirrored: false,
-        }),
+        readImagePixels(image),
       );
       return confidence >= MINIMUM_CONFIDENCE ? sceneId : DEFAULT_SCENE_ID;
     } catch (error) {

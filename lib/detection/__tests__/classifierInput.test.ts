@@ -79,7 +79,7 @@ it.each(["up", "left"] as const)(
   },
 );
 
-it("crops a panorama to its centre", () => {
+it("crops a panorama to its center", () => {
   const image = createGrayImage({ width: 1200, height: 200 }, (x) =>
     Math.abs(x - 600) > 160 ? 255 : 0,
   );

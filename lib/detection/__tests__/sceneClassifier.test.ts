@@ -1,3 +1,4 @@
+import { Skia } from "@shopify/react-native-skia";
 import { readFileSync } from "node:fs";
 
 import { nodeModelRuntime } from "../../../dev/nodeModelRuntime";
@@ -25,6 +26,8 @@ function createFakeRuntime(runInference: SceneModel["runInference"]) {
 function createFailingRuntime(error: Error) {
   return { loadModel: jest.fn().mockRejectedValue(error) };
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe("model loading", () => {
   it("does not start before the first classification", () => {
@@ -117,6 +120,16 @@ describe("classifyPixels", () => {
 });
 
 describe("classifyImage", () => {
+  it("needs no GPU, which iOS denies in the background", async () => {
+    jest.spyOn(Skia.Surface, "MakeOffscreen").mockReturnValue(null);
+    const classifier = createSceneClassifier(
+      createFakeRuntime(async () => CONFIDENT_FOOD),
+    );
+    expect(await classifier.classifyImage(readSamplePhoto("food-2"))).toBe(
+      "food",
+    );
+  });
+
   it("returns General below a confidence of 0.6", async () => {
     const classifier = createSceneClassifier(
       createFakeRuntime(async () => UNCERTAIN_FOOD),

@@ -175,7 +175,7 @@ describe("closeImport", () => {
   });
 
   it("disposes the still", async () => {
-    // The first import creates the effects and the surface that later ones reuse.
+    // The first import creates the effects that later ones reuse.
     await openImage();
     const liveObjects = trackSkiaObjects();
     await openImage();
