@@ -36,6 +36,8 @@ import { drawWatermark } from "./watermark";
 export const JPEG_QUALITY = 95;
 /** For the unstyled copy and the thumbnail. */
 const COPY_JPEG_QUALITY = 90;
+/** The encoder rejects a longer edge, which a PNG can have. */
+const MAXIMUM_JPEG_EDGE = 65_500;
 
 /** What successive exports reuse. It belongs to the thread that created it. */
 export interface ExportContext extends TileContext {
@@ -76,7 +78,10 @@ function renderSource(
   const source = decodeSource(sourceBytes, context.decodeImage);
   const sourceSize = getSkiaSize(source.image);
   const cropRect = getCropRect(sourceSize, settings.aspectRatio);
-  const outputSize = limitLongEdge(cropRect, maximumLongEdge ?? Infinity);
+  const outputSize = limitLongEdge(
+    cropRect,
+    maximumLongEdge ?? MAXIMUM_JPEG_EDGE,
+  );
   if (source.isKnownSrgb && isSameSize(sourceSize, outputSize))
     return source.image;
   const surface = runWithDisposal((deferDisposal) => {

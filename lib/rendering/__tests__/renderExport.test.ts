@@ -71,6 +71,18 @@ function createStripes(width: number, height: number, period: number) {
   });
 }
 
+describe("renderConversion", () => {
+  it("scales a source down to the longest edge that a JPEG can have", async () => {
+    const sourceBytes = await encodePng(
+      createBitmap({ width: 66_000, height: 1 }, () => [200, 200, 200]),
+    );
+
+    const { width } = renderConversion(context, { ...DEFAULTS, sourceBytes });
+
+    expect(width).toBe(65_500);
+  });
+});
+
 describe("renderExport", () => {
   it.each([
     { source: [80, 60], maximumLongEdge: null, expected: [80, 60] },
