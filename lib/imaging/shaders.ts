@@ -1,9 +1,9 @@
 import {
+  FilterMode,
   MipmapMode,
   processUniforms,
   Skia,
   TileMode,
-  type FilterMode,
   type SkCanvas,
   type SkImage,
   type SkRect,
@@ -14,6 +14,7 @@ import {
 
 import { runWithDisposal } from "./disposal";
 import type { Matrix3 } from "./orientation";
+import type { Size } from "./size";
 
 export const IDENTITY_MATRIX: Matrix3 = [1, 0, 0, 0, 1, 0, 0, 0, 1];
 
@@ -55,6 +56,15 @@ export function createImageShader(
       deferDisposal(Skia.Matrix(matrix)),
     ),
   );
+}
+
+/** Stretches `image` from (0, 0) to `size`, with linear sampling. */
+export function createStretchedShader(image: SkImage, size: Size): SkShader {
+  "worklet";
+  const scaleX = size.width / image.width();
+  const scaleY = size.height / image.height();
+  const matrix = [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1];
+  return createImageShader(image, matrix, FilterMode.Linear);
 }
 
 export function fillWithShader(

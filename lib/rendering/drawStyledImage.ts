@@ -10,10 +10,11 @@ import { runWithDisposal } from "../imaging/disposal";
 import {
   createEffectShader,
   createImageShader,
+  createStretchedShader,
   fillWithShader,
   IDENTITY_MATRIX,
 } from "../imaging/shaders";
-import type { Size } from "../imaging/size";
+import { getBounds, type Size } from "../imaging/size";
 import type { ImageAnalysis } from "./analyzeImage";
 import type { FramedImage } from "./lightMap";
 import type { StyleEffects } from "./styleEffects";
@@ -44,18 +45,13 @@ export function createStyledShader(
 ): SkShader {
   "worklet";
   const { lightMap, statistics } = analysis;
-  const scaleX = outputSize.width / lightMap.width();
-  const scaleY = outputSize.height / lightMap.height();
-  const lightMapMatrix = [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1];
   return runWithDisposal((deferDisposal) =>
     createEffectShader(
       style.grain > 0 || style.vignette > 0 ? effects.filmStyle : effects.style,
       getStyleUniforms(style, statistics, outputSize, grainSeed),
       [
         sourceShader,
-        deferDisposal(
-          createImageShader(lightMap, lightMapMatrix, FilterMode.Linear),
-        ),
+        deferDisposal(createStretchedShader(lightMap, outputSize)),
         deferDisposal(
           createImageShader(style.lut, IDENTITY_MATRIX, FilterMode.Linear),
         ),
@@ -79,6 +75,6 @@ export function drawStyledImage(
     const shader = deferDisposal(
       createStyledShader(imageShader, outputSize, styling),
     );
-    fillWithShader(canvas, shader, { x: 0, y: 0, ...outputSize }, opacity);
+    fillWithShader(canvas, shader, getBounds(outputSize), opacity);
   });
 }

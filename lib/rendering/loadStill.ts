@@ -4,6 +4,9 @@ import { ASPECT_RATIO_VALUES, type AspectRatio } from "../imaging/aspectRatio";
 import type { FileStore, FileUri } from "../storage/fileStore";
 import type { Still, StillRunner } from "./renderStill";
 
+/** Skia renders a picture shader, which `copySourceRegion` uses, at 2048×2048 or less. */
+const MAXIMUM_LONG_EDGE = 2048;
+
 export interface StillServices {
   fileStore: FileStore;
   stillRunner: StillRunner;
@@ -26,6 +29,6 @@ export async function loadStill(
   return stillRunner.runStill({
     sourceBytes: await fileStore.readBytes(uri),
     settings: { aspectRatio },
-    maximumLongEdge: getScreenLongEdge(),
+    maximumLongEdge: Math.min(getScreenLongEdge(), MAXIMUM_LONG_EDGE),
   });
 }

@@ -1,6 +1,5 @@
 import {
   ClipOp,
-  FilterMode,
   Skia,
   type SkCanvas,
   type SkPicture,
@@ -8,7 +7,7 @@ import {
 } from "@shopify/react-native-skia";
 
 import { runWithDisposal } from "../imaging/disposal";
-import { createImageShader, fillWithShader } from "../imaging/shaders";
+import { createStretchedShader, fillWithShader } from "../imaging/shaders";
 import { getBounds, type Size } from "../imaging/size";
 import { createStyledShader, type LoadedStyle } from "./drawStyledImage";
 import type { Still } from "./renderStill";
@@ -37,16 +36,9 @@ function fillWithStill(
 ): void {
   // Linear sampling aliases below half of an image's size.
   const image =
-    outputSize.width > still.smallImage.width()
-      ? still.image
-      : still.smallImage;
-  const scaleX = outputSize.width / image.width();
-  const scaleY = outputSize.height / image.height();
-  const matrix = [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1];
+    outputSize.width >= still.size.width / 2 ? still.image : still.smallImage;
   runWithDisposal((deferDisposal) => {
-    let shader = deferDisposal(
-      createImageShader(image, matrix, FilterMode.Linear),
-    );
+    let shader = deferDisposal(createStretchedShader(image, outputSize));
     if (style !== null) {
       const styling = { ...still, style, grainSeed: 0 };
       shader = deferDisposal(createStyledShader(shader, outputSize, styling));

@@ -60,6 +60,26 @@ it("averages stripes that are finer than its pixels", async () => {
   );
 });
 
+it("averages fine stripes in a pane slightly larger than smallImage", async () => {
+  const stripes = createBitmap({ width: 1600, height: 40 }, (x) =>
+    x % 2 === 0 ? [0, 0, 0] : [255, 255, 255],
+  );
+  const still = await runner.runStill({
+    sourceBytes: await encodeBitmap(stripes),
+    settings: { aspectRatio: null },
+    maximumLongEdge: null,
+  });
+  const rect = getBounds({ width: 520, height: 13 });
+
+  const output = renderBitmap(rect, (canvas) =>
+    canvas.drawPicture(recordStill(still, [{ rect, style: null }], 1)),
+  );
+
+  expect(statistics.standardDeviation(listPixels(output).flat())).toBeLessThan(
+    5,
+  );
+});
+
 it("crops the still to cover a pane of another aspect ratio", async () => {
   const bands = createBitmap({ width: 32, height: 16 }, (x) =>
     x < 8 || x >= 24 ? [0, 0, 0] : [200, 200, 200],
