@@ -6,8 +6,8 @@ import {
   UPRIGHT_ORIENTATION,
 } from "../imaging/readMetadata";
 import { writeMetadata } from "../imaging/writeMetadata";
+import { convertToSrgbJpeg } from "../rendering/convertToSrgbJpeg";
 import type { EncodedImage, ExportRunner } from "../rendering/exportRunner";
-import { renderUnstyledCopy } from "../rendering/renderUnstyledCopy";
 
 const END_OF_IMAGE = [0xff, JPEG_MARKERS.endOfImage];
 /** More than the decoder reads ahead of the last block. */
@@ -30,7 +30,7 @@ export async function repairImage(
     return null;
   // Skia applies the orientation of every JPEG, but only of some other files.
   // Without its EXIF data, a file always decodes as it is stored.
-  const stored = await renderUnstyledCopy(
+  const stored = await convertToSrgbJpeg(
     exportRunner,
     await eraseExifChunks(bytes),
     null,
@@ -59,7 +59,7 @@ async function hasCompleteScan(
   );
   if (!isBaseline) return false;
   const renderWithSuffix = (suffix: ArrayLike<number>): Promise<EncodedImage> =>
-    renderUnstyledCopy(
+    convertToSrgbJpeg(
       exportRunner,
       concatenateBytes([bytes, suffix]),
       COMPARISON_LONG_EDGE,
@@ -92,6 +92,6 @@ export async function repairUnterminatedJpeg(
     writeMetadata(bytes, metadata, encoding),
     END_OF_IMAGE,
   ]);
-  const image = await renderUnstyledCopy(exportRunner, terminated, null);
+  const image = await convertToSrgbJpeg(exportRunner, terminated, null);
   return writeMetadata(image.bytes, metadata);
 }

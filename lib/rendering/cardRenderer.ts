@@ -8,9 +8,9 @@ import type { TextFormat, TextRenderer } from "../imaging/textRenderer";
 import type { DocumentPath, FileStore } from "../storage/fileStore";
 import { CARD_SIZE, getCardLayout } from "./cardLayout";
 import { drawComparisonCard, type CardText } from "./comparisonCard";
+import { convertToSrgbJpeg } from "./convertToSrgbJpeg";
 import type { EncodedImage, ExportRunner } from "./exportRunner";
 import { JPEG_QUALITY } from "./renderExport";
-import { renderUnstyledCopy } from "./renderUnstyledCopy";
 
 const APP_NAME = "Scenetone";
 const LABEL_FONT_SIZE = 32;
@@ -67,7 +67,7 @@ export async function renderCard(
     path: DocumentPath,
     aspectRatio: AspectRatio | null,
   ): Promise<EncodedImage> {
-    return renderUnstyledCopy(
+    return convertToSrgbJpeg(
       exportRunner,
       await fileStore.readBytes(fileStore.resolveUri(path)),
       Math.max(layout.imageSize.width, layout.imageSize.height),

@@ -7,9 +7,9 @@ import {
 import { sanitizeJpeg, writeMetadata } from "../imaging/writeMetadata";
 import { formatLocalDateTime } from "../localTime";
 import { getPhotoPaths, type Photo } from "../photos/photo";
+import { convertToSrgbJpeg } from "../rendering/convertToSrgbJpeg";
 import type { LoadedStyle } from "../rendering/drawStyledImage";
 import type { ExportRunner } from "../rendering/exportRunner";
-import { renderUnstyledCopy } from "../rendering/renderUnstyledCopy";
 import type { DocumentPath, FileStore } from "../storage/fileStore";
 import type { ExportJob } from "./exportJob";
 
@@ -46,7 +46,7 @@ async function createOriginal(
 ): Promise<Uint8Array> {
   const losslessCopy = sanitizeJpeg(bytes, metadata, encoding);
   if (losslessCopy !== null) return losslessCopy;
-  const converted = await renderUnstyledCopy(exportRunner, bytes, null);
+  const converted = await convertToSrgbJpeg(exportRunner, bytes, null);
   return writeMetadata(converted.bytes, metadata);
 }
 

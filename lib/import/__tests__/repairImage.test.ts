@@ -20,14 +20,14 @@ import {
   readExifTags,
 } from "../../../test/metadataFixtures";
 import { concatenateBytes } from "../../imaging/bytes";
-import { renderUnstyledCopy } from "../../rendering/renderUnstyledCopy";
+import { convertToSrgbJpeg } from "../../rendering/convertToSrgbJpeg";
 import { repairImage, repairUnterminatedJpeg } from "../repairImage";
 
 const exportRunner = createInlineExportRunner();
 
 async function decodeWithSkia(bytes: Uint8Array | null) {
   return decodeBitmap(
-    (await renderUnstyledCopy(exportRunner, bytes!, null)).bytes,
+    (await convertToSrgbJpeg(exportRunner, bytes!, null)).bytes,
   );
 }
 

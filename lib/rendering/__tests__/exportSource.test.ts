@@ -10,12 +10,12 @@ import {
   getPixel,
   getQuadrantError,
 } from "../../../test/imageFixtures";
-import { renderUnstyledCopy } from "../renderUnstyledCopy";
+import { convertToSrgbJpeg } from "../convertToSrgbJpeg";
 
 const runner = createInlineExportRunner();
 
 async function exportBytes(sourceBytes: Uint8Array) {
-  return (await renderUnstyledCopy(runner, sourceBytes, null)).bytes;
+  return (await convertToSrgbJpeg(runner, sourceBytes, null)).bytes;
 }
 
 async function exportQuadrants(configureSource: (image: Sharp) => Sharp) {

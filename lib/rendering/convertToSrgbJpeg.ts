@@ -1,7 +1,7 @@
 import type { EncodedImage, ExportRunner, SourceRequest } from "./exportRunner";
 
 /** Converts `sourceBytes` to an upright, opaque sRGB JPEG, exactly as an export would. */
-export function renderUnstyledCopy(
+export function convertToSrgbJpeg(
   exportRunner: ExportRunner,
   sourceBytes: Uint8Array,
   maximumLongEdge: number | null,
