@@ -15,7 +15,6 @@ import {
 } from "./billing/purchaseStore";
 import {
   createSceneSelector,
-  getActiveStyle,
   type SceneSelector,
 } from "./camera/sceneSelector";
 import { createShotStore, type ShotStore } from "./camera/shotStore";
@@ -167,8 +166,7 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     noticeStore,
     photoStore,
     sceneClassifier,
-    getSceneStyle: (lockedSceneId) =>
-      getActiveStyle({ ...sceneSelector.state.getState(), lockedSceneId }),
+    getSceneStyle: sceneSelector.getSceneStyle,
   });
   const shotStore = createShotStore();
   const shutterController = createShutterController({

@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
-import { getActiveStyle } from "../../lib/camera/sceneSelector";
-import { SCENES, type SceneId } from "../../lib/catalog/scenes";
+import { SCENES } from "../../lib/catalog/scenes";
 import type { Style } from "../../lib/catalog/styles";
 import type { ImportSource } from "../../lib/import/importSource";
 import { useAppCore } from "../AppCoreContext";
@@ -35,15 +34,6 @@ export function RestyleEditor({
   const [style, setStyle] = useState(source.initialStyle);
   const [isComparing, setIsComparing] = useState(true);
 
-  function selectScene(sceneId: SceneId): void {
-    setStyle(
-      getActiveStyle({
-        ...sceneSelector.state.getState(),
-        lockedSceneId: sceneId,
-      }),
-    );
-  }
-
   function selectStyle(selectedStyle: Style): void {
     sceneSelector.chooseStyle(selectedStyle);
     setStyle(selectedStyle);
@@ -67,7 +57,7 @@ export function RestyleEditor({
         }))}
         selectedValue={style.sceneId}
         isDisabled={isSaving}
-        onSelect={selectScene}
+        onSelect={(sceneId) => setStyle(sceneSelector.getSceneStyle(sceneId))}
       />
       <View style={styles.stylePicker}>
         <StylePicker

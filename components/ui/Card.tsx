@@ -5,7 +5,7 @@ import { RADIUS, SHADOW } from "../../lib/theme";
 import { useColors } from "./appearance";
 
 interface CardProps extends ViewProps {
-  /** Sets the card off from a screen that it covers. */
+  /** Adds a shadow and a stronger border, for a card that overlaps other content. */
   isFloating?: boolean;
 }
 

@@ -35,6 +35,8 @@ export interface SceneSelector {
   /** Null returns to automatic detection. */
   lockScene(sceneId: SceneId | null): void;
   chooseStyle(style: Style): void;
+  /** Returns the style last chosen for `sceneId`, or else its free style. */
+  getSceneStyle(sceneId: SceneId): Style;
   /** Cycles through the styles of the active scene. */
   chooseAdjacentStyle(offset: 1 | -1): void;
   /** While frozen, neither detection nor the user changes the selection. */
@@ -135,6 +137,8 @@ export function createSceneSelector(
     resetDetection,
     lockScene: (lockedSceneId) => updateSelection({ lockedSceneId }),
     chooseStyle,
+    getSceneStyle: (lockedSceneId) =>
+      getActiveStyle({ ...state.getState(), lockedSceneId }),
     chooseAdjacentStyle,
     setFrozen(value) {
       isFrozen = value;

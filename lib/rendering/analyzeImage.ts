@@ -8,7 +8,7 @@ import type { ImageStatistics } from "../correction/imageStatistics";
 import { measureImage } from "../correction/measureImage";
 import { runWithDisposal } from "../imaging/disposal";
 import { IDENTITY_MATRIX } from "../imaging/shaders";
-import { limitLongEdge } from "../imaging/size";
+import { getBounds, limitLongEdge } from "../imaging/size";
 import {
   createCpuSurface,
   getSkiaSize,
@@ -40,8 +40,8 @@ function reduceImage(image: SkImage, longEdge: number): SkImage {
       .getCanvas()
       .drawImageRectOptions(
         image,
-        { x: 0, y: 0, ...imageSize },
-        { x: 0, y: 0, ...size },
+        getBounds(imageSize),
+        getBounds(size),
         FilterMode.Linear,
         MipmapMode.None,
       );

@@ -13,7 +13,7 @@ import {
   fillWithShader,
   IDENTITY_MATRIX,
 } from "../imaging/shaders";
-import { limitLongEdge, type Size } from "../imaging/size";
+import { getBounds, limitLongEdge, type Size } from "../imaging/size";
 
 export const LIGHT_MAP_LONG_EDGE = 80;
 
@@ -93,11 +93,7 @@ export function createLightMap(
   { image, imageMatrix, outputSize }: FramedImage,
 ): SkImage {
   "worklet";
-  const bounds = {
-    x: 0,
-    y: 0,
-    ...limitLongEdge(outputSize, LIGHT_MAP_LONG_EDGE),
-  };
+  const bounds = getBounds(limitLongEdge(outputSize, LIGHT_MAP_LONG_EDGE));
   const texelSize = [
     outputSize.width / bounds.width,
     outputSize.height / bounds.height,

@@ -97,8 +97,8 @@ export function renderTiles(context: TileContext, job: TileJob): SkSurface {
     for (const tile of getExportTiles(job.cropRect, job.outputSize)) {
       const { x, y } = tile.outputRect;
       const tileImage = renderTile(context, job, tile);
-      // A native canvas retains its surface until it is garbage collected,
-      // which happens sooner to a short-lived object, so none is stored.
+      // A native canvas retains `output` until it is garbage collected. Calling
+      // `getCanvas` for each tile keeps every canvas in Hermes's young generation.
       output.getCanvas().drawImage(tileImage, x, y);
       tileImage.dispose();
     }

@@ -6,7 +6,8 @@ import { getSceneStyles, getStyle, type StyleId } from "../catalog/styles";
 import { runWithDisposal } from "../imaging/disposal";
 import {
   createOpaqueImage,
-  OPAQUE_RGBA_FORMAT,
+  getSkiaSize,
+  readOpaquePixels,
 } from "../imaging/skiaFactories";
 import type { AssetReader } from "../storage/assetReader";
 import type { LoadedStyle } from "./drawStyledImage";
@@ -24,13 +25,8 @@ function decodeEagerly(pngBytes: Uint8Array): SkImage | null {
       deferDisposal(Skia.Data.fromBytes(pngBytes)),
     );
     if (lazyImage === null) return null;
-    deferDisposal(lazyImage);
-    const size = { width: lazyImage.width(), height: lazyImage.height() };
-    const pixels = lazyImage.readPixels(0, 0, {
-      ...size,
-      ...OPAQUE_RGBA_FORMAT,
-    }) as Uint8Array | null;
-    return pixels && createOpaqueImage(pixels, size);
+    const size = getSkiaSize(deferDisposal(lazyImage));
+    return createOpaqueImage(readOpaquePixels(lazyImage, size), size);
   });
 }
 

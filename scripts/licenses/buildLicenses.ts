@@ -34,7 +34,7 @@ function readPackageLicense(name: string): LicenseEntry {
   const texts = readdirSync(directory)
     .filter((fileName) => /^licen[cs]e/i.test(fileName))
     .map((fileName) => readParagraphs(path.join(directory, fileName)));
-  // Some packages name their licence without including its text.
+  // Some packages name their license without including its text.
   return {
     name,
     license,
@@ -61,4 +61,4 @@ const entries: LicenseEntry[] = [
 ];
 
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(entries, null, 2)}\n`);
-console.log(`Wrote ${entries.length} licences to ${OUTPUT_PATH}`);
+console.log(`Wrote ${entries.length} licenses to ${OUTPUT_PATH}`);

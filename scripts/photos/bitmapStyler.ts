@@ -1,5 +1,6 @@
 import type { Style } from "../../lib/catalog/styles";
 import { runWithDisposal } from "../../lib/imaging/disposal";
+import { getBounds } from "../../lib/imaging/size";
 import {
   createOpaqueImage,
   readOpaquePixels,
@@ -35,7 +36,7 @@ export function createBitmapStyler(): StyleBitmap {
         const lut = deferDisposal(createOpaqueImage(atlas.pixels, atlas));
         const output = renderTiles(context, {
           source: { image, isKnownSrgb: true },
-          cropRect: { x: 0, y: 0, ...size },
+          cropRect: getBounds(size),
           outputSize: size,
           styling: {
             effects,

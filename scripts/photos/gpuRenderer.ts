@@ -1,9 +1,9 @@
-import { chromium, type JSHandle, type Page } from "@playwright/test";
+import type { JSHandle, Page } from "@playwright/test";
 import path from "node:path";
 
 import type { Bitmap } from "../../test/bitmap";
-import { findChromium } from "../findChromium";
 import { openSkiaPage } from "../headless/openSkiaPage";
+import { runWithBrowser } from "../previewServer";
 import {
   loadAtlas,
   type RenderedStyle,
@@ -95,19 +95,14 @@ async function renderInPage(
 }
 
 /** Gives `callback` a renderer on Chromium's WebGL, which is far faster than Skia's CPU backend. */
-export async function runWithGpuRenderer<Result>(
+export function runWithGpuRenderer<Result>(
   callback: (renderStyles: RenderStyles) => Promise<Result>,
 ): Promise<Result> {
-  const browser = await chromium.launch({ executablePath: findChromium() });
-  try {
+  return runWithBrowser(async (browser) => {
     const page = await openSkiaPage(
       browser,
       path.join(__dirname, "rendererPage.ts"),
     );
-    return await callback((source, styles) =>
-      renderInPage(page, source, styles),
-    );
-  } finally {
-    await browser.close();
-  }
+    return callback((source, styles) => renderInPage(page, source, styles));
+  });
 }

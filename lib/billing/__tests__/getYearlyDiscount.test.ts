@@ -12,10 +12,10 @@ it("compares yearly with 12 monthly payments", () => {
   expect(getYearlyDiscount(createProducts(1.99, 12.99))).toBe(0.46);
 });
 
-it("is null if yearly is no cheaper", () => {
+it("reports no discount if yearly is no cheaper", () => {
   expect(getYearlyDiscount(createProducts(1, 12))).toBeNull();
 });
 
-it("is null if the store omits monthly", () => {
+it("reports no discount if the store omits monthly", () => {
   expect(getYearlyDiscount(createProducts(1, 6).slice(1))).toBeNull();
 });

@@ -12,7 +12,7 @@ it("logits that leave no stale scene are not scaled", () => {
   expect(fitLogitScale([createShot("food", 5), createShot("pet", 5)])).toBe(1);
 });
 
-it("the scale is the lowest that lets an unsure subject replace the previous scene", () => {
+it("the scale is the lowest that lets a low-confidence shot replace the previous scene", () => {
   // A confidence of 0.6 requires a logit of ln(10.5) = 2.35.
   expect(fitLogitScale([createShot("food", 5), createShot("pet", 1)])).toBe(
     2.5,
