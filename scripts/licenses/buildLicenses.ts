@@ -17,6 +17,12 @@ const manifestSchema = z.object({
   homepage: z.string().optional(),
 });
 
+/** MPL-2.0 requires telling each recipient of the app how to obtain the source. */
+const SOURCE_NOTICES: Partial<Record<string, string>> = {
+  exifreader:
+    "The source code of ExifReader is available at https://github.com/mattiasw/ExifReader",
+};
+
 /** Joins hard-wrapped lines, so that the text reflows at a phone's width. */
 function readParagraphs(filePath: string): string {
   return readFileSync(filePath, "utf8")
@@ -34,6 +40,8 @@ function readPackageLicense(name: string): LicenseEntry {
   const texts = readdirSync(directory)
     .filter((fileName) => /^licen[cs]e/i.test(fileName))
     .map((fileName) => readParagraphs(path.join(directory, fileName)));
+  const sourceNotice = SOURCE_NOTICES[name];
+  if (sourceNotice !== undefined) texts.unshift(sourceNotice);
   // Some packages name their license without including its text.
   return {
     name,

@@ -6,3 +6,10 @@ it("lists every dependency; `npm run build:licenses` updates the list", () => {
     expect.arrayContaining(Object.keys(dependencies)),
   );
 });
+
+it.each(licenses.filter(({ license }) => license === "MPL-2.0"))(
+  "tells users where to get the source code of $name",
+  ({ text }) => {
+    expect(text).toMatch(/^The source code of .+ is available at https:/);
+  },
+);
