@@ -86,6 +86,13 @@ describe("the latest photo", () => {
     expect(readLatestPhotoId(core)).toBe("exporting");
   });
 
+  it("is a capture that failed to save if there is no other photo", async () => {
+    const { core } = await launchShutter();
+    phone.disk.isFullFor = (target) => target.startsWith("photos/");
+    await saveCapture(core, { id: "failed" });
+    expect(readLatestPhotoId(core)).toBe("failed");
+  });
+
   it("is not a shot that went to the Paywall", async () => {
     phone.seedUsage({ captures: 9 });
     const { core, shutter } = await launchShutter();
