@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
 
 import type { PhotoState } from "../../lib/photos/photoStore";
+import { isJobActive } from "../../lib/save/exportJob";
 import { useAppCore } from "../AppCoreContext";
 import { useStackNavigation } from "../routes";
 import { Button } from "../ui/Button";
@@ -14,8 +16,9 @@ export function GalleryPlaceholder({
   status,
 }: Pick<PhotoState, "status">): ReactNode {
   const { t } = useTranslation();
-  const { photoStore } = useAppCore();
+  const { exportQueue, photoStore } = useAppCore();
   const navigation = useStackNavigation();
+  const isSaving = useStore(exportQueue.jobs, (jobs) => jobs.some(isJobActive));
 
   if (status === "loading")
     return <LoadingPanel label={t("gallery.loading")} />;
@@ -33,6 +36,7 @@ export function GalleryPlaceholder({
       </MessagePanel>
     );
   }
+  if (isSaving) return <LoadingPanel label={t("detail.saving")} />;
   return (
     <MessagePanel
       illustration={<IconTile icon="images" size={96} />}
