@@ -3,6 +3,7 @@ import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { useStore } from "zustand";
 
 import { useAppCore } from "../components/AppCoreContext";
+import { DeleteSelectionSheet } from "../components/gallery/DeleteSelectionSheet";
 import { GalleryGrid } from "../components/gallery/GalleryGrid";
 import { GalleryHeader } from "../components/gallery/GalleryHeader";
 import { GalleryPlaceholder } from "../components/gallery/GalleryPlaceholder";
@@ -38,6 +39,8 @@ export function GalleryScreen(): ReactNode {
       ),
     [groups, sceneId],
   );
+  const selectedGroups = groups.filter(({ id }) => selectedIds?.has(id));
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const hasPhotos = status !== "failed" && photos.length > 0;
 
   useFocusEffect(
@@ -79,9 +82,15 @@ export function GalleryScreen(): ReactNode {
       )}
       {isSelecting && (
         <SelectionBar
-          selectedGroups={groups.filter(({ id }) => selectedIds.has(id))}
+          selectedGroups={selectedGroups}
+          onDelete={() => setIsConfirmingDeletion(true)}
         />
       )}
+      <DeleteSelectionSheet
+        selectedGroups={selectedGroups}
+        visible={isConfirmingDeletion}
+        onClose={() => setIsConfirmingDeletion(false)}
+      />
     </Screen>
   );
 }

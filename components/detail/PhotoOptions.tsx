@@ -14,18 +14,22 @@ import { useSaveProgress } from "./useSaveProgress";
 import { useShowsComparison } from "./useShowsComparison";
 import type { VisiblePhoto } from "./visiblePhoto";
 
+/** Stays mounted for a single photo, so that its sheet can finish closing. */
 function KeepOnlyButton({ group, photo, paths }: VisiblePhoto): ReactNode {
   const { t } = useTranslation();
   const appCore = useAppCore();
+  const isSaving = useSaveProgress(group.id) === "saving";
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <OptionButton
-        label={t("detail.keepOnly")}
-        isBusy={useSaveProgress(group.id) === "saving"}
-        isDisabled={paths.afterPath === null}
-        onPress={() => setIsConfirming(true)}
-      />
+      {isBurst(group) && (
+        <OptionButton
+          label={t("detail.keepOnly")}
+          isBusy={isSaving}
+          isDisabled={paths.afterPath === null}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
       <ConfirmationSheet
         title={t("detail.keepOnlyTitle")}
         message={t("detail.keepOnlyMessage")}
@@ -69,11 +73,8 @@ export function PhotoOptions({
         />
       </View>
       <CardButton {...visiblePhoto} />
-      {isBurst(visiblePhoto.group) ? (
-        <KeepOnlyButton {...visiblePhoto} />
-      ) : (
-        offersImport && <ImportAnotherButton />
-      )}
+      <KeepOnlyButton {...visiblePhoto} />
+      {offersImport && !isBurst(visiblePhoto.group) && <ImportAnotherButton />}
     </View>
   );
 }

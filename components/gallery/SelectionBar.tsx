@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,7 +10,6 @@ import { RADIUS, TAB_BAR_HEIGHT, type ColorName } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { useColors } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
-import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 import { Icon, type IconName } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 import { useSinglePress } from "../ui/useSinglePress";
@@ -87,29 +86,26 @@ function TaskProgress({
 
 interface SelectionBarProps {
   selectedGroups: PhotoGroup[];
+  onDelete: () => void;
 }
 
 /** Takes the tab bar's position in selection mode. */
-export function SelectionBar({ selectedGroups }: SelectionBarProps): ReactNode {
+export function SelectionBar({
+  selectedGroups,
+  onDelete,
+}: SelectionBarProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { gallerySelection } = useAppCore();
   const { bottom } = useSafeAreaInsets();
   const task = useStore(gallerySelection.state, (state) => state.task);
-  const [isConfirming, setIsConfirming] = useState(false);
   const handleShare = useSinglePress(() =>
     gallerySelection.runTask("share", selectedGroups),
   );
   const handleSave = useSinglePress(() =>
     gallerySelection.runTask("save", selectedGroups),
   );
-  const count = selectedGroups.flatMap(({ frames }) => frames).length;
-  const burstFrameCount =
-    count - selectedGroups.filter(({ frames }) => frames.length === 1).length;
-  const burstLine =
-    burstFrameCount > 0
-      ? `${t("gallery.deleteBurstFrames", { count: burstFrameCount })}\n`
-      : "";
+  const isEmpty = selectedGroups.length === 0;
 
   return (
     <View
@@ -130,32 +126,24 @@ export function SelectionBar({ selectedGroups }: SelectionBarProps): ReactNode {
           <BarButton
             icon="share-outline"
             label={t("detail.share")}
-            isDisabled={count === 0}
+            isDisabled={isEmpty}
             onPress={handleShare}
           />
           <BarButton
             icon="download-outline"
             label={t("common.save")}
-            isDisabled={count === 0}
+            isDisabled={isEmpty}
             onPress={handleSave}
           />
           <BarButton
             icon="trash-outline"
             label={t("detail.delete")}
             color="destructive"
-            isDisabled={count === 0}
-            onPress={() => setIsConfirming(true)}
+            isDisabled={isEmpty}
+            onPress={onDelete}
           />
         </>
       )}
-      <ConfirmationSheet
-        title={t("gallery.deleteTitle", { count })}
-        message={burstLine + t("gallery.deleteMessage")}
-        confirmLabel={t("gallery.deleteConfirm", { count })}
-        visible={isConfirming}
-        onConfirm={() => gallerySelection.runTask("delete", selectedGroups)}
-        onClose={() => setIsConfirming(false)}
-      />
     </View>
   );
 }

@@ -30,7 +30,6 @@ export function SaveFailureBanner(): ReactNode {
   const retryJobs = useSinglePress(() =>
     failedJobs.forEach(({ id }) => exportQueue.retryJob(id)),
   );
-  if (title === null) return null;
 
   function handleDiscardPress(): void {
     setJobsToDiscard(failedJobs);
@@ -38,26 +37,30 @@ export function SaveFailureBanner(): ReactNode {
   }
 
   return (
-    <Card style={styles.banner}>
-      <Icon name="warning" color="warning" />
-      <View style={styles.text}>
-        <AppText variant="strongCaption">{title}</AppText>
-        <AppText variant="caption" color="secondaryText">
-          {t("saveFailure.waitingPhotos", { count: failedJobs.length })}
-        </AppText>
-      </View>
-      <Touchable style={styles.retryButton} onPress={retryJobs}>
-        <AppText variant="strongCaption" color="link" isCentered>
-          {t("saveFailure.retry")}
-        </AppText>
-      </Touchable>
-      <IconButton
-        icon="trash-outline"
-        label={t("saveFailure.discard")}
-        color="destructive"
-        fill="transparent"
-        onPress={handleDiscardPress}
-      />
+    <>
+      {title !== null && (
+        <Card style={styles.banner}>
+          <Icon name="warning" color="warning" />
+          <View style={styles.text}>
+            <AppText variant="strongCaption">{title}</AppText>
+            <AppText variant="caption" color="secondaryText">
+              {t("saveFailure.waitingPhotos", { count: failedJobs.length })}
+            </AppText>
+          </View>
+          <Touchable style={styles.retryButton} onPress={retryJobs}>
+            <AppText variant="strongCaption" color="link" isCentered>
+              {t("saveFailure.retry")}
+            </AppText>
+          </Touchable>
+          <IconButton
+            icon="trash-outline"
+            label={t("saveFailure.discard")}
+            color="destructive"
+            fill="transparent"
+            onPress={handleDiscardPress}
+          />
+        </Card>
+      )}
       <ConfirmationSheet
         title={t("saveFailure.discardTitle", { count: jobsToDiscard.length })}
         message={t("saveFailure.discardMessage")}
@@ -70,7 +73,7 @@ export function SaveFailureBanner(): ReactNode {
         }
         onClose={() => setIsConfirming(false)}
       />
-    </Card>
+    </>
   );
 }
 
