@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import licenses from "../assets/licenses.json";
 import { AppText } from "../components/ui/AppText";
@@ -46,10 +47,11 @@ function LicenseCard({
 
 export function LicensesScreen(): ReactNode {
   const { t } = useTranslation();
+  const paddingBottom = useSafeAreaInsets().bottom + 16;
   return (
-    <Screen safeEdges={["top", "bottom"]}>
+    <Screen>
       <TitleBar title={t("settings.licenses")} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
         {licenses.map((entry) => (
           <LicenseCard key={entry.name} {...entry} />
         ))}
@@ -59,7 +61,7 @@ export function LicensesScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 8, padding: 16, paddingTop: 4 },
+  content: { gap: 8, paddingHorizontal: 16, paddingTop: 4 },
   header: {
     flexDirection: "row",
     gap: 12,

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppCore } from "../components/AppCoreContext";
 import { useFailureHandlerFactory } from "../components/notices/useFailureHandlerFactory";
@@ -22,10 +23,14 @@ export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
   const { openPrivacyPolicy } = useAppCore().services.systemLinks;
   const createFailureHandler = useFailureHandlerFactory();
+  const paddingBottom = useSafeAreaInsets().bottom + 16;
   return (
-    <Screen safeEdges={["top", "bottom"]}>
+    <Screen>
       <TitleBar title={t("privacy.title")} />
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
         {TOPICS.map(({ id, icon, tint }) => (
           <Card key={id} style={styles.topic}>
             <View style={styles.heading}>
@@ -55,7 +60,7 @@ export function PrivacyScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 12, padding: 16, paddingTop: 4 },
+  content: { gap: 12, paddingHorizontal: 16, paddingTop: 4 },
   topic: { gap: 10, padding: 16 },
   heading: { flexDirection: "row", alignItems: "center", gap: 12 },
 });

@@ -6,6 +6,7 @@ import { TOP_CONTROL_HEIGHT } from "../../lib/camera/cameraLayout";
 import type { TimerSeconds } from "../../lib/camera/shutterController";
 import type { Rect } from "../../lib/imaging/aspectRatio";
 import { FIXED_COLORS, RADIUS } from "../../lib/theme";
+import { useIsNarrow } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
@@ -29,6 +30,7 @@ export function CameraTopBar({
   onOpenOptions,
 }: CameraTopBarProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <PositionedView rect={rect} style={styles.bar}>
       <SceneChip isDeferred={isSceneDeferred} onOpenScenes={onOpenScenes} />
@@ -39,9 +41,11 @@ export function CameraTopBar({
           onPress={onOpenOptions}
         >
           <View style={[styles.control, styles.timer]}>
-            <UprightView>
-              <Icon name="timer-outline" size={16} color="white" />
-            </UprightView>
+            {!isNarrow && (
+              <UprightView>
+                <Icon name="timer-outline" size={16} color="white" />
+              </UprightView>
+            )}
             <AppText variant="strongLabel" color="white" isCompact>
               {t("camera.seconds", { seconds })}
             </AppText>
@@ -63,7 +67,7 @@ export function CameraTopBar({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row" },
-  spacer: { flexGrow: 1, minWidth: 8, pointerEvents: "none" },
+  spacer: { flexGrow: 1, pointerEvents: "none" },
   control: {
     flexDirection: "row",
     alignItems: "center",
@@ -73,7 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     backgroundColor: FIXED_COLORS.controlOverPhoto,
   },
-  timer: { gap: 5, paddingStart: 10, paddingEnd: 12 },
+  timer: { gap: 5, paddingHorizontal: 11 },
   // Aligns the circle, not its larger touch target, with the end of the bar.
   optionsButton: { marginStart: 4, marginEnd: -4, borderRadius: RADIUS.pill },
 });

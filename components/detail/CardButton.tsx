@@ -73,7 +73,7 @@ function CardPreview(props: {
         <Button
           label={t("card.share")}
           icon="share-outline"
-          isBusy={card === "rendering"}
+          isDisabled={card === "rendering"}
           onPress={() => {
             if (card !== "rendering")
               void photoSharer.shareImage(card.bytes, card.fileName);
@@ -95,7 +95,7 @@ export function CardButton({
     <>
       <OptionButton
         label={t("card.open")}
-        icon="albums-outline"
+        icon="images-outline"
         isDisabled={beforePath === null || afterPath === null}
         onPress={() => setIsSheetOpen(true)}
       />

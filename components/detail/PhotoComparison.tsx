@@ -97,14 +97,6 @@ export function PhotoComparison({
         showsLabels={showsLabels}
         position={layerPosition}
       />
-      {showsLabels && (
-        <View style={[styles.badges, isComparing && styles.badgesBelowLabels]}>
-          {isSharpest && <Pill icon="sparkles" label={t("detail.sharpest")} />}
-          {showsComparison && !isComparing && (
-            <Pill icon="warning" label={t("detail.beforeMissing")} />
-          )}
-        </View>
-      )}
       {isComparing && (
         <View style={[StyleSheet.absoluteFill, styles.dividerClip]}>
           <Animated.View style={[dividerSize, dividerStyle]}>
@@ -114,6 +106,20 @@ export function PhotoComparison({
               bottomInset={isZoomed ? insets.bottom : 0}
             />
           </Animated.View>
+        </View>
+      )}
+      {showsLabels && (
+        <View style={[styles.badges, isComparing && styles.badgesBelowLabels]}>
+          {isSharpest && (
+            <Pill
+              icon="sparkles"
+              label={t("detail.sharpest")}
+              isSmall={isComparing}
+            />
+          )}
+          {showsComparison && !isComparing && (
+            <Pill icon="warning" label={t("detail.beforeMissing")} />
+          )}
         </View>
       )}
     </View>
@@ -128,6 +134,7 @@ const styles = StyleSheet.create({
     right: 10,
     alignItems: "flex-start",
     gap: 6,
+    pointerEvents: "none",
   },
   badgesBelowLabels: { top: 38 },
   dividerClip: {

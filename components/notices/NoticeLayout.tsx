@@ -10,8 +10,8 @@ import { useAppCore } from "../AppCoreContext";
 import { NoticeToast } from "./NoticeToast";
 import { SaveFailureBanner } from "./SaveFailureBanner";
 
-/** Clears the top row of controls on every screen. */
-const TOAST_OFFSET = 66;
+/** Clears each screen's top bar and the row under it, such as the scene filter. */
+const TOAST_OFFSET = 104;
 
 /** Shows toasts over `children`, and adds the banner's height to their top inset. */
 export function NoticeLayout({ children }: { children: ReactNode }): ReactNode {

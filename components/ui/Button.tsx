@@ -24,6 +24,7 @@ interface ButtonProps {
   icon?: IconName;
   variant?: keyof typeof VARIANT_COLORS;
   isBusy?: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -32,6 +33,7 @@ export function Button({
   icon,
   variant = "primary",
   isBusy = false,
+  isDisabled = false,
   onPress,
 }: ButtonProps): ReactNode {
   const colors = useColors();
@@ -41,11 +43,12 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={isBusy || isDisabled}
       onPress={handlePress}
       style={[
         styles.button,
         variant !== "text" && styles.tallButton,
+        isDisabled && styles.buttonDisabled,
         {
           backgroundColor: colors[variantColors.fill],
           borderColor: colors[variantColors.border],
@@ -77,4 +80,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   tallButton: { minHeight: 50 },
+  buttonDisabled: { opacity: 0.4 },
 });
