@@ -9,7 +9,7 @@ uniform float grainSeed;
 float3 hashPoints(float3 x, float3 y) {
   float3 first = fract(x * 0.137137 + y * 0.071933 + grainSeed);
   float3 second = fract(x * 0.053629 - y * 0.119471);
-  float3 product = fract((first * 61 + 17) * (second * 47 + 13));
+  float3 product = fract((first + 0.2787) * (second * 2867 + 793));
   return fract((product * 29 + 11) * (first + second + 1));
 }
 
@@ -25,31 +25,31 @@ void findGrainTriangle(float2 position, out float3 x, out float3 y, out float3 w
   weights = float3(1 - max(offset.x, offset.y), abs(offset.x - offset.y), min(offset.x, offset.y));
 }
 
-// Returns noise with a variance of 1, correlated over about one grain, in x.
+// Returns noise with a variance of 1/12, correlated over about one grain, in x.
 // y is a uniform value from 0 to 1 for this pixel, derived to save a hash.
 float2 getLatticeNoise(float2 position) {
   float3 x, y, weights;
   findGrainTriangle(position, x, y, weights);
   float value = dot(hashPoints(x, y), weights);
   // Normalized weights keep the variance constant, which hides the lattice.
-  float noise = (value - 0.5) * inversesqrt(dot(weights, weights) / 12);
+  float noise = (value - 0.5) * inversesqrt(dot(weights, weights));
   return float2(noise, fract(977 * value * (value + 1)));
 }
 
 // Adds the same value to every channel, which changes only the lightness.
 float3 addGrainAndDither(float3 color, float2 position) {
   float luma = dot(color, LUMA_WEIGHTS);
-  float midtoneWeight = 4 * luma * (1 - luma);
-  float deviation = HAS_FILM_EFFECTS ? grainDeviation * midtoneWeight : 0;
+  float midtoneWeight = luma * (1 - luma);
+  float deviation = HAS_FILM_EFFECTS ? 4 * grainDeviation * midtoneWeight : 0;
   float2 noise = HAS_FILM_EFFECTS
     ? getLatticeNoise(position)
     : float2(0, hashPoints(position.xxx, position.yyy).x);
   // The difference of two uniform values: from -1 to 1, with a variance of 1/6.
   float pixelNoise = noise.y - fract(noise.y * 53);
   // One code, except that pure black and pure white stay exact.
-  float ditherAmplitude = min(1.0 / 255, midtoneWeight / 4);
+  float ditherAmplitude = min(1.0 / 255, midtoneWeight);
   // A fifth of the grain's variance is per pixel, so that large grains do not
   // look blurred. Where that part exceeds the dither, it replaces it.
   float pixelAmplitude = max(sqrt(0.2 * 6) * deviation, ditherAmplitude);
-  return color + (sqrt(0.8) * deviation * noise.x + pixelAmplitude * pixelNoise);
+  return color + (sqrt(0.8 * 12) * deviation * noise.x + pixelAmplitude * pixelNoise);
 }`;

@@ -52,10 +52,24 @@ float4 readMoments(float x, float y) {
   return float4(texel, texel.r * texel.r);
 }
 
-float4 blurRow(float x, float y) {
+float4 blurRowCenter(float x, float y) {
   return CENTER_WEIGHT * readMoments(x, y)
-    + NEAR_WEIGHT * (readMoments(x - NEAR_OFFSET, y) + readMoments(x + NEAR_OFFSET, y))
+    + NEAR_WEIGHT * (readMoments(x - NEAR_OFFSET, y) + readMoments(x + NEAR_OFFSET, y));
+}
+
+float4 blurRow(float x, float y) {
+  return blurRowCenter(x, y)
     + FAR_WEIGHT * (readMoments(x - FAR_OFFSET, y) + readMoments(x + FAR_OFFSET, y));
+}
+
+// Returns 1 where texel is dark and its 3×3 neighborhood varies no more than
+// noise does. The curvature detects an edge that lies between two texels.
+float getNoiseWeight(float2 position, float3 texel) {
+  float2 mean = 0.25 * (
+    image.eval(position + float2(-0.5, -0.5)).rg + image.eval(position + float2(0.5, -0.5)).rg
+    + image.eval(position + float2(-0.5, 0.5)).rg + image.eval(position + float2(0.5, 0.5)).rg);
+  float curvature = abs(texel.r - mean.r);
+  return (1 - smoothstep(0.018, 0.05, mean.g + curvature)) * (1 - smoothstep(0.4, 0.7, mean.r));
 }
 
 half4 main(float2 position) {
@@ -63,13 +77,21 @@ half4 main(float2 position) {
   float y = position.y;
   float4 mean = CENTER_WEIGHT * blurRow(x, y)
     + NEAR_WEIGHT * (blurRow(x, y - NEAR_OFFSET) + blurRow(x, y + NEAR_OFFSET))
-    + FAR_WEIGHT * (blurRow(x, y - FAR_OFFSET) + blurRow(x, y + FAR_OFFSET));
+    + FAR_WEIGHT * (blurRowCenter(x, y - FAR_OFFSET) + blurRowCenter(x, y + FAR_OFFSET));
+  // The four corner samples are omitted.
+  mean /= 1 - 4 * FAR_WEIGHT * FAR_WEIGHT;
   // Fine texture hides a halo, so it raises the variance that counts as an edge.
   float edgeStrength = (mean.a - mean.r * mean.r) / (0.008 + 3 * mean.g * mean.g);
   float detailWeight = 1 / (1 + edgeStrength * edgeStrength);
   // The compression lets a small lamp glow. Bright surroundings fade the glow.
   float glow = 1.2 * mean.b / (mean.b + 0.2) * (1 - smoothstep(0.6, 0.95, mean.r));
-  return half4(mean.r, detailWeight, glow, 1);
+  float3 texel = image.eval(position).rgb;
+  // Near black the S-curve compresses noise, so less of it is removed.
+  float noiseScale = mix(0.4, 1, smoothstep(0.05, 0.22, texel.r));
+  float signedWeight = mix(detailWeight, -noiseScale, getNoiseWeight(position, texel));
+  // Noise is relative to the unblurred texel, so larger shapes keep their contrast.
+  float localMean = mix(texel.r, mean.r, smoothstep(0, 0.7, signedWeight));
+  return half4(localMean, 0.5 + 0.5 * signedWeight, glow, 1);
 }`;
 
 /** An image and its position in an output. */
@@ -83,9 +105,10 @@ export interface FramedImage {
 
 /**
  * Returns a small image of the whole output, which the caller disposes. Red is
- * the local mean of luma, green falls from 1 to 0 near a strong edge, and blue
- * is the glow. It overwrites the top left corner of `surface`, and the result
- * belongs to that surface's GPU context, if it has one.
+ * the local mean of luma. Green classifies the difference from that mean: 1 is
+ * detail, 0.5 a strong edge and 0 noise. Blue is the glow. It overwrites the
+ * top left corner of `surface`, and the result belongs to that surface's GPU
+ * context, if it has one.
  */
 export function createLightMap(
   effects: Record<"reduce" | "blur", SkRuntimeEffect>,

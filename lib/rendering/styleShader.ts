@@ -14,6 +14,7 @@ uniform float exposureGain;
 uniform float shadowLift;
 uniform float shadowFadeRate;
 uniform float detailGain;
+uniform float noiseReduction;
 uniform float contrast;
 uniform float3 glowColor;
 uniform float2 pixelSize;
@@ -38,13 +39,12 @@ float3 balanceWhite(float3 color) {
 }
 
 // Returns the gain in linear light for exposure, shadows and clarity. Near a
-// strong edge detailWeight is 0, so the gain depends on luma alone and leaves no halo.
-float getGain(float luma, float localMean, float detailWeight) {
-  float detail = clamp(luma - localMean, -0.1, 0.1) * detailWeight;
+// strong edge detail is 0, so the gain depends on luma alone and leaves no halo.
+float getGain(float luma, float detail) {
   float darkness = saturate(1 - (luma - detail - blackPoint.g) * shadowFadeRate);
   float darknessSquared = darkness * darkness;
-  // From 0 at black to 1 at a darkness of 0.8, and back to 0.
-  float shadowWeight = 12.2 * darknessSquared * darknessSquared * (1 - darkness);
+  // From 0 at black to PEAK_SHADOW_WEIGHT at a darkness of 0.8, and back to 0.
+  float shadowWeight = darknessSquared * darknessSquared * (1 - darkness);
   return (exposureGain + shadowLift * shadowWeight) * (1 + detailGain * detail);
 }
 
@@ -58,15 +58,15 @@ float3 applyGain(float3 color, float gain) {
   return color * inversesqrt(inverseGain + slope * highest + slope * linear);
 }
 
-// mix(color, smoothstep(0, 1, color), contrast) in Horner form.
-float3 applyContrast(float3 color) {
-  return color * (1 - contrast + color * (3 * contrast - 2 * contrast * color));
+// Returns 32 * mix(color, smoothstep(0, 1, color), contrast), in Horner form.
+float3 getLutNode(float3 color) {
+  float scaledContrast = 32 * contrast;
+  return color * (32 - scaledContrast + color * (3 * scaledContrast - 2 * scaledContrast * color));
 }
 
 // The sampler interpolates red and green; blue blends two slices of the atlas.
-float3 applyLut(float3 color) {
-  float3 node = color * 32;
-  float slice = min(floor(node.b), 31);
+float3 applyLut(float3 node) {
+  float slice = floor(node.b);
   float2 texel = float2(slice * 33 + node.r, node.g) + 0.5;
   float3 lower = lut.eval(texel).rgb;
   float3 upper = lut.eval(texel + float2(33, 0)).rgb;
@@ -85,10 +85,15 @@ float3 applyVignette(float3 color, float2 position) {
 half4 main(float2 position) {
   float3 light = lightMap.eval(position).rgb;
   float3 color = image.eval(position).rgb;
-  float gain = getGain(dot(color, LUMA_WEIGHTS), light.r, light.g);
-  color = saturate((color - blackPoint) * levelsGain);
-  color = applyGain(balanceWhite(color), gain);
-  color = applyLut(applyContrast(color));
+  float luma = dot(color, LUMA_WEIGHTS);
+  float difference = clamp(luma - light.r, -0.1, 0.1);
+  // Positive where difference is detail, and negative where it is noise.
+  float signedWeight = 2 * light.g - 1;
+  float detailWeight = max(signedWeight, 0);
+  float noise = difference * (detailWeight - signedWeight);
+  color = saturate((color - noiseReduction * noise - blackPoint) * levelsGain);
+  color = applyGain(balanceWhite(color), getGain(luma, difference * detailWeight));
+  color = applyLut(getLutNode(color));
   color += (1 - color) * glowColor * light.b;
   if (HAS_FILM_EFFECTS) color = applyVignette(color, position);
   return half4(addGrainAndDither(color, position), 1);

@@ -17,6 +17,10 @@ const MINIMUM_RESOLVED_GRAIN_SIZE = 1.25;
 const DETAIL_GAIN_PER_CLARITY = 5.3;
 /** The corrected luma at which `shadowStops` has faded out. */
 const SHADOW_END_LUMA = 0.8;
+/** The maximum of the shader's `shadowWeight`. */
+const PEAK_SHADOW_WEIGHT = 0.8 ** 4 * 0.2;
+/** A higher `noiseReduction` blurs the faint detail of a dim photo. */
+const MAXIMUM_NOISE_REDUCTION = 0.38;
 /** Log2 of the gains on the sRGB red and blue that remove one stop of warmth. */
 const BALANCE_EXPONENTS = [-0.235, 0.54];
 /** Restores the brightness that the balance takes from red. */
@@ -43,9 +47,19 @@ function getCorrectionUniforms({
     // A strong cast clips blue to 0, where no gain can restore it.
     greenToBlue: 0.3 * Math.max(0, warmthStops - 1.15),
     exposureGain,
-    shadowLift: exposureGain * (2 ** shadowStops - 1),
+    shadowLift: (exposureGain * (2 ** shadowStops - 1)) / PEAK_SHADOW_WEIGHT,
     shadowFadeRate: (levelsGain[1] * Math.sqrt(exposureGain)) / SHADOW_END_LUMA,
   };
+}
+
+/** Returns the fraction of noise to remove, so that `correction` and `contrast` do not amplify it. */
+function getNoiseReduction(correction: Correction, contrast: number): number {
+  "worklet";
+  const { blackPoint, whitePoint, exposureStops, shadowStops } = correction;
+  const slope =
+    ((1 + Math.abs(contrast)) * 2 ** ((exposureStops + shadowStops) / 2)) /
+    (whitePoint - blackPoint[1]);
+  return Math.min(1 - 1 / slope, MAXIMUM_NOISE_REDUCTION);
 }
 
 /** Fades the glow in an image with large bright areas, so lamps glow and skies do not. */
@@ -70,9 +84,11 @@ export function getStyleUniforms(
   const vignetteStops = style.vignette * MAXIMUM_VIGNETTE_STOPS;
   const grainSize = Math.min(width, height) / GRAINS_PER_SHORT_EDGE;
   const resolvedFraction = Math.min(1, grainSize / MINIMUM_RESOLVED_GRAIN_SIZE);
+  const correction = getCorrection(statistics, style);
   return {
-    ...getCorrectionUniforms(getCorrection(statistics, style)),
+    ...getCorrectionUniforms(correction),
     detailGain: style.clarity * DETAIL_GAIN_PER_CLARITY,
+    noiseReduction: getNoiseReduction(correction, style.contrast),
     contrast: style.contrast,
     glowColor: style.glow ? getGlowColor(style.glow, statistics) : [0, 0, 0],
     pixelSize: [1 / width, 1 / height],

@@ -1,8 +1,12 @@
+import { randomLcg, randomNormal } from "d3-random";
+import { standardDeviation } from "simple-statistics";
+
 import { applyStyle } from "../../../test/applyStyle";
 import {
   createBitmap,
   createTestStyle,
   getPixel,
+  listPixels,
 } from "../../../test/imageFixtures";
 
 function createGrayImage(getCode: (x: number, y: number) => number) {
@@ -27,10 +31,7 @@ describe("clarity", () => {
   ])(
     "of $clarity turns a texture of 30 codes into $expected",
     ({ clarity, expected }) => {
-      const stepHeight = getStepHeight(
-        (x) => (x % 2 === 0 ? 143 : 113),
-        clarity,
-      );
+      const stepHeight = getStepHeight((x) => (x % 4 < 2 ? 143 : 113), clarity);
 
       expect(Math.abs(stepHeight - expected)).toBeLessThanOrEqual(3);
     },
@@ -40,6 +41,50 @@ describe("clarity", () => {
     const stepHeight = getStepHeight((x) => (x < 80 ? 50 : 190), 0.5);
 
     expect(Math.abs(stepHeight - 140)).toBeLessThanOrEqual(3);
+  });
+});
+
+describe("in lifted shadows", () => {
+  const style = createTestStyle({
+    contrast: 0.3,
+    clarity: 0.45,
+    correction: { maximumStops: 1, hazeRemoval: 0 },
+  });
+
+  /** Returns the factor by which `style` scales random texture around code 60. */
+  function measureTextureGain(deviation: number) {
+    const getCode = randomNormal.source(randomLcg(1))(60, deviation);
+    const source = createGrayImage((_, y) => (y < 24 ? getCode() : 140));
+    const [sourceDeviation, outputDeviation] = [
+      source,
+      applyStyle(source, style),
+    ].map((bitmap) =>
+      standardDeviation(
+        listPixels(bitmap)
+          .slice(0, 12 * bitmap.width)
+          .flat(),
+      ),
+    );
+    return outputDeviation / sourceDeviation;
+  }
+
+  it("noise of 4 codes keeps its amplitude", () => {
+    expect(Math.abs(measureTextureGain(4) - 1)).toBeLessThan(0.2);
+  });
+
+  it("texture of 20 codes gains contrast", () => {
+    expect(measureTextureGain(20)).toBeGreaterThan(1.5);
+  });
+
+  it("noise reduction leaves no halo beside a bright edge", () => {
+    const output = applyStyle(
+      createGrayImage((x) => (x < 80 ? 30 : 160)),
+      { ...style, clarity: 0 },
+    );
+
+    const codes = listPixels(output).slice(60, 80).flat();
+
+    expect(Math.max(...codes) - Math.min(...codes)).toBeLessThanOrEqual(3);
   });
 });
 

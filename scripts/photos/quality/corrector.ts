@@ -36,14 +36,14 @@ export type CorrectProbe = (
   sceneId: SceneId,
 ) => OklabPixels;
 
-/** Runs the app's shader with the correction alone. The light map is black, since a probe has no neighborhoods. */
+/** Runs the app's shader with the correction alone. The light map marks neither detail nor noise, since a probe has no neighborhoods. */
 export function createCorrector(
   correction: Partial<CorrectionTargets> = {},
 ): CorrectProbe {
   const effects = compileStyleEffects();
   const style = createTestStyle({ correction });
   const lightMap = createSkiaImage(
-    createBitmap({ width: 1, height: 1 }, () => [0, 0, 0]),
+    createBitmap({ width: 1, height: 1 }, () => [0, 128, 0]),
   );
   return (probe, statistics, sceneId) => {
     const image = createSkiaImage(probe);

@@ -47,7 +47,7 @@ export const NATURAL_GRADES = {
       purple: { chroma: 0.88 },
       magenta: { chroma: 0.9 },
     },
-    skin: { rotation: -0.5, chroma: 0.96, exposure: 0.14 },
+    skin: { rotation: -0.3, chroma: 0.94, exposure: 0.14 },
     shadows: { hue: 45, chroma: 0.004 },
     midtones: { hue: 55, chroma: 0.004 },
     highlights: { hue: 55, chroma: 0.004 },
@@ -73,7 +73,7 @@ export const NATURAL_GRADES = {
   // Pet: slight warmth, detail in black and white coats, quieter grass.
   sunny: {
     tone: [0, 72, 131, 186, 251],
-    chroma: { neutral: 1, muted: 1.3, vivid: 1.12, dark: 0.6, light: 1.15 },
+    chroma: { neutral: 0.8, muted: 1.3, vivid: 1.12, dark: 0.6, light: 1.15 },
     hues: {
       red: { rotation: 2, chroma: 0.8 },
       orange: { chroma: 0.9, exposure: 0.05 },
@@ -136,8 +136,8 @@ export const NATURAL_GRADES = {
       yellow: { rotation: -2, chroma: 0.95, exposure: 0.05 },
       green: { chroma: 0.98, exposure: 0.08 },
       cyan: { chroma: 0.95, exposure: -0.12 },
-      blue: { rotation: -2, chroma: 0.88, exposure: -0.38 },
-      purple: { chroma: 0.85, exposure: -0.32 },
+      blue: { rotation: -2, chroma: 0.88, exposure: -0.22 },
+      purple: { rotation: -3, chroma: 0.85, exposure: -0.2 },
       magenta: { chroma: 0.88, exposure: -0.08 },
     },
     skin: { chroma: 0.97 },
