@@ -102,6 +102,13 @@ describe("a burst selected by a long press", () => {
     expect(phone.getStoredPhotos()).toEqual([]);
   });
 
+  it("leaves the closing sheet over the grid once it is deleted", async () => {
+    await pressControl("Delete");
+    await waitForDoubleTapTimeout();
+    await pressControl("Delete 3 photos");
+    expect(screen.getByText("Delete 3 photos?")).toBeOnTheScreen();
+  });
+
   it("is deselected by Android's Back", async () => {
     await runAction(() => phone.backButton.listener!());
     expect(getButton("Select")).toBeOnTheScreen();

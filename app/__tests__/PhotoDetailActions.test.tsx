@@ -104,6 +104,13 @@ describe("Delete", () => {
 });
 
 describe("Keep only this one", () => {
+  it("leaves the closing sheet over the actions once it is confirmed", async () => {
+    phone.seedPhotos(2, { burstId: "burst" });
+    await openSeededPhoto();
+    await pressSheetButton("Keep only this one", "Delete 1 photo");
+    expect(screen.getByText("Keep only this photo?")).toBeOnTheScreen();
+  });
+
   it("waits until the whole burst is saved", async () => {
     phone.seedPhotos(2, { burstId: "burst" });
     const core = await openSeededPhoto();
