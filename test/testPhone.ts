@@ -9,6 +9,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
+  phone.disk.killProcess();
   jest.useRealTimers();
 });
 

@@ -69,9 +69,6 @@ beforeEach(() => {
   ["b", "d", "e"].forEach(seedSource);
 });
 
-// Each launch resumes the seeded jobs.
-afterEach(flushPromises);
-
 function seedSource(frameId: string) {
   phone.disk.files.set(
     `${phone.disk.documentsUri}sources/${frameId}.jpg`,

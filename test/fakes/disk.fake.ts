@@ -56,9 +56,14 @@ export class FakeDisk {
     this.documentsUri = documentsUri;
   }
 
-  /** Kills the previous process, whose operations then never settle. */
+  /** Ends the running process, whose operations then never settle. */
+  killProcess() {
+    this.processId++;
+  }
+
   startProcess(): { fileStore: FileStore; keyValueStore: KeyValueStore } {
-    const processId = ++this.processId;
+    this.killProcess();
+    const { processId } = this;
     this.remainingMutationCount = Infinity;
 
     const runOperation = async <Result>(operation: () => Result) =>
@@ -69,7 +74,7 @@ export class FakeDisk {
       writeTarget?: string,
     ) => {
       if (processId === this.processId && this.remainingMutationCount-- === 0)
-        this.processId++;
+        this.killProcess();
       return runOperation(() => {
         if (writeTarget && this.isFullFor?.(writeTarget))
           throw new Error(`ENOSPC: ${writeTarget}`);
