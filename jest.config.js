@@ -12,16 +12,16 @@ const ESM_PACKAGE_PATTERNS = [
   "yocto-queue",
 ];
 
-function createProject(platform, testMatch) {
+function createProject({ platform, setupFileName, ...options }) {
   return {
-    displayName: platform,
-    preset: `jest-expo/${platform}`,
     testEnvironment: "<rootDir>/test/jest/environment.js",
     setupFilesAfterEnv: [
+      `<rootDir>/test/jest/${setupFileName}`,
       "<rootDir>/test/jest/setup.js",
       "<rootDir>/test/loggedErrors.ts",
     ],
-    testMatch,
+    // Reading a global of Jest's sandbox is slow, and pixel loops read these.
+    sandboxInjectedGlobals: ["Array", "Math", "Number", "Object"],
     // Metro's entry. The worklets plugin breaks the CommonJS build's hoisted exports.
     moduleNameMapper: {
       "^react-native-infinite-pager$": "react-native-infinite-pager/src",
@@ -31,11 +31,25 @@ function createProject(platform, testMatch) {
       `/node_modules/(?!(${ESM_PACKAGE_PATTERNS.join("|")}))`,
     ],
     transform: {
-      // The preset omits .mjs, the only extension that d3-random ships.
-      "\\.mjs$": "babel-jest",
-      "/assets/(luts|models)/": "<rootDir>/test/jest/assetPathTransformer.js",
+      "\\.m?[jt]sx?$": [
+        "<rootDir>/test/jest/transformer.js",
+        { caller: { name: "metro", bundler: "jest", platform } },
+      ],
+      "/assets/(luts|models)/|\\.jpg$":
+        "<rootDir>/test/jest/assetPathTransformer.js",
     },
+    ...options,
   };
+}
+
+function createPlatformProject(platform, directoryPattern) {
+  return createProject({
+    displayName: platform,
+    platform,
+    preset: `jest-expo/${platform}`,
+    setupFileName: "platformSetup.js",
+    testMatch: [`<rootDir>/(${directoryPattern})/**/*.test.ts?(x)`],
+  });
 }
 
 module.exports = {
@@ -43,8 +57,16 @@ module.exports = {
   maxWorkers: "100%",
   testTimeout: 60_000,
   projects: [
-    createProject("ios", ["<rootDir>/**/*.test.ts?(x)"]),
+    // Code without React skips the preset, which takes a second for each file.
+    createProject({
+      displayName: "node",
+      platform: "ios",
+      globals: { __DEV__: true },
+      setupFileName: "nodeSetup.js",
+      testMatch: ["<rootDir>/(dev|lib|plugins|scripts)/**/*.test.ts"],
+    }),
+    createPlatformProject("ios", "adapters|app|components|test"),
     // Only adapters/ branches on the platform; test/ runs the whole app on it.
-    createProject("android", ["<rootDir>/(adapters|test)/**/*.test.ts?(x)"]),
+    createPlatformProject("android", "adapters|test"),
   ],
 };
