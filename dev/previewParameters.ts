@@ -59,6 +59,12 @@ export const PARAMETERS = {
     defaultLabel: "As stored",
     options: { 0: "None", 20: "20", 500: "500", 10000: "10,000" },
   },
+  photoLongEdge: {
+    group: "Photos and storage",
+    label: "Photo size",
+    defaultLabel: "Full",
+    options: { 256: "256 px" },
+  },
   libraryPermission: {
     group: "Photos and storage",
     label: "Library access",

@@ -1,15 +1,19 @@
 import type { SkImage } from "@shopify/react-native-skia";
 
 import { swapsDimensions } from "../lib/imaging/orientation";
-import type { Size } from "../lib/imaging/size";
+import { limitLongEdge, type Size } from "../lib/imaging/size";
 import { createOpaqueImage } from "../lib/imaging/skiaFactories";
 import { createCanvasContext, encodeJpeg, loadBitmap } from "./browserImages";
 import { drawSubject, type Subject } from "./drawSubject";
+import { getParameter } from "./previewParameters";
 import { getSampleUri } from "./samplePhotos";
 import { getRollDegrees, type Attitude } from "./simulatedAttitude";
 import type { SubjectName } from "./subjectSelector";
 
-const PHOTO_SIZE: Size = { width: 3024, height: 4032 };
+const PHOTO_SIZE = limitLongEdge(
+  { width: 3024, height: 4032 },
+  Number(getParameter("photoLongEdge") ?? Infinity),
+);
 const FRAME_SCALE = Math.min(2, Math.ceil(devicePixelRatio));
 /** Sideways, as a phone's sensor is mounted. */
 const FRAME_SIZE: Size = {

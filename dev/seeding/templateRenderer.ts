@@ -8,11 +8,11 @@ import { writePhotoFiles } from "../../lib/save/writePhotoFiles";
 import type { Services } from "../../lib/services";
 import { loadBrowserFileStore } from "../browserFileStore";
 import { createCanvasContext, encodeJpeg, loadBitmap } from "../browserImages";
+import { getParameter } from "../previewParameters";
 import { getSampleUri } from "../samplePhotos";
 import type { PhotoTemplate } from "./photoTimeline";
 
-/** Export time grows with the pixel count, and each browser test seeds again. */
-const SOURCE_LONG_EDGE = 1024;
+const SOURCE_LONG_EDGE = Number(getParameter("photoLongEdge") ?? 1024);
 /** Outside `SOURCE_DIRECTORY`, where the app would recover it after a reload. */
 const SOURCE_PATH = "seeding/source.jpg";
 

@@ -3,16 +3,15 @@ import { parseArgs } from "node:util";
 import { z } from "zod";
 
 import { LANGUAGES } from "../../lib/localization/languages";
-import {
-  LOW_FRAME_RATE_QUERY,
-  PreviewPage,
-} from "../../test/browser/PreviewPage";
+import { PreviewPage } from "../../test/browser/PreviewPage";
 import { SCENARIOS } from "../../test/browser/scenarios";
 import type { Scenario } from "../../test/browser/scenarios/scenario";
 import { runWithPreview } from "../previewServer";
 import { FAULT_SCENARIOS } from "./faultScenarios";
 
 const OUTPUT_DIRECTORY = "output/screenshots";
+/** Without a GPU, the default of 30 fps keeps a core busy. */
+const LOW_FRAME_RATE_QUERY = "frameRate=8";
 const ANIMATION_TIMEOUT_MS = 900;
 /** Long enough for Metro to build the bundle of a preview at `PREVIEW_URL`. */
 const STEP_TIMEOUT_MS = 120_000;

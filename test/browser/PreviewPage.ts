@@ -14,9 +14,6 @@ type Point = { x: number; y: number };
 type Role = Parameters<Page["getByRole"]>[0];
 type PickedFile = string | { name: string; mimeType: string; buffer: Buffer };
 
-/** Without a GPU, the default of 30 fps keeps a core busy. */
-export const LOW_FRAME_RATE_QUERY = "frameRate=8";
-
 export function getSamplePath(sampleName: SampleName): string {
   return path.join(__dirname, `../../dev/sample-photos/${sampleName}.jpg`);
 }
@@ -71,13 +68,20 @@ export class PreviewPage {
 
   /** Sends one event, because a mouse click on a busy machine can count as a long press. */
   async pressShutter(): Promise<void> {
-    await this.page
-      .getByRole("button", {
-        name: this.t("camera.shutter"),
-        exact: true,
-        disabled: false,
-      })
-      .dispatchEvent("click");
+    const shutter = this.page.getByRole("button", {
+      name: this.t("camera.shutter"),
+      exact: true,
+      disabled: false,
+    });
+    await shutter.waitFor();
+    // react-native-web enables a Pressable in an effect, after its element.
+    await this.page.evaluate(
+      () =>
+        new Promise((resolve) =>
+          requestIdleCallback(resolve, { timeout: 2000 }),
+        ),
+    );
+    await shutter.dispatchEvent("click");
   }
 
   selectStyle(styleId: StyleId): Promise<void> {

@@ -1,7 +1,10 @@
 import { expect, test as baseTest } from "@playwright/test";
 
 import { selectLanguage } from "../../lib/localization/languages";
-import { LOW_FRAME_RATE_QUERY, PreviewPage } from "./PreviewPage";
+import { PreviewPage } from "./PreviewPage";
+
+/** Without a GPU, a test's time grows with the number of styled pixels. */
+const DEFAULT_QUERY = "frameRate=3&photoLongEdge=256";
 
 /** What Chromium and LiteRT report on a machine without a GPU. */
 const SOFTWARE_RENDERER_MESSAGE =
@@ -36,7 +39,7 @@ export const test = baseTest.extend<{ app: PreviewPage }>({
     });
 
     await runTest(
-      new PreviewPage(page, selectLanguage([locale!]), LOW_FRAME_RATE_QUERY),
+      new PreviewPage(page, selectLanguage([locale!]), DEFAULT_QUERY),
     );
 
     expect(consoleMessages, "console warnings and errors").toEqual([]);

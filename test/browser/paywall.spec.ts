@@ -7,7 +7,7 @@ import { getSamplePath } from "./PreviewPage";
 test("saves the capture at full size without a watermark after a purchase at the limit", async ({
   app,
 }) => {
-  await app.openApp("sample=night-2&captureCount=10");
+  await app.openApp("sample=night-2&photoLongEdge=4032&captureCount=10");
   await app.pressShutter();
   await app.pressButton("Purchase");
   await app.waitForText("Saved");

@@ -15,7 +15,7 @@ test("keeps a capture in the Gallery after a reload", async ({ app }) => {
 test("saves a free user's 12 MP capture at 2048 px with the watermark", async ({
   app,
 }) => {
-  await app.openApp("sample=night-2");
+  await app.openApp("sample=night-2&photoLongEdge=4032");
   await app.pressShutter();
   await app.waitForText("Saved");
   await app.pressButton("Latest photo");

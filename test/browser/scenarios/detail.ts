@@ -77,8 +77,8 @@ export const DETAIL_SCENARIOS: Scenarios = {
       await onStateReached("detail-zoomed");
     },
   },
-  "detail: unsaved shot": {
-    query: "sample=pet-1&disk=full",
+  "detail: shot being saved": {
+    query: "sample=pet-1",
     async runScenario(app, onStateReached) {
       const { page, t } = app;
       await app.waitForScene("pet");
@@ -87,8 +87,15 @@ export const DETAIL_SCENARIOS: Scenarios = {
       await app.pressButton(t("camera.latestPhoto"));
       await app.waitForText(t("detail.saving"));
       await onStateReached("detail-saving");
-      await page.evaluate("resumeReads()");
-      await app.waitForText(t("detail.unsavedTitle"));
+    },
+  },
+  "detail: unsaved shot": {
+    query: "sample=pet-1&disk=full",
+    async runScenario(app, onStateReached) {
+      await app.pressShutter();
+      await app.waitForText(app.t("notices.diskFull"));
+      await app.pressButton(app.t("camera.latestPhoto"));
+      await app.waitForText(app.t("detail.unsavedTitle"));
       await onStateReached("detail-unsaved");
     },
   },
