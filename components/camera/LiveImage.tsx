@@ -5,7 +5,7 @@ import {
   MipmapMode,
   type SkImage,
 } from "@shopify/react-native-skia";
-import { memo, type ReactNode } from "react";
+import { memo, type PropsWithChildren, type ReactNode } from "react";
 import type { SharedValue } from "react-native-reanimated";
 
 import { THUMBNAIL_COUNT } from "../../lib/camera/viewfinderState";
@@ -22,16 +22,18 @@ interface LiveImageProps {
 }
 
 /**
- * Redraws on the UI thread whenever `image` changes. It is memoized because a
- * React render would read the image from the JS thread.
+ * Redraws `image`, and the Skia nodes in `children` over it, on the UI thread. It
+ * is memoized because a React render would read the image from the JS thread.
  */
 export const LiveImage = memo(function LiveImage({
   image,
+  children,
   ...size
-}: LiveImageProps & Size): ReactNode {
+}: PropsWithChildren<LiveImageProps & Size>): ReactNode {
   return (
     <Canvas colorSpace="srgb" style={size}>
       <Image image={image} fit="cover" sampling={SAMPLING} {...size} />
+      {children}
     </Canvas>
   );
 });

@@ -2,6 +2,7 @@ import {
   ClipOp,
   FilterMode,
   Skia,
+  type SkCanvas,
   type SkSurface,
 } from "@shopify/react-native-skia";
 
@@ -32,6 +33,23 @@ function clearSurface(surface: SkSurface): void {
   surface.getCanvas().clear(Skia.Color("black"));
 }
 
+/**
+ * Like `canvas.save`, and applies `opacity` at the restore. A translucent paint
+ * would compile the style shader again, which stalls the first cross-fade.
+ */
+function saveWithOpacity(canvas: SkCanvas, opacity: number): void {
+  "worklet";
+  if (opacity === 1) {
+    canvas.save();
+    return;
+  }
+  runWithDisposal((deferDisposal) => {
+    const layerPaint = deferDisposal(Skia.Paint());
+    layerPaint.setAlphaf(opacity);
+    canvas.saveLayer(layerPaint);
+  });
+}
+
 /** Draws `frame` at `outputSize` once for each layer. The layers share one light map. */
 function drawStyleLayers(
   { effects, easedStatistics }: ViewfinderState,
@@ -55,14 +73,14 @@ function drawStyleLayers(
     };
     for (const { style, clipRect, opacity } of layers) {
       const styling = { effects, analysis, style, grainSeed: 0 };
-      canvas.save();
+      saveWithOpacity(canvas, opacity);
       try {
         canvas.clipRect(clipRect, ClipOp.Intersect, false);
         canvas.translate(
           clipRect.x + (clipRect.width - outputSize.width) / 2,
           clipRect.y + (clipRect.height - outputSize.height) / 2,
         );
-        drawStyledImage(canvas, framedImage, styling, opacity);
+        drawStyledImage(canvas, framedImage, styling);
       } finally {
         canvas.restore();
       }

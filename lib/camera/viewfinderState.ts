@@ -26,8 +26,8 @@ const BACKDROP_SIZE: Size = { width: 48, height: 64 };
 
 /** The thumbnails are equal cells in one row of one image. */
 export const THUMBNAIL_COUNT = 3;
-/** In frame widths. It exceeds their size on screen, which reduces aliasing. */
-const RELATIVE_THUMBNAIL_SIZE: Size = { width: 0.35, height: 0.205 };
+/** In frame widths. It is at least the size of a cell of `StylePicker`. */
+const RELATIVE_THUMBNAIL_SIZE: Size = { width: 0.3, height: 0.175 };
 
 export interface FrameOutput extends SurfaceOutput {
   watermark: SkImage;

@@ -71,14 +71,12 @@ export function fillWithShader(
   canvas: SkCanvas,
   shader: SkShader,
   rect: SkRect,
-  opacity = 1,
 ): void {
   "worklet";
   runWithDisposal((deferDisposal) => {
     const paint = deferDisposal(Skia.Paint());
     paint.setAntiAlias(false);
     paint.setShader(shader);
-    paint.setAlphaf(opacity);
     canvas.drawRect(rect, paint);
   });
 }

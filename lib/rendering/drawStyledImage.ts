@@ -65,7 +65,6 @@ export function drawStyledImage(
   canvas: SkCanvas,
   { image, imageMatrix, outputSize }: FramedImage,
   styling: Styling,
-  opacity = 1,
 ): void {
   "worklet";
   runWithDisposal((deferDisposal) => {
@@ -75,6 +74,6 @@ export function drawStyledImage(
     const shader = deferDisposal(
       createStyledShader(imageShader, outputSize, styling),
     );
-    fillWithShader(canvas, shader, getBounds(outputSize), opacity);
+    fillWithShader(canvas, shader, getBounds(outputSize));
   });
 }
