@@ -33,6 +33,8 @@ export function RestyleEditor({
   const isCompact = useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT;
   const [style, setStyle] = useState(source.initialStyle);
   const [isComparing, setIsComparing] = useState(true);
+  // The thumbnails compile their own GPU programs, which would delay the photo.
+  const [showsThumbnails, setShowsThumbnails] = useState(false);
 
   function selectStyle(selectedStyle: Style): void {
     sceneSelector.chooseStyle(selectedStyle);
@@ -45,6 +47,7 @@ export function RestyleEditor({
         still={source.still}
         style={style}
         isComparing={isComparing}
+        onLayout={() => setShowsThumbnails(true)}
       />
       <ComparisonToggle isComparing={isComparing} onChange={setIsComparing} />
       <ChipRow
@@ -64,7 +67,9 @@ export function RestyleEditor({
           selectedStyle={style}
           isDisabled={isSaving}
           thumbnails={
-            <RestyleThumbnails still={source.still} sceneId={style.sceneId} />
+            showsThumbnails && (
+              <RestyleThumbnails still={source.still} sceneId={style.sceneId} />
+            )
           }
           onSelect={selectStyle}
         />

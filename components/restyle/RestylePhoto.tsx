@@ -21,6 +21,8 @@ interface RestylePhotoProps {
   still: Still;
   style: Style;
   isComparing: boolean;
+  /** Called once the comparison is mounted and laid out. */
+  onLayout: () => void;
 }
 
 /** Fills the free space with the comparison and, under it, the correction's caption. */
@@ -28,6 +30,7 @@ export function RestylePhoto({
   still,
   style,
   isComparing,
+  onLayout,
 }: RestylePhotoProps): ReactNode {
   const { t } = useTranslation();
   const { hasWatermark } = usePlan().exportPolicy;
@@ -63,7 +66,7 @@ export function RestylePhoto({
         bounds.height > 0 && (
           <>
             {renderComparison(bounds)}
-            <View style={styles.caption}>
+            <View style={styles.caption} onLayout={onLayout}>
               {caption !== null && (
                 <>
                   <Icon name="sparkles" size={13} color="secondaryText" />
