@@ -52,6 +52,7 @@ export function startExportQueue(
     getCaptureJobs,
     setCaptureJobs,
     updateJob,
+    queueJobs,
   } = createJobStore(dependencies.keyValueStore);
   /** The frames that are not yet in the documents directory, by job id. */
   const temporaryUris = new Map<string, FileUri>();
@@ -145,7 +146,7 @@ export function startExportQueue(
   }
 
   function startJobs(captureId: string): void {
-    void setCaptureJobs(captureId, queueCaptureJobs(getCaptureJobs(captureId)));
+    queueJobs(captureId);
     void runExclusively(runNextJob);
   }
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { logger } from "../logger";
 import type { KeyValueStore } from "../storage/keyValueStore";
-import { compareJobs, type ExportJob } from "./exportJob";
+import { compareJobs, queueCaptureJobs, type ExportJob } from "./exportJob";
 import { JOB_KEY_PREFIX, jobRecord } from "./jobRecord";
 
 /**
@@ -15,6 +15,8 @@ export interface JobStore {
   getCaptureJobs(captureId: string): ExportJob[];
   setCaptureJobs(captureId: string, jobs: ExportJob[]): Promise<boolean>;
   updateJob(job: ExportJob, changes: Partial<ExportJob>): Promise<boolean>;
+  /** Changes only `state`, since the next launch also queues a stored "capturing" job. */
+  queueJobs(captureId: string): void;
 }
 
 export function createJobStore(keyValueStore: KeyValueStore): JobStore {
@@ -24,14 +26,18 @@ export function createJobStore(keyValueStore: KeyValueStore): JobStore {
     return state.getState().filter((job) => job.captureId === captureId);
   }
 
-  async function setCaptureJobs(
-    captureId: string,
-    jobs: ExportJob[],
-  ): Promise<boolean> {
+  function publishJobs(captureId: string, jobs: ExportJob[]): void {
     const otherJobs = state
       .getState()
       .filter((job) => job.captureId !== captureId);
     state.setState([...otherJobs, ...jobs].sort(compareJobs), true);
+  }
+
+  async function setCaptureJobs(
+    captureId: string,
+    jobs: ExportJob[],
+  ): Promise<boolean> {
+    publishJobs(captureId, jobs);
     const key = JOB_KEY_PREFIX + captureId;
     try {
       if (jobs.length === 0) await keyValueStore.multiRemove([key]);
@@ -55,5 +61,9 @@ export function createJobStore(keyValueStore: KeyValueStore): JobStore {
     );
   }
 
-  return { state, getCaptureJobs, setCaptureJobs, updateJob };
+  function queueJobs(captureId: string): void {
+    publishJobs(captureId, queueCaptureJobs(getCaptureJobs(captureId)));
+  }
+
+  return { state, getCaptureJobs, setCaptureJobs, updateJob, queueJobs };
 }
