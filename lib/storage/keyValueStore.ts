@@ -9,11 +9,21 @@ export interface KeyValueStore {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
-/** Returns the keys that start with `prefix`, in ascending order. */
+const pendingListings = new Map<KeyValueStore, Promise<readonly string[]>>();
+
+/**
+ * Returns the keys that start with `prefix`, in ascending order. Concurrent calls
+ * share one `getAllKeys`, whose duration grows with the number of photos.
+ */
 export async function listKeys(
   keyValueStore: KeyValueStore,
   prefix: string,
 ): Promise<string[]> {
-  const keys = await keyValueStore.getAllKeys();
-  return keys.filter((key) => key.startsWith(prefix)).sort();
+  const listing =
+    pendingListings.get(keyValueStore) ??
+    keyValueStore
+      .getAllKeys()
+      .finally(() => pendingListings.delete(keyValueStore));
+  pendingListings.set(keyValueStore, listing);
+  return (await listing).filter((key) => key.startsWith(prefix)).sort();
 }
