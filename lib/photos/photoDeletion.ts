@@ -13,7 +13,8 @@ import {
 /** Holds one empty marker file, named by photo id, for each unfinished deletion. */
 const MARKER_DIRECTORY = "deletions";
 
-const PHOTO_COUNT_PER_RENDER = 20;
+/** The number of photos that are deleted concurrently, between two renders. */
+const BATCH_SIZE = 20;
 
 function getMarkerPath(photoId: string): DocumentPath {
   return `${MARKER_DIRECTORY}/${photoId}`;
@@ -34,16 +35,23 @@ function writeMarker(fileStore: FileStore, photoId: string): Promise<boolean> {
   );
 }
 
-/** Rejects only if no file was deleted. */
+/** Resolves to false if the styled file cannot be deleted, and then keeps every file. */
 async function deletePhotoFiles(
   fileStore: FileStore,
   photoId: string,
-): Promise<void> {
+): Promise<boolean> {
   const hasMarker = await writeMarker(fileStore, photoId);
   const { styledPath, ...otherPaths } = getPhotoPaths(photoId);
-  await fileStore.deleteFile(fileStore.resolveUri(styledPath));
+  try {
+    await fileStore.deleteFile(fileStore.resolveUri(styledPath));
+  } catch (error) {
+    logger.error("Failed to delete the files of a photo", { photoId, error });
+    await discardPaths(fileStore, [getMarkerPath(photoId)]);
+    return false;
+  }
   await discardPaths(fileStore, Object.values(otherPaths));
   if (!hasMarker) await writeMarker(fileStore, photoId);
+  return true;
 }
 
 /**
@@ -56,21 +64,15 @@ export async function deleteStoredPhotos(
   onProgress?: (completedCount: number) => void,
 ): Promise<Photo[]> {
   const deletedPhotos: Photo[] = [];
-  for (const [index, photo] of photos.entries()) {
-    try {
-      await deletePhotoFiles(fileStore, photo.id);
-      deletedPhotos.push(photo);
-    } catch (error) {
-      logger.error("Failed to delete the files of a photo", {
-        photoId: photo.id,
-        error,
-      });
-      await discardPaths(fileStore, [getMarkerPath(photo.id)]);
-    }
-    onProgress?.(index + 1);
+  for (let start = 0; start < photos.length; start += BATCH_SIZE) {
     // The phone's file calls are synchronous, so only a timer lets React render.
-    if ((index + 1) % PHOTO_COUNT_PER_RENDER === 0)
-      await new Promise((resolve) => setTimeout(resolve));
+    if (start > 0) await new Promise((resolve) => setTimeout(resolve));
+    const batch = photos.slice(start, start + BATCH_SIZE);
+    const results = await Promise.all(
+      batch.map(({ id }) => deletePhotoFiles(fileStore, id)),
+    );
+    deletedPhotos.push(...batch.filter((_, index) => results[index]));
+    onProgress?.(start + batch.length);
   }
   try {
     await keyValueStore.multiRemove(deletedPhotos.map(getPhotoKey));

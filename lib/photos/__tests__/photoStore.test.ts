@@ -151,6 +151,15 @@ describe("updatePhoto", () => {
 });
 
 describe("deletion", () => {
+  it("reports progress after each batch of 20 photos", async () => {
+    const photos = phone.seedPhotos(45);
+    const { photoStore } = await launchAndLoadPhotos();
+    const onProgress = jest.fn();
+    void photoStore.deletePhotos(photos, onProgress);
+    await jest.advanceTimersByTimeAsync(10);
+    expect(onProgress.mock.calls).toEqual([[20], [40], [45]]);
+  });
+
   it.each([1, 2, 3, 4, 5, 6])(
     "is finished at the next launch after a kill at step %i",
     async (stepCount) => {
