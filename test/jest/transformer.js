@@ -1,3 +1,5 @@
+const createCacheKeyFunction =
+  require("@jest/create-cache-key-function").default;
 const swc = require("@swc/core");
 const babelJest = require("babel-jest");
 
@@ -51,6 +53,11 @@ function compileWithSwc(source, filePath, platform) {
 exports.createTransformer = ({ caller }) => {
   const babelTransformer = babelJest.createTransformer({ caller });
   return {
+    getCacheKey: createCacheKeyFunction([
+      __filename,
+      require.resolve("../../babel.config.js"),
+      require.resolve("../../package-lock.json"),
+    ]),
     process: (source, filePath, options) =>
       requiresBabel(source, filePath)
         ? babelTransformer.process(source, filePath, options)
