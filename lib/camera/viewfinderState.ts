@@ -14,12 +14,12 @@ import {
   disposeStyleEffects,
   type StyleEffects,
 } from "../rendering/styleEffects";
+import { createWatermarkImage } from "../rendering/watermark";
 import {
   createSurfaceOutput,
   disposeSurfaceOutput,
   type SurfaceOutput,
 } from "./surfaceOutput";
-import { createWatermarkImage } from "./viewfinderWatermark";
 
 const CAMERA_FRAME_LONG_EDGE = 1920;
 const BACKDROP_SIZE: Size = { width: 48, height: 64 };

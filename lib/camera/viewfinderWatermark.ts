@@ -1,11 +1,9 @@
 import type { SkImage } from "@shopify/react-native-skia";
 
 import type { Rect } from "../imaging/aspectRatio";
-import { runWithDisposal } from "../imaging/disposal";
 import type { Orientation } from "../imaging/orientation";
 import type { Size } from "../imaging/size";
-import { createCpuSurface } from "../imaging/skiaFactories";
-import { drawWatermark, getWatermarkRect } from "../rendering/watermark";
+import { getWatermarkCornerSide } from "../rendering/watermark";
 import type { SurfaceOutput } from "./surfaceOutput";
 import { UPRIGHT_ROTATION_DEGREES } from "./uprightRotation";
 
@@ -18,9 +16,7 @@ export function getWatermarkCorner(
   deviceOrientation: Orientation,
 ): Rect {
   "worklet";
-  const { x, width } = getWatermarkRect(frameSize);
-  const margin = frameSize.width - x - width;
-  const side = width + 2 * margin;
+  const side = getWatermarkCornerSide(frameSize);
   const isRight = deviceOrientation === "up" || deviceOrientation === "left";
   const isBottom = deviceOrientation === "up" || deviceOrientation === "right";
   return {
@@ -29,19 +25,6 @@ export function getWatermarkCorner(
     width: side,
     height: side,
   };
-}
-
-/** Renders the watermark's corner once, so that a frame parses and blurs no path. */
-export function createWatermarkImage(frameSize: Size): SkImage {
-  "worklet";
-  const corner = getWatermarkCorner(frameSize, "up");
-  return runWithDisposal((deferDisposal) => {
-    const surface = deferDisposal(createCpuSurface(corner));
-    const canvas = surface.getCanvas();
-    canvas.translate(-corner.x, -corner.y);
-    drawWatermark(canvas, frameSize);
-    return surface.makeImageSnapshot();
-  });
 }
 
 export function drawWatermarkImage(

@@ -11,7 +11,7 @@ import { createStretchedShader, fillWithShader } from "../imaging/shaders";
 import { getBounds, type Size } from "../imaging/size";
 import { createStyledShader, type LoadedStyle } from "./drawStyledImage";
 import type { Still } from "./renderStill";
-import { drawWatermark } from "./watermark";
+import { createWatermarkImage } from "./watermark";
 
 /** Where one copy of a still is drawn, in points. */
 export interface PaneLayout {
@@ -72,7 +72,12 @@ function drawPane(
   canvas.scale(1 / pixelRatio, 1 / pixelRatio);
   canvas.translate(-outputSize.width / 2, -outputSize.height / 2);
   fillWithStill(canvas, still, outputSize, style);
-  if (hasWatermark) drawWatermark(canvas, outputSize);
+  if (hasWatermark) {
+    const corner = createWatermarkImage(outputSize);
+    const side = corner.width();
+    canvas.drawImage(corner, outputSize.width - side, outputSize.height - side);
+    corner.dispose();
+  }
   canvas.restore();
 }
 

@@ -4,12 +4,14 @@ import {
   Skia,
   StrokeCap,
   type SkCanvas,
+  type SkImage,
   type SkPaint,
   type SkRect,
 } from "@shopify/react-native-skia";
 
 import { runWithDisposal } from "../imaging/disposal";
 import type { Size } from "../imaging/size";
+import { createCpuSurface } from "../imaging/skiaFactories";
 import { SYMBOL_PATHS } from "./symbolPaths";
 
 const SIDE_PER_LONG_EDGE = 0.04;
@@ -53,6 +55,14 @@ export function getWatermarkRect({ width, height }: Size): SkRect {
     width: side,
     height: side,
   };
+}
+
+/** Returns the side of the square of the watermark and its margin, at least 1. */
+export function getWatermarkCornerSide(imageSize: Size): number {
+  "worklet";
+  const { x, width } = getWatermarkRect(imageSize);
+  const margin = imageSize.width - x - width;
+  return Math.max(width + 2 * margin, 1);
 }
 
 function drawSymbolParts(
@@ -109,4 +119,22 @@ export function drawWatermark(canvas: SkCanvas, imageSize: Size): void {
   "worklet";
   const rect = getWatermarkRect(imageSize);
   if (rect.width > 0) drawAppSymbol(canvas, rect, SYMBOL_OPACITY);
+}
+
+/**
+ * Returns the bottom right corner of `drawWatermark`, which the caller disposes.
+ * It renders on the CPU, since the paths and the blur need several GPU programs.
+ */
+export function createWatermarkImage(imageSize: Size): SkImage {
+  "worklet";
+  const side = getWatermarkCornerSide(imageSize);
+  return runWithDisposal((deferDisposal) => {
+    const surface = deferDisposal(
+      createCpuSurface({ width: side, height: side }),
+    );
+    const canvas = surface.getCanvas();
+    canvas.translate(side - imageSize.width, side - imageSize.height);
+    drawWatermark(canvas, imageSize);
+    return surface.makeImageSnapshot();
+  });
 }
