@@ -18,6 +18,7 @@ import { listLeakedObjects } from "../../../test/trackSkiaObjects";
 import { getBounds } from "../../imaging/size";
 import { recordStill, type LoadedPane } from "../recordStill";
 import { disposeStill, type Still } from "../renderStill";
+import { drawWatermark } from "../watermark";
 
 const SIZE = { width: 24, height: 32 };
 const UNSTYLED_PANE: LoadedPane = { rect: getBounds(SIZE), style: null };
@@ -103,6 +104,24 @@ it("applies each pane's style only inside its clipRect", async () => {
   expect(
     getColorError(getPixel(output, 18, 8), QUADRANT_COLORS[1]),
   ).toBeLessThanOrEqual(4);
+});
+
+it("draws the same watermark as an export", async () => {
+  const size = { width: 300, height: 400 };
+  const still = await createStill(createBitmap(size, () => [0, 0, 0]));
+  const pane = { rect: getBounds(size), style: null, hasWatermark: true };
+  const expected = listPixels(
+    renderBitmap(size, (canvas) => drawWatermark(canvas, size)),
+  );
+
+  const output = renderBitmap(size, (canvas) =>
+    canvas.drawPicture(recordStill(still, [pane], 1)),
+  );
+
+  const errors = listPixels(output).map((color, index) =>
+    getColorError(color, expected[index]),
+  );
+  expect(statistics.max(errors)).toBeLessThanOrEqual(4);
 });
 
 it("records a picture that outlives the still", async () => {
