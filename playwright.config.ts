@@ -36,6 +36,8 @@ export default defineConfig({
           `${EXPO_COMMAND} serve --port ${PORT}`,
         ].join(" && "),
         cwd: "dev",
+        // Otherwise Expo warns that it skips its check of the web dependencies.
+        env: { EXPO_NO_WEB_SETUP: "0" },
         port: PORT,
         timeout: 600_000,
       },
