@@ -72,7 +72,7 @@ export const NATURAL_GRADES = {
   },
   // Pet: slight warmth, detail in black and white coats, quieter grass.
   sunny: {
-    tone: [0, 72, 131, 186, 251],
+    tone: [0, 73, 132, 186, 251],
     chroma: { neutral: 0.8, muted: 1.3, vivid: 1.12, dark: 0.6, light: 1.15 },
     hues: {
       red: { rotation: 2, chroma: 0.8 },
