@@ -32,7 +32,7 @@ interface ComparisonDividerProps {
   bottomInset?: number;
 }
 
-/** An overlay of `size` that takes touches only in a band around its line. */
+/** An overlay of `size` whose line is dragged from a band around it. */
 export function ComparisonDivider({
   size,
   position,
@@ -106,7 +106,6 @@ const styles = StyleSheet.create({
     position: "absolute",
     overflow: "hidden",
     borderRadius: RADIUS.sheet,
-    pointerEvents: "box-none",
   },
   line: {
     position: "absolute",
