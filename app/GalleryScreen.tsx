@@ -39,7 +39,9 @@ export function GalleryScreen(): ReactNode {
       ),
     [groups, sceneId],
   );
-  const selectedGroups = groups.filter(({ id }) => selectedIds?.has(id));
+  const selectedGroups = isSelecting
+    ? groups.filter(({ id }) => selectedIds.has(id))
+    : [];
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const hasPhotos = status !== "failed" && photos.length > 0;
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { deletePhoto, dismissDeleteFailure } from "../../lib/detail/deletion";
-import { isBurst } from "../../lib/detail/viewerState";
+import { isBurst } from "../../lib/photos/bursts";
 import { useAppCore } from "../AppCoreContext";
 import { useStackNavigation } from "../routes";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";

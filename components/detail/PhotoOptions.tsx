@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { deleteOtherFrames } from "../../lib/detail/deletion";
-import { isBurst } from "../../lib/detail/viewerState";
+import { isBurst } from "../../lib/photos/bursts";
 import { useAppCore } from "../AppCoreContext";
 import { usePhotoImport } from "../restyle/usePhotoImport";
 import { ComparisonToggle } from "../styledPhoto/ComparisonToggle";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { isBurst } from "../../lib/detail/viewerState";
+import { isBurst } from "../../lib/photos/bursts";
 import { IconTile } from "../ui/IconTile";
 import { MessagePanel } from "../ui/MessagePanel";
 import { FILMSTRIP_HEIGHT } from "./Filmstrip";

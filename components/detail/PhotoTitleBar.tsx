@@ -3,9 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
 import { getPhotoTitle } from "../../lib/detail/getPhotoTitle";
-import { isBurst } from "../../lib/detail/viewerState";
 import { formatDay } from "../../lib/localization/formatDay";
-import type { PhotoGroup } from "../../lib/photos/bursts";
+import { isBurst, type PhotoGroup } from "../../lib/photos/bursts";
 import type { Photo } from "../../lib/photos/photo";
 import { useAppCore } from "../AppCoreContext";
 import { IconButton } from "../ui/IconButton";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { getReadablePaths } from "../../lib/detail/readablePaths";
-import { isBurst } from "../../lib/detail/viewerState";
+import { isBurst } from "../../lib/photos/bursts";
 import type { DocumentPath } from "../../lib/storage/fileStore";
 import { useAppCore } from "../AppCoreContext";
 import { PhotoBackdrop } from "../ui/PhotoBackdrop";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { PhotoGroup } from "../../lib/photos/bursts";
+import { isBurst, type PhotoGroup } from "../../lib/photos/bursts";
 import { useAppCore } from "../AppCoreContext";
 import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 
@@ -20,8 +20,9 @@ export function DeleteSelectionSheet({
   const { t } = useTranslation();
   const { gallerySelection } = useAppCore();
   const count = selectedGroups.flatMap(({ frames }) => frames).length;
-  const burstFrameCount =
-    count - selectedGroups.filter(({ frames }) => frames.length === 1).length;
+  const burstFrameCount = selectedGroups
+    .filter(isBurst)
+    .flatMap(({ frames }) => frames).length;
   const burstLine =
     burstFrameCount > 0
       ? `${t("gallery.deleteBurstFrames", { count: burstFrameCount })}\n`

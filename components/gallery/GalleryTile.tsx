@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
 import { getScene } from "../../lib/catalog/scenes";
-import type { PhotoGroup } from "../../lib/photos/bursts";
+import { isBurst, type PhotoGroup } from "../../lib/photos/bursts";
 import type { Photo } from "../../lib/photos/photo";
 import { FIXED_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
@@ -51,7 +51,7 @@ export function GalleryTile({ group, onOpen }: GalleryTileProps): ReactNode {
       role={isSelecting ? "checkbox" : "button"}
       aria-checked={isSelected}
       aria-label={
-        count > 1
+        isBurst(group)
           ? t("gallery.burst", { ...labelValues, count })
           : t("gallery.photo", labelValues)
       }
@@ -74,7 +74,7 @@ export function GalleryTile({ group, onOpen }: GalleryTileProps): ReactNode {
       <View style={styles.sceneBadge}>
         <Icon name={SCENE_ICONS[cover.sceneId]} size={13} color="white" />
       </View>
-      {count > 1 && (
+      {isBurst(group) && (
         <Pill
           label={t("gallery.frameCount", { frameCount: count })}
           icon="layers"

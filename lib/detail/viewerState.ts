@@ -1,4 +1,4 @@
-import type { PhotoGroup } from "../photos/bursts";
+import { isBurst, type PhotoGroup } from "../photos/bursts";
 import type { Photo } from "../photos/photo";
 
 /** What Photo Detail shows. */
@@ -79,10 +79,6 @@ export function replaceGroups(
   );
   const groupIndex = olderIndex === -1 ? groups.length - 1 : olderIndex;
   return { ...state, groups, groupIndex, photo: groups[groupIndex].cover };
-}
-
-export function isBurst({ frames }: PhotoGroup): boolean {
-  return frames.length > 1;
 }
 
 /** False for every frame of a burst that was saved without a measurement. */

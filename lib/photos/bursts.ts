@@ -9,6 +9,10 @@ export interface PhotoGroup {
   cover: Photo;
 }
 
+export function isBurst({ frames }: PhotoGroup): boolean {
+  return frames.length > 1;
+}
+
 /** Returns the sharpest of `frames`, or the earliest if none is sharper. */
 export function getCoverPhoto(frames: Photo[]): Photo {
   return frames.reduce((cover, frame) => {
