@@ -1,8 +1,9 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSharedValue } from "react-native-reanimated";
 
 import { fitSize, type Size } from "../../lib/imaging/size";
+import { RADIUS } from "../../lib/theme";
 import { ComparisonDivider } from "./ComparisonDivider";
 import {
   ComparisonLayers,
@@ -27,7 +28,7 @@ export function Comparison(
 ): ReactNode {
   const position = useSharedValue(0.5);
   return (
-    <View style={props.size}>
+    <View style={[styles.card, props.size]}>
       <ComparisonLayers {...props} position={position} />
       {props.isComparing && (
         <ComparisonDivider size={props.size} position={position} />
@@ -35,3 +36,7 @@ export function Comparison(
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { overflow: "hidden", borderRadius: RADIUS.sheet },
+});

@@ -102,11 +102,7 @@ export function ComparisonDivider({
 }
 
 const styles = StyleSheet.create({
-  overlay: {
-    position: "absolute",
-    overflow: "hidden",
-    borderRadius: RADIUS.sheet,
-  },
+  overlay: { position: "absolute", overflow: "hidden" },
   line: {
     position: "absolute",
     width: LINE_WIDTH,

@@ -7,7 +7,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import type { Size } from "../../lib/imaging/size";
-import { DARK_COLORS, RADIUS } from "../../lib/theme";
+import { DARK_COLORS } from "../../lib/theme";
 import { Pill } from "../ui/Pill";
 
 export interface ComparisonLayersProps {
@@ -76,7 +76,6 @@ export function ComparisonLayers({
 const styles = StyleSheet.create({
   card: {
     overflow: "hidden",
-    borderRadius: RADIUS.sheet,
     backgroundColor: DARK_COLORS.card,
     pointerEvents: "none",
   },

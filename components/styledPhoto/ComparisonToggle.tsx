@@ -6,11 +6,13 @@ import { SegmentedControl } from "../ui/SegmentedControl";
 
 interface ComparisonToggleProps {
   isComparing: boolean;
+  isDisabled?: boolean;
   onChange: (isComparing: boolean) => void;
 }
 
 export function ComparisonToggle({
   isComparing,
+  isDisabled,
   onChange,
 }: ComparisonToggleProps): ReactNode {
   const { t } = useTranslation();
@@ -22,6 +24,7 @@ export function ComparisonToggle({
         { value: true, label: t("comparison.compare") },
       ]}
       selectedValue={isComparing}
+      isDisabled={isDisabled}
       style={styles.toggle}
       onSelect={onChange}
     />
