@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 
 import { NoticeLayout } from "../components/notices/NoticeLayout";
 import type { StackRoutes } from "../components/routes";
@@ -49,7 +50,10 @@ export function RootNavigator(): ReactNode {
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
           layout={({ state, children }) => (
-            <DoubleTapGuard routeKey={state.routes[state.index].key}>
+            <DoubleTapGuard
+              layoutKey={state.routes[state.index].key}
+              style={styles.screens}
+            >
               {children}
             </DoubleTapGuard>
           )}
@@ -77,3 +81,7 @@ export function RootNavigator(): ReactNode {
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

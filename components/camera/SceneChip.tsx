@@ -11,6 +11,7 @@ import { FIXED_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { useIsNarrow } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
+import { DoubleTapGuard } from "../ui/DoubleTapGuard";
 import { Icon, SCENE_ICONS, type IconName } from "../ui/Icon";
 import { PopIn } from "../ui/PopIn";
 import { Touchable } from "../ui/Touchable";
@@ -70,7 +71,7 @@ export function SceneChip({
   });
 
   return (
-    <View style={styles.chip}>
+    <DoubleTapGuard layoutKey={isLocked} style={styles.chip}>
       <View style={[styles.fill, isLocked && styles.fillLocked]} />
       <Touchable
         aria-label={label}
@@ -99,7 +100,7 @@ export function SceneChip({
       >
         <Icon name="chevron-down" size={16} color={color} />
       </Touchable>
-    </View>
+    </DoubleTapGuard>
   );
 }
 

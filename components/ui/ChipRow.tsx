@@ -7,6 +7,7 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { RADIUS } from "../../lib/theme";
 import { useColors, useLayoutDirection } from "./appearance";
 import { AppText } from "./AppText";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { Icon, type IconName } from "./Icon";
 import { Radio, type RadioGroupProps, type RadioOption } from "./Radio";
 
@@ -75,7 +76,12 @@ export function ChipRow<Value>({
   // The platforms disagree on the origin of a right-to-left scroll offset, so the
   // view always scrolls from the left and only the order of its chips is mirrored.
   return (
-    <View role="radiogroup" aria-label={label} style={{ direction: "ltr" }}>
+    <DoubleTapGuard
+      layoutKey={selectedValue}
+      role="radiogroup"
+      aria-label={label}
+      style={{ direction: "ltr" }}
+    >
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -111,7 +117,7 @@ export function ChipRow<Value>({
           })}
         </View>
       </ScrollView>
-    </View>
+    </DoubleTapGuard>
   );
 }
 

@@ -1,5 +1,10 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { StyleSheet, View, type GestureResponderEvent } from "react-native";
+import {
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type ViewProps,
+} from "react-native";
 
 import { GESTURE_BLOCKING_STYLE } from "./Touchable";
 import { DOUBLE_TAP_TIMEOUT_MS } from "./useSinglePress";
@@ -12,18 +17,19 @@ interface Position {
   top: number;
 }
 
-interface DoubleTapGuardProps {
-  routeKey: string;
-  children: ReactNode;
+interface DoubleTapGuardProps extends ViewProps {
+  /** Must change when the controls in `children` move or are replaced. */
+  layoutKey: unknown;
 }
 
 /**
- * Blocks touches around the latest tap for `DOUBLE_TAP_TIMEOUT_MS` after `routeKey`
- * changes, so that a double tap cannot press a control of the next screen.
+ * Blocks touches around the latest tap for `DOUBLE_TAP_TIMEOUT_MS` after `layoutKey`
+ * changes, so that a double tap cannot press the control that is now at that point.
  */
 export function DoubleTapGuard({
-  routeKey,
+  layoutKey,
   children,
+  ...viewProps
 }: DoubleTapGuardProps): ReactNode {
   const tapPositionRef = useRef<Position | null>(null);
   const [blockedPosition, setBlockedPosition] = useState<Position | null>(null);
@@ -36,7 +42,7 @@ export function DoubleTapGuard({
       DOUBLE_TAP_TIMEOUT_MS,
     );
     return () => clearTimeout(timer);
-  }, [routeKey]);
+  }, [layoutKey]);
 
   /** Returns false, which leaves the touch to its target. */
   function recordTap({
@@ -49,7 +55,7 @@ export function DoubleTapGuard({
   }
 
   return (
-    <View style={styles.container} onStartShouldSetResponderCapture={recordTap}>
+    <View {...viewProps} onStartShouldSetResponderCapture={recordTap}>
       {children}
       {blockedPosition && (
         <View
@@ -71,8 +77,7 @@ export function DoubleTapGuard({
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
-  overlay: { pointerEvents: "box-none" },
+  overlay: { overflow: "hidden", pointerEvents: "box-none" },
   blocker: {
     ...GESTURE_BLOCKING_STYLE,
     position: "absolute",

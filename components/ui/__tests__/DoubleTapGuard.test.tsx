@@ -3,8 +3,8 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { waitForDoubleTapTimeout } from "../../../test/appDriver";
 import { DoubleTapGuard } from "../DoubleTapGuard";
 
-function createGuard(routeKey: string) {
-  return <DoubleTapGuard routeKey={routeKey}>{null}</DoubleTapGuard>;
+function createGuard(layoutKey: string) {
+  return <DoubleTapGuard layoutKey={layoutKey}>{null}</DoubleTapGuard>;
 }
 
 beforeEach(() => {
@@ -15,11 +15,11 @@ beforeEach(() => {
   });
 });
 
-it("blocks nothing after a tap that keeps the route", () => {
+it("blocks nothing after a tap that keeps the layout", () => {
   expect(screen.queryByTestId("tap-blocker")).toBeNull();
 });
 
-it("blocks the position of a tap that changes the route", () => {
+it("blocks the position of a tap that changes the layout", () => {
   screen.rerender(createGuard("second"));
   expect(screen.getByTestId("tap-blocker")).toHaveStyle({
     left: 100,
