@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { useAppCore } from "../components/AppCoreContext";
+import { LayoutDirectionContext } from "../components/ui/appearance";
 import { createI18n } from "../lib/localization/createI18n";
 import { selectLanguage } from "../lib/localization/languages";
 
@@ -28,11 +29,14 @@ export function LocalizationProvider({
     () => createI18n(language, { languageTags, uses24hourClock }),
     [language, languageTags, uses24hourClock],
   );
+  const direction = i18n.dir(language);
 
   // I18nManager follows only the system's language and needs a restart.
   return (
     <I18nextProvider i18n={i18n}>
-      <View style={{ flex: 1, direction: i18n.dir(language) }}>{children}</View>
+      <LayoutDirectionContext value={direction}>
+        <View style={{ flex: 1, direction }}>{children}</View>
+      </LayoutDirectionContext>
     </I18nextProvider>
   );
 }

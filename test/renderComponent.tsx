@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { I18nextProvider } from "react-i18next";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { LayoutDirectionContext } from "../components/ui/appearance";
 import { createI18n } from "../lib/localization/createI18n";
 import type { Language } from "../lib/localization/languages";
 import { METRICS } from "./appDriver";
@@ -13,7 +14,11 @@ export function createWrapper(language: Language = "en") {
   return function Wrapper({ children }: { children: ReactNode }) {
     return (
       <SafeAreaProvider initialMetrics={METRICS}>
-        <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+        <I18nextProvider i18n={i18n}>
+          <LayoutDirectionContext value={i18n.dir()}>
+            {children}
+          </LayoutDirectionContext>
+        </I18nextProvider>
       </SafeAreaProvider>
     );
   };

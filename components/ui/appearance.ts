@@ -1,5 +1,4 @@
 import { createContext, useContext } from "react";
-import { useTranslation } from "react-i18next";
 import { useColorScheme } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
@@ -10,6 +9,9 @@ const NARROW_WIDTH = 360;
 /** True inside a screen that is dark whatever the system's appearance. */
 export const AlwaysDarkContext = createContext(false);
 
+/** Follows the app's language, which can differ from the system's. */
+export const LayoutDirectionContext = createContext<"ltr" | "rtl">("ltr");
+
 export function useIsDark(): boolean {
   const isAlwaysDark = useContext(AlwaysDarkContext);
   return useColorScheme() === "dark" || isAlwaysDark;
@@ -19,10 +21,8 @@ export function useColors(): Colors {
   return useIsDark() ? DARK_COLORS : LIGHT_COLORS;
 }
 
-/** Follows the app's language, which can differ from the system's. */
 export function useLayoutDirection(): "ltr" | "rtl" {
-  const { i18n } = useTranslation();
-  return i18n.dir(i18n.language);
+  return useContext(LayoutDirectionContext);
 }
 
 /** True on the narrowest phones, which omit a few decorative details. */

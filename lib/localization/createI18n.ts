@@ -28,6 +28,8 @@ const DATE_FORMATS = {
   dateAndTime: { ...DATE_FIELDS, ...TIME_FIELDS },
 };
 
+const NUMBER_FORMATS = { number: {}, percent: { style: "percent" } } as const;
+
 const RIGHT_TO_LEFT_PROCESSOR = {
   type: "postProcessor",
   name: "rightToLeft",
@@ -37,6 +39,22 @@ const RIGHT_TO_LEFT_PROCESSOR = {
 interface SystemFormats {
   languageTags?: string[];
   uses24hourClock?: boolean | null;
+}
+
+/**
+ * Constructs one formatter, at its first use. i18next's `addCached` and its own
+ * `number` format construct one for each distinct value, which is slow on Hermes.
+ */
+function addFormat(
+  instance: i18n,
+  name: string,
+  createFormatter: () => Intl.DateTimeFormat | Intl.NumberFormat,
+): void {
+  let formatter: ReturnType<typeof createFormatter> | undefined;
+  instance.services.formatter?.add(name, (value) => {
+    formatter ??= createFormatter();
+    return formatter.format(value);
+  });
 }
 
 /** Dates follow the system's clock setting, and its region for `language` if it has one. */
@@ -65,13 +83,14 @@ export function createI18n(
     postProcess: dir(language) === "rtl" && RIGHT_TO_LEFT_PROCESSOR.name,
   });
   for (const [name, fields] of Object.entries(DATE_FORMATS)) {
-    instance.services.formatter?.addCached(name, () => {
-      const formatter = new Intl.DateTimeFormat(dateLocale, {
-        ...fields,
-        ...clockFields,
-      });
-      return (date: Date) => formatter.format(date);
-    });
+    const options = { ...fields, ...clockFields };
+    addFormat(
+      instance,
+      name,
+      () => new Intl.DateTimeFormat(dateLocale, options),
+    );
   }
+  for (const [name, options] of Object.entries(NUMBER_FORMATS))
+    addFormat(instance, name, () => new Intl.NumberFormat(language, options));
   return instance;
 }

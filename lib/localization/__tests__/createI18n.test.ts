@@ -20,6 +20,19 @@ it("does not HTML-escape interpolated values", () => {
   expect(t("settings.version", { version: "1.1/2" })).toBe("Versión 1.1/2");
 });
 
+it.each(["DateTimeFormat", "NumberFormat"] as const)(
+  "constructs one Intl.%s for all values of a format",
+  (className) => {
+    const { t } = createI18n("en");
+    const constructor = jest.spyOn(Intl, className);
+
+    for (const count of [2, 3])
+      t("gallery.burst", { count, scene: "Pet", date: new Date(count) });
+
+    expect(constructor).toHaveBeenCalledTimes(1);
+  },
+);
+
 describe("dates", () => {
   const date = new Date(2025, 9, 5, 18, 42);
 
