@@ -57,6 +57,7 @@ import {
   loadSettingsStore,
   type SettingsStore,
 } from "./settings/settingsStore";
+import { coalesceKeyListings } from "./storage/keyValueStore";
 
 /** The app's state and logic, without its screens. */
 export interface AppCore {
@@ -88,7 +89,8 @@ export interface AppCore {
 
 /** Waits for three small records only: not for the model, the store or the gallery. */
 export async function loadAppCore(services: Services): Promise<AppCore> {
-  const { fileStore, keyValueStore } = services;
+  const { fileStore } = services;
+  const keyValueStore = coalesceKeyListings(services.keyValueStore);
   const styleLoader = createStyleLoader(services.assetReader);
   // The first frame needs these, so they load while the screens mount.
   styleLoader
@@ -119,7 +121,7 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
     noticeStore,
     offerStore,
   });
-  const photoStore = createPhotoStore(services);
+  const photoStore = createPhotoStore({ fileStore, keyValueStore });
   const photoSharer = createPhotoSharer({
     ...services,
     eventTracker,
@@ -145,6 +147,7 @@ export async function loadAppCore(services: Services): Promise<AppCore> {
   const exportQueue = startExportQueue({
     ...services,
     detectPhotoScene,
+    keyValueStore,
     librarySaver,
     photoStore,
     planStore,

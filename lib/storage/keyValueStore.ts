@@ -9,21 +9,30 @@ export interface KeyValueStore {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
-const pendingListings = new Map<KeyValueStore, Promise<readonly string[]>>();
-
-/**
- * Returns the keys that start with `prefix`, in ascending order. Concurrent calls
- * share one `getAllKeys`, whose duration grows with the number of photos.
- */
+/** Returns the keys that start with `prefix`, in ascending order. */
 export async function listKeys(
   keyValueStore: KeyValueStore,
   prefix: string,
 ): Promise<string[]> {
-  const listing =
-    pendingListings.get(keyValueStore) ??
-    keyValueStore
-      .getAllKeys()
-      .finally(() => pendingListings.delete(keyValueStore));
-  pendingListings.set(keyValueStore, listing);
-  return (await listing).filter((key) => key.startsWith(prefix)).sort();
+  const keys = await keyValueStore.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix)).sort();
+}
+
+/**
+ * Wraps `store` so that concurrent calls of `getAllKeys` share one request, whose
+ * duration grows with the number of photos.
+ */
+export function coalesceKeyListings(store: KeyValueStore): KeyValueStore {
+  let pendingListing: Promise<readonly string[]> | null = null;
+  return {
+    setItem: (key, value) => store.setItem(key, value),
+    multiGet: (keys) => store.multiGet(keys),
+    multiRemove: (keys) => store.multiRemove(keys),
+    getAllKeys() {
+      pendingListing ??= store.getAllKeys().finally(() => {
+        pendingListing = null;
+      });
+      return pendingListing;
+    },
+  };
 }
