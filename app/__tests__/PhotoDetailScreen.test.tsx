@@ -114,6 +114,21 @@ describe("a photo with a missing file", () => {
     expect(screen.getByText("Can’t show this photo")).toBeOnTheScreen();
   });
 
+  it("suggests Restyle only while an unstyled file is readable", async () => {
+    const [newerPhoto, olderPhoto] = phone.seedPhotos(2, {
+      originalPath: null,
+    });
+    await openSeededPhoto();
+    await failDecoding(newerPhoto.styledPath);
+    expect(screen.getByText(/Restyle it/)).toBeOnTheScreen();
+    showOlderPhoto();
+    await failDecoding(olderPhoto.unstyledPreviewPath);
+    await failDecoding(olderPhoto.styledPath);
+    expect(
+      screen.getByText("Its file is missing or damaged."),
+    ).toBeOnTheScreen();
+  });
+
   it("cannot become the only frame of its burst", async () => {
     const [{ styledPath }] = phone.seedPhotos(2, { burstId: "burst" });
     await openSeededPhoto();
@@ -125,7 +140,7 @@ describe("a photo with a missing file", () => {
     const [photo] = phone.seedPhotos(1, { originalPath: null });
     await openSeededPhoto();
     await failDecoding(photo.unstyledPreviewPath);
-    expect(screen.getByText("The unstyled file is missing")).toBeOnTheScreen();
+    expect(screen.getByText("“Before” photo is missing")).toBeOnTheScreen();
   });
 });
 

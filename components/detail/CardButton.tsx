@@ -13,6 +13,7 @@ import { CROSS_FADE_MS, DARK_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
+import { IconTile } from "../ui/IconTile";
 import { LoadingPanel } from "../ui/LoadingPanel";
 import { Sheet } from "../ui/Sheet";
 import { OptionButton } from "./OptionButton";
@@ -28,7 +29,7 @@ function CardPreview(props: {
   const { t, i18n } = useTranslation();
   const { photoSharer, services } = useAppCore();
   const { width, height } = useSafeAreaFrame();
-  // A new `request` renders the card again.
+  // Only `retryRendering` replaces it, so an update of `photo` renders no new card.
   const [request, setRequest] = useState(props);
   const [card, setCard] = useState<Card | "rendering" | "failed">("rendering");
 
@@ -52,9 +53,12 @@ function CardPreview(props: {
       <View style={[styles.preview, previewSize]}>
         {card === "rendering" && <LoadingPanel label={t("card.loading")} />}
         {card === "failed" && (
-          <AppText color="secondaryText" isCentered style={styles.failure}>
-            {t("card.failed")}
-          </AppText>
+          <View style={styles.failure}>
+            <IconTile icon="warning" tint="warning" size={56} />
+            <AppText variant="label" color="secondaryText" isCentered>
+              {t("card.failed")}
+            </AppText>
+          </View>
         )}
         {typeof card === "object" && (
           <Image
@@ -120,5 +124,5 @@ const styles = StyleSheet.create({
     backgroundColor: DARK_COLORS.raisedCard,
     pointerEvents: "none",
   },
-  failure: { padding: 24 },
+  failure: { alignItems: "center", gap: 12, padding: 24 },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DARK_COLORS, RADIUS } from "../../lib/theme";
+import { useIsNarrow } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
 import { Spinner } from "../ui/Spinner";
@@ -25,12 +26,13 @@ export function OptionButton({
   isDisabled = false,
   onPress,
 }: OptionButtonProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isBusy || isDisabled}
-      style={[!icon && styles.shrinking, isDisabled && styles.disabled]}
+      style={[!icon && styles.flexible, isDisabled && styles.disabled]}
       onPress={useSinglePress(onPress)}
     >
       <View style={styles.capsule}>
@@ -38,7 +40,7 @@ export function OptionButton({
           <Icon name={icon} size={18} />
         ) : (
           <AppText
-            variant="strongCaption"
+            variant={isNarrow ? "pill" : "strongCaption"}
             isCentered
             isCompact
             numberOfLines={2}
@@ -58,7 +60,12 @@ export function OptionButton({
 }
 
 const styles = StyleSheet.create({
-  shrinking: { flexShrink: 1, alignItems: "stretch" },
+  flexible: {
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: 200,
+    alignItems: "stretch",
+  },
   disabled: { opacity: 0.4 },
   capsule: {
     minWidth: 36,
@@ -68,7 +75,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     backgroundColor: DARK_COLORS.controlFill,
   },
-  label: { maxWidth: "100%", paddingHorizontal: 10, lineHeight: 16 },
+  label: { maxWidth: "100%", paddingHorizontal: 10, lineHeight: 15 },
   labelHidden: { opacity: 0 },
   spinner: { position: "absolute" },
 });

@@ -1,30 +1,34 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { deletePhoto, dismissDeleteFailure } from "../../lib/detail/deletion";
 import { isBurst } from "../../lib/photos/bursts";
 import { useAppCore } from "../AppCoreContext";
+import { DeletionSheet } from "../gallery/DeletionSheet";
 import { useStackNavigation } from "../routes";
-import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 import { ActionButton } from "./ActionButton";
 import { SaveButton } from "./SaveButton";
 import type { VisiblePhoto } from "./visiblePhoto";
+
+/** From this height on, a 3:4 photo fills the width and leaves space to spare. */
+const TALL_SCREEN_HEIGHT = 800;
 
 export function PhotoActions(visiblePhoto: VisiblePhoto): ReactNode {
   const { group, photo, paths } = visiblePhoto;
   const { t } = useTranslation();
   const appCore = useAppCore();
   const navigation = useStackNavigation();
+  const isScreenTall = useSafeAreaFrame().height >= TALL_SCREEN_HEIGHT;
   const [isConfirming, setIsConfirming] = useState(false);
 
-  useEffect(
-    () => () => dismissDeleteFailure(appCore.noticeStore),
-    [appCore, photo.id],
-  );
+  useEffect(() => {
+    return () => dismissDeleteFailure(appCore.noticeStore);
+  }, [appCore, photo.id]);
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isScreenTall && styles.rowSpaced]}>
       <ActionButton
         icon="share-outline"
         label={t("detail.share")}
@@ -45,13 +49,9 @@ export function PhotoActions(visiblePhoto: VisiblePhoto): ReactNode {
         iconColor="destructive"
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmationSheet
+      <DeletionSheet
         title={t("detail.deleteTitle")}
-        message={
-          isBurst(group)
-            ? `${t("detail.deleteMessage")}\n${t("detail.burstStays")}`
-            : t("detail.deleteMessage")
-        }
+        burstNote={isBurst(group) ? t("detail.burstStays") : null}
         confirmLabel={t("detail.deleteConfirm")}
         visible={isConfirming}
         onConfirm={() => deletePhoto(photo, appCore)}
@@ -63,4 +63,5 @@ export function PhotoActions(visiblePhoto: VisiblePhoto): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", paddingHorizontal: 8, paddingTop: 12 },
+  rowSpaced: { paddingTop: 28 },
 });

@@ -31,6 +31,7 @@ interface PhotoComparisonProps {
   size: Size;
   /** In the screen's points, since the divider undoes `fitScale` and `zoom`. */
   dividerSize: Size;
+  /** The scale that a parent applies to `size`, before `zoom`. */
   fitScale: number;
   zoom: SharedValue<Zoom>;
   isZoomed: boolean;
@@ -60,8 +61,8 @@ export function PhotoComparison({
   const dividerPosition = useSharedValue(0.5);
   const layerPosition = useDerivedValue(() =>
     getPhotoFraction(
-      ((dividerPosition.get() - 0.5) * dividerSize.width) / fitScale,
-      size.width,
+      (dividerPosition.get() - 0.5) * dividerSize.width,
+      size.width * fitScale,
       zoom.get(),
     ),
   );
@@ -98,7 +99,7 @@ export function PhotoComparison({
         position={layerPosition}
       />
       {isComparing && (
-        <View style={[StyleSheet.absoluteFill, styles.dividerClip]}>
+        <View style={[StyleSheet.absoluteFill, styles.centered]}>
           <Animated.View style={[dividerSize, dividerStyle]}>
             <ComparisonDivider
               size={dividerSize}
@@ -137,9 +138,5 @@ const styles = StyleSheet.create({
     pointerEvents: "none",
   },
   badgesBelowLabels: { top: 38 },
-  dividerClip: {
-    alignItems: "center",
-    justifyContent: "center",
-    overflow: "hidden",
-  },
+  centered: { alignItems: "center", justifyContent: "center" },
 });

@@ -5,9 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { deleteOtherFrames } from "../../lib/detail/deletion";
 import { isBurst } from "../../lib/photos/bursts";
 import { useAppCore } from "../AppCoreContext";
+import { DeletionSheet } from "../gallery/DeletionSheet";
 import { usePhotoImport } from "../restyle/usePhotoImport";
 import { ComparisonToggle } from "../styledPhoto/ComparisonToggle";
-import { ConfirmationSheet } from "../ui/ConfirmationSheet";
 import { CardButton } from "./CardButton";
 import { OptionButton } from "./OptionButton";
 import { useSaveProgress } from "./useSaveProgress";
@@ -30,9 +30,9 @@ function KeepOnlyButton({ group, photo, paths }: VisiblePhoto): ReactNode {
           onPress={() => setIsConfirming(true)}
         />
       )}
-      <ConfirmationSheet
+      <DeletionSheet
         title={t("detail.keepOnlyTitle")}
-        message={t("detail.keepOnlyMessage")}
+        burstNote={t("detail.keepOnlyMessage")}
         confirmLabel={t("gallery.deleteConfirm", {
           count: group.frames.length - 1,
         })}
@@ -62,11 +62,13 @@ export function PhotoOptions({
   ...visiblePhoto
 }: VisiblePhoto & { offersImport: boolean }): ReactNode {
   const { settingsStore } = useAppCore();
+  const isPhotoMissing = visiblePhoto.paths.afterPath === null;
   return (
     <View style={styles.row}>
-      <View style={styles.toggle}>
+      <View style={[styles.toggle, isPhotoMissing && styles.toggleDisabled]}>
         <ComparisonToggle
           isComparing={useShowsComparison()}
+          isDisabled={isPhotoMissing}
           onChange={(showsComparison) =>
             settingsStore.updateSettings({ showsComparison })
           }
@@ -94,4 +96,5 @@ const styles = StyleSheet.create({
     flexBasis: 156,
     maxWidth: 200,
   },
+  toggleDisabled: { opacity: 0.4 },
 });

@@ -27,7 +27,11 @@ export function PhotoPage(
           <MessagePanel
             illustration={<IconTile icon="image" tint="warning" size={56} />}
             title={t("detail.missingTitle")}
-            message={t("detail.missingMessage")}
+            message={
+              props.paths.beforePath === null
+                ? t("detail.missingMessage")
+                : `${t("detail.missingMessage")}\n${t("detail.missingHint")}`
+            }
           >
             {null}
           </MessagePanel>

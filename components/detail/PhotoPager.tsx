@@ -24,7 +24,7 @@ import { useLayoutDirection } from "../ui/appearance";
 import type { Viewer } from "./useViewer";
 
 const PAGE_GAP = 16;
-/** More than that of the divider and of the swipe down, which activate first. */
+/** Exceeds the distances of `ComparisonDivider` and `SwipeToClose`, so those activate first. */
 const ACTIVATION_DISTANCE = 14;
 const OVERSCROLL_FRACTION = 0.3;
 const MAXIMUM_CENTERED_OFFSET = 0.02;

@@ -29,7 +29,6 @@ export function PhotoViewer({
 }: PhotoViewerProps): ReactNode {
   const { t } = useTranslation();
   const { fileStore } = useAppCore().services;
-  const viewport = useViewport();
   const [unreadablePaths, setUnreadablePaths] = useState<DocumentPath[]>([]);
   const { group, photo } = viewer;
   const visiblePhoto = {
@@ -37,6 +36,7 @@ export function PhotoViewer({
     photo,
     paths: getReadablePaths(photo, unreadablePaths),
   };
+  const viewport = useViewport(visiblePhoto.paths.afterPath !== null);
 
   return (
     <Screen isAlwaysDark safeEdges={[]}>

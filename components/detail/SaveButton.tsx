@@ -8,7 +8,7 @@ import { Sheet } from "../ui/Sheet";
 import { ActionButton } from "./ActionButton";
 import type { VisiblePhoto } from "./visiblePhoto";
 
-/** Saves at once only if the first copy of the styled photo is the one choice. */
+/** Opens a sheet if the photo is in the library or has an original, and else saves it. */
 export function SaveButton({ photo, paths }: VisiblePhoto): ReactNode {
   const { t } = useTranslation();
   const { librarySaver } = useAppCore();

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from "react";
-import { PixelRatio, StyleSheet } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
@@ -20,7 +20,7 @@ import { getZoomLimit, type Zoom } from "../../lib/detail/zoomRules";
 import type { Rect } from "../../lib/imaging/aspectRatio";
 import { fitSize } from "../../lib/imaging/size";
 import type { DocumentPath } from "../../lib/storage/fileStore";
-import { CROSS_FADE_MS } from "../../lib/theme";
+import { CROSS_FADE_MS, RADIUS } from "../../lib/theme";
 import { getComparisonSize } from "../styledPhoto/Comparison";
 import { PhotoComparison } from "./PhotoComparison";
 import type { Page } from "./PhotoPager";
@@ -33,7 +33,7 @@ const TIMING = { duration: CROSS_FADE_MS };
 
 export interface ZoomablePhotoProps extends Page {
   paths: ReadablePaths;
-  /** The photo fits these while the controls are visible, and otherwise the screen. */
+  /** The photo fits these unless `viewport.isExpanded`. */
   bounds: Rect;
   viewport: Viewport;
   onUnreadable: (path: DocumentPath) => void;
@@ -45,7 +45,7 @@ export function ZoomablePhoto({
   paths,
   bounds,
   isActive,
-  viewport: { areControlsVisible, screenSize, setZoomed, toggleControls },
+  viewport: { isExpanded, screenSize, setZoomed, toggleControls },
   onSwipe,
   onUnreadable,
 }: ZoomablePhotoProps): ReactNode {
@@ -72,20 +72,20 @@ export function ZoomablePhoto({
   }, [isActive, isZoomed, setZoomed]);
 
   const size = getComparisonSize(photo, bounds);
-  const fittedSize =
-    areControlsVisible || isZoomed ? size : fitSize(size, screenSize);
+  const fittedSize = isExpanded ? fitSize(size, screenSize) : size;
   const fitScale = fittedSize.width / size.width;
-  const isInBounds = areControlsVisible && !isZoomed;
+  const isInBounds = !isExpanded && !isZoomed;
   const boundsOffset = bounds.y + (bounds.height - screenSize.height) / 2;
-  const offsetFraction = useDerivedValue(() =>
+  const inBoundsFraction = useDerivedValue(() =>
     withTiming(Number(isInBounds), TIMING),
   );
   const animatedScale = useDerivedValue(() => withTiming(fitScale, TIMING));
-  const fitStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateY: offsetFraction.get() * boundsOffset },
-      { scale: animatedScale.get() },
-    ],
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: inBoundsFraction.get() * boundsOffset }],
+  }));
+  const frameStyle = useAnimatedStyle(() => ({
+    borderRadius: inBoundsFraction.get() * RADIUS.sheet,
+    transform: [{ scale: animatedScale.get() }],
   }));
 
   function handleUpdate({ scale, translateX, translateY }: Zoom): void {
@@ -99,11 +99,11 @@ export function ZoomablePhoto({
   }
 
   return (
-    <Animated.View style={[styles.container, fitStyle]}>
+    <Animated.View style={[styles.container, offsetStyle]}>
       <ResumableZoom
         ref={zoomRef}
         extendGestures
-        maxScale={getZoomLimit(photo, size, PixelRatio.get())}
+        maxScale={getZoomLimit(photo, fittedSize, PixelRatio.get())}
         panEnabled={isZoomed}
         longPressDuration={LONG_PRESS_DURATION_MS}
         onTap={toggleControls}
@@ -112,18 +112,23 @@ export function ZoomablePhoto({
         onUpdate={handleUpdate}
         onSwipe={handleSwipe}
       >
-        <PhotoComparison
-          photo={photo}
-          paths={paths}
-          size={size}
-          dividerSize={isZoomed ? screenSize : fittedSize}
-          fitScale={fitScale}
-          zoom={zoom}
-          isZoomed={isZoomed}
-          isSharpest={isSharpestFrame(photo, group)}
-          showsLabels={isInBounds}
-          onUnreadable={onUnreadable}
-        />
+        {/* `ResumableZoom` limits a pan to the layout size of its child. */}
+        <View style={[styles.centered, fittedSize]}>
+          <Animated.View style={[styles.frame, frameStyle]}>
+            <PhotoComparison
+              photo={photo}
+              paths={paths}
+              size={size}
+              dividerSize={isZoomed ? screenSize : fittedSize}
+              fitScale={fitScale}
+              zoom={zoom}
+              isZoomed={isZoomed}
+              isSharpest={isSharpestFrame(photo, group)}
+              showsLabels={isInBounds}
+              onUnreadable={onUnreadable}
+            />
+          </Animated.View>
+        </View>
       </ResumableZoom>
     </Animated.View>
   );
@@ -131,4 +136,6 @@ export function ZoomablePhoto({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  centered: { alignItems: "center", justifyContent: "center" },
+  frame: { overflow: "hidden" },
 });

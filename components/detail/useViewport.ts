@@ -11,33 +11,44 @@ export interface Viewport {
   /** The space between the controls. */
   photoArea: Rect;
   areControlsVisible: boolean;
+  /** Whether the unzoomed photo fits the screen instead of `photoArea`. */
+  isExpanded: boolean;
   isZoomed: boolean;
   /** From 0 to 1 during a swipe down. */
   dismissProgress: SharedValue<number>;
   setPhotoArea: (photoArea: Rect) => void;
   toggleControls: () => void;
-  /** Zooming in hides the controls, and zooming out shows them. */
+  /** Zooming in hides the controls, and zooming out restores them. */
   setZoomed: (isZoomed: boolean) => void;
 }
 
-export function useViewport(): Viewport {
+/** Without `hasPhoto` the controls are visible, since there is nothing to tap for them. */
+export function useViewport(hasPhoto: boolean): Viewport {
   const { width, height } = useSafeAreaFrame();
   const [photoArea, setPhotoArea] = useState({ x: 0, y: 0, width, height });
-  const [areControlsVisible, setAreControlsVisible] = useState(true);
   const [isZoomed, setIsZoomed] = useState(false);
+  const [showsControlsUnzoomed, setShowsControlsUnzoomed] = useState(true);
+  const [showsControlsZoomed, setShowsControlsZoomed] = useState(false);
+  const isExpanded = hasPhoto && !showsControlsUnzoomed;
   const setZoomed = useCallback((value: boolean) => {
     setIsZoomed(value);
-    setAreControlsVisible(!value);
+    setShowsControlsZoomed(false);
   }, []);
+
+  function toggleControls(): void {
+    if (isZoomed) setShowsControlsZoomed((value) => !value);
+    else setShowsControlsUnzoomed((value) => !value);
+  }
 
   return {
     screenSize: { width, height },
     photoArea,
-    areControlsVisible,
+    areControlsVisible: isZoomed ? showsControlsZoomed : !isExpanded,
+    isExpanded,
     isZoomed,
     dismissProgress: useSharedValue(0),
     setPhotoArea,
-    toggleControls: () => setAreControlsVisible((value) => !value),
+    toggleControls,
     setZoomed,
   };
 }

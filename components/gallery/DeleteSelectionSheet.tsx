@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { isBurst, type PhotoGroup } from "../../lib/photos/bursts";
 import { useAppCore } from "../AppCoreContext";
-import { ConfirmationSheet } from "../ui/ConfirmationSheet";
+import { DeletionSheet } from "./DeletionSheet";
 
 interface DeleteSelectionSheetProps {
   selectedGroups: PhotoGroup[];
@@ -23,15 +23,15 @@ export function DeleteSelectionSheet({
   const burstFrameCount = selectedGroups
     .filter(isBurst)
     .flatMap(({ frames }) => frames).length;
-  const burstLine =
-    burstFrameCount > 0
-      ? `${t("gallery.deleteBurstFrames", { count: burstFrameCount })}\n`
-      : "";
 
   return (
-    <ConfirmationSheet
+    <DeletionSheet
       title={t("gallery.deleteTitle", { count })}
-      message={burstLine + t("gallery.deleteMessage")}
+      burstNote={
+        burstFrameCount > 0
+          ? t("gallery.deleteBurstFrames", { count: burstFrameCount })
+          : null
+      }
       confirmLabel={t("gallery.deleteConfirm", { count })}
       visible={visible}
       onConfirm={() => gallerySelection.runTask("delete", selectedGroups)}
