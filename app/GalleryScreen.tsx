@@ -10,15 +10,12 @@ import { GalleryPlaceholder } from "../components/gallery/GalleryPlaceholder";
 import { SceneFilter } from "../components/gallery/SceneFilter";
 import { SelectionBar } from "../components/gallery/SelectionBar";
 import { useAllPhotos } from "../components/gallery/useAllPhotos";
-import { useStackNavigation } from "../components/routes";
 import { Screen } from "../components/ui/Screen";
 import type { SceneId } from "../lib/catalog/scenes";
-import { groupPhotos } from "../lib/photos/bursts";
 
 export function GalleryScreen(): ReactNode {
   const { gallerySelection, services } = useAppCore();
-  const navigation = useStackNavigation();
-  const { photos, status } = useAllPhotos();
+  const { photos, groups, status } = useAllPhotos();
   const selectedIds = useStore(
     gallerySelection.state,
     (state) => state.selectedIds,
@@ -29,16 +26,8 @@ export function GalleryScreen(): ReactNode {
     [photos],
   );
   const [sceneId, setSceneId] = useState<SceneId | null>(null);
-  // The scene's last photo was deleted.
+  // Resets the filter once its scene's last photo is deleted.
   if (sceneId !== null && !presentSceneIds.has(sceneId)) setSceneId(null);
-  const groups = useMemo(() => groupPhotos(photos), [photos]);
-  const visibleGroups = useMemo(
-    () =>
-      groups.filter(
-        ({ cover }) => sceneId === null || cover.sceneId === sceneId,
-      ),
-    [groups, sceneId],
-  );
   const selectedGroups = isSelecting
     ? groups.filter(({ id }) => selectedIds.has(id))
     : [];
@@ -49,7 +38,9 @@ export function GalleryScreen(): ReactNode {
     useCallback(
       () =>
         isSelecting
-          ? services.backButton.interceptPress(gallerySelection.endSelection)
+          ? services.backButton.interceptPress(
+              gallerySelection.cancelTaskOrSelection,
+            )
           : undefined,
       [gallerySelection, isSelecting, services],
     ),
@@ -61,7 +52,7 @@ export function GalleryScreen(): ReactNode {
         hasPhotos={hasPhotos}
         selectedCount={selectedIds?.size ?? null}
         onSelect={gallerySelection.startSelection}
-        onCancel={gallerySelection.endSelection}
+        onCancel={gallerySelection.cancelTaskOrSelection}
       />
       {hasPhotos ? (
         <>
@@ -71,13 +62,7 @@ export function GalleryScreen(): ReactNode {
             sceneId={sceneId}
             onChange={setSceneId}
           />
-          <GalleryGrid
-            key={sceneId}
-            groups={visibleGroups}
-            onOpen={({ id }) =>
-              navigation.navigate("PhotoDetail", { photoId: id, sceneId })
-            }
-          />
+          <GalleryGrid key={sceneId} groups={groups} sceneId={sceneId} />
         </>
       ) : (
         <GalleryPlaceholder status={status} />

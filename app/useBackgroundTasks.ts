@@ -12,9 +12,9 @@ export function useBackgroundTasks(): void {
 
   useEffect(() => {
     photoStore
-      .loadNewestPhoto()
+      .loadNewestPhotos()
       .catch((error: unknown) =>
-        logger.error("Failed to load the newest photo record", { error }),
+        logger.error("Failed to load the newest photo records", { error }),
       );
   }, [photoStore]);
 

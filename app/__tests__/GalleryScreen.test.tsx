@@ -11,7 +11,9 @@ import {
   waitForDoubleTapTimeout,
 } from "../../test/appDriver";
 import { expectLoggedError } from "../../test/loggedErrors";
+import { renderScreen } from "../../test/renderScreen";
 import { phone } from "../../test/testPhone";
+import { GalleryScreen } from "../GalleryScreen";
 
 beforeEach(() => phone.camera.state.setState({ isGranted: false }));
 
@@ -49,7 +51,18 @@ it("renames Today to Yesterday when midnight passes on screen", async () => {
   phone.seedPhotos(1);
   await openGallery();
   await advanceTime(1000);
-  expect(screen.getAllByText("Yesterday")).not.toEqual([]);
+  expect(screen.getByText("Yesterday")).toBeOnTheScreen();
+});
+
+it("renders only the tile of a photo that changes", async () => {
+  const [photo] = phone.seedPhotos(3);
+  const core = await phone.launchCore();
+  await renderScreen(GalleryScreen, core);
+  const resolveUri = jest.spyOn(core.services.fileStore, "resolveUri");
+  await runAction(() =>
+    core.photoStore.updatePhoto(photo, { isInLibrary: true }),
+  );
+  expect(resolveUri.mock.calls).toEqual([[photo.thumbPath]]);
 });
 
 it("filters by scene", async () => {
@@ -79,9 +92,7 @@ it("selects every photo of a day from its header", async () => {
   phone.seedPhotos(3);
   await openGallery();
   await pressControl("Select");
-  await runAction(() =>
-    fireEvent.press(screen.getAllByRole("checkbox", { name: "Today" })[0]),
-  );
+  await pressControl("Today", "checkbox");
   expect(
     screen.getAllByRole("checkbox", { name: /^Photo/, checked: true }),
   ).toHaveLength(3);

@@ -8,7 +8,7 @@ import {
   turnPage,
   type ViewerState,
 } from "../../lib/detail/viewerState";
-import { groupPhotos, type PhotoGroup } from "../../lib/photos/bursts";
+import { filterGroups, type PhotoGroup } from "../../lib/photos/bursts";
 import type { Photo } from "../../lib/photos/photo";
 import { useAppCore } from "../AppCoreContext";
 import { useAllPhotos } from "../gallery/useAllPhotos";
@@ -25,13 +25,10 @@ export function useViewer(
   sceneId: SceneId | null,
 ): Viewer | null {
   const { viewedGroupId } = useAppCore();
-  const { photos } = useAllPhotos();
+  const allGroups = useAllPhotos().groups;
   const groups = useMemo(
-    () =>
-      groupPhotos(
-        photos.filter((photo) => sceneId === null || photo.sceneId === sceneId),
-      ),
-    [photos, sceneId],
+    () => filterGroups(allGroups, sceneId),
+    [allGroups, sceneId],
   );
   const [state, setState] = useState(() => openViewer(groups, photoId));
   if (state?.groups !== groups) {

@@ -14,10 +14,12 @@ import { SelectionMark } from "./SelectionMark";
 
 interface DayHeaderProps {
   groups: PhotoGroup[];
+  /** Screen readers and keyboards skip the copy that FlashList pins above the list. */
+  isStickyCopy: boolean;
 }
 
 /** In selection mode it is a checkbox for all of `groups`. */
-export function DayHeader({ groups }: DayHeaderProps): ReactNode {
+export function DayHeader({ groups, isStickyCopy }: DayHeaderProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const { clock, gallerySelection } = useAppCore();
@@ -36,13 +38,20 @@ export function DayHeader({ groups }: DayHeaderProps): ReactNode {
       {formatDay(t, new Date(groups[0].cover.createdAt), now)}
     </AppText>
   );
-  if (selectedIds === null) return <View style={style}>{title}</View>;
+  if (selectedIds === null)
+    return (
+      <View aria-hidden={isStickyCopy} style={style}>
+        {title}
+      </View>
+    );
 
   const isSelected = groups.every(({ id }) => selectedIds.has(id));
   return (
     <Touchable
       role="checkbox"
       aria-checked={isSelected}
+      aria-hidden={isStickyCopy}
+      tabIndex={isStickyCopy ? -1 : 0}
       style={style}
       onPress={() => gallerySelection.toggleGroups(groups)}
     >

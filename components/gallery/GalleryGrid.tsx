@@ -1,15 +1,19 @@
 import { useIsFocused, useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useMemo, useRef, type ReactElement, type ReactNode } from "react";
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from "@shopify/flash-list";
+import { useCallback, useMemo, useRef, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { PhotoGroup } from "../../lib/photos/bursts";
+import type { SceneId } from "../../lib/catalog/scenes";
+import { filterGroups, type PhotoGroup } from "../../lib/photos/bursts";
 import {
   COLUMN_COUNT,
   getGalleryRows,
   type GalleryRow,
 } from "../../lib/photos/galleryRows";
-import type { Photo } from "../../lib/photos/photo";
 import { useAppCore } from "../AppCoreContext";
 import { DayHeader } from "./DayHeader";
 import { GalleryTile } from "./GalleryTile";
@@ -18,7 +22,22 @@ const TILE_GAP = 2;
 
 interface GalleryGridProps {
   groups: PhotoGroup[];
-  onOpen: (photo: Photo) => void;
+  /** The filter. Null shows every scene. */
+  sceneId: SceneId | null;
+}
+
+function TileRow({ groups, sceneId }: GalleryGridProps): ReactNode {
+  return (
+    <View style={styles.tileRow}>
+      {Array.from({ length: COLUMN_COUNT }, (_, columnIndex) => (
+        <View key={columnIndex} style={styles.cell}>
+          {columnIndex < groups.length && (
+            <GalleryTile group={groups[columnIndex]} sceneId={sceneId} />
+          )}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 function scrollRowIntoView(
@@ -26,21 +45,24 @@ function scrollRowIntoView(
   index: number,
 ): void {
   const { startIndex, endIndex } = list.computeVisibleIndices();
-  // The first and the last visible rows can be covered almost completely.
+  // The rows at `startIndex` and `endIndex` can be almost entirely out of view.
   if (index <= startIndex || index >= endIndex) {
     void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   } else {
-    // A covered scroll view can lose its offset without a scroll event.
+    // Behind another screen, a scroll view can lose its offset without a scroll event.
     const offset = list.getAbsoluteLastScrollOffset();
     list.scrollToOffset({ offset, animated: false });
   }
 }
 
-export function GalleryGrid({ groups, onOpen }: GalleryGridProps): ReactNode {
+export function GalleryGrid({ groups, sceneId }: GalleryGridProps): ReactNode {
   const { viewedGroupId } = useAppCore();
   const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<GalleryRow>>(null);
-  const rows = useMemo(() => getGalleryRows(groups), [groups]);
+  const rows = useMemo(
+    () => getGalleryRows(filterGroups(groups, sceneId)),
+    [groups, sceneId],
+  );
   const headerIndices = useMemo(
     () =>
       rows.flatMap(({ kind }, index) => (kind === "dayHeader" ? [index] : [])),
@@ -48,7 +70,7 @@ export function GalleryGrid({ groups, onOpen }: GalleryGridProps): ReactNode {
   );
   useScrollToTop(listRef);
 
-  /** Runs after each layout, since a covered list can have measured its rows as empty. */
+  /** Runs after a layout, since rows behind another screen can measure 0 pt. */
   function showViewedGroup(): void {
     const groupId = viewedGroupId.getState();
     if (!isFocused || groupId === null) return;
@@ -61,20 +83,18 @@ export function GalleryGrid({ groups, onOpen }: GalleryGridProps): ReactNode {
       scrollRowIntoView(listRef.current, index);
   }
 
-  function renderRow({ item: row }: { item: GalleryRow }): ReactElement {
-    if (row.kind === "dayHeader") return <DayHeader groups={row.groups} />;
-    return (
-      <View style={styles.tileRow}>
-        {Array.from({ length: COLUMN_COUNT }, (_, columnIndex) => (
-          <View key={columnIndex} style={styles.cell}>
-            {columnIndex in row.groups && (
-              <GalleryTile group={row.groups[columnIndex]} onOpen={onOpen} />
-            )}
-          </View>
-        ))}
-      </View>
-    );
-  }
+  const renderRow = useCallback<ListRenderItem<GalleryRow>>(
+    ({ item: row, target }) =>
+      row.kind === "dayHeader" ? (
+        <DayHeader
+          groups={row.groups}
+          isStickyCopy={target === "StickyHeader"}
+        />
+      ) : (
+        <TileRow groups={row.groups} sceneId={sceneId} />
+      ),
+    [sceneId],
+  );
 
   return (
     <FlashList
@@ -93,7 +113,7 @@ export function GalleryGrid({ groups, onOpen }: GalleryGridProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Without it the sticky copy of the first header is mounted at offset 0 too.
+  // Without padding, a sticky copy covers the first header even at offset 0.
   content: { paddingTop: TILE_GAP },
   tileRow: { flexDirection: "row", gap: TILE_GAP, paddingBottom: TILE_GAP },
   cell: { flex: 1 },

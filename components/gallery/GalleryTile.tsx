@@ -1,15 +1,16 @@
 import { selectionAsync } from "expo-haptics";
 import { Image } from "expo-image";
-import { useState, type ReactNode } from "react";
+import { memo, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { shallow } from "zustand/shallow";
 
-import { getScene } from "../../lib/catalog/scenes";
+import { getScene, type SceneId } from "../../lib/catalog/scenes";
 import { isBurst, type PhotoGroup } from "../../lib/photos/bursts";
-import type { Photo } from "../../lib/photos/photo";
 import { FIXED_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
+import { useStackNavigation } from "../routes";
 import { useColors } from "../ui/appearance";
 import { Icon, SCENE_ICONS } from "../ui/Icon";
 import { Pill } from "../ui/Pill";
@@ -21,12 +22,14 @@ const FADE_IN_MS = 200;
 
 interface GalleryTileProps {
   group: PhotoGroup;
-  onOpen: (photo: Photo) => void;
+  /** The Gallery's filter, which Photo Detail keeps. */
+  sceneId: SceneId | null;
 }
 
-export function GalleryTile({ group, onOpen }: GalleryTileProps): ReactNode {
+function Tile({ group, sceneId }: GalleryTileProps): ReactNode {
   const { t } = useTranslation();
   const { gallerySelection, services } = useAppCore();
+  const navigation = useStackNavigation();
   const colors = useColors();
   const [unreadablePhotoId, setUnreadablePhotoId] = useState<string>();
   const isSelected = useStore(gallerySelection.state, ({ selectedIds }) =>
@@ -39,7 +42,9 @@ export function GalleryTile({ group, onOpen }: GalleryTileProps): ReactNode {
     scene: t(getScene(cover.sceneId).labelKey),
     date: new Date(cover.createdAt),
   };
-  const openCover = useSinglePress(() => onOpen(cover));
+  const openCover = useSinglePress(() =>
+    navigation.navigate("PhotoDetail", { photoId: cover.id, sceneId }),
+  );
 
   function toggleSelection(): void {
     void selectionAsync();
@@ -88,6 +93,14 @@ export function GalleryTile({ group, onOpen }: GalleryTileProps): ReactNode {
     </Touchable>
   );
 }
+
+/** Compares `frames`, since every change to the photo list creates new groups. */
+export const GalleryTile = memo(
+  Tile,
+  (previous, next) =>
+    previous.sceneId === next.sceneId &&
+    shallow(previous.group.frames, next.group.frames),
+);
 
 const styles = StyleSheet.create({
   tile: { aspectRatio: 1 },

@@ -151,7 +151,7 @@ describe("format version 1", () => {
     expect([...phone.getJobKeys(), ...phone.getUnreferencedUris()]).toEqual([]);
   });
 
-  it("reads one of 10,000 photos at launch and writes none", async () => {
+  it("reads 50 of 10,000 photos at launch and writes none", async () => {
     phone.disk.records.clear();
     phone.disk.files.clear();
     for (let index = 0; index < 10_000; index++) {
@@ -163,11 +163,11 @@ describe("format version 1", () => {
     }
     const services = phone.createServices();
     const multiGet = jest.spyOn(services.keyValueStore, "multiGet");
-    await (await loadAppCore(services)).photoStore.loadNewestPhoto();
+    await (await loadAppCore(services)).photoStore.loadNewestPhotos();
     await flushPromises();
     expect(
       multiGet.mock.calls.flat(2).filter((key) => key.includes("/photo/")),
-    ).toHaveLength(1);
+    ).toHaveLength(50);
     expect(phone.disk.mutationCount).toBe(0);
   });
 });

@@ -1,3 +1,4 @@
+import type { SceneId } from "../catalog/scenes";
 import type { Photo } from "./photo";
 
 /** A single photo or a burst: one tile of the Gallery. */
@@ -25,14 +26,29 @@ export function getCoverPhoto(frames: Photo[]): Photo {
 
 /** Groups `photos`, which are newest first, by burst, in the same order. */
 export function groupPhotos(photos: Photo[]): PhotoGroup[] {
-  const framesById = new Map<string, Photo[]>();
+  const groups: PhotoGroup[] = [];
+  const burstsById = new Map<string, PhotoGroup>();
   for (const photo of photos) {
     const id = photo.burstId ?? photo.id;
-    framesById.set(id, [photo, ...(framesById.get(id) ?? [])]);
+    const burst = burstsById.get(id);
+    if (burst) {
+      burst.frames.unshift(photo);
+      burst.cover = getCoverPhoto([photo, burst.cover]);
+    } else {
+      const group = { id, frames: [photo], cover: photo };
+      groups.push(group);
+      if (photo.burstId !== null) burstsById.set(id, group);
+    }
   }
-  return Array.from(framesById, ([id, frames]) => ({
-    id,
-    frames,
-    cover: getCoverPhoto(frames),
-  }));
+  return groups;
+}
+
+/** A null `sceneId` matches every group. */
+export function filterGroups(
+  groups: PhotoGroup[],
+  sceneId: SceneId | null,
+): PhotoGroup[] {
+  return sceneId === null
+    ? groups
+    : groups.filter(({ cover }) => cover.sceneId === sceneId);
 }

@@ -6,6 +6,7 @@ import type { LibrarySaver } from "./librarySaver";
 import type { Photo } from "./photo";
 import type { PhotoSharer } from "./photoSharer";
 import type { PhotoStore } from "./photoStore";
+import type { TaskControl } from "./taskControl";
 
 export interface SelectionTask {
   kind: "share" | "save" | "delete";
@@ -13,20 +14,21 @@ export interface SelectionTask {
   totalCount: number;
 }
 
-export interface SelectionState {
+interface SelectionState {
   /** The ids of `PhotoGroup`s. Null outside selection mode. */
   selectedIds: ReadonlySet<string> | null;
   task: SelectionTask | null;
 }
 
 /**
- * No method has an effect while a task runs. After Save or Delete only the
- * groups that failed stay selected, and selection mode ends if there are none.
+ * The selection cannot change while a task runs. After Save or Delete only the groups
+ * that failed or were not reached stay selected. Selection mode ends if there are none.
  */
 export interface GallerySelection {
   state: StoreApi<SelectionState>;
   startSelection(): void;
-  endSelection(): void;
+  /** Stops the running task, or else ends selection mode. */
+  cancelTaskOrSelection(): void;
   /** Deselects `groups` if all are selected, and otherwise selects them. */
   toggleGroups(groups: PhotoGroup[]): void;
   /** Shares or saves each group's cover, or deletes each of its frames. */
@@ -41,10 +43,7 @@ interface SelectionDependencies {
 }
 
 /** Resolves to the photos that stay selected. */
-type TaskRunner = (
-  photos: Photo[],
-  onProgress: (completedCount: number) => void,
-) => Promise<Photo[]>;
+type TaskRunner = (photos: Photo[], control: TaskControl) => Promise<Photo[]>;
 
 export function createGallerySelection({
   librarySaver,
@@ -56,22 +55,23 @@ export function createGallerySelection({
     selectedIds: null,
     task: null,
   }));
+  let taskController = new AbortController();
 
   const taskRunners: Record<SelectionTask["kind"], TaskRunner> = {
-    async share(photos, onProgress) {
-      await photoSharer.sharePhotos(photos, onProgress);
+    async share(photos, control) {
+      await photoSharer.sharePhotos(photos, control);
       // The share sheet does not report a cancellation.
       return photos;
     },
     save: librarySaver.saveAllToLibrary,
-    async delete(photos, onProgress) {
-      const failedPhotos = await photoStore.deletePhotos(photos, onProgress);
-      if (failedPhotos.length > 0)
+    async delete(photos, control) {
+      const remainingPhotos = await photoStore.deletePhotos(photos, control);
+      if (remainingPhotos.length > 0 && !control.signal?.aborted)
         noticeStore.showNotice("someNotDeleted", {
-          failedCount: failedPhotos.length,
+          failedCount: remainingPhotos.length,
           totalCount: photos.length,
         });
-      return failedPhotos;
+      return remainingPhotos;
     },
   };
 
@@ -102,8 +102,12 @@ export function createGallerySelection({
         task: { kind, completedCount, totalCount: photos.length },
       });
     }
+    taskController = new AbortController();
     setProgress(0);
-    const remainingPhotos = await taskRunners[kind](photos, setProgress);
+    const remainingPhotos = await taskRunners[kind](photos, {
+      signal: taskController.signal,
+      onProgress: setProgress,
+    });
     const remainingIds = groupPhotos(remainingPhotos).map(({ id }) => id);
     state.setState({
       selectedIds: remainingIds.length > 0 ? new Set(remainingIds) : null,
@@ -111,11 +115,16 @@ export function createGallerySelection({
     });
   }
 
+  function cancelTaskOrSelection(): void {
+    if (state.getState().task === null) setSelectedIds(null);
+    else taskController.abort();
+  }
+
   return {
     state,
+    cancelTaskOrSelection,
     toggleGroups,
     runTask,
     startSelection: () => setSelectedIds(new Set()),
-    endSelection: () => setSelectedIds(null),
   };
 }

@@ -9,15 +9,13 @@ import type { DeviceLibrary } from "./deviceLibrary";
 import { createNamedCopy, type PhotoVariant } from "./namedCopy";
 import type { Photo } from "./photo";
 import type { PhotoStore } from "./photoStore";
+import type { TaskControl } from "./taskControl";
 
 /** Copies photos to the device library. Outcomes are reported as notices. */
 export interface LibrarySaver {
   saveToLibrary(photo: Photo, variant: PhotoVariant): Promise<void>;
   /** Adds the styled files. Resolves to the photos that were not added. */
-  saveAllToLibrary(
-    photos: Photo[],
-    onProgress: (completedCount: number) => void,
-  ): Promise<Photo[]>;
+  saveAllToLibrary(photos: Photo[], control: TaskControl): Promise<Photo[]>;
   /** Does nothing if Auto-save is off or a copy exists. A refusal turns Auto-save off. */
   autoSaveToLibrary(photo: Photo): Promise<void>;
   /** Turns Auto-save on only if the user grants library access. */
@@ -85,17 +83,18 @@ export function createLibrarySaver({
 
   async function saveAllToLibrary(
     photos: Photo[],
-    onProgress: (completedCount: number) => void,
+    { signal, onProgress }: TaskControl,
   ): Promise<Photo[]> {
     const failedPhotos: Photo[] = [];
     for (const [index, photo] of photos.entries()) {
+      if (signal?.aborted) return [...failedPhotos, ...photos.slice(index)];
       const outcome = await addToLibrary(photo, "styled");
       if (outcome === "libraryAccessDenied") {
         noticeStore.showNotice(outcome);
         return [...failedPhotos, ...photos.slice(index)];
       }
       if (outcome === "addToLibraryFailed") failedPhotos.push(photo);
-      onProgress(index + 1);
+      onProgress?.(index + 1);
     }
     noticeStore.showNotice(
       failedPhotos.length === 0 ? "addedToLibrary" : "someNotAdded",
@@ -128,8 +127,8 @@ export function createLibrarySaver({
     setAutoSave,
     saveToLibrary: (photo, variant) =>
       runExclusively(saveToLibrary, photo, variant),
-    saveAllToLibrary: (photos, onProgress) =>
-      runExclusively(saveAllToLibrary, photos, onProgress),
+    saveAllToLibrary: (photos, control) =>
+      runExclusively(saveAllToLibrary, photos, control),
     autoSaveToLibrary: (photo) => runExclusively(autoSaveToLibrary, photo),
   };
 }

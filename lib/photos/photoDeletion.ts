@@ -9,15 +9,19 @@ import {
   PHOTO_KEY_PREFIX,
   type Photo,
 } from "./photo";
+import type { TaskControl } from "./taskControl";
 
-/** Holds one empty marker file, named by photo id, for each unfinished deletion. */
+/**
+ * Holds one marker file for each unfinished batch. Its name lists the photo ids,
+ * since a full disk usually still accepts an empty file.
+ */
 const MARKER_DIRECTORY = "deletions";
+const ID_SEPARATOR = ".";
+/** Ten ids of 21 characters fit in a file name, whose limit is 255 bytes. */
+const BATCH_SIZE = 10;
 
-/** The number of photos that are deleted concurrently, between two renders. */
-const BATCH_SIZE = 20;
-
-function getMarkerPath(photoId: string): DocumentPath {
-  return `${MARKER_DIRECTORY}/${photoId}`;
+function getMarkerPath(batch: Photo[]): DocumentPath {
+  return `${MARKER_DIRECTORY}/${batch.map(({ id }) => id).join(ID_SEPARATOR)}`;
 }
 
 function getLastSegment(keyOrPath: string): string {
@@ -25,11 +29,12 @@ function getLastSegment(keyOrPath: string): string {
 }
 
 /** Resolves to whether the marker was written, which a full disk can prevent. */
-function writeMarker(fileStore: FileStore, photoId: string): Promise<boolean> {
-  return fileStore.writeBytes(getMarkerPath(photoId), new Uint8Array()).then(
+function writeMarker(fileStore: FileStore, batch: Photo[]): Promise<boolean> {
+  const path = getMarkerPath(batch);
+  return fileStore.writeBytes(path, new Uint8Array()).then(
     () => true,
     (error: unknown) => {
-      logger.info("Failed to write a deletion marker", { photoId, error });
+      logger.info("Failed to write a deletion marker", { path, error });
       return false;
     },
   );
@@ -40,18 +45,28 @@ async function deletePhotoFiles(
   fileStore: FileStore,
   photoId: string,
 ): Promise<boolean> {
-  const hasMarker = await writeMarker(fileStore, photoId);
   const { styledPath, ...otherPaths } = getPhotoPaths(photoId);
   try {
     await fileStore.deleteFile(fileStore.resolveUri(styledPath));
   } catch (error) {
     logger.error("Failed to delete the files of a photo", { photoId, error });
-    await discardPaths(fileStore, [getMarkerPath(photoId)]);
     return false;
   }
   await discardPaths(fileStore, Object.values(otherPaths));
-  if (!hasMarker) await writeMarker(fileStore, photoId);
   return true;
+}
+
+/** Writes the marker of `batch`, and resolves to the photos whose files were deleted. */
+async function deleteBatchFiles(
+  fileStore: FileStore,
+  batch: Photo[],
+): Promise<Photo[]> {
+  const hasMarker = await writeMarker(fileStore, batch);
+  const results = await Promise.all(
+    batch.map(({ id }) => deletePhotoFiles(fileStore, id)),
+  );
+  if (!hasMarker) await writeMarker(fileStore, batch);
+  return batch.filter((_, index) => results[index]);
 }
 
 /**
@@ -61,39 +76,38 @@ async function deletePhotoFiles(
 export async function deleteStoredPhotos(
   { fileStore, keyValueStore }: PersistentStorage,
   photos: Photo[],
-  onProgress?: (completedCount: number) => void,
+  { signal, onProgress }: TaskControl,
 ): Promise<Photo[]> {
   const deletedPhotos: Photo[] = [];
+  const markerPaths: DocumentPath[] = [];
   for (let start = 0; start < photos.length; start += BATCH_SIZE) {
     // The phone's file calls are synchronous, so only a timer lets React render.
     if (start > 0) await new Promise((resolve) => setTimeout(resolve));
+    if (signal?.aborted) break;
     const batch = photos.slice(start, start + BATCH_SIZE);
-    const results = await Promise.all(
-      batch.map(({ id }) => deletePhotoFiles(fileStore, id)),
-    );
-    deletedPhotos.push(...batch.filter((_, index) => results[index]));
+    markerPaths.push(getMarkerPath(batch));
+    deletedPhotos.push(...(await deleteBatchFiles(fileStore, batch)));
     onProgress?.(start + batch.length);
   }
   try {
     await keyValueStore.multiRemove(deletedPhotos.map(getPhotoKey));
-    await discardPaths(
-      fileStore,
-      deletedPhotos.map(({ id }) => getMarkerPath(id)),
-    );
+    await discardPaths(fileStore, markerPaths);
   } catch (error) {
     logger.info("Left photo records for finishInterruptedDeletions", { error });
   }
   return deletedPhotos;
 }
 
-/** Deletes the files and the record of each photo that has a marker. */
+/** Deletes the files and the record of each photo that a marker names. */
 export async function finishInterruptedDeletions({
   fileStore,
   keyValueStore,
 }: PersistentStorage): Promise<void> {
   const markerPaths = await fileStore.listPaths(MARKER_DIRECTORY);
   if (markerPaths.length === 0) return;
-  const photoIds = new Set(markerPaths.map(getLastSegment));
+  const photoIds = new Set(
+    markerPaths.flatMap((path) => getLastSegment(path).split(ID_SEPARATOR)),
+  );
   await discardPaths(
     fileStore,
     [...photoIds].flatMap((id) => Object.values(getPhotoPaths(id))),

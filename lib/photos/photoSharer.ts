@@ -7,14 +7,12 @@ import { isDiskSpaceLow } from "../storage/isDiskSpaceLow";
 import { createNamedCopy, getDistinctBaseNames } from "./namedCopy";
 import type { Photo } from "./photo";
 import type { ShareSheet } from "./shareSheet";
+import type { TaskControl } from "./taskControl";
 
 /** Failures are reported as notices. A call during another does nothing. */
 export interface PhotoSharer {
   /** Skips the photos whose file cannot be copied, and says how many. */
-  sharePhotos(
-    photos: Photo[],
-    onProgress?: (completedCount: number) => void,
-  ): Promise<void>;
+  sharePhotos(photos: Photo[], control?: TaskControl): Promise<void>;
   shareImage(jpegBytes: Uint8Array, fileName: string): Promise<void>;
 }
 
@@ -37,13 +35,14 @@ export function createPhotoSharer({
 
   async function shareFiles(
     createFiles: () => Promise<FileUri[]>,
+    signal?: AbortSignal,
   ): Promise<void> {
     if (isSharing) return;
     isSharing = true;
     try {
       await discardFiles(fileStore, sharedUris);
       sharedUris = await createFiles();
-      await shareSheet.sharePhotos(sharedUris);
+      if (!signal?.aborted) await shareSheet.sharePhotos(sharedUris);
     } catch (error) {
       logger.error("Failed to share", { error });
       noticeStore.showNotice(
@@ -56,20 +55,22 @@ export function createPhotoSharer({
 
   async function copyPhotos(
     photos: Photo[],
-    onProgress?: (completedCount: number) => void,
+    { signal, onProgress }: TaskControl,
   ): Promise<FileUri[]> {
     const baseNames = getDistinctBaseNames(photos);
     const uris: FileUri[] = [];
+    const copiedPhotos: Photo[] = [];
     for (const [index, photo] of photos.entries()) {
       try {
         uris.push(
           await createNamedCopy(fileStore, photo, "styled", baseNames[index]),
         );
-        eventTracker.trackEvent("photo_shared", photo.styleId);
+        copiedPhotos.push(photo);
       } catch (error) {
         logger.info("createNamedCopy failed", { photoId: photo.id, error });
       }
       onProgress?.(index + 1);
+      if (signal?.aborted) return uris;
     }
     if (uris.length === 0)
       throw new Error(`Copied 0 of ${photos.length} photos`);
@@ -78,12 +79,14 @@ export function createPhotoSharer({
         failedCount: photos.length - uris.length,
         totalCount: photos.length,
       });
+    for (const { styleId } of copiedPhotos)
+      eventTracker.trackEvent("photo_shared", styleId);
     return uris;
   }
 
   return {
-    sharePhotos: (photos, onProgress) =>
-      shareFiles(() => copyPhotos(photos, onProgress)),
+    sharePhotos: (photos, control = {}) =>
+      shareFiles(() => copyPhotos(photos, control), control.signal),
     shareImage: (jpegBytes, fileName) =>
       shareFiles(async () => [
         await fileStore.writeTemporaryFile(jpegBytes, fileName),

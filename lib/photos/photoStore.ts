@@ -5,6 +5,7 @@ import { logger } from "../logger";
 import { listKeys } from "../storage/keyValueStore";
 import type { PersistentStorage } from "../storage/persistentStorage";
 import { readRecords } from "../storage/readRecords";
+import { groupPhotos, type PhotoGroup } from "./bursts";
 import { mergePhotos } from "./mergePhotos";
 import {
   getPhotoKey,
@@ -17,13 +18,18 @@ import {
   deleteStoredPhotos,
   finishInterruptedDeletions,
 } from "./photoDeletion";
+import type { TaskControl } from "./taskControl";
 
 /** Small enough that parsing one batch does not stall the JS thread. */
 const BATCH_SIZE = 250;
+/** Fills the Gallery's first screen, even if a few of its tiles are bursts. */
+const NEWEST_PHOTO_COUNT = 50;
 
 export interface PhotoState {
   /** Newest first. Complete only once `status` is "loaded". */
   photos: Photo[];
+  /** `photos` by burst, which the Gallery and Photo Detail share. */
+  groups: PhotoGroup[];
   status: "loading" | "loaded" | "failed";
 }
 
@@ -31,8 +37,8 @@ type PhotoChanges = Partial<Omit<Photo, keyof PhotoIdentity>>;
 
 export interface PhotoStore {
   state: StoreApi<PhotoState>;
-  /** Reads one record, whatever the size of the gallery. */
-  loadNewestPhoto(): Promise<void>;
+  /** Reads `NEWEST_PHOTO_COUNT` records, whatever the size of the gallery. */
+  loadNewestPhotos(): Promise<void>;
   /** Reports a failure through `status`. No other method waits for it. */
   loadAllPhotos(): Promise<void>;
   /** Reads the stored records, without the missing ones. `state` is unchanged. */
@@ -41,17 +47,15 @@ export interface PhotoStore {
   addPhoto(photo: Photo): Promise<void>;
   /** Does nothing if the photo has been deleted. */
   updatePhoto(identity: PhotoIdentity, changes: PhotoChanges): Promise<void>;
-  /** Resolves to the photos that could not be deleted, which stay in `state`. */
-  deletePhotos(
-    photos: Photo[],
-    onProgress?: (completedCount: number) => void,
-  ): Promise<Photo[]>;
+  /** Resolves to the photos that were not deleted, which stay in `state`. */
+  deletePhotos(photos: Photo[], control?: TaskControl): Promise<Photo[]>;
 }
 
 export function createPhotoStore(storage: PersistentStorage): PhotoStore {
   const { keyValueStore } = storage;
   const state = createStore<PhotoState>(() => ({
     photos: [],
+    groups: [],
     status: "loading",
   }));
   /** Includes deleted photos, so that a load in progress cannot restore one. */
@@ -61,12 +65,15 @@ export function createPhotoStore(storage: PersistentStorage): PhotoStore {
   /** Newest first. Listed once, since every later record passes through `addPhoto`. */
   let storedKeys: string[] | undefined;
 
+  function setPhotos(photos: Photo[]): void {
+    state.setState({ photos, groups: groupPhotos(photos) });
+  }
+
   function publishPhotos(sortedPhotos: Photo[]): void {
     const additions = sortedPhotos.filter(({ id }) => !publishedIds.has(id));
+    if (additions.length === 0) return;
     additions.forEach(({ id }) => publishedIds.add(id));
-    state.setState(({ photos }) => ({
-      photos: mergePhotos(photos, additions),
-    }));
+    setPhotos(mergePhotos(state.getState().photos, additions));
   }
 
   async function listPhotoKeys(): Promise<string[]> {
@@ -92,7 +99,7 @@ export function createPhotoStore(storage: PersistentStorage): PhotoStore {
           `All ${unreadableCount} records from index ${start} are unreadable`,
         );
       unpublishedPhotos.push(...values);
-      // Each update costs subscribers O(n). Doubling keeps the total linear.
+      // An update is O(n), so each one doubles `photos`, which keeps the total linear.
       if (unpublishedPhotos.length >= start / 2) {
         publishPhotos(unpublishedPhotos);
         unpublishedPhotos = [];
@@ -127,7 +134,7 @@ export function createPhotoStore(storage: PersistentStorage): PhotoStore {
     const otherPhotos = state
       .getState()
       .photos.filter(({ id }) => id !== photo.id);
-    state.setState({ photos: mergePhotos(otherPhotos, [photo]) });
+    setPhotos(mergePhotos(otherPhotos, [photo]));
   }
 
   async function updatePhoto(
@@ -140,12 +147,12 @@ export function createPhotoStore(storage: PersistentStorage): PhotoStore {
 
   async function deletePhotos(
     photos: Photo[],
-    onProgress?: (completedCount: number) => void,
+    control: TaskControl = {},
   ): Promise<Photo[]> {
-    const deletedPhotos = await deleteStoredPhotos(storage, photos, onProgress);
+    const deletedPhotos = await deleteStoredPhotos(storage, photos, control);
     const deletedIds = new Set(deletedPhotos.map(({ id }) => id));
     const isRetained = ({ id }: Photo): boolean => !deletedIds.has(id);
-    state.setState({ photos: state.getState().photos.filter(isRetained) });
+    setPhotos(state.getState().photos.filter(isRetained));
     return photos.filter(isRetained);
   }
 
@@ -153,11 +160,11 @@ export function createPhotoStore(storage: PersistentStorage): PhotoStore {
     state,
     readPhotos,
     addPhoto: writePhoto,
-    loadNewestPhoto: () => loadExclusively(loadPhotos, 1),
+    loadNewestPhotos: () => loadExclusively(loadPhotos, NEWEST_PHOTO_COUNT),
     loadAllPhotos: () => loadExclusively(loadAllPhotos),
     updatePhoto: (identity, changes) =>
       changeExclusively(updatePhoto, identity, changes),
-    deletePhotos: (photos, onProgress) =>
-      changeExclusively(deletePhotos, photos, onProgress),
+    deletePhotos: (photos, control) =>
+      changeExclusively(deletePhotos, photos, control),
   };
 }

@@ -2,7 +2,7 @@ import { launchAndRecover } from "../../../test/captureDriver";
 import { expectLoggedError } from "../../../test/loggedErrors";
 import { phone } from "../../../test/testPhone";
 import type { AppCore } from "../../appCore";
-import { groupPhotos, type PhotoGroup } from "../bursts";
+import type { PhotoGroup } from "../bursts";
 
 let core: AppCore;
 /** A single photo, then a burst of three whose middle frame is the sharpest. */
@@ -17,7 +17,7 @@ beforeEach(async () => {
       sharpness: index % 2,
     });
   await core.photoStore.loadAllPhotos();
-  groups = groupPhotos(core.photoStore.state.getState().photos);
+  groups = core.photoStore.state.getState().groups;
   core.gallerySelection.toggleGroups(groups);
 });
 

@@ -6,6 +6,7 @@ import {
 import { expectLoggedError } from "../../../test/loggedErrors";
 import { flushPromises, phone } from "../../../test/testPhone";
 import type { AppCore } from "../../appCore";
+import { createId } from "../../createId";
 import { getPhotoKey } from "../photo";
 
 async function launchAndLoadPhotos() {
@@ -49,7 +50,7 @@ describe("loading", () => {
       const [damagedPhoto, intactPhoto] = phone.seedPhotos(2);
       phone.disk.records.set(getPhotoKey(damagedPhoto), json);
       const { photoStore } = await launchAndLoadPhotos();
-      expect(photoStore.state.getState()).toEqual({
+      expect(photoStore.state.getState()).toMatchObject({
         photos: [intactPhoto],
         status: "loaded",
       });
@@ -79,7 +80,7 @@ describe("loading", () => {
   it("does not restore a photo deleted while its batch is read", async () => {
     const [deletedPhoto, keptPhoto] = phone.seedPhotos(2);
     const core = await launchAndRecover();
-    await core.photoStore.loadNewestPhoto();
+    await core.photoStore.loadNewestPhotos();
     delayBatchReads(core);
     void core.photoStore.loadAllPhotos();
     await flushPromises();
@@ -151,22 +152,43 @@ describe("updatePhoto", () => {
 });
 
 describe("deletion", () => {
-  it("reports progress after each batch of 20 photos", async () => {
-    const photos = phone.seedPhotos(45);
+  it("reports progress after each batch of 10 photos", async () => {
+    const photos = phone.seedPhotos(25);
     const { photoStore } = await launchAndLoadPhotos();
     const onProgress = jest.fn();
-    void photoStore.deletePhotos(photos, onProgress);
+    void photoStore.deletePhotos(photos, { onProgress });
     await jest.advanceTimersByTimeAsync(10);
-    expect(onProgress.mock.calls).toEqual([[20], [40], [45]]);
+    expect(onProgress.mock.calls).toEqual([[10], [20], [25]]);
   });
 
-  it.each([1, 2, 3, 4, 5, 6])(
+  it("keeps each marker's name within the 255 bytes of a file name", async () => {
+    const photos = phone
+      .seedPhotos(25)
+      .map((photo) => ({ ...photo, id: createId() }));
+    const { photoStore, services } = await launchAndRecover();
+    const writeBytes = jest.spyOn(services.fileStore, "writeBytes");
+    void photoStore.deletePhotos(photos);
+    await flushPromises();
+    const [, markerName] = writeBytes.mock.calls[0][0].split("/");
+    expect(markerName.length).toBeLessThanOrEqual(255);
+  });
+
+  it("is finished from a marker of version 1.1.0, which names one photo", async () => {
+    const [deletedPhoto, keptPhoto] = phone.seedPhotos(2);
+    phone.disk.files.set(
+      `${phone.disk.documentsUri}deletions/${deletedPhoto.id}`,
+      new Uint8Array(),
+    );
+    expect(getPhotos(await launchAndLoadPhotos())).toEqual([keptPhoto]);
+  });
+
+  it.each([1, 2, 3, 4, 5, 6, 7, 8, 9, 10])(
     "is finished at the next launch after a kill at step %i",
     async (stepCount) => {
-      const [deletedPhoto, keptPhoto] = phone.seedPhotos(2);
+      const [keptPhoto, ...deletedPhotos] = phone.seedPhotos(3);
       const { photoStore } = await launchAndLoadPhotos();
       phone.disk.remainingMutationCount = stepCount;
-      void photoStore.deletePhotos([deletedPhoto]);
+      void photoStore.deletePhotos(deletedPhotos);
       await flushPromises();
       expect(getPhotos(await launchAndLoadPhotos())).toEqual([keptPhoto]);
       expect([
