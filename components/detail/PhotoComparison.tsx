@@ -7,7 +7,6 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { ReadablePaths } from "../../lib/detail/readablePaths";
 import {
@@ -31,6 +30,8 @@ interface PhotoComparisonProps {
   size: Size;
   /** In the screen's points, since the divider undoes `fitScale` and `zoom`. */
   dividerSize: Size;
+  /** The height of the bars that cover the bottom of a zoomed photo. */
+  bottomInset: number;
   /** The scale that a parent applies to `size`, before `zoom`. */
   fitScale: number;
   zoom: SharedValue<Zoom>;
@@ -46,6 +47,7 @@ export function PhotoComparison({
   paths: { beforePath },
   size,
   dividerSize,
+  bottomInset,
   fitScale,
   zoom,
   isZoomed,
@@ -55,7 +57,6 @@ export function PhotoComparison({
 }: PhotoComparisonProps): ReactNode {
   const { t } = useTranslation();
   const { maximumDrawablePixelCount } = useAppCore().services;
-  const insets = useSafeAreaInsets();
   const showsComparison = useShowsComparison();
   const isComparing = showsComparison && beforePath !== null;
   const dividerPosition = useSharedValue(0.5);
@@ -104,7 +105,7 @@ export function PhotoComparison({
             <ComparisonDivider
               size={dividerSize}
               position={dividerPosition}
-              bottomInset={isZoomed ? insets.bottom : 0}
+              bottomInset={isZoomed ? bottomInset : 0}
             />
           </Animated.View>
         </View>

@@ -6,7 +6,6 @@ import { isBurst } from "../../lib/photos/bursts";
 import { IconTile } from "../ui/IconTile";
 import { MessagePanel } from "../ui/MessagePanel";
 import { FILMSTRIP_HEIGHT } from "./Filmstrip";
-import { SwipeToClose } from "./SwipeToClose";
 import { ZoomablePhoto, type ZoomablePhotoProps } from "./ZoomablePhoto";
 
 /** Fills the screen with a photo, or with a message if its file is unreadable. */
@@ -14,31 +13,24 @@ export function PhotoPage(
   props: Omit<ZoomablePhotoProps, "bounds">,
 ): ReactNode {
   const { t } = useTranslation();
-  const { dismissProgress, isZoomed, photoArea } = props.viewport;
+  const { afterPath, beforePath } = props.paths;
+  const { photoArea } = props.viewport;
   const bounds = {
     ...photoArea,
     height: photoArea.height - (isBurst(props.group) ? FILMSTRIP_HEIGHT : 0),
   };
+  if (afterPath !== null) return <ZoomablePhoto {...props} bounds={bounds} />;
 
+  const hint = beforePath === null ? "" : `\n${t("detail.missingHint")}`;
   return (
-    <SwipeToClose isEnabled={!isZoomed} progress={dismissProgress}>
-      {props.paths.afterPath === null ? (
-        <View style={{ top: bounds.y, height: bounds.height }}>
-          <MessagePanel
-            illustration={<IconTile icon="image" tint="warning" size={56} />}
-            title={t("detail.missingTitle")}
-            message={
-              props.paths.beforePath === null
-                ? t("detail.missingMessage")
-                : `${t("detail.missingMessage")}\n${t("detail.missingHint")}`
-            }
-          >
-            {null}
-          </MessagePanel>
-        </View>
-      ) : (
-        <ZoomablePhoto {...props} bounds={bounds} />
-      )}
-    </SwipeToClose>
+    <View style={{ top: bounds.y, height: bounds.height }}>
+      <MessagePanel
+        illustration={<IconTile icon="image" tint="warning" size={56} />}
+        title={t("detail.missingTitle")}
+        message={t("detail.missingMessage") + hint}
+      >
+        {null}
+      </MessagePanel>
+    </View>
   );
 }

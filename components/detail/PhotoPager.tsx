@@ -9,7 +9,6 @@ import {
   useAnimatedReaction,
   type DerivedValue,
 } from "react-native-reanimated";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 import type { SwipeDirection } from "react-native-zoom-toolkit";
 
@@ -21,7 +20,9 @@ import { getGroupOnPage, getPageRange } from "../../lib/detail/viewerState";
 import type { PhotoGroup } from "../../lib/photos/bursts";
 import type { Photo } from "../../lib/photos/photo";
 import { useLayoutDirection } from "../ui/appearance";
+import { SwipeToClose } from "./SwipeToClose";
 import type { Viewer } from "./useViewer";
+import type { Viewport } from "./useViewport";
 
 const PAGE_GAP = 16;
 /** Exceeds the distances of `ComparisonDivider` and `SwipeToClose`, so those activate first. */
@@ -33,13 +34,13 @@ export interface Page {
   group: PhotoGroup;
   photo: Photo;
   isActive: boolean;
-  /** Turns the page, also while the pager `isDisabled`. */
+  /** Turns the page, also while a zoom disables the pager's own gesture. */
   onSwipe: (direction: SwipeDirection) => void;
 }
 
 interface PhotoPagerProps {
   viewer: Viewer;
-  isDisabled: boolean;
+  viewport: Viewport;
   renderPage: (page: Page) => ReactNode;
 }
 
@@ -47,12 +48,17 @@ interface PageFrameProps {
   isActive: boolean;
   /** The distance from the screen's center, in pages. */
   offset: DerivedValue<number>;
+  viewport: Viewport;
   children: ReactNode;
 }
 
-/** Takes no touches while it slides, so that its divider cannot catch the next swipe. */
-function PageFrame({ isActive, offset, children }: PageFrameProps): ReactNode {
-  const { width, height } = useSafeAreaFrame();
+/** `children` take no touches during a slide, so the divider cannot catch the next swipe. */
+function PageFrame({
+  isActive,
+  offset,
+  viewport,
+  children,
+}: PageFrameProps): ReactNode {
   const [isCentered, setIsCentered] = useState(isActive);
   useAnimatedReaction(
     () => Math.abs(offset.get()) < MAXIMUM_CENTERED_OFFSET,
@@ -64,9 +70,16 @@ function PageFrame({ isActive, offset, children }: PageFrameProps): ReactNode {
     <View
       aria-hidden={!isActive}
       collapsable={false}
-      style={[styles.page, !isCentered && styles.pageInert, { width, height }]}
+      style={[styles.page, viewport.screenSize]}
     >
-      {children}
+      <SwipeToClose
+        isEnabled={!viewport.isZoomed}
+        progress={viewport.dismissProgress}
+      >
+        <View style={[styles.content, !isCentered && styles.contentInert]}>
+          {children}
+        </View>
+      </SwipeToClose>
     </View>
   );
 }
@@ -74,10 +87,10 @@ function PageFrame({ isActive, offset, children }: PageFrameProps): ReactNode {
 /** Mounts the page of `viewer` and its two neighbors. */
 export function PhotoPager({
   viewer,
-  isDisabled,
+  viewport,
   renderPage,
 }: PhotoPagerProps): ReactNode {
-  const { width, height } = useSafeAreaFrame();
+  const { width, height } = viewport.screenSize;
   const [pager, setPager] = useState<InfinitePagerImperativeApi | null>(null);
   // The pager's indices increase to the right in every language.
   const indexSign = useLayoutDirection() === "rtl" ? -1 : 1;
@@ -94,7 +107,7 @@ export function PhotoPager({
   // This gesture counts it from `targetIndex`.
   const swipe = Gesture.Pan()
     .withTestId("pager-swipe")
-    .enabled(!isDisabled)
+    .enabled(!viewport.isZoomed)
     .minDistance(ACTIVATION_DISTANCE)
     .runOnJS(true)
     .onEnd((event, isCompleted) => {
@@ -115,7 +128,7 @@ export function PhotoPager({
     const group = getGroupOnPage(viewer, index * indexSign);
     const isActive = group === viewer.group;
     return (
-      <PageFrame isActive={isActive} offset={focusAnim}>
+      <PageFrame isActive={isActive} offset={focusAnim} viewport={viewport}>
         {group &&
           renderPage({
             group,
@@ -139,7 +152,7 @@ export function PhotoPager({
           minDistance={ACTIVATION_DISTANCE}
           flingVelocity={MINIMUM_FLING_VELOCITY}
           bouncePct={OVERSCROLL_FRACTION}
-          gesturesDisabled={isDisabled}
+          gesturesDisabled={viewport.isZoomed}
           style={styles.pager}
           renderPage={renderIndex}
           simultaneousGestures={[swipe]}
@@ -152,5 +165,6 @@ export function PhotoPager({
 const styles = StyleSheet.create({
   pager: { alignSelf: "center" },
   page: { marginHorizontal: PAGE_GAP / 2, overflow: "hidden" },
-  pageInert: { pointerEvents: "none" },
+  content: { flex: 1 },
+  contentInert: { pointerEvents: "none" },
 });

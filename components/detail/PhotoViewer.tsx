@@ -63,7 +63,7 @@ export function PhotoViewer({
       />
       <PhotoPager
         viewer={viewer}
-        isDisabled={viewport.isZoomed}
+        viewport={viewport}
         renderPage={(page) => (
           <PhotoPage
             key={page.group.id}

@@ -7,6 +7,7 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 import {
   ResumableZoom,
@@ -45,10 +46,17 @@ export function ZoomablePhoto({
   paths,
   bounds,
   isActive,
-  viewport: { isExpanded, screenSize, setZoomed, toggleControls },
+  viewport: {
+    areControlsVisible,
+    isExpanded,
+    screenSize,
+    setZoomed,
+    toggleControls,
+  },
   onSwipe,
   onUnreadable,
 }: ZoomablePhotoProps): ReactNode {
+  const insets = useSafeAreaInsets();
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const zoom = useSharedValue<Zoom>({ scale: 1, translateX: 0, translateY: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
@@ -76,6 +84,7 @@ export function ZoomablePhoto({
   const fitScale = fittedSize.width / size.width;
   const isInBounds = !isExpanded && !isZoomed;
   const boundsOffset = bounds.y + (bounds.height - screenSize.height) / 2;
+  const footerHeight = screenSize.height - bounds.y - bounds.height;
   const inBoundsFraction = useDerivedValue(() =>
     withTiming(Number(isInBounds), TIMING),
   );
@@ -120,6 +129,7 @@ export function ZoomablePhoto({
               paths={paths}
               size={size}
               dividerSize={isZoomed ? screenSize : fittedSize}
+              bottomInset={areControlsVisible ? footerHeight : insets.bottom}
               fitScale={fitScale}
               zoom={zoom}
               isZoomed={isZoomed}

@@ -46,13 +46,8 @@ function scrollRowIntoView(
 ): void {
   const { startIndex, endIndex } = list.computeVisibleIndices();
   // The rows at `startIndex` and `endIndex` can be almost entirely out of view.
-  if (index <= startIndex || index >= endIndex) {
+  if (index <= startIndex || index >= endIndex)
     void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-  } else {
-    // Behind another screen, a scroll view can lose its offset without a scroll event.
-    const offset = list.getAbsoluteLastScrollOffset();
-    list.scrollToOffset({ offset, animated: false });
-  }
 }
 
 export function GalleryGrid({ groups, sceneId }: GalleryGridProps): ReactNode {
@@ -70,7 +65,6 @@ export function GalleryGrid({ groups, sceneId }: GalleryGridProps): ReactNode {
   );
   useScrollToTop(listRef);
 
-  /** Runs after a layout, since rows behind another screen can measure 0 pt. */
   function showViewedGroup(): void {
     const groupId = viewedGroupId.getState();
     if (!isFocused || groupId === null) return;

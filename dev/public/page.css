@@ -30,6 +30,13 @@ body * {
   color: #aeaeb2;
 }
 
+/* A screen behind another keeps its layout, as on a phone. With `display: none`,
+   FlashList measures each row as 0 px high and mounts all of them. */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Gives react-native-web's Switch the shape of an iPhone's. A phone also merges
    it into its row for screen readers, so its own input is removed. */
 [role="switch"] input {

@@ -15,7 +15,7 @@ test("a second tap on the Gallery tab scrolls to the top", async ({ app }) => {
   await expect(app.getText("Today").first()).toBeInViewport();
 });
 
-test("the grid shows the opened photo after going back", async ({
+test("after going back, the grid has only the rows around the opened photo", async ({
   app,
   page,
 }) => {
@@ -26,4 +26,5 @@ test("the grid shows the opened photo after going back", async ({
   await app.pressButton(name);
   await app.pressButton("Back");
   await expect(app.getControl(name)).toBeInViewport();
+  expect(await app.getGalleryTiles().count()).toBeLessThan(60);
 });

@@ -70,11 +70,15 @@ export const DETAIL_SCENARIOS: Scenarios = {
       await onStateReached("detail-delete");
       await app.closeSheet();
       await app.getControl(t("comparison.compare"), "radio").click();
+      await onStateReached("detail-burst-comparison");
       await page.mouse.click(...PHOTO_POINT);
       await app.getText(t("detail.share")).waitFor({ state: "hidden" });
       await onStateReached("detail-controls-hidden");
       await page.mouse.dblclick(...PHOTO_POINT);
       await onStateReached("detail-zoomed");
+      await page.mouse.click(...PHOTO_POINT);
+      await app.waitForText(t("detail.share"));
+      await onStateReached("detail-zoomed-controls");
     },
   },
   "detail: shot being saved": {
@@ -87,6 +91,9 @@ export const DETAIL_SCENARIOS: Scenarios = {
       await app.pressButton(t("camera.latestPhoto"));
       await app.waitForText(t("detail.saving"));
       await onStateReached("detail-saving");
+      await app.pressButton(t("common.back"));
+      await app.openTab("gallery");
+      await onStateReached("gallery-saving");
     },
   },
   "detail: unsaved shot": {

@@ -1,5 +1,16 @@
 import type { Scenarios } from "./scenario";
 
+/** Lets three more IndexedDB writes complete, and suspends the later ones. */
+const SUSPEND_WRITES_SCRIPT = `{
+  let remainingCount = 3;
+  Object.defineProperty(IDBTransaction.prototype, "oncomplete", {
+    set(listener) {
+      if (remainingCount-- > 0) this.addEventListener("complete", listener);
+    },
+  });
+  null;
+}`;
+
 export const GALLERY_SCENARIOS: Scenarios = {
   "gallery: empty": {
     query: "cameraPermission=denied",
@@ -19,10 +30,17 @@ export const GALLERY_SCENARIOS: Scenarios = {
       await onStateReached("gallery-filtered");
       await app.page.getByRole("radio").first().click();
       await app.pressButton(app.t("gallery.select"));
+      await onStateReached("gallery-selection-empty");
       await app.getControl(app.t("detail.today"), "checkbox").click();
       await onStateReached("gallery-selection");
       await app.pressButton(app.t("detail.delete"));
       await onStateReached("gallery-delete");
+      await app.closeSheet();
+      await app.getControl(app.t("detail.yesterday"), "checkbox").hover();
+      await app.page.mouse.wheel(0, 60);
+      await app.page.evaluate(SUSPEND_WRITES_SCRIPT);
+      await app.pressButton(app.t("common.save"));
+      await onStateReached("gallery-progress");
     },
   },
 };
