@@ -51,7 +51,7 @@ export function PhotoActions(visiblePhoto: VisiblePhoto): ReactNode {
       />
       <DeletionSheet
         title={t("detail.deleteTitle")}
-        burstNote={isBurst(group) ? t("detail.burstStays") : null}
+        burstNote={isBurst(group) ? t("detail.deleteFrameMessage") : null}
         confirmLabel={t("detail.deleteConfirm")}
         visible={isConfirming}
         onConfirm={() => deletePhoto(photo, appCore)}

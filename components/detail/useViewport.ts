@@ -18,7 +18,7 @@ export interface Viewport {
   dismissProgress: SharedValue<number>;
   setPhotoArea: (photoArea: Rect) => void;
   toggleControls: () => void;
-  /** Zooming in hides the controls, and zooming out shows them. */
+  /** Zooming in hides the controls, and zooming out restores their earlier state. */
   setZoomed: (isZoomed: boolean) => void;
 }
 
@@ -33,7 +33,6 @@ export function useViewport(hasPhoto: boolean): Viewport {
   const setZoomed = useCallback((value: boolean) => {
     setIsZoomed(value);
     setShowsControlsZoomed(false);
-    if (!value) setShowsControlsUnzoomed(true);
   }, []);
 
   function toggleControls(): void {
