@@ -19,18 +19,14 @@ interface CameraCaptionsProps {
 /** The column of short messages under the scene chip. */
 export function CameraCaptions({
   camera,
-  layout: { counterPosition, statusRow, topBar },
+  layout: { captionColumn, counterPosition },
 }: CameraCaptionsProps): ReactNode {
   const { t } = useTranslation();
   const { status } = usePlan();
   const caption = useStore(camera.caption);
   const isMotionReduced = useReducedMotion();
-  const y = topBar.y + topBar.height;
   return (
-    <PositionedView
-      rect={{ ...topBar, y, height: statusRow.y - y }}
-      style={styles.column}
-    >
+    <PositionedView rect={captionColumn} style={styles.column}>
       {counterPosition === "top" && <CaptureCounter />}
       {status === "unverified" && (
         <Pill

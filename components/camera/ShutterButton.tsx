@@ -4,7 +4,6 @@ import { Pressable, StyleSheet, View } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { useStore } from "zustand";
 
-import { SHUTTER_SIZE } from "../../lib/camera/cameraLayout";
 import { getActiveStyle } from "../../lib/camera/sceneSelector";
 import {
   BURST_DELAY_MS,
@@ -21,6 +20,7 @@ import { UprightView } from "./UprightView";
 const PRESSED_SCALE = 0.86;
 const RELEASE_DURATION_MS = 160;
 
+/** Its diameter is the height of its parent. */
 export function ShutterButton({
   isDisabled,
 }: {
@@ -88,8 +88,8 @@ export function ShutterButton({
 
 const styles = StyleSheet.create({
   ring: {
-    width: SHUTTER_SIZE,
-    height: SHUTTER_SIZE,
+    height: "100%",
+    aspectRatio: 1,
     padding: 3,
     borderRadius: RADIUS.pill,
     borderWidth: 4,

@@ -1,3 +1,4 @@
+import { clampValue } from "../correction/interpolation";
 import {
   ASPECT_RATIO_VALUES,
   type AspectRatio,
@@ -11,15 +12,16 @@ import { getWatermarkCorner } from "./viewfinderWatermark";
 
 /** The visible height of a control in the top bar, inside its touch target. */
 export const TOP_CONTROL_HEIGHT = 36;
-export const SHUTTER_SIZE = 72;
 /** The largest of the buttons beside the shutter. */
 export const LATEST_PHOTO_SIZE = 48;
 
 const BAR_MARGIN = { x: 12, y: 8 };
+const SHUTTER_SIZE = { minimum: 60, maximum: 72 };
 const ROW_GAP = { minimum: 14, maximum: 36 };
 /** Each gap around the style row takes this share of the free height below the frame. */
 const ROW_GAP_SHARE = 0.44;
-const SHUTTER_MARGIN = { aboveTabBar: 4, insideFrame: 12 };
+/** The least distance from the bottom of the frame to the style or shutter row. */
+const ROW_MARGIN = { belowFrame: 8, insideFrame: 12 };
 /** In a narrower frame, the counter does not fit beside the zoom buttons. */
 const INLINE_COUNTER_FRAME_WIDTH = 360;
 
@@ -36,10 +38,11 @@ export interface CameraLayoutInputs {
 export interface CameraLayout {
   frame: Rect;
   topBar: Rect;
+  captionColumn: Rect;
   statusRow: Rect;
-  /** An end of `statusRow`, or under `topBar`. */
+  /** An end of `statusRow`, or the top of `captionColumn`. */
   counterPosition: "left" | "right" | "top";
-  /** Smaller than `styleRowSize` where that would cover the watermark. */
+  /** Smaller than `styleRowSize` where that would cover the watermark or an edge. */
   styleRow: Rect;
   shutterRow: Rect;
 }
@@ -72,29 +75,50 @@ function getBar(frame: Rect, y: number, watermark: Rect | null): Rect {
   return { ...bar, x, width: bar.width - overlap };
 }
 
-/** Moves `row` into `frame` if the frame reaches its buttons, and above `watermark`. */
+/** Moves `row` into `frame`, and its buttons above `watermark`, if the two overlap. */
 function getShutterRow(row: Rect, frame: Rect, watermark: Rect | null): Rect {
-  const buttonInset = (SHUTTER_SIZE - LATEST_PHOTO_SIZE) / 2;
-  if (getBottom(frame) <= row.y + buttonInset) return row;
+  if (!overlapsVertically(row, frame)) return row;
+  const buttonInset = (row.height - LATEST_PHOTO_SIZE) / 2;
   const bottom = Math.min(
     getBottom(row),
-    getBottom(frame) - SHUTTER_MARGIN.insideFrame,
+    getBottom(frame) - ROW_MARGIN.insideFrame,
     watermark === null ? Infinity : watermark.y + buttonInset,
   );
-  return { ...frame, y: bottom - SHUTTER_SIZE, height: SHUTTER_SIZE };
+  return { ...frame, y: bottom - row.height, height: row.height };
 }
 
-/** Scales `row` about the middle of its bottom edge until it clears `watermark`. */
-function getStyleRow(row: Rect, frame: Rect, watermark: Rect | null): Rect {
+/** Moves `row` up to at least `margin` inside `frame`, if the two overlap. */
+function moveIntoFrame(row: Rect, frame: Rect, margin: number): Rect {
+  if (!overlapsVertically(row, frame)) return row;
+  return { ...row, y: Math.min(row.y, getBottom(frame) - margin - row.height) };
+}
+
+/** Fits `row` between `frame` and `shutterRow`, or else moves it into `frame`. */
+function getStyleBounds(row: Rect, frame: Rect, shutterRow: Rect): Rect {
+  const top = getBottom(frame) + ROW_MARGIN.belowFrame;
+  const freeHeight = shutterRow.y - ROW_MARGIN.belowFrame - top;
+  if (freeHeight < MINIMUM_TOUCH_SIZE)
+    return moveIntoFrame(row, frame, ROW_MARGIN.insideFrame);
+  const height = Math.min(row.height, freeHeight);
+  return { ...row, y: Math.max(row.y, top), height };
+}
+
+/** Scales `rowSize` into the bottom of `bounds`, until it clears `watermark`. */
+function getStyleRow(
+  rowSize: Size,
+  bounds: Rect,
+  frame: Rect,
+  watermark: Rect | null,
+): Rect {
   const margin =
-    watermark !== null && overlapsVertically(row, watermark)
+    watermark !== null && overlapsVertically(bounds, watermark)
       ? watermark.width
       : BAR_MARGIN.x;
-  const size = fitSize(row, { ...row, width: frame.width - 2 * margin });
+  const size = fitSize(rowSize, { ...bounds, width: frame.width - 2 * margin });
   return {
     ...size,
-    x: row.x + (row.width - size.width) / 2,
-    y: getBottom(row) - size.height,
+    x: bounds.x + (bounds.width - size.width) / 2,
+    y: getBottom(bounds) - size.height,
   };
 }
 
@@ -107,7 +131,10 @@ function getCounterPosition(
   return deviceOrientation === "right" ? "right" : "left";
 }
 
-/** The controls lie below a 3:4 frame where they fit, and never cover the watermark. */
+/**
+ * The controls lie below a 3:4 frame where they fit. None covers the watermark or
+ * an edge of the frame.
+ */
 export function getCameraLayout(inputs: CameraLayoutInputs): CameraLayout {
   const { contentSize, deviceOrientation, styleRowSize } = inputs;
   const centerRow = (size: Size, y: number): Rect => ({
@@ -129,37 +156,61 @@ export function getCameraLayout(inputs: CameraLayoutInputs): CameraLayout {
     return { ...corner, x: frame.x + corner.x, y: frame.y + corner.y };
   }
 
-  const rowsHeight = styleRowSize.height + SHUTTER_SIZE;
-  const freeHeight = contentSize.height - sensorSize.height - rowsHeight;
-  const gap = Math.min(
+  const heightBelowSensor = contentSize.height - sensorSize.height;
+  const shutterSize = clampValue(
+    heightBelowSensor - ROW_MARGIN.belowFrame,
+    SHUTTER_SIZE.minimum,
+    SHUTTER_SIZE.maximum,
+  );
+  const rowsHeight = styleRowSize.height + shutterSize;
+  const gap = clampValue(
+    Math.round((heightBelowSensor - rowsHeight) * ROW_GAP_SHARE),
+    ROW_GAP.minimum,
     ROW_GAP.maximum,
-    Math.max(ROW_GAP.minimum, Math.round(freeHeight * ROW_GAP_SHARE)),
   );
   const shutterBottom = Math.min(
     sensorSize.height + rowsHeight + 2 * gap,
-    contentSize.height - SHUTTER_MARGIN.aboveTabBar,
+    contentSize.height,
   );
   // These two rows are symmetric, so they need not move when the phone turns.
+  const bottomWatermark = getWatermark("up");
   const shutterRow = getShutterRow(
     centerRow(
-      { width: sensorSize.width, height: SHUTTER_SIZE },
-      shutterBottom - SHUTTER_SIZE,
+      { width: sensorSize.width, height: shutterSize },
+      shutterBottom - shutterSize,
     ),
     frame,
-    getWatermark("up"),
+    bottomWatermark,
   );
   const styleGap = getBottom(frame) > shutterRow.y ? ROW_GAP.minimum : gap;
-  const styleRow = getStyleRow(
+  const styleBounds = getStyleBounds(
     centerRow(styleRowSize, shutterRow.y - styleGap - styleRowSize.height),
     frame,
-    getWatermark("up"),
+    shutterRow,
+  );
+  const styleRow = getStyleRow(
+    styleRowSize,
+    styleBounds,
+    frame,
+    bottomWatermark,
+  );
+  const statusBottom = Math.min(sensorSize.height, styleRow.y) - BAR_MARGIN.y;
+  const statusRow = moveIntoFrame(
+    getBar(frame, statusBottom - MINIMUM_TOUCH_SIZE, null),
+    frame,
+    BAR_MARGIN.y,
   );
 
-  const statusBottom = Math.min(sensorSize.height, styleRow.y) - BAR_MARGIN.y;
+  const watermark = getWatermark(deviceOrientation);
+  const topBar = getBar(frame, BAR_MARGIN.y, watermark);
+  const captionBar = overlapsVertically(topBar, frame)
+    ? { ...topBar, y: getBottom(topBar) }
+    : getBar(frame, frame.y + BAR_MARGIN.y, watermark);
   return {
     frame,
-    topBar: getBar(frame, BAR_MARGIN.y, getWatermark(deviceOrientation)),
-    statusRow: getBar(frame, statusBottom - MINIMUM_TOUCH_SIZE, null),
+    topBar,
+    captionColumn: { ...captionBar, height: frame.height / 2 },
+    statusRow,
     counterPosition: getCounterPosition(frame, deviceOrientation),
     styleRow,
     shutterRow,

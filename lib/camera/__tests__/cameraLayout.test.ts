@@ -7,7 +7,6 @@ import { ORIENTATIONS } from "../../imaging/orientation";
 import {
   getCameraLayout,
   LATEST_PHOTO_SIZE,
-  SHUTTER_SIZE,
   type CameraLayout,
   type CameraLayoutInputs,
 } from "../cameraLayout";
@@ -35,7 +34,7 @@ function hasIntersection(first: Rect, second: Rect) {
 /** Narrows the rows to the parts that can reach a corner of the frame. */
 function listControlRects(layout: CameraLayout): Rect[] {
   const { counterPosition, shutterRow, statusRow, styleRow, topBar } = layout;
-  const buttonTop = shutterRow.y + (SHUTTER_SIZE - LATEST_PHOTO_SIZE) / 2;
+  const buttonTop = shutterRow.y + (shutterRow.height - LATEST_PHOTO_SIZE) / 2;
   const width = statusRow.width / 2;
   const counterRects = {
     left: [{ ...statusRow, width }],
@@ -44,6 +43,7 @@ function listControlRects(layout: CameraLayout): Rect[] {
   };
   return [
     topBar,
+    layout.captionColumn,
     styleRow,
     { ...shutterRow, y: buttonTop, height: LATEST_PHOTO_SIZE },
     ...counterRects[counterPosition],
@@ -87,6 +87,30 @@ describe.each([
       );
     });
     expect(failingInputs).toEqual([]);
+  });
+
+  it.each([
+    "topBar",
+    "captionColumn",
+    "statusRow",
+    "styleRow",
+    "shutterRow",
+  ] as const)("%s crosses no edge of the frame", (rectName) => {
+    const failingInputs = allInputs.filter((inputs) => {
+      const { frame, [rectName]: rect } = getCameraLayout(inputs);
+      return [frame.y, frame.y + frame.height].some(
+        (edgeY) => rect.y < edgeY && edgeY < rect.y + rect.height,
+      );
+    });
+    expect(failingInputs).toEqual([]);
+  });
+
+  it("the shutter row leaves 4 pt around each of its five buttons", () => {
+    for (const inputs of allInputs) {
+      const { shutterRow } = getCameraLayout(inputs);
+      const buttonsWidth = shutterRow.height + 4 * LATEST_PHOTO_SIZE;
+      expect((shutterRow.width - buttonsWidth) / 6).toBeGreaterThan(4);
+    }
   });
 
   it("the style row is at least 44 pt high", () => {
