@@ -14,6 +14,7 @@ import {
 } from "../../test/appDriver";
 import { createBitmap, createSkiaImage } from "../../test/imageFixtures";
 import { expectLoggedError } from "../../test/loggedErrors";
+import { startTouch } from "../../test/startTouch";
 import { phone } from "../../test/testPhone";
 
 /** The first frame has no sample. */
@@ -81,6 +82,13 @@ describe("the scene chip", () => {
     await waitForDoubleTapTimeout();
     await pressControl(/^Scene:/);
     expect(getButton("Scene: General, Auto")).toBeOnTheScreen();
+  });
+
+  it("blocks a double tap from reaching the chevron, which moves as it locks", async () => {
+    await launchApp();
+    startTouch(getButton(/^Scene:/));
+    await pressControl(/^Scene:/);
+    expect(screen.getByTestId("tap-blocker")).toBeOnTheScreen();
   });
 
   it("locks the scene chosen in its picker", async () => {

@@ -18,6 +18,7 @@ import {
   startBurst,
   waitForDoubleTapTimeout,
 } from "../../test/appDriver";
+import { startTouch } from "../../test/startTouch";
 import { phone } from "../../test/testPhone";
 
 jest.mock("expo-haptics", () => ({
@@ -186,8 +187,23 @@ describe("the options", () => {
     expect(getButton(/Tap to cancel/)).toHaveTextContent(/^9/);
   });
 
+  it("set a timer whose countdown hides the controls and the level", async () => {
+    await chooseOptions("3 s", "On");
+    await pressControl("Shutter");
+    expect(getRadio("Clear")).not.toBeVisible();
+    expect(screen.queryByTestId("horizon")).toBeNull();
+  });
+
+  it("set a timer whose countdown blocks the second tap of a double tap", async () => {
+    await chooseOptions("3 s");
+    startTouch(getButton("Shutter"));
+    await pressControl("Shutter");
+    expect(screen.getByTestId("tap-blocker")).toBeOnTheScreen();
+  });
+
   it.each([
     ["a tap", () => pressControl(/Tap to cancel/)],
+    ["Android's Back", () => runAction(() => phone.backButton.listener!())],
     ["leaving the screen", () => openTab("Settings")],
   ])("set a timer that %s cancels", async (_description, cancelTimer) => {
     await chooseOptions("3 s");

@@ -10,6 +10,7 @@ import {
   setAppState,
 } from "../../test/appDriver";
 import { expectLoggedError } from "../../test/loggedErrors";
+import { startTouch } from "../../test/startTouch";
 import { phone } from "../../test/testPhone";
 
 function failSession() {
@@ -44,6 +45,13 @@ describe("a session that fails", () => {
     await pressControl("Try again");
     expect(screen.getByRole("switch", { name: "Flash" })).toBeChecked();
     expect(phone.camera.options.zoom.get()).toBe(2);
+  });
+
+  it("blocks a double tap on Try again from reaching the controls", async () => {
+    await failSession();
+    startTouch(getButton("Try again"));
+    await pressControl("Try again");
+    expect(screen.getByTestId("tap-blocker")).toBeOnTheScreen();
   });
 });
 

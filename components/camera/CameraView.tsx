@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import { getShutterStatus } from "../../lib/camera/shutterController";
 import { useAppCore } from "../AppCoreContext";
 import { usePhotoImport } from "../restyle/usePhotoImport";
+import { DoubleTapGuard } from "../ui/DoubleTapGuard";
 import { CameraBackdrop } from "./CameraBackdrop";
 import { CameraCaptions } from "./CameraCaptions";
 import { CameraFaultPanel } from "./CameraFaultPanel";
@@ -35,14 +36,14 @@ export function CameraView({ controls, onRetry }: CameraViewProps): ReactNode {
   const camera = useLiveCamera(controls);
   const layout = useCameraLayout(camera.deviceOrientation);
   const photoImport = usePhotoImport();
-  const [sheet, setSheet] = useState<"scenes" | "options" | null>(null);
+  const [openSheet, setOpenSheet] = useState<"scenes" | "options" | null>(null);
   const isCountingDown = useStore(
     shutterController.state,
     (state) => getShutterStatus(state) === "countdown",
   );
-  useShutter(camera, controls, sheet !== null || photoImport.isPicking);
+  useShutter(camera, controls, openSheet !== null || photoImport.isPicking);
   // A sheet is a modal, which would cover a Paywall that opens after a slow capture.
-  useFocusEffect(useCallback(() => () => setSheet(null), []));
+  useFocusEffect(useCallback(() => () => setOpenSheet(null), []));
 
   if (camera.fault !== null)
     return <CameraFaultPanel fault={camera.fault} onRetry={onRetry} />;
@@ -52,27 +53,33 @@ export function CameraView({ controls, onRetry }: CameraViewProps): ReactNode {
       {camera.previewMode === "styled" && (
         <CameraBackdrop image={camera.viewfinder.backdrop} />
       )}
-      <View style={styles.content}>
+      <DoubleTapGuard layoutKey={isCountingDown} style={styles.content}>
         <ViewfinderFrame
           camera={camera}
           rect={layout.frame}
           zoom={controls.zoom}
+          isCountingDown={isCountingDown}
         />
         <ControlScrim layout={layout} />
-        <CameraTopBar
-          rect={layout.topBar}
-          timerSeconds={controls.timerSeconds}
-          isSceneDeferred={camera.isSceneDeferred}
-          onOpenScenes={() => setSheet("scenes")}
-          onOpenOptions={() => setSheet("options")}
-        />
-        <CameraCaptions camera={camera} layout={layout} />
-        <CameraStatusRow
-          layout={layout}
-          session={camera.session}
-          zoom={controls.zoom}
-        />
-        <CameraStyleRow camera={camera} rect={layout.styleRow} />
+        <View
+          collapsable={false}
+          style={[styles.controls, isCountingDown && styles.controlsHidden]}
+        >
+          <CameraTopBar
+            rect={layout.topBar}
+            timerSeconds={controls.timerSeconds}
+            isSceneDeferred={camera.isSceneDeferred}
+            onOpenScenes={() => setOpenSheet("scenes")}
+            onOpenOptions={() => setOpenSheet("options")}
+          />
+          <CameraCaptions camera={camera} layout={layout} />
+          <CameraStatusRow
+            layout={layout}
+            session={camera.session}
+            zoom={controls.zoom}
+          />
+          <CameraStyleRow camera={camera} rect={layout.styleRow} />
+        </View>
         {isCountingDown && <Countdown layout={layout} />}
         <ShutterRow
           camera={camera}
@@ -81,12 +88,15 @@ export function CameraView({ controls, onRetry }: CameraViewProps): ReactNode {
           photoImport={photoImport}
           isCountingDown={isCountingDown}
         />
-      </View>
-      <SceneSheet visible={sheet === "scenes"} onClose={() => setSheet(null)} />
+      </DoubleTapGuard>
+      <SceneSheet
+        visible={openSheet === "scenes"}
+        onClose={() => setOpenSheet(null)}
+      />
       <CameraOptionsSheet
         controls={controls}
-        visible={sheet === "options"}
-        onClose={() => setSheet(null)}
+        visible={openSheet === "options"}
+        onClose={() => setOpenSheet(null)}
       />
     </DeviceOrientationContext>
   );
@@ -94,4 +104,7 @@ export function CameraView({ controls, onRetry }: CameraViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  controls: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  // Unmounting would recreate the style row's canvas just as the timer fires.
+  controlsHidden: { opacity: 0 },
 });

@@ -33,6 +33,8 @@ interface ViewfinderFrameProps {
   camera: LiveCamera;
   rect: Rect;
   zoom: SharedValue<number>;
+  /** Hides the level, which the countdown would cover. */
+  isCountingDown: boolean;
 }
 
 /** The part of the live image that is saved, with its gestures and guides. */
@@ -40,6 +42,7 @@ export function ViewfinderFrame({
   camera,
   rect,
   zoom,
+  isCountingDown,
 }: ViewfinderFrameProps): ReactNode {
   const { t } = useTranslation();
   const { sceneSelector, settingsStore } = useAppCore();
@@ -107,7 +110,9 @@ export function ViewfinderFrame({
             />
           )}
           {showsGrid && <Grid />}
-          {showsGrid && camera.canCapture && <LevelIndicator />}
+          {showsGrid && camera.canCapture && !isCountingDown && (
+            <LevelIndicator />
+          )}
           {focus.tapCount > 0 && (
             <FocusRing key={focus.tapCount} x={focus.x} y={focus.y} />
           )}

@@ -1,6 +1,7 @@
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 
 import { waitForDoubleTapTimeout } from "../../../test/appDriver";
+import { startTouch } from "../../../test/startTouch";
 import { DoubleTapGuard } from "../DoubleTapGuard";
 
 function createGuard(layoutKey: string) {
@@ -9,10 +10,7 @@ function createGuard(layoutKey: string) {
 
 beforeEach(() => {
   render(createGuard("first"));
-  fireEvent(screen.root, "startShouldSetResponderCapture", {
-    currentTarget: { getBoundingClientRect: () => ({ x: 10, y: 20 }) },
-    nativeEvent: { pageX: 110, pageY: 220 },
-  });
+  startTouch(screen.root);
 });
 
 it("blocks nothing after a tap that keeps the layout", () => {
