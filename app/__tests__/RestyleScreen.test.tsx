@@ -5,10 +5,12 @@ import {
   getButton,
   importImage,
   launchApp,
+  METRICS,
   pressControl,
   waitForDoubleTapTimeout,
 } from "../../test/appDriver";
 import { createGrayJpeg } from "../../test/skiaFixtures";
+import { startTouch } from "../../test/startTouch";
 import { phone } from "../../test/testPhone";
 
 describe("an import", () => {
@@ -37,6 +39,23 @@ describe("an import", () => {
     await pressControl(/^Linen/, "radio");
     await pressControl(/^Food/, "radio");
     expect(screen.getByRole("radio", { name: /^Linen/ })).toBeChecked();
+  });
+
+  it("blocks a double tap from reaching the next scene, which scrolls under it", async () => {
+    await launchApp();
+    await importImage();
+    startTouch(screen.getByLabelText("Scene"));
+    await pressControl("Night", "radio");
+    expect(screen.getByTestId("tap-blocker")).toBeOnTheScreen();
+  });
+
+  it("ends the comparison from the title bar on a short phone", async () => {
+    const screenHeight = jest.replaceProperty(METRICS.frame, "height", 667);
+    await launchApp();
+    await importImage();
+    await pressControl("Compare", "switch");
+    expect(screen.getByRole("switch", { name: "Compare" })).not.toBeChecked();
+    screenHeight.restore();
   });
 
   it("opens in the style picked for the previous import of its scene", async () => {

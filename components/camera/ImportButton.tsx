@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DARK_COLORS, RADIUS, type ColorName } from "../../lib/theme";
-import type { usePhotoImport } from "../restyle/usePhotoImport";
+import type { PhotoImport } from "../restyle/usePhotoImport";
 import { Icon } from "../ui/Icon";
 import { Spinner } from "../ui/Spinner";
 import { Touchable } from "../ui/Touchable";
@@ -12,7 +12,7 @@ export function ImportButton({
   isPicking,
   importPhoto,
   fill,
-}: ReturnType<typeof usePhotoImport> & { fill: ColorName }): ReactNode {
+}: PhotoImport & { fill: ColorName }): ReactNode {
   const { t } = useTranslation();
   return (
     <Touchable

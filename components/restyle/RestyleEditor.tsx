@@ -1,38 +1,42 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { SCENES } from "../../lib/catalog/scenes";
 import type { Style } from "../../lib/catalog/styles";
 import type { ImportSource } from "../../lib/import/importSource";
+import { isStyleLocked } from "../../lib/plan/planRules";
 import { useAppCore } from "../AppCoreContext";
 import { ComparisonToggle } from "../styledPhoto/ComparisonToggle";
 import { StylePicker } from "../styledPhoto/StylePicker";
 import { Button } from "../ui/Button";
 import { ChipRow } from "../ui/ChipRow";
 import { SCENE_ICONS } from "../ui/Icon";
+import { usePlan } from "../usePlan";
 import { RestyleFootnote } from "./RestyleFootnote";
 import { RestylePhoto } from "./RestylePhoto";
 import { RestyleThumbnails } from "./RestyleThumbnails";
 
-/** Below this height, the gaps between the controls shrink in favor of the photo. */
-const COMPACT_SCREEN_HEIGHT = 700;
-
 interface RestyleEditorProps {
   source: ImportSource;
   isSaving: boolean;
+  /** Narrows the gaps and omits the `ComparisonToggle`. */
+  isCompact: boolean;
+  isComparing: boolean;
+  onComparingChange: (isComparing: boolean) => void;
 }
 
 export function RestyleEditor({
   source,
   isSaving,
+  isCompact,
+  isComparing,
+  onComparingChange,
 }: RestyleEditorProps): ReactNode {
   const { t } = useTranslation();
   const { importSession, sceneSelector } = useAppCore();
-  const isCompact = useSafeAreaFrame().height < COMPACT_SCREEN_HEIGHT;
   const [style, setStyle] = useState(source.initialStyle);
-  const [isComparing, setIsComparing] = useState(true);
+  const isLocked = isStyleLocked(style, usePlan().status);
   // The thumbnails compile their own GPU programs, which would delay the photo.
   const [showsThumbnails, setShowsThumbnails] = useState(false);
 
@@ -49,7 +53,12 @@ export function RestyleEditor({
         isComparing={isComparing}
         onLayout={() => setShowsThumbnails(true)}
       />
-      <ComparisonToggle isComparing={isComparing} onChange={setIsComparing} />
+      {!isCompact && (
+        <ComparisonToggle
+          isComparing={isComparing}
+          onChange={onComparingChange}
+        />
+      )}
       <ChipRow
         label={t("scenePicker.title")}
         options={SCENES.map(({ id, labelKey }) => ({
@@ -77,6 +86,7 @@ export function RestyleEditor({
       <View style={styles.footer}>
         <Button
           label={t("common.save")}
+          icon={isLocked ? "lock-closed" : undefined}
           isBusy={isSaving}
           onPress={() => importSession.saveImport(style.id)}
         />
@@ -88,7 +98,7 @@ export function RestyleEditor({
 
 const styles = StyleSheet.create({
   editor: { flex: 1, gap: 12 },
-  compactEditor: { gap: 1 },
+  compactEditor: { gap: 4 },
   stylePicker: { paddingTop: 4, paddingBottom: 9 },
   footer: { gap: 5, paddingHorizontal: 16 },
 });

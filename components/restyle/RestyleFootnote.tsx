@@ -18,10 +18,11 @@ export function RestyleFootnote({
     pro: isDownscaled ? t("restyle.reducedSource") : null,
   }[status];
   if (text === null) return null;
+  const isAtLimit = status === "free" && remainingCounts.import === 0;
   return (
     <AppText
       variant="caption"
-      color="secondaryText"
+      color={isAtLimit || status === "unverified" ? "warning" : "secondaryText"}
       isCentered
       isCompact
       numberOfLines={2}

@@ -15,7 +15,7 @@ import { MeasuredView } from "../ui/MeasuredView";
 import { usePlan } from "../usePlan";
 
 /** Also reserved without a caption, so that a style change does not move the photo. */
-const CAPTION_HEIGHT = 24;
+const CAPTION_HEIGHT = 26;
 
 interface RestylePhotoProps {
   still: Still;
@@ -88,8 +88,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 5,
-    height: CAPTION_HEIGHT,
-    paddingTop: 4,
+    minHeight: CAPTION_HEIGHT,
+    paddingTop: 8,
     paddingHorizontal: 16,
   },
 });

@@ -7,7 +7,7 @@ import { useAppCore } from "../AppCoreContext";
 import { useFailureHandlerFactory } from "../notices/useFailureHandlerFactory";
 import { useStackNavigation } from "../routes";
 
-interface PhotoImport {
+export interface PhotoImport {
   /** Stays true while the system downloads a photo from the user's cloud library. */
   isPicking: boolean;
   importPhoto: () => Promise<void>;
