@@ -19,6 +19,14 @@ export const CAMERA_SCENARIOS: Scenarios = {
       await onStateReached("camera-locked-style");
       await app.pressButton(app.t("scenePicker.open"));
       await onStateReached("scene-picker");
+      await app.getControl(app.t("scenes.portrait"), "radio").click();
+      await app.pressButton(app.t("camera.flip"));
+      // The picker stays open, since nothing answers its file chooser.
+      await Promise.all([
+        app.page.waitForEvent("filechooser"),
+        app.pressButton(app.t("common.importPhoto")),
+      ]);
+      await onStateReached("camera-front-importing");
     },
   },
   "camera: options": {
@@ -42,16 +50,22 @@ export const CAMERA_SCENARIOS: Scenarios = {
     async runScenario(app, onStateReached) {
       await app.waitForScene("food");
       await app.pressButton(app.t("camera.options"));
-      await app.getControl(app.t("camera.on"), "radio").click();
+      for (const name of ["1:1", app.t("camera.on")])
+        await app.getControl(name, "radio").click();
       await app.closeSheet();
       await onStateReached("camera-thermal-overhead");
     },
   },
-  "camera: no frames": {
-    query: "sample=travel-1&camera=noFrames",
+  "camera: no frames, unverified plan": {
+    query: "sample=travel-1&camera=noFrames&plan=unverified&billing=offline",
     async runScenario(app, onStateReached) {
       await app.waitForText(app.t("camera.sceneAfterShot"));
       await onStateReached("camera-plain-preview");
+      await app.pressButton(app.t("scenePicker.open"));
+      await onStateReached("scene-picker-automatic");
+      await app.getControl(app.t("scenes.travel"), "radio").click();
+      await app.page.getByRole("dialog").waitFor({ state: "detached" });
+      await onStateReached("camera-plain-locked-scene");
     },
   },
   "camera: interrupted": {

@@ -1,5 +1,15 @@
+import sharp from "sharp";
+
 import { getSamplePath } from "../PreviewPage";
 import type { Scenarios } from "./scenario";
+
+/** Crops a sample photo, all of which are 3:4, to `width` by `height` pixels. */
+export async function createCroppedFile(width: number, height: number) {
+  const buffer = await sharp(getSamplePath("travel-1"))
+    .resize(width, height)
+    .toBuffer();
+  return { name: "cropped.jpg", mimeType: "image/jpeg", buffer };
+}
 
 export const RESTYLE_SCENARIOS: Scenarios = {
   "restyle: free user": {
@@ -8,18 +18,27 @@ export const RESTYLE_SCENARIOS: Scenarios = {
       await app.importFile(getSamplePath("travel-1"));
       await app.waitForText(app.t("comparison.after"));
       await onStateReached("restyle");
+      await app.selectStyle("sand");
+      await app
+        .getControl(app.t("comparison.photo"), "radio")
+        .or(app.getControl(app.t("comparison.compare"), "switch"))
+        .click();
+      await onStateReached("restyle-locked-photo");
     },
   },
   "restyle: paid user": {
-    query: "cameraPermission=denied&plan=pro",
+    query: "cameraPermission=denied&plan=pro&disk=full",
     async runScenario(app, onStateReached) {
       await app.importFile(getSamplePath("food-2"));
       await app.selectStyle("linen");
       await onStateReached("restyle-paid");
+      await app.pressButton(app.t("common.save"));
+      await app.waitForText(app.t("notices.diskFull"));
+      await onStateReached("restyle-save-failed");
     },
   },
-  "restyle: rejected file": {
-    query: "cameraPermission=denied",
+  "restyle: rejected file at the limit": {
+    query: "cameraPermission=denied&importCount=5",
     async runScenario(app, onStateReached) {
       await app.importFile({
         name: "notes.jpg",
@@ -28,6 +47,10 @@ export const RESTYLE_SCENARIOS: Scenarios = {
       });
       await app.waitForText(app.t("restyle.rejectedTitle"));
       await onStateReached("restyle-rejected");
+      await app.pressButton(app.t("common.close"));
+      await app.importFile(await createCroppedFile(400, 300));
+      await app.waitForText(app.t("comparison.after"));
+      await onStateReached("restyle-limit");
     },
   },
 };
