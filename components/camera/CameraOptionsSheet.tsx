@@ -9,29 +9,29 @@ import { useAppCore } from "../AppCoreContext";
 import { useIsNarrow } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
-import type { RadioGroupProps } from "../ui/Radio";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { Sheet } from "../ui/Sheet";
 import type { CameraControls } from "./useCameraControls";
 
-function OptionRow<Value>({
+function OptionLabel({
   icon,
-  ...groupProps
-}: RadioGroupProps<Value> & { icon: IconName }): ReactNode {
+  label,
+}: {
+  icon: IconName;
+  label: string;
+}): ReactNode {
   const isNarrow = useIsNarrow();
   return (
-    <View style={styles.row}>
+    <View style={styles.labelRow}>
       {!isNarrow && <Icon name={icon} color="link" />}
       <AppText
-        aria-hidden
         variant={isNarrow ? "strongCaption" : "control"}
         isCompact
         numberOfLines={2}
         style={styles.label}
       >
-        {groupProps.label}
+        {label}
       </AppText>
-      <SegmentedControl {...groupProps} style={styles.control} />
     </View>
   );
 }
@@ -57,40 +57,51 @@ export function CameraOptionsSheet({
       dimsBackdrop={false}
       onClose={onClose}
     >
-      <OptionRow
-        icon="crop-outline"
-        label={t("camera.format")}
-        options={ASPECT_RATIOS.map((value) => ({ value, label: value }))}
-        selectedValue={settings.aspectRatio}
-        onSelect={(aspectRatio) => updateSettings({ aspectRatio })}
-      />
-      <OptionRow
-        icon="timer-outline"
-        label={t("camera.timer")}
-        options={TIMER_SECONDS.map((seconds) => ({
-          value: seconds,
-          label:
-            seconds === 0 ? t("camera.off") : t("camera.seconds", { seconds }),
-        }))}
-        selectedValue={controls.timerSeconds}
-        onSelect={controls.setTimerSeconds}
-      />
-      <OptionRow
-        icon="grid-outline"
-        label={t("camera.grid")}
-        options={[
-          { value: false, label: t("camera.off") },
-          { value: true, label: t("camera.on") },
-        ]}
-        selectedValue={settings.showsGrid}
-        onSelect={(showsGrid) => updateSettings({ showsGrid })}
-      />
+      {/* One column gives every control the width of the widest. */}
+      <View style={styles.columns}>
+        <View aria-hidden style={styles.labelColumn}>
+          <OptionLabel icon="crop-outline" label={t("camera.format")} />
+          <OptionLabel icon="timer-outline" label={t("camera.timer")} />
+          <OptionLabel icon="grid-outline" label={t("camera.grid")} />
+        </View>
+        <View style={styles.controlColumn}>
+          <SegmentedControl
+            label={t("camera.format")}
+            options={ASPECT_RATIOS.map((value) => ({ value, label: value }))}
+            selectedValue={settings.aspectRatio}
+            onSelect={(aspectRatio) => updateSettings({ aspectRatio })}
+          />
+          <SegmentedControl
+            label={t("camera.timer")}
+            options={TIMER_SECONDS.map((seconds) => ({
+              value: seconds,
+              label:
+                seconds === 0
+                  ? t("camera.off")
+                  : t("camera.seconds", { seconds }),
+            }))}
+            selectedValue={controls.timerSeconds}
+            onSelect={controls.setTimerSeconds}
+          />
+          <SegmentedControl
+            label={t("camera.grid")}
+            options={[
+              { value: false, label: t("camera.off") },
+              { value: true, label: t("camera.on") },
+            ]}
+            selectedValue={settings.showsGrid}
+            onSelect={(showsGrid) => updateSettings({ showsGrid })}
+          />
+        </View>
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 10, minHeight: 50 },
-  label: { flex: 1, fontWeight: "500" },
-  control: { minWidth: "52%" },
+  columns: { flexDirection: "row", gap: 10, marginVertical: -5 },
+  labelColumn: { flex: 1 },
+  labelRow: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10 },
+  label: { fontWeight: "500" },
+  controlColumn: { gap: 16, minWidth: "52%", paddingVertical: 8 },
 });

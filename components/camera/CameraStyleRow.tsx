@@ -23,38 +23,43 @@ interface CameraStyleRowProps {
   rect: Rect;
 }
 
+function DeferredSceneMessage(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.message, useStylePickerLayout().rowSize]}>
+      <Icon name="color-wand" color="white" />
+      <AppText variant="label" color="white" isCompact numberOfLines={2}>
+        {t("camera.sceneAfterShot")}
+      </AppText>
+    </View>
+  );
+}
+
 /** The scene's three styles, or a message while there is no scene to take them from. */
 export function CameraStyleRow({
   camera: { isSceneDeferred, previewMode, viewfinder },
   rect,
 }: CameraStyleRowProps): ReactNode {
-  const { t } = useTranslation();
   const { sceneSelector } = useAppCore();
   const style = useStore(sceneSelector.state, getActiveStyle);
   const scale = rect.width / useStylePickerLayout().rowSize.width;
 
-  if (isSceneDeferred) {
-    return (
-      <PositionedView rect={rect} style={styles.message}>
-        <Icon name="color-wand" color="white" />
-        <AppText variant="label" color="white" isCompact numberOfLines={2}>
-          {t("camera.sceneAfterShot")}
-        </AppText>
-      </PositionedView>
-    );
-  }
   return (
     <PositionedView rect={rect} style={styles.row}>
       <View style={{ transform: [{ scale }] }}>
-        <StylePicker
-          selectedStyle={style}
-          thumbnails={
-            previewMode === "styled" && (
-              <LiveThumbnails image={viewfinder.thumbnails} />
-            )
-          }
-          onSelect={sceneSelector.chooseStyle}
-        />
+        {isSceneDeferred ? (
+          <DeferredSceneMessage />
+        ) : (
+          <StylePicker
+            selectedStyle={style}
+            thumbnails={
+              previewMode === "styled" && (
+                <LiveThumbnails image={viewfinder.thumbnails} />
+              )
+            }
+            onSelect={sceneSelector.chooseStyle}
+          />
+        )}
       </View>
     </PositionedView>
   );
@@ -65,6 +70,7 @@ const styles = StyleSheet.create({
   message: {
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     gap: 12,
     paddingHorizontal: 14,
     borderRadius: STYLE_CELL_RADIUS,

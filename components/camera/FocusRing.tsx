@@ -13,8 +13,10 @@ import { FIXED_COLORS, RADIUS } from "../../lib/theme";
 const RING_SIZE = 76;
 const INITIAL_SCALE = 1.3;
 const VISIBLE_MS = 1200;
+/** Keeps the ring visible on a yellow or white subject. */
+const RING_SHADOW = `0 0 3px ${FIXED_COLORS.strongScrim}`;
 
-/** Shows for a moment after it mounts, at (`x`, `y`) from its parent's center. */
+/** Shows for `VISIBLE_MS` after it mounts, at (`x`, `y`) from its parent's center. */
 export function FocusRing({ x, y }: { x: number; y: number }): ReactNode {
   const opacity = useSharedValue(1);
   const scale = useSharedValue(INITIAL_SCALE);
@@ -40,7 +42,8 @@ const styles = StyleSheet.create({
     width: RING_SIZE,
     height: RING_SIZE,
     borderRadius: RADIUS.choice,
-    borderWidth: 1.5,
+    borderWidth: 2,
     borderColor: FIXED_COLORS.cameraAccent,
+    boxShadow: `${RING_SHADOW}, inset ${RING_SHADOW}`,
   },
 });

@@ -93,7 +93,7 @@ function Crosshair({ reading }: ReadingProps): ReactNode {
   );
 }
 
-/** One crosshair at the center and one at the vertical, which coincide when level. */
+/** A fixed crosshair and one displaced by `offsetDegrees`, which coincide when level. */
 function Crosshairs({ reading }: ReadingProps): ReactNode {
   const visibilityStyle = useAnimatedStyle(() => ({
     opacity: reading.get()?.kind === "overhead" ? 1 : 0,

@@ -25,7 +25,7 @@ const ANNOUNCEMENT_DELAY_MS = 1500;
 const CHEVRON_OVERHANG = 14;
 
 interface SceneChipProps {
-  /** The result of `isSceneDeferred`. There is then no scene to name or to lock. */
+  /** True if the scene is detected only after the shot, so none can be named or locked. */
   isDeferred: boolean;
   onOpenScenes: () => void;
 }

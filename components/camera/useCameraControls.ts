@@ -4,7 +4,7 @@ import { useSharedValue, type SharedValue } from "react-native-reanimated";
 import type { CameraPosition } from "../../lib/camera/camera";
 import type { TimerSeconds } from "../../lib/camera/shutterController";
 
-/** The choices that outlast a camera session, but not a cold start. */
+/** In-memory state that is kept when the camera session restarts. */
 export interface CameraControls {
   position: CameraPosition;
   isFlashOn: boolean;

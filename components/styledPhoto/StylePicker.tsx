@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { getSceneStyles, type Style } from "../../lib/catalog/styles";
 import { isStyleLocked } from "../../lib/plan/planRules";
-import { FIXED_COLORS, RADIUS } from "../../lib/theme";
+import { DARK_COLORS, FIXED_COLORS, RADIUS } from "../../lib/theme";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
 import { PopIn } from "../ui/PopIn";
@@ -41,6 +41,7 @@ export function StylePicker({
   const { t } = useTranslation();
   const { status } = usePlan();
   const { rowSize, cellSize } = useStylePickerLayout();
+  const sceneStyles = getSceneStyles(selectedStyle.sceneId);
 
   return (
     <View
@@ -48,15 +49,18 @@ export function StylePicker({
       aria-label={t("stylePicker.title")}
       style={[styles.row, rowSize]}
     >
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        {thumbnails}
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.row]}>
+        {sceneStyles.map(({ order }) => (
+          <View key={order} style={[styles.cellBackground, cellSize]} />
+        ))}
+        <View style={StyleSheet.absoluteFill}>{thumbnails}</View>
       </View>
-      {getSceneStyles(selectedStyle.sceneId).map((style) => {
+      {sceneStyles.map((style) => {
         const isSelected = style.id === selectedStyle.id;
         const isLocked = isStyleLocked(style, status);
         const name = t(style.labelKey);
         return (
-          // Keyed by order, so that a scene change does not remount the thumbnails.
+          // Keyed by order, so that a scene change does not cancel a press.
           <Radio
             key={style.order}
             aria-label={
@@ -98,6 +102,12 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignSelf: "center",
     justifyContent: "space-between",
+  },
+  cellBackground: {
+    borderRadius: STYLE_CELL_RADIUS,
+    backgroundColor: DARK_COLORS.raisedCard,
+    // Separates a thumbnail from the same image in the viewfinder behind it.
+    boxShadow: `0 0 0 2px ${FIXED_COLORS.scrim}`,
   },
   cell: {
     justifyContent: "flex-end",

@@ -14,7 +14,7 @@ const CELL_ASPECT_RATIO = 114 / 66;
 const MAXIMUM_CELL_WIDTH = 132;
 const ROW_MARGIN = 16;
 
-export interface StylePickerLayout {
+interface StylePickerLayout {
   rowSize: Size;
   cellSize: Size;
   /** Indexed by `Style.order - 1`. `x` is from the row's left edge in every language. */

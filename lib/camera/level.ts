@@ -6,7 +6,7 @@ const DEGREES_PER_RADIAN = 180 / Math.PI;
 const LEVEL_DEGREES = { enter: 1, exit: 2 };
 const OVERHEAD_DEGREES = { enter: 20, exit: 25 };
 
-export interface HorizonReading {
+interface HorizonReading {
   kind: "horizon";
   /** The phone's clockwise rotation from upright. */
   rollDegrees: number;
@@ -16,7 +16,7 @@ export interface HorizonReading {
 }
 
 /** The camera points almost straight down or up. */
-export interface OverheadReading {
+interface OverheadReading {
   kind: "overhead";
   /** From the center of the frame to the vertical: to the right, and downward. */
   offsetDegrees: { x: number; y: number };
