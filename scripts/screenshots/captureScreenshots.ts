@@ -72,6 +72,8 @@ async function captureVariant(
       await page.screenshot({
         path: `${OUTPUT_DIRECTORY}/${variant}/${stateName}.png`,
         animations: "disabled",
+        // Escape, which closes a sheet, turns on the browser's focus outline.
+        style: ":focus-visible { outline: none }",
       });
     });
     await page.close();

@@ -47,8 +47,11 @@ export const RESTYLE_SCENARIOS: Scenarios = {
       });
       await app.waitForText(app.t("restyle.rejectedTitle"));
       await onStateReached("restyle-rejected");
-      await app.pressButton(app.t("common.close"));
-      await app.importFile(await createCroppedFile(400, 300));
+      const [fileChooser] = await Promise.all([
+        app.page.waitForEvent("filechooser"),
+        app.pressButton(app.t("restyle.chooseAnother")),
+      ]);
+      await fileChooser.setFiles(await createCroppedFile(400, 300));
       await app.waitForText(app.t("comparison.after"));
       await onStateReached("restyle-limit");
     },
