@@ -24,6 +24,12 @@ export function getPurchaseState(
   attempt: PurchaseAttempt | null,
   entitlement: Entitlement | null,
 ): PurchaseState {
+  // A Restore only reads the account, so its `inactiveReason` still applies.
+  if (attempt?.kind === "restore" && attempt.status === "running")
+    return {
+      status: entitlement?.inactiveReason ?? "running",
+      activeRequest: "restore",
+    };
   if (attempt?.status === "running" || attempt?.status === "delayed")
     return { status: attempt.status, activeRequest: attempt.kind };
   const accountStatus = entitlement?.inactiveReason ?? "idle";

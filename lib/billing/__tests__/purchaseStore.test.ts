@@ -184,6 +184,17 @@ describe("Restore", () => {
     expect(getNoticeKinds(core)).toEqual(["subscriptionExpired"]);
   });
 
+  it("keeps the status of a suspended subscription while it runs", async () => {
+    phone.seedProPlan();
+    await launchCore("suspended");
+    await core.entitlementStore.refreshEntitlement();
+    void core.purchaseStore.restorePurchases();
+    expect(core.purchaseStore.state.getState()).toEqual({
+      status: "suspended",
+      activeRequest: "restore",
+    });
+  });
+
   it("is delayed, not failed, after 10 s", async () => {
     await launchCore("slow");
     void core.purchaseStore.restorePurchases();
