@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DefaultTheme,
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  type Route,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -35,6 +40,26 @@ const SLIDE_FROM_BOTTOM = {
   animationDuration: 300,
 } as const;
 
+/** Every other screen has a photo at its top. */
+const LIST_SCREEN_NAMES = ["Gallery", "Settings", "Privacy", "Licenses"];
+
+interface StackLayoutProps {
+  /** The top route of the stack. */
+  route: Route<string>;
+  children: ReactNode;
+}
+
+function StackLayout({ route, children }: StackLayoutProps): ReactNode {
+  const screenName = getFocusedRouteNameFromRoute(route) ?? route.name;
+  return (
+    <NoticeLayout isOverPhoto={!LIST_SCREEN_NAMES.includes(screenName)}>
+      <DoubleTapGuard layoutKey={route.key} style={styles.screens}>
+        {children}
+      </DoubleTapGuard>
+    </NoticeLayout>
+  );
+}
+
 export function RootNavigator(): ReactNode {
   const { border, card, page } = useColors();
   const theme = {
@@ -46,38 +71,33 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer theme={theme} direction={useLayoutDirection()}>
-      <NoticeLayout>
-        <Stack.Navigator
-          screenOptions={{ headerShown: false }}
-          layout={({ state, children }) => (
-            <DoubleTapGuard
-              layoutKey={state.routes[state.index].key}
-              style={styles.screens}
-            >
-              {children}
-            </DoubleTapGuard>
-          )}
-        >
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen
-            name="PhotoDetail"
-            component={PhotoDetailScreen}
-            options={FADE}
-          />
-          <Stack.Screen
-            name="Restyle"
-            component={RestyleScreen}
-            options={SLIDE_FROM_BOTTOM}
-          />
-          <Stack.Screen
-            name="Paywall"
-            component={PaywallScreen}
-            options={SLIDE_FROM_BOTTOM}
-          />
-          <Stack.Screen name="Privacy" component={PrivacyScreen} />
-          <Stack.Screen name="Licenses" component={LicensesScreen} />
-        </Stack.Navigator>
-      </NoticeLayout>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <StackLayout route={state.routes[state.index]}>
+            {children}
+          </StackLayout>
+        )}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen
+          name="PhotoDetail"
+          component={PhotoDetailScreen}
+          options={FADE}
+        />
+        <Stack.Screen
+          name="Restyle"
+          component={RestyleScreen}
+          options={SLIDE_FROM_BOTTOM}
+        />
+        <Stack.Screen
+          name="Paywall"
+          component={PaywallScreen}
+          options={SLIDE_FROM_BOTTOM}
+        />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+      </Stack.Navigator>
     </NavigationContainer>
   );
 }

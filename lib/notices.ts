@@ -2,12 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type english from "../assets/locales/en.json";
 
-/** A key of `notices`, without its plural suffix. */
-export type NoticeKind = WithoutPluralSuffix<keyof typeof english.notices>;
-
-type WithoutPluralSuffix<Key> = Key extends `${infer Base}_${string}`
-  ? Base
-  : Key;
+export type NoticeKind = keyof typeof english.notices;
 
 export interface Notice {
   kind: NoticeKind;
@@ -16,8 +11,9 @@ export interface Notice {
 }
 
 export interface NoticeStore {
-  /** The visible notices: at most one, which "saved" may follow. */
+  /** The visible notices, oldest first. */
   state: StoreApi<Notice[]>;
+  /** Replaces the visible notices, except that "saved" keeps a failure or "proActivated". */
   showNotice(kind: NoticeKind, values?: Notice["values"]): void;
   dismissNotice(notice: Notice): void;
 }
@@ -28,8 +24,8 @@ export function isSuccessNotice({ kind }: Notice): boolean {
   return SUCCESS_KINDS.includes(kind);
 }
 
-/** "saved" comes from the queue, often right after a purchase or another photo's failure. */
-function outlastsSavedNotice(notice: Notice): boolean {
+/** A save can finish right after a purchase or a failure, before its notice is read. */
+function isRetainedAfterSave(notice: Notice): boolean {
   return notice.kind === "proActivated" || !isSuccessNotice(notice);
 }
 
@@ -38,7 +34,7 @@ export function createNoticeStore(): NoticeStore {
 
   function showNotice(kind: NoticeKind, values?: Notice["values"]): void {
     const retainedNotices =
-      kind === "saved" ? state.getState().filter(outlastsSavedNotice) : [];
+      kind === "saved" ? state.getState().filter(isRetainedAfterSave) : [];
     state.setState([...retainedNotices, { kind, values }], true);
   }
 

@@ -6,7 +6,6 @@ export const FIXED_COLORS = {
   black: "#000000",
   transparent: "transparent",
   textOnWhite: "#1C1C1E",
-  successOnWhite: "#2E7D32",
   /** The darkest text color with 4.5:1 contrast on a control over a white photo. */
   secondaryOverPhoto: "#F0F0F3",
   controlOverPhoto: "rgba(18,18,20,0.62)",
@@ -44,6 +43,7 @@ export const LIGHT_COLORS = {
   selectedFill: "#F0F6FF",
   linkFill: "#E3EEFF",
   success: "#2E7D32",
+  invertedSuccess: "#34C759",
   successFill: "#EAF6EB",
   warning: "#B25E00",
   warningFill: "#FFF3E0",
@@ -79,6 +79,7 @@ export const DARK_COLORS: Colors = {
   selectedFill: "rgba(10,132,255,0.13)",
   linkFill: "rgba(10,132,255,0.2)",
   success: "#34C759",
+  invertedSuccess: "#2E7D32",
   successFill: "rgba(52,199,89,0.14)",
   warning: "#FFB340",
   warningFill: "rgba(255,179,64,0.16)",

@@ -32,7 +32,7 @@ export async function renderPhotoDetail(
   renderComponent(
     <AppCoreContext value={core}>
       <NavigationContainer initialState={{ routes }}>
-        <NoticeLayout>
+        <NoticeLayout isOverPhoto>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Tabs" component={PreviousScreen} />
             <Stack.Screen name="PhotoDetail" component={PhotoDetailScreen} />

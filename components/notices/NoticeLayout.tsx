@@ -6,15 +6,30 @@ import {
 } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
+import { isSuccessNotice } from "../../lib/notices";
+import { TAB_BAR_HEIGHT } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
+import { AlwaysDarkContext } from "../ui/appearance";
 import { NoticeToast } from "./NoticeToast";
 import { SaveFailureBanner } from "./SaveFailureBanner";
 
-/** Clears each screen's top bar and the row under it, such as the scene filter. */
-const TOAST_OFFSET = 104;
+const MARGIN = 8;
+/** Below a screen's top bar. */
+const FAILURE_TOAST_OFFSET = 56;
+/** Also below the labels in a photo's top corners, such as "Before". */
+const SUCCESS_TOAST_OFFSET = 104;
+
+interface NoticeLayoutProps {
+  /** Over a photo, notices are dark and toasts are at the top instead of the bottom. */
+  isOverPhoto: boolean;
+  children: ReactNode;
+}
 
 /** Shows toasts over `children`, and adds the banner's height to their top inset. */
-export function NoticeLayout({ children }: { children: ReactNode }): ReactNode {
+export function NoticeLayout({
+  isOverPhoto,
+  children,
+}: NoticeLayoutProps): ReactNode {
   const notices = useStore(useAppCore().noticeStore.state);
   const insets = useSafeAreaInsets();
   const [bannerHeight, setBannerHeight] = useState(0);
@@ -22,36 +37,45 @@ export function NoticeLayout({ children }: { children: ReactNode }): ReactNode {
     () => ({ ...insets, top: insets.top + bannerHeight }),
     [bannerHeight, insets],
   );
+  const topOffset = notices.every(isSuccessNotice)
+    ? SUCCESS_TOAST_OFFSET
+    : FAILURE_TOAST_OFFSET;
+  const toastPosition = isOverPhoto
+    ? { top: contentInsets.top + topOffset }
+    : [
+        styles.bottomToasts,
+        { bottom: insets.bottom + TAB_BAR_HEIGHT + MARGIN },
+      ];
 
   return (
     <>
       <SafeAreaInsetsContext value={contentInsets}>
         {children}
       </SafeAreaInsetsContext>
-      <View
-        style={[styles.banner, { top: insets.top }]}
-        onLayout={({ nativeEvent }) =>
-          setBannerHeight(nativeEvent.layout.height)
-        }
-      >
-        <SaveFailureBanner />
-      </View>
-      <View style={[styles.toasts, { top: contentInsets.top + TOAST_OFFSET }]}>
-        {notices.map((notice) => (
-          <NoticeToast key={notice.kind} notice={notice} />
-        ))}
-      </View>
+      <AlwaysDarkContext value={isOverPhoto}>
+        <View
+          style={[styles.overlay, { top: insets.top }]}
+          onLayout={({ nativeEvent }) =>
+            setBannerHeight(nativeEvent.layout.height)
+          }
+        >
+          <SaveFailureBanner />
+        </View>
+        <View
+          testID="toasts"
+          style={[styles.overlay, styles.toasts, toastPosition]}
+        >
+          {notices.map((notice) => (
+            <NoticeToast key={notice.kind} notice={notice} />
+          ))}
+        </View>
+      </AlwaysDarkContext>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { position: "absolute", left: 8, right: 8 },
-  toasts: {
-    position: "absolute",
-    left: 16,
-    right: 16,
-    gap: 8,
-    pointerEvents: "box-none",
-  },
+  overlay: { position: "absolute", left: MARGIN, right: MARGIN },
+  toasts: { gap: MARGIN, pointerEvents: "box-none" },
+  bottomToasts: { flexDirection: "column-reverse" },
 });

@@ -1,20 +1,27 @@
-import { useEffect, type ReactNode } from "react";
+import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from "react-native-reanimated";
 
 import {
   isSuccessNotice,
   type Notice,
   type NoticeKind,
 } from "../../lib/notices";
-import { FIXED_COLORS, RADIUS, SHADOW } from "../../lib/theme";
+import { CROSS_FADE_MS, RADIUS, SHADOW } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
+import { useColors } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { PopIn } from "../ui/PopIn";
+import { GESTURE_BLOCKING_STYLE } from "../ui/Touchable";
 import { useAnnouncement } from "../ui/useAnnouncement";
+import { DOUBLE_TAP_TIMEOUT_MS } from "../ui/useSinglePress";
 import { OpenSettingsButton } from "./OpenSettingsButton";
 
 const SUCCESS_DURATION_MS = 2000;
@@ -25,30 +32,30 @@ const PERMISSION_KINDS: NoticeKind[] = [
   "autoSaveDenied",
 ];
 
-export function NoticeToast({ notice }: { notice: Notice }): ReactNode {
+function SuccessMessage({ message }: { message: string }): ReactNode {
+  const backgroundColor = useColors().text;
+  return (
+    <PopIn style={[styles.success, { backgroundColor }]}>
+      <Icon name="checkmark-circle" color="invertedSuccess" />
+      <AppText variant="control" color="invertedText">
+        {message}
+      </AppText>
+    </PopIn>
+  );
+}
+
+interface FailureMessageProps {
+  message: string;
+  needsPermission: boolean;
+  onClose: () => void;
+}
+
+function FailureMessage({
+  message,
+  needsPermission,
+  onClose,
+}: FailureMessageProps): ReactNode {
   const { t } = useTranslation();
-  const { noticeStore } = useAppCore();
-  const message = t(`notices.${notice.kind}`, notice.values);
-  useAnnouncement(message);
-
-  useEffect(() => {
-    const timer = setTimeout(
-      () => noticeStore.dismissNotice(notice),
-      isSuccessNotice(notice) ? SUCCESS_DURATION_MS : FAILURE_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [notice, noticeStore]);
-
-  if (isSuccessNotice(notice)) {
-    return (
-      <PopIn style={styles.success}>
-        <Icon name="checkmark-circle" color="successOnWhite" />
-        <AppText variant="control" color="textOnWhite">
-          {message}
-        </AppText>
-      </PopIn>
-    );
-  }
   return (
     <PopIn>
       <Card isFloating style={styles.failure}>
@@ -62,18 +69,64 @@ export function NoticeToast({ notice }: { notice: Notice }): ReactNode {
             label={t("common.close")}
             color="secondaryText"
             fill="transparent"
-            onPress={() => noticeStore.dismissNotice(notice)}
+            onPress={onClose}
           />
         </View>
-        {PERMISSION_KINDS.includes(notice.kind) && (
-          <OpenSettingsButton variant="text" />
-        )}
+        {needsPermission && <OpenSettingsButton variant="text" />}
       </Card>
     </PopIn>
   );
 }
 
+/**
+ * A closing toast fades out but stays mounted for `DOUBLE_TAP_TIMEOUT_MS`, so that
+ * the second tap of a double tap on Close cannot press the control beneath it.
+ */
+export function NoticeToast({ notice }: { notice: Notice }): ReactNode {
+  const { t } = useTranslation();
+  const { noticeStore } = useAppCore();
+  const [closingNotice, setClosingNotice] = useState<Notice | null>(null);
+  const isClosing = closingNotice === notice;
+  const isSuccess = isSuccessNotice(notice);
+  const durationMs = isSuccess ? SUCCESS_DURATION_MS : FAILURE_DURATION_MS;
+  const message = t(`notices.${notice.kind}`, notice.values);
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isClosing ? 0 : 1, { duration: CROSS_FADE_MS }),
+  }));
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timer = isClosing
+      ? setTimeout(
+          () => noticeStore.dismissNotice(notice),
+          DOUBLE_TAP_TIMEOUT_MS,
+        )
+      : setTimeout(() => setClosingNotice(notice), durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs, isClosing, notice, noticeStore]);
+
+  return (
+    <View
+      collapsable={false}
+      style={isSuccess ? styles.inert : GESTURE_BLOCKING_STYLE}
+    >
+      <Animated.View style={[fadeStyle, isClosing && styles.inert]}>
+        {isSuccess ? (
+          <SuccessMessage message={message} />
+        ) : (
+          <FailureMessage
+            message={message}
+            needsPermission={PERMISSION_KINDS.includes(notice.kind)}
+            onClose={() => setClosingNotice(notice)}
+          />
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  inert: { pointerEvents: "none" },
   success: {
     flexDirection: "row",
     alignItems: "center",
@@ -84,9 +137,7 @@ const styles = StyleSheet.create({
     paddingEnd: 16,
     paddingVertical: 8,
     borderRadius: RADIUS.sheet,
-    backgroundColor: FIXED_COLORS.white,
     boxShadow: SHADOW,
-    pointerEvents: "none",
   },
   failure: { padding: 4 },
   failureRow: { flexDirection: "row", alignItems: "center", paddingStart: 10 },
