@@ -98,6 +98,23 @@ it("loads the products on Try again", async () => {
   expect(screen.getAllByRole("radio")).toHaveLength(3);
 });
 
+it("makes no purchase on a double tap on Try again", async () => {
+  phone.billing.mode = "offline";
+  await openPaywall();
+  phone.billing.mode = "ok";
+  await pressControl("Try again");
+  await pressControl("Purchase");
+  expect(phone.billing.ownedProductId).toBeNull();
+});
+
+it("contacts the store once on a double tap on Restore", async () => {
+  const restore = jest.spyOn(phone.billing, "restore");
+  await openPaywall();
+  await pressControl("Restore");
+  await pressControl("Restore");
+  expect(restore).toHaveBeenCalledTimes(1);
+});
+
 describe("with a suspended subscription", () => {
   beforeEach(async () => {
     phone.billing.ownedProductId = "monthly";

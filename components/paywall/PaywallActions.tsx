@@ -1,7 +1,6 @@
 import type { TFunction } from "i18next";
-import { useState, type ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useStore } from "zustand";
 
 import type { ProductId } from "../../lib/billing/billing";
@@ -41,36 +40,46 @@ export function PaywallActions({
   const purchase = useStore(purchaseStore.state);
   const manageSubscription = useSubscriptionManagement();
   const isDeclined = purchase.status === "declined";
-  const [height, setHeight] = useState(0);
+
+  // One `Button` serves every status, so a double tap on Try again cannot purchase.
+  function getMainButtonProps(): ComponentProps<typeof Button> {
+    const purchaseProps = {
+      label: t("paywall.purchase"),
+      onPress: () => purchaseStore.purchaseProduct(productId),
+    };
+    switch (status) {
+      case "ready":
+        return {
+          ...purchaseProps,
+          isBusy: purchase.activeRequest === "purchase",
+          isDisabled: purchase.activeRequest === "restore",
+        };
+      case "loading":
+      case "delayed":
+        return { ...purchaseProps, isDisabled: true };
+      case "pending":
+        return { ...purchaseProps, label: t("plan.pending"), isDisabled: true };
+      case "unavailable":
+        return { label: t("common.tryAgain"), onPress: offerStore.loadOffer };
+      case "suspended":
+        return { label: t("paywall.fixPayment"), onPress: manageSubscription };
+    }
+  }
+
   return (
-    <View
-      // Keeps Purchase in place when its press hides the free save.
-      style={purchase.status === "running" && { minHeight: height }}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-    >
+    <>
       {status === "ready" && (isDeclined || purchase.status === "failed") && (
         <PurchaseFailureBanner isDeclined={isDeclined} />
       )}
-      {status === "ready" && (
-        <Button
-          label={t("paywall.purchase")}
-          isBusy={purchase.activeRequest !== null}
-          onPress={() => purchaseStore.purchaseProduct(productId)}
-        />
-      )}
-      {status === "unavailable" && (
-        <Button label={t("common.tryAgain")} onPress={offerStore.loadOffer} />
-      )}
-      {status === "suspended" && (
-        <Button label={t("paywall.fixPayment")} onPress={manageSubscription} />
-      )}
+      <Button {...getMainButtonProps()} />
       {summary?.freeSave && (
         <Button
           label={describeFreeSave(t, summary.freeSave, summary.photoCount)}
           variant="text"
+          isDisabled={!summary.freeSave.isEnabled}
           onPress={paywallSession.saveForFree}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -10,6 +10,8 @@ import { AppSymbol } from "../ui/AppSymbol";
 import { MeasuredView } from "../ui/MeasuredView";
 import { StyleColumns, type HeroPhoto } from "./StyleColumns";
 
+const MAXIMUM_SYMBOL_SIZE = 96;
+
 /** Returns the first frame of `capture`, or else the newest saved photo. */
 function useHeroPhoto(capture: PendingCapture | undefined): HeroPhoto | null {
   const { photoStore, services } = useAppCore();
@@ -39,7 +41,9 @@ export function PaywallHero({
       <MeasuredView style={StyleSheet.absoluteFill}>
         {(size) =>
           photo === null ? (
-            <AppSymbol size={size.height * 0.4} />
+            <AppSymbol
+              size={Math.min(size.height * 0.4, MAXIMUM_SYMBOL_SIZE)}
+            />
           ) : (
             <StyleColumns {...photo} size={size} />
           )

@@ -23,8 +23,10 @@ export function PaywallLinks(): ReactNode {
   const { t } = useTranslation();
   const { purchaseStore, services } = useAppCore();
   const { activeRequest } = useStore(purchaseStore.state);
+  const isRestoring = activeRequest === "restore";
   const navigation = useStackNavigation();
   const createFailureHandler = useFailureHandlerFactory();
+  const restorePurchases = useSinglePress(purchaseStore.restorePurchases);
   const openTerms = useSinglePress(() =>
     services.systemLinks
       .openStoreTerms()
@@ -34,14 +36,18 @@ export function PaywallLinks(): ReactNode {
     <View style={styles.links}>
       <Touchable
         aria-label={t("paywall.restore")}
-        aria-busy={activeRequest === "restore"}
+        aria-busy={isRestoring}
         disabled={activeRequest !== null}
-        onPress={purchaseStore.restorePurchases}
+        onPress={restorePurchases}
       >
-        {activeRequest === "restore" ? (
-          <Spinner />
-        ) : (
+        {/* The hidden label keeps its width, so the other links do not move. */}
+        <View style={isRestoring && styles.hiddenLabel}>
           <LinkText>{t("paywall.restore")}</LinkText>
+        </View>
+        {isRestoring && (
+          <View style={styles.spinner}>
+            <Spinner />
+          </View>
         )}
       </Touchable>
       <Touchable role="link" onPress={openTerms}>
@@ -61,4 +67,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     columnGap: 24,
   },
+  hiddenLabel: { opacity: 0 },
+  spinner: { position: "absolute" },
 });

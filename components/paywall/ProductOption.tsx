@@ -110,7 +110,9 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: 8,
+    rowGap: 2,
     paddingStart: 10,
+    paddingVertical: 4,
   },
   rowPrice: { alignItems: "flex-end", maxWidth: "60%", paddingEnd: 10 },
 });

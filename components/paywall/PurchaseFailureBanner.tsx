@@ -15,25 +15,21 @@ export function PurchaseFailureBanner({
 }): ReactNode {
   const { t } = useTranslation();
   const backgroundColor = useColors().warningFill;
-  const messages = [
-    ...(isDeclined ? [t("paywall.declined")] : []),
-    t("notices.storeUnavailable"),
-  ];
-  useAnnouncement(messages.join(" "));
+  const advice = t("notices.storeUnavailable");
+  const title = isDeclined ? t("paywall.declined") : advice;
+  useAnnouncement(title);
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <Icon name={isDeclined ? "card" : "alert-circle"} color="warning" />
       <View style={styles.messages}>
-        {messages.map((message, index) => (
-          <AppText
-            key={message}
-            variant={index === 0 ? "strongCaption" : "caption"}
-            isCompact
-            numberOfLines={2}
-          >
-            {message}
+        <AppText variant="strongCaption" isCompact numberOfLines={2}>
+          {title}
+        </AppText>
+        {isDeclined && (
+          <AppText variant="caption" isCompact numberOfLines={2}>
+            {advice}
           </AppText>
-        ))}
+        )}
       </View>
     </View>
   );

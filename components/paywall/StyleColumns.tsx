@@ -1,5 +1,4 @@
 import { useMemo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { RenderSettings } from "../../lib/catalog/renderSettings";
@@ -9,8 +8,8 @@ import type { FileUri } from "../../lib/storage/fileStore";
 import { FIXED_COLORS } from "../../lib/theme";
 import { StillCanvas } from "../styledPhoto/StillCanvas";
 import { useStill } from "../styledPhoto/useStill";
-import { useIsNarrow, useLayoutDirection } from "../ui/appearance";
-import { Pill } from "../ui/Pill";
+import { useLayoutDirection } from "../ui/appearance";
+import { StyleLabel } from "./StyleLabel";
 
 export interface HeroPhoto {
   /** An unstyled file. */
@@ -24,8 +23,6 @@ export function StyleColumns({
   settings: { styleId, aspectRatio },
   size,
 }: HeroPhoto & { size: Size }): ReactNode {
-  const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
   const isRightToLeft = useLayoutDirection() === "rtl";
   const still = useStill(uri, aspectRatio);
   const { sceneId } = getStyle(styleId);
@@ -42,17 +39,15 @@ export function StyleColumns({
     <>
       {still && <StillCanvas still={still} size={size} panes={panes} />}
       <View style={styles.columns}>
-        {getSceneStyles(sceneId).map(({ id, labelKey, isFree }, index) => (
-          <View key={id} style={[styles.column, index > 0 && styles.divider]}>
-            <Pill
-              label={
-                isFree
-                  ? t("paywall.freeStyle", { style: t(labelKey) })
-                  : t(labelKey)
-              }
-              color={id === styleId ? "textOnWhite" : "white"}
-              fill={id === styleId ? "white" : "controlOverPhoto"}
-              isSmall={isNarrow}
+        {getSceneStyles(sceneId).map((photoStyle, index) => (
+          <View
+            key={photoStyle.id}
+            style={[styles.column, index > 0 && styles.divider]}
+          >
+            <StyleLabel
+              photoStyle={photoStyle}
+              isSelected={photoStyle.id === styleId}
+              maximumWidth={size.width / 3}
             />
           </View>
         ))}
@@ -67,6 +62,7 @@ const styles = StyleSheet.create({
     width: `${100 / 3}%`,
     alignItems: "center",
     justifyContent: "flex-end",
+    gap: 3,
     paddingBottom: 10,
   },
   divider: { borderStartWidth: 2, borderColor: FIXED_COLORS.white },

@@ -87,7 +87,7 @@ export function createPaywallSession({
 
   async function saveForFree(): Promise<void> {
     const freeSave = state.getState().summary?.freeSave;
-    if (!freeSave) return;
+    if (!freeSave?.isEnabled) return;
     for (const style of freeSave.styles) sceneSelector.chooseStyle(style);
     await captureSaver.savePendingCapturesInFreeStyle();
   }

@@ -19,6 +19,8 @@ export interface FreeSave {
   photoCount: number;
   /** The distinct free styles that the photos would get. */
   styles: Style[];
+  /** False during a Purchase or Restore, which may still give the photos paid quality. */
+  isEnabled: boolean;
 }
 
 /** What the Paywall says about the held captures. */
@@ -35,7 +37,11 @@ export interface CaptureSummary {
 }
 
 /** Covers the oldest captures of each source that fit its daily limit. */
-function getFreeSave(captures: PendingCapture[], plan: Plan): FreeSave | null {
+function getFreeSave(
+  captures: PendingCapture[],
+  plan: Plan,
+  purchase: PurchaseState,
+): FreeSave | null {
   const allowedCaptures = Object.entries(plan.remainingCounts).flatMap(
     ([source, remainingCount]) =>
       captures
@@ -46,6 +52,7 @@ function getFreeSave(captures: PendingCapture[], plan: Plan): FreeSave | null {
   return {
     photoCount: countPhotos(allowedCaptures),
     styles: [...new Set(allowedCaptures.map(getCaptureFreeStyle))],
+    isEnabled: purchase.activeRequest === null,
   };
 }
 
@@ -77,8 +84,6 @@ export function summarizeCaptures(
       : null,
     photoCount: countPhotos(captures),
     closeEffect: getCloseEffect(captures, plan, purchase),
-    // A free save during a request would leave a paying user a watermarked copy.
-    freeSave:
-      purchase.activeRequest === null ? getFreeSave(captures, plan) : null,
+    freeSave: getFreeSave(captures, plan, purchase),
   };
 }

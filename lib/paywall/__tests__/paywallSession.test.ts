@@ -77,7 +77,7 @@ describe("after 10 s of a purchase", () => {
   it("offers neither the products nor the free save", () => {
     expect(getState()).toMatchObject({
       status: "delayed",
-      summary: { freeSave: null },
+      summary: { freeSave: { isEnabled: false } },
     });
   });
 
