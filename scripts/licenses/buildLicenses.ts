@@ -23,9 +23,17 @@ const SOURCE_NOTICES: Partial<Record<string, string>> = {
     "The source code of ExifReader is available at https://github.com/mattiasw/ExifReader",
 };
 
+/** Removes comment markers, boxes of asterisks and horizontal rules. */
+function removeDecoration(text: string): string {
+  return text
+    .replace(/^\/\//gm, "")
+    .replace(/^\*(.*)\*$/gm, "$1")
+    .replace(/^ *[-=*]{3,} *$/gm, "");
+}
+
 /** Joins hard-wrapped lines, so that the text reflows at a phone's width. */
 function readParagraphs(filePath: string): string {
-  return readFileSync(filePath, "utf8")
+  return removeDecoration(readFileSync(filePath, "utf8"))
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, " ").trim())

@@ -13,3 +13,10 @@ it.each(licenses.filter(({ license }) => license === "MPL-2.0"))(
     expect(text).toMatch(/^The source code of .+ is available at https:/);
   },
 );
+
+it("has no comment marker or horizontal rule in a text", () => {
+  const decoratedLicenses = licenses.filter(({ text }) =>
+    /\/\/ |[-=*]{3}/.test(text),
+  );
+  expect(decoratedLicenses.map(({ name }) => name)).toEqual([]);
+});
