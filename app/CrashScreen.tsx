@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import type { FallbackProps } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
@@ -12,6 +13,7 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={{ flex: 1, backgroundColor: useColors().page }}>
+      <StatusBar style="auto" />
       <MessagePanel
         illustration={<IconTile icon="warning" tint="warning" size={96} />}
         title={t("crash.title")}

@@ -1,9 +1,10 @@
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import licenses from "../assets/licenses.json";
+import { PageScrollView } from "../components/settings/PageScrollView";
 import { AppText } from "../components/ui/AppText";
 import { Card } from "../components/ui/Card";
 import { Icon } from "../components/ui/Icon";
@@ -51,11 +52,13 @@ export function LicensesScreen(): ReactNode {
   return (
     <Screen>
       <TitleBar title={t("settings.licenses")} />
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <PageScrollView
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+      >
         {licenses.map((entry) => (
           <LicenseCard key={entry.name} {...entry} />
         ))}
-      </ScrollView>
+      </PageScrollView>
     </Screen>
   );
 }

@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppCore } from "../components/AppCoreContext";
 import { useFailureHandlerFactory } from "../components/notices/useFailureHandlerFactory";
+import { BACKUP_NOTE_KEY } from "../components/settings/backupNote";
+import { PageScrollView } from "../components/settings/PageScrollView";
 import { ActionRow } from "../components/settings/SettingsRows";
 import { AppText } from "../components/ui/AppText";
 import { Card } from "../components/ui/Card";
@@ -14,6 +16,7 @@ import { TitleBar } from "../components/ui/TitleBar";
 
 const TOPICS = [
   { id: "photos", icon: "phone-portrait", tint: "link" },
+  { id: "backup", icon: "archive", tint: "success" },
   { id: "location", icon: "location", tint: "warning" },
   { id: "analytics", icon: "stats-chart", tint: "violet" },
   { id: "purchases", icon: "card", tint: "success" },
@@ -27,7 +30,7 @@ export function PrivacyScreen(): ReactNode {
   return (
     <Screen>
       <TitleBar title={t("privacy.title")} />
-      <ScrollView
+      <PageScrollView
         tabIndex={0}
         contentContainerStyle={[styles.content, { paddingBottom }]}
       >
@@ -39,7 +42,9 @@ export function PrivacyScreen(): ReactNode {
                 {t(`privacy.${id}Title`)}
               </AppText>
             </View>
-            <AppText color="secondaryText">{t(`privacy.${id}Body`)}</AppText>
+            <AppText color="secondaryText">
+              {t(id === "backup" ? BACKUP_NOTE_KEY : `privacy.${id}Body`)}
+            </AppText>
           </Card>
         ))}
         {openPrivacyPolicy && (
@@ -47,14 +52,14 @@ export function PrivacyScreen(): ReactNode {
             <ActionRow
               icon="document-text"
               title={t("privacy.policy")}
-              isExternal
+              trailingIcon="open-outline"
               onPress={() =>
                 openPrivacyPolicy().catch(createFailureHandler("linkFailed"))
               }
             />
           </Card>
         )}
-      </ScrollView>
+      </PageScrollView>
     </Screen>
   );
 }

@@ -1,14 +1,16 @@
 import Constants from "expo-constants";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { useAppCore } from "../components/AppCoreContext";
 import { useFailureHandlerFactory } from "../components/notices/useFailureHandlerFactory";
 import { useSubscriptionManagement } from "../components/paywall/useSubscriptionManagement";
 import { useStackNavigation } from "../components/routes";
+import { BACKUP_NOTE_KEY } from "../components/settings/backupNote";
 import { LanguageRow } from "../components/settings/LanguageRow";
+import { PageScrollView } from "../components/settings/PageScrollView";
 import { PlanCard } from "../components/settings/PlanCard";
 import { ActionRow, ToggleRow } from "../components/settings/SettingsRows";
 import { SettingsSection } from "../components/settings/SettingsSection";
@@ -36,7 +38,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen>
       <LargeTitle title={t("tabs.settings")} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <PageScrollView contentContainerStyle={styles.content}>
         <PlanCard />
         <SettingsSection title={t("settings.photos")}>
           <ToggleRow
@@ -103,6 +105,7 @@ export function SettingsScreen(): ReactNode {
                 ? t("paywall.stillWaiting")
                 : undefined
             }
+            trailingIcon={null}
             isBusy={purchase.activeRequest !== null}
             onPress={purchaseStore.restorePurchases}
           />
@@ -110,11 +113,14 @@ export function SettingsScreen(): ReactNode {
             icon="card"
             tint="success"
             title={t("settings.manageSubscription")}
-            isExternal
+            trailingIcon="open-outline"
             onPress={manageSubscription}
           />
         </SettingsSection>
-        <SettingsSection title={t("settings.about")}>
+        <SettingsSection
+          title={t("settings.about")}
+          footer={t(BACKUP_NOTE_KEY)}
+        >
           <ActionRow
             icon="shield-checkmark"
             title={t("privacy.title")}
@@ -127,13 +133,10 @@ export function SettingsScreen(): ReactNode {
             onPress={() => navigation.navigate("Licenses")}
           />
         </SettingsSection>
-        <AppText variant="caption" color="secondaryText" isCentered>
-          {t("settings.backupNote")}
-        </AppText>
         <AppText variant="strongCaption" color="secondaryText" isCentered>
           {t("settings.version", { version: Constants.expoConfig?.version })}
         </AppText>
-      </ScrollView>
+      </PageScrollView>
     </Screen>
   );
 }

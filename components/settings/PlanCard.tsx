@@ -8,7 +8,7 @@ import { DARK_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { useSubscriptionManagement } from "../paywall/useSubscriptionManagement";
 import { useStackNavigation } from "../routes";
-import { AlwaysDarkContext } from "../ui/appearance";
+import { AlwaysDarkContext, useIsNarrow } from "../ui/appearance";
 import { AppSymbol } from "../ui/AppSymbol";
 import { AppText } from "../ui/AppText";
 import { Button } from "../ui/Button";
@@ -26,6 +26,7 @@ export function PlanCard(): ReactNode {
   const { title, subtitle, actionLabel, message } = usePlanTexts();
   const navigation = useStackNavigation();
   const manageSubscription = useSubscriptionManagement();
+  const isNarrow = useIsNarrow();
   const isPro = usePlan().status === "pro";
 
   function openPaywall(): void {
@@ -41,7 +42,7 @@ export function PlanCard(): ReactNode {
         style={styles.card}
       >
         <View style={styles.header}>
-          <AppSymbol size={40} />
+          {!isNarrow && <AppSymbol size={40} />}
           <RowTitle title={title} subtitle={subtitle} />
           {isPro && <Icon name="checkmark-circle" size={26} color="success" />}
           {actionLabel !== undefined && (
@@ -57,7 +58,7 @@ export function PlanCard(): ReactNode {
         {message !== undefined && (
           <AppText
             variant="label"
-            color={status === "pending" ? "link" : "warning"}
+            color={status === "pending" ? "secondaryOverPhoto" : "warning"}
           >
             {message}
           </AppText>
@@ -120,5 +121,5 @@ const styles = StyleSheet.create({
     backgroundColor: DARK_COLORS.faintWhite,
   },
   heldPhotosText: { flex: 1 },
-  meters: { flexDirection: "row", gap: 16 },
+  meters: { flexDirection: "row", flexWrap: "wrap", columnGap: 16, rowGap: 12 },
 });

@@ -30,7 +30,8 @@ export function QuotaMeter({ source }: { source: PhotoSource }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  meter: { flex: 1, justifyContent: "space-between", gap: 6 },
+  // Two meters share a row only if both labels fit on one line.
+  meter: { flexGrow: 1, minWidth: "47%", maxWidth: "100%", gap: 6 },
   track: { borderRadius: 2, backgroundColor: DARK_COLORS.strongBorder },
   fill: { height: 4, borderRadius: 2, backgroundColor: DARK_COLORS.accent },
 });

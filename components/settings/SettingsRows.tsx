@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, Switch, View } from "react-native";
 
 import type { Tint } from "../../lib/theme";
-import { useColors } from "../ui/appearance";
+import { useColors, useIsNarrow } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
 import { IconTile } from "../ui/IconTile";
@@ -11,27 +11,35 @@ import { Spinner } from "../ui/Spinner";
 import { Touchable } from "../ui/Touchable";
 import { useSinglePress } from "../ui/useSinglePress";
 
-interface RowProps extends RowTitleProps {
+interface RowLabelProps extends RowTitleProps {
   icon: IconName;
   tint?: Tint;
 }
 
-interface ActionRowProps extends RowProps {
+function RowLabel({ icon, tint, ...titleProps }: RowLabelProps): ReactNode {
+  const isNarrow = useIsNarrow();
+  return (
+    <>
+      {!isNarrow && <IconTile icon={icon} tint={tint} />}
+      <RowTitle {...titleProps} />
+    </>
+  );
+}
+
+interface ActionRowProps extends RowLabelProps {
   value?: string;
-  /** Whether the row leaves the app. */
-  isExternal?: boolean;
+  /** "open-outline" if the row leaves the app, and null if it opens nothing. */
+  trailingIcon?: IconName | null;
   isBusy?: boolean;
   onPress: () => void;
 }
 
 export function ActionRow({
-  icon,
-  tint,
   value,
-  isExternal = false,
+  trailingIcon = "chevron-forward",
   isBusy = false,
   onPress,
-  ...titleProps
+  ...labelProps
 }: ActionRowProps): ReactNode {
   const handlePress = useSinglePress(onPress);
   return (
@@ -41,38 +49,30 @@ export function ActionRow({
       style={styles.row}
       onPress={handlePress}
     >
-      <IconTile icon={icon} tint={tint} />
-      <RowTitle {...titleProps} />
+      <RowLabel {...labelProps} />
       {value !== undefined && (
         <AppText color="secondaryText" style={styles.value}>
           {value}
         </AppText>
       )}
-      {isBusy ? (
-        <Spinner />
-      ) : (
-        <Icon
-          name={isExternal ? "open-outline" : "chevron-forward"}
-          size={18}
-          color="secondaryText"
-        />
+      {isBusy && <Spinner />}
+      {trailingIcon && (
+        <Icon name={trailingIcon} size={18} color="secondaryText" />
       )}
     </Touchable>
   );
 }
 
-interface ToggleRowProps extends RowProps {
+interface ToggleRowProps extends RowLabelProps {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 }
 
 /** The whole row is the switch, which gives it a large target and one label. */
 export function ToggleRow({
-  icon,
-  tint,
   isOn,
   onChange,
-  ...titleProps
+  ...labelProps
 }: ToggleRowProps): ReactNode {
   const { strongBorder, switchTrack, white } = useColors();
   return (
@@ -82,8 +82,7 @@ export function ToggleRow({
       style={styles.row}
       onPress={() => onChange(!isOn)}
     >
-      <IconTile icon={icon} tint={tint} />
-      <RowTitle {...titleProps} />
+      <RowLabel {...labelProps} />
       <View aria-hidden>
         <Switch
           value={isOn}
