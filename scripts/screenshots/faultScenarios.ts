@@ -35,6 +35,21 @@ export const FAULT_SCENARIOS: Scenarios = {
       await onStateReached("camera-burst");
     },
   },
+  "paywall: slow purchase": {
+    query: "sample=travel-1&billing=slow",
+    async runScenario(app, onStateReached) {
+      await app.selectStyle("sand");
+      await app.pressShutter();
+      await app.pressButton(app.t("paywall.purchase"));
+      await onStateReached("paywall-purchasing");
+      await app.pressButton(app.t("common.close"));
+      await app.openTab("settings");
+      await onStateReached("settings-purchasing");
+      await app.pressButton(app.t("saveFailure.waitingPhotos", { count: 1 }));
+      await app.waitForText(app.t("paywall.stillWaiting"));
+      await onStateReached("paywall-delayed");
+    },
+  },
   "faults: slow storage": {
     query: "camera=starting&disk=slow&photoCount=1",
     async runScenario(app, onStateReached) {

@@ -12,6 +12,8 @@ export const PAYWALL_SCENARIOS: Scenarios = {
       await app.pressButton(app.t("paywall.purchase"));
       await app.waitForText(app.t("notices.storeUnavailable"));
       await onStateReached("paywall-declined");
+      await app.pressButton(app.t("paywall.restore"));
+      await onStateReached("paywall-nothing-to-restore");
     },
   },
   "paywall: locked style": {
@@ -36,6 +38,8 @@ export const PAYWALL_SCENARIOS: Scenarios = {
       await app.pressButton(app.t("common.save"));
       await app.waitForText(app.t("paywall.loading"));
       await onStateReached("paywall-import-limit-loading");
+      await app.pressButton(app.t("paywall.restore"));
+      await onStateReached("paywall-restoring");
     },
   },
   "paywall: suspended subscription": {
@@ -48,6 +52,10 @@ export const PAYWALL_SCENARIOS: Scenarios = {
         .click();
       await app.waitForText(app.t("paywall.restore"));
       await onStateReached("paywall-suspended");
+      await app.pressButton(app.t("common.close"));
+      await app.pressButton(app.t("settings.restorePurchases"));
+      await app.openTab("gallery");
+      await onStateReached("gallery-notice");
     },
   },
   "paywall: unverified plan": {

@@ -1,5 +1,15 @@
+import sharp from "sharp";
+
 import { getSamplePath } from "../PreviewPage";
 import type { Scenarios } from "./scenario";
+
+/** At 2048 px, a restyle without the original shows the Paywall's size limit. */
+async function createLargePhoto() {
+  const buffer = await sharp(getSamplePath("food-2"))
+    .resize(2048, 1152)
+    .toBuffer();
+  return { name: "large.jpg", mimeType: "image/jpeg", buffer };
+}
 
 export const SAVING_SCENARIOS: Scenarios = {
   "saving: last free capture": {
@@ -9,15 +19,23 @@ export const SAVING_SCENARIOS: Scenarios = {
       await app.pressShutter();
       await app.waitForText(app.t("notices.saved"));
       await onStateReached("camera-saved");
+      await app.pressShutter();
+      await app.waitForText(app.t("products.yearly"));
+      await onStateReached("paywall-capture-limit");
     },
   },
   "saving: library access denied": {
     query: "cameraPermission=denied&libraryPermission=denied",
     async runScenario(app, onStateReached) {
-      await app.importFile(getSamplePath("food-2"));
+      await app.importFile(await createLargePhoto());
       await app.pressButton(app.t("common.save"));
       await app.waitForText(app.t("notices.autoSaveDenied"));
       await onStateReached("library-denied");
+      await app.pressButton(app.t("detail.restyle"));
+      await app.selectStyle("linen");
+      await app.pressButton(app.t("common.save"));
+      await app.waitForText(app.t("paywall.benefits.newPhotoResolution"));
+      await onStateReached("paywall-size-limit");
     },
   },
   "saving: full disk": {

@@ -8,6 +8,17 @@ export const SETTINGS_SCENARIOS: Scenarios = {
       await onStateReached("settings-free");
     },
   },
+  "settings: expired subscription": {
+    query: "cameraPermission=denied&plan=pro&billing=expired",
+    async runScenario(app, onStateReached) {
+      await app.openTab("settings");
+      await onStateReached("settings-expired");
+      await app.pressButton(app.t("plan.upgrade"));
+      await app.pressButton(app.t("paywall.purchase"));
+      await app.waitForText(app.t("plan.proBenefits"));
+      await onStateReached("settings-pro-activated");
+    },
+  },
   "settings: paid user": {
     query: "cameraPermission=denied&plan=pro",
     async runScenario(app, onStateReached) {
@@ -21,10 +32,14 @@ export const SETTINGS_SCENARIOS: Scenarios = {
       await app.pressButton(app.t("privacy.title"));
       await onStateReached("privacy");
       await app.pressButton(app.t("common.back"));
-      await app.getText(app.t("settings.backupNote")).scrollIntoViewIfNeeded();
+      await app
+        .getText(app.t("privacy.iosBackupBody"))
+        .scrollIntoViewIfNeeded();
       await onStateReached("settings-about");
       await app.pressButton(app.t("settings.licenses"));
       await onStateReached("licenses");
+      await app.page.getByRole("button", { name: "Skia" }).first().click();
+      await onStateReached("license-text");
     },
   },
 };
