@@ -12,6 +12,7 @@ import { useStore } from "zustand";
 import { useAppCore } from "../components/AppCoreContext";
 import type { TabRoutes } from "../components/routes";
 import { useColors } from "../components/ui/appearance";
+import { DoubleTapGuard } from "../components/ui/DoubleTapGuard";
 import { DARK_COLORS, FONT_FAMILY, TAB_BAR_HEIGHT } from "../lib/theme";
 import { CameraScreen } from "./CameraScreen";
 import { GalleryScreen } from "./GalleryScreen";
@@ -51,6 +52,12 @@ export function TabNavigator(): ReactNode {
 
   return (
     <Tab.Navigator
+      // The tabs replace the buttons of the Gallery's selection when it ends.
+      layout={({ children }) => (
+        <DoubleTapGuard layoutKey={isSelecting} style={styles.screens}>
+          {children}
+        </DoubleTapGuard>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.link,
@@ -89,6 +96,7 @@ export function TabNavigator(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  screens: { flex: 1 },
   tabBar: { elevation: 0 },
   floatingTabBar: {
     position: "absolute",

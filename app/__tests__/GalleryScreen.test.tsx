@@ -12,6 +12,7 @@ import {
 } from "../../test/appDriver";
 import { expectLoggedError } from "../../test/loggedErrors";
 import { renderScreen } from "../../test/renderScreen";
+import { startTouch } from "../../test/startTouch";
 import { phone } from "../../test/testPhone";
 import { GalleryScreen } from "../GalleryScreen";
 
@@ -118,6 +119,12 @@ describe("a burst selected by a long press", () => {
     await waitForDoubleTapTimeout();
     await pressControl("Delete 3 photos");
     expect(screen.getByText("Delete 3 photos?")).toBeOnTheScreen();
+  });
+
+  it("blocks a second tap on Save from pressing the tab that replaces it", async () => {
+    startTouch(getButton("Save"));
+    await pressControl("Save");
+    expect(screen.getByTestId("tap-blocker")).toBeOnTheScreen();
   });
 
   it("is deselected by Android's Back", async () => {

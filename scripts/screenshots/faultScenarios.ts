@@ -33,6 +33,10 @@ export const FAULT_SCENARIOS: Scenarios = {
         .getByText(/\p{Nd}/u)
         .waitFor();
       await onStateReached("camera-burst");
+      await app.page.mouse.up();
+      await app.pressButton(app.t("camera.latestPhoto"));
+      await app.getControl(app.t("detail.keepOnly")).waitFor();
+      await onStateReached("detail-burst-saving");
     },
   },
   "paywall: slow purchase": {
@@ -84,14 +88,20 @@ export const FAULT_SCENARIOS: Scenarios = {
       );
       await app.pressButton(app.t("card.open"));
       await onStateReached("detail-card-failed");
-      await damageFiles(app.page, "previews");
-      await app.page.reload();
-      await openTile(app, 0);
-      await onStateReached("detail-before-missing");
       await damageFiles(app.page, "photos");
       await app.page.reload();
       await openTile(app, 0);
       await onStateReached("detail-missing-file");
+      await app.pressButton(app.t("detail.restyle"));
+      await app.pressButton(app.t("common.save"));
+      await app.waitForText(app.t("notices.saved"));
+      await damageFiles(app.page, "previews");
+      await damageFiles(app.page, "thumbnails");
+      await app.page.reload();
+      await app.openTab("gallery");
+      await onStateReached("gallery-missing-thumbnails");
+      await openTile(app, 0);
+      await onStateReached("detail-before-missing");
     },
   },
 };

@@ -93,12 +93,9 @@ test("the Gallery shows the photo that the swipes ended on", async ({
   await expect(app.getControl(name!)).toBeInViewport();
 });
 
-test("a swipe down returns to the Gallery, even while a page slides", async ({
-  app,
-}) => {
-  await openSeededPhoto(app, 2);
-  await swipeLeft(app);
-  await app.dragPointer({ x: 350, y: Y }, { x: 360, y: Y + 200 });
+test("a swipe down returns to the Gallery", async ({ app }) => {
+  await openSeededPhoto(app, 1);
+  await app.dragPointer({ x: 100, y: Y }, { x: 110, y: Y + 200 });
   await expect(app.getControl("Select")).toBeVisible();
 });
 

@@ -111,6 +111,15 @@ describe("10,000 photos", () => {
     await core.photoStore.loadAllPhotos();
     expect(totalLength).toBeLessThan(50_000);
   });
+});
+
+describe("photos of several batches", () => {
+  let core: AppCore;
+
+  beforeEach(async () => {
+    phone.seedPhotos(600);
+    core = await launchAndRecover();
+  });
 
   it("show their first batch before the rest is read", async () => {
     delayBatchReads(core);
