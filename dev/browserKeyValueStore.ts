@@ -1,4 +1,11 @@
-import { createStore, delMany, getMany, keys, set, setMany } from "idb-keyval";
+import {
+  createStore,
+  delMany,
+  getMany,
+  keys,
+  promisifyRequest,
+  setMany,
+} from "idb-keyval";
 
 import type { KeyValueStore } from "../lib/storage/keyValueStore";
 
@@ -8,7 +15,12 @@ export function createBrowserKeyValueStore(isDiskFull: boolean): KeyValueStore {
   return {
     async setItem(key, value) {
       if (isDiskFull) throw new Error(`ENOSPC: no space left for key ${key}`);
-      await set(key, value, recordDatabase);
+      await recordDatabase("readwrite", (records) => {
+        records.put(value, key);
+        // Like AsyncStorage's, the write then finishes while an export blocks this thread.
+        records.transaction.commit();
+        return promisifyRequest(records.transaction);
+      });
     },
     multiRemove: (removedKeys) => delMany([...removedKeys], recordDatabase),
     getAllKeys: () => keys<string>(recordDatabase),

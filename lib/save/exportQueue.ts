@@ -108,11 +108,12 @@ export function startExportQueue(
   }
 
   async function runJob(job: ExportJob): Promise<void> {
-    const isStored = await updateJob(job, { status: "exporting" });
+    const statusWrite = updateJob(job, { status: "exporting" });
+    const isRecovered = !addedCaptureIds.has(job.captureId);
     try {
       await moveFrame(job);
       // Without the stored status, a fatal export would repeat at every launch.
-      if (!isStored)
+      if (isRecovered && !(await statusWrite))
         throw new Error(`Failed to store the status of job ${job.id}`);
       const photo = await savePhoto(await resolveStyle(job), dependencies);
       void updateJob(job, { status: "saved" });

@@ -169,10 +169,18 @@ it("recovers an import whose job was not stored as an import", async () => {
   expect(phone.getStoredPhotos()).toMatchObject([{ source: "import" }]);
 });
 
-it("starts no export whose interruption it could not count", async () => {
-  const core = await launchWithExportLimit(0);
-  phone.disk.isFullFor = () => true;
+it("starts the export of a new capture before its status is stored", async () => {
+  const core = await launchAndRecover();
+  const runExport = jest.spyOn(core.services.exportRunner, "runExport");
+  core.services.keyValueStore.setItem = () => new Promise(() => {});
   await saveCapture(core);
+  expect(runExport).toHaveBeenCalledTimes(1);
+});
+
+it("repeats no export whose interruption it could not count", async () => {
+  phone.disk.isFullFor = () => true;
+  await saveCapture(await launchWithExportLimit(0));
+  const core = await launchWithExportLimit(0);
   expect(getFailedJobs(core)).toMatchObject([{ failure: "diskFull" }]);
 });
 
