@@ -59,7 +59,10 @@ export function analyzeImage(
 ): ImageAnalysis {
   "worklet";
   return runWithDisposal((deferDisposal) => {
-    const analyzed = deferDisposal(reduceImage(image, ANALYZED_LONG_EDGE));
+    const analyzed =
+      Math.max(image.width(), image.height()) > ANALYZED_LONG_EDGE
+        ? deferDisposal(reduceImage(image, ANALYZED_LONG_EDGE))
+        : image;
     const measured = deferDisposal(reduceImage(analyzed, MEASURED_LONG_EDGE));
     const size = getSkiaSize(measured);
     return {

@@ -23,10 +23,13 @@ import { createStyledShader, type Styling } from "./drawStyledImage";
 import { copySourceRegion, type ExportSource } from "./exportSource";
 import { getExportTiles, TILE_SIDE, type ExportTile } from "./exportTiles";
 
+const TILE_SIZE: Size = { width: TILE_SIDE, height: TILE_SIDE };
+
 /** What successive calls of `renderTiles` reuse. It belongs to the thread that created it. */
 export interface TileContext {
   downscaleEffect: SkRuntimeEffect;
-  cpuSurface: SkSurface;
+  /** Converts colors. Null until a source needs that. */
+  cpuSurface: SkSurface | null;
   gpuSurface: SkSurface;
 }
 
@@ -40,10 +43,9 @@ interface TileJob {
 
 export function createTileContext(): TileContext {
   "worklet";
-  const size = { width: TILE_SIDE, height: TILE_SIDE };
   return {
-    cpuSurface: createCpuSurface(size),
-    gpuSurface: createGpuSurface(size),
+    cpuSurface: null,
+    gpuSurface: createGpuSurface(TILE_SIZE),
     downscaleEffect: compileDownscaleEffect(),
   };
 }
@@ -66,16 +68,26 @@ function rasterizeShader(
   return createOpaqueImage(readOpaquePixels(canvas, getBounds(rect)), rect);
 }
 
+/** Returns `rect` of `source`, opaque and in sRGB. */
+function readSourceRect(
+  context: TileContext,
+  source: ExportSource,
+  rect: SkRect,
+): SkImage {
+  "worklet";
+  if (source.isKnownSrgb)
+    return createOpaqueImage(readOpaquePixels(source.image, rect), rect);
+  context.cpuSurface ??= createCpuSurface(TILE_SIZE);
+  return copySourceRegion(context.cpuSurface, source, rect, rect);
+}
+
 function renderTile(
   context: TileContext,
   { source, cropRect, outputSize, styling }: TileJob,
   tile: ExportTile,
 ): SkImage {
   "worklet";
-  const { sourceRect } = tile;
-  const region = source.isKnownSrgb
-    ? createOpaqueImage(readOpaquePixels(source.image, sourceRect), sourceRect)
-    : copySourceRegion(context.cpuSurface, source, sourceRect, sourceRect);
+  const region = readSourceRect(context, source, tile.sourceRect);
   if (styling === null && isSameSize(cropRect, outputSize)) return region;
   return runWithDisposal((deferDisposal) => {
     deferDisposal(region);
