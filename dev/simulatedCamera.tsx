@@ -51,7 +51,7 @@ export function createSimulatedCamera(
   const frameRate = Number(getParameter("frameRate") ?? DEFAULT_FRAME_RATE);
   const fault = getParameter("camera");
   const attitude = readAttitude();
-  const sensors = new Map<CameraPosition, SimulatedSensor>();
+  const sensorPromises = new Map<CameraPosition, Promise<SimulatedSensor>>();
   const permission: CameraPermission = {
     isGranted: getParameter("cameraPermission") !== "denied",
     canRequest: false,
@@ -62,10 +62,11 @@ export function createSimulatedCamera(
     position: CameraPosition,
     subjectName: SubjectName,
   ): Promise<SimulatedSensor> {
-    const sensor =
-      sensors.get(position) ??
-      (await loadSimulatedSensor(subjectName, attitude, position === "front"));
-    sensors.set(position, sensor);
+    const sensorPromise =
+      sensorPromises.get(position) ??
+      loadSimulatedSensor(subjectName, attitude, position === "front");
+    sensorPromises.set(position, sensorPromise);
+    const sensor = await sensorPromise;
     await sensor.panToSubject(subjectName);
     return sensor;
   }
@@ -89,7 +90,7 @@ export function createSimulatedCamera(
     const isMirrored = position === "front";
     // After a flip, `sensor` is the previous one until `loadSensor` resolves.
     const isRunning =
-      isActive && sensor === sensors.get(position) && fault !== "interrupted";
+      isActive && sensor?.isMirrored === isMirrored && fault !== "interrupted";
 
     useEffect(() => subjectSelector.setActivePosition(position), [position]);
 

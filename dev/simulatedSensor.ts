@@ -23,6 +23,7 @@ const FRAME_SIZE: Size = {
 const PAN_DURATION_MS = 600;
 
 export interface SimulatedSensor {
+  isMirrored: boolean;
   /** Resolves when the subject is loaded and the pan starts. The latest call wins. */
   panToSubject(subjectName: SubjectName): Promise<void>;
   /** Returns an image that needs a clockwise quarter turn. The caller disposes it. */
@@ -95,6 +96,7 @@ export async function loadSimulatedSensor(
   }
 
   return {
+    isMirrored,
     async panToSubject(subjectName) {
       if (subjectName === requestedName) return;
       requestedName = subjectName;
