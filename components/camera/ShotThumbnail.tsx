@@ -1,5 +1,6 @@
+import { Image } from "expo-image";
 import type { ReactNode } from "react";
-import { Image, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, {
   css,
   cubicBezier,
@@ -44,8 +45,13 @@ export function ShotThumbnail({
     >
       <Image
         aria-hidden
-        source={{ uri: thumbnailUri }}
-        fadeDuration={0}
+        source={thumbnailUri}
+        // Unlike `source`, a placeholder is part of the first render.
+        placeholder={thumbnailUri}
+        placeholderContentFit="cover"
+        allowDownscaling={false}
+        cachePolicy="none"
+        loading="eager"
         style={StyleSheet.absoluteFill}
       />
     </Animated.View>
