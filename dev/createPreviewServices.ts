@@ -1,5 +1,5 @@
 import { loadLiteRt } from "@litertjs/core";
-import type { SkImage, SkSurface } from "@shopify/react-native-skia";
+import type { SkImage, SkRect, SkSurface } from "@shopify/react-native-skia";
 import { Asset } from "expo-asset";
 
 import sceneClassifierAsset from "../assets/models/scene-classifier.tflite";
@@ -33,8 +33,8 @@ async function loadModel(): Promise<SceneModel> {
 }
 
 /** Each surface is its own WebGL context, so a `<Canvas>` needs a CPU copy. */
-function snapshotSurface(surface: SkSurface): SkImage {
-  const textureImage = surface.makeImageSnapshot();
+function snapshotSurface(surface: SkSurface, bounds: SkRect): SkImage {
+  const textureImage = surface.makeImageSnapshot(bounds);
   const image = textureImage.makeNonTextureImage()!;
   textureImage.dispose();
   if (performance.getEntriesByName("first-frame").length === 0)

@@ -1,4 +1,5 @@
-import { createCpuSurface } from "../../lib/imaging/skiaFactories";
+import { getBounds } from "../../lib/imaging/size";
+import { createCpuSurface, getSkiaSize } from "../../lib/imaging/skiaFactories";
 import { isolateWorklet } from "../../test/isolateWorklet";
 import { snapshotSurface } from "../snapshotSurface";
 
@@ -10,8 +11,16 @@ it("returns the surface's own snapshot instead of a copy", () => {
   const textureImage = surface.makeImageSnapshot();
   jest.spyOn(surface, "makeImageSnapshot").mockReturnValue(textureImage);
 
-  const image = isolateWorklet(snapshotSurface)(surface);
+  const image = isolateWorklet(snapshotSurface)(surface, getBounds(SIZE));
 
   // A failing `toBe` would print all of CanvasKit.
   expect(image === textureImage).toBe(true);
+});
+
+it("returns only the part of the surface within bounds", () => {
+  const size = { width: 2, height: 1 };
+
+  const image = snapshotSurface(createCpuSurface(SIZE), getBounds(size));
+
+  expect(getSkiaSize(image)).toEqual(size);
 });

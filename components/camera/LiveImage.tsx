@@ -32,7 +32,13 @@ export const LiveImage = memo(function LiveImage({
 }: PropsWithChildren<LiveImageProps & Size>): ReactNode {
   return (
     <Canvas colorSpace="srgb" style={size}>
-      <Image image={image} fit="cover" sampling={SAMPLING} {...size} />
+      <Image
+        image={image}
+        fit="cover"
+        blendMode="src"
+        sampling={SAMPLING}
+        {...size}
+      />
       {children}
     </Canvas>
   );

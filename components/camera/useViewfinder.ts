@@ -21,7 +21,7 @@ import {
 import {
   createViewfinderState,
   disposeViewfinderState,
-  getSampleOutputs,
+  getFrameOutput,
   type ViewfinderState,
 } from "../../lib/camera/viewfinderState";
 import {
@@ -138,9 +138,11 @@ export function useViewfinder(
     "worklet";
     const state = sharedState.get();
     const image = styledFrame.get();
-    if (state === null || image === null) return null;
-    const { classifierSurface } = getSampleOutputs(state);
-    return encodeShotThumbnail(classifierSurface, image, snapshotSurface);
+    const aspectRatio = sharedSettings.get()?.aspectRatio;
+    if (state === null || image === null || aspectRatio === undefined)
+      return null;
+    const { surface } = getFrameOutput(state, aspectRatio);
+    return encodeShotThumbnail(surface, image, snapshotSurface);
   };
 
   return {

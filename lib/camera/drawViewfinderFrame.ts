@@ -11,14 +11,17 @@ import type { LoadedStyle } from "../rendering/drawStyledImage";
 import { drawBackdrop } from "./frameCopies";
 import { takeSnapshot } from "./surfaceOutput";
 import {
+  analyzeFrame,
   drawStyledFrame,
   drawThumbnails,
   drawUnstyledFrame,
+  type AnalyzedFrame,
 } from "./viewfinderLayers";
 import { readSample, type ViewfinderSample } from "./viewfinderSample";
 import {
+  getBackdropOutput,
   getFrameOutput,
-  getSampleOutputs,
+  type FrameOutput,
   type ViewfinderState,
 } from "./viewfinderState";
 import { drawWatermarkImage } from "./viewfinderWatermark";
@@ -49,67 +52,94 @@ interface ViewfinderResult {
     (ViewfinderSample & { backdrop: SkImage; thumbnails: SkImage }) | null;
 }
 
+function drawFrameLayers(
+  state: ViewfinderState,
+  output: FrameOutput,
+  frame: AnalyzedFrame,
+  settings: ViewfinderSettings,
+  now: number,
+): void {
+  "worklet";
+  if (settings.showsUnstyled) {
+    drawUnstyledFrame(output, frame);
+    return;
+  }
+  drawStyledFrame(state, output, frame, settings.style, now);
+  if (settings.hasWatermark)
+    drawWatermarkImage(output, output.watermark, settings.deviceOrientation);
+}
+
+function renderBackdrop(
+  state: ViewfinderState,
+  styledFrame: SkImage,
+  snapshotSurface: SnapshotSurface,
+): SkImage {
+  "worklet";
+  const output = getBackdropOutput(state);
+  drawBackdrop(output.surface, styledFrame);
+  return takeSnapshot(output, snapshotSurface);
+}
+
+function isSampleDue(
+  { lastFrameTime, lastSampleTime }: ViewfinderState,
+  isThrottled: boolean,
+  now: number,
+): boolean {
+  "worklet";
+  // The first sample compiles several GPU programs, which would delay the first frame.
+  if (lastFrameTime === -Infinity) return false;
+  const intervalMs = isThrottled
+    ? THROTTLED_SAMPLE_INTERVAL_MS
+    : SAMPLE_INTERVAL_MS;
+  return now - lastSampleTime >= intervalMs - FRAME_JITTER_MS;
+}
+
 /**
  * Renders one camera frame at `now`, in ms, easing toward the `statistics` of
  * the latest sample. Returns null if throttling skips the frame.
  */
 export function drawViewfinderFrame(
   state: ViewfinderState,
-  frame: OrientedImage,
+  cameraFrame: OrientedImage,
   settings: ViewfinderSettings,
   statistics: ImageStatistics,
   snapshotSurface: SnapshotSurface,
   now: number,
 ): ViewfinderResult | null {
   "worklet";
-  const { deviceOrientation, isThrottled } = settings;
+  const { isThrottled } = settings;
+  const elapsedMs = now - state.lastFrameTime;
   const frameIntervalMs = isThrottled ? 1000 / THROTTLED_FRAME_RATE : 0;
-  if (now - state.lastFrameTime < frameIntervalMs - FRAME_JITTER_MS)
-    return null;
+  if (elapsedMs < frameIntervalMs - FRAME_JITTER_MS) return null;
+  const hasSample = isSampleDue(state, isThrottled, now);
+  if (hasSample) state.lastSampleTime = now;
+  state.lastFrameTime = now;
   state.easedStatistics = easeStatistics(
     state.easedStatistics,
     statistics,
-    now - state.lastFrameTime,
+    elapsedMs,
   );
-  const isFirstFrame = state.lastFrameTime === -Infinity;
-  state.lastFrameTime = now;
 
   const output = getFrameOutput(state, settings.aspectRatio);
-  if (settings.showsUnstyled) {
-    drawUnstyledFrame(output, frame);
-  } else {
-    drawStyledFrame(state, output, frame, settings.style, now);
-    if (settings.hasWatermark)
-      drawWatermarkImage(output, output.watermark, deviceOrientation);
+  const frame = analyzeFrame(state, output, cameraFrame);
+  try {
+    let sample = null;
+    if (hasSample) {
+      drawThumbnails(state, output, frame, settings.thumbnailStyles);
+      sample = {
+        thumbnails: takeSnapshot(output.thumbnails, snapshotSurface),
+        ...readSample(output, frame, settings.deviceOrientation),
+      };
+    }
+    drawFrameLayers(state, output, frame, settings, now);
+    const styledFrame = takeSnapshot(output, snapshotSurface);
+    if (sample === null) return { styledFrame, sample };
+    const backdrop = renderBackdrop(state, styledFrame, snapshotSurface);
+    return { styledFrame, sample: { ...sample, backdrop } };
+  } finally {
+    frame.analysis.lightMap.dispose();
+    // The camera reuses the buffer of `frame`, so the GPU must finish reading it.
+    // One flush serves both surfaces, since they share the thread's GPU context.
+    output.surface.flush(true);
   }
-  const styledFrame = takeSnapshot(output, snapshotSurface);
-
-  const sampleIntervalMs = isThrottled
-    ? THROTTLED_SAMPLE_INTERVAL_MS
-    : SAMPLE_INTERVAL_MS;
-  const isSampleDue =
-    now - state.lastSampleTime >= sampleIntervalMs - FRAME_JITTER_MS;
-  let sample: ViewfinderResult["sample"] = null;
-  // The first sample compiles several GPU programs, which would delay the first frame.
-  if (isSampleDue && !isFirstFrame) {
-    const { backdrop, classifierSurface, thumbnails } = getSampleOutputs(state);
-    state.lastSampleTime = now;
-    drawBackdrop(backdrop.surface, styledFrame);
-    drawThumbnails(
-      state,
-      thumbnails,
-      frame,
-      output.size,
-      settings.thumbnailStyles,
-    );
-    sample = {
-      backdrop: takeSnapshot(backdrop, snapshotSurface),
-      thumbnails: takeSnapshot(thumbnails, snapshotSurface),
-      ...readSample(classifierSurface, frame, output.size, deviceOrientation),
-    };
-  }
-  // The camera reuses the buffer of `frame`, so the GPU must finish reading it.
-  // One flush serves every surface, since they share the thread's GPU context.
-  output.surface.flush(true);
-  return { styledFrame, sample };
 }

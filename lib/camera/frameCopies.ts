@@ -4,13 +4,15 @@ import {
   MipmapMode,
   Skia,
   TileMode,
+  type SkCanvas,
   type SkImage,
   type SkSurface,
 } from "@shopify/react-native-skia";
 
+import { CLASSIFIER_INPUT_SIZE } from "../detection/classifierInput";
 import { getCropRect, type AspectRatio } from "../imaging/aspectRatio";
 import { runWithDisposal } from "../imaging/disposal";
-import { getBounds } from "../imaging/size";
+import { getBounds, type Size } from "../imaging/size";
 import { getSkiaSize } from "../imaging/skiaFactories";
 import type { SnapshotSurface } from "../imaging/snapshotSurface";
 
@@ -19,22 +21,21 @@ const BACKDROP_BLUR_SIGMA = 4;
 const BACKDROP_OPACITY = 0.5;
 const THUMBNAIL_JPEG_QUALITY = 80;
 
-/** Stretches the centered crop of `image` over all of `surface`. */
-function fillWithImage(
-  surface: SkSurface,
+/** Stretches the centered crop of `image` from (0, 0) to `size`. */
+function drawCrop(
+  canvas: SkCanvas,
   image: SkImage,
   aspectRatio: AspectRatio | null,
+  size: Size,
 ): void {
   "worklet";
-  surface
-    .getCanvas()
-    .drawImageRectOptions(
-      image,
-      getCropRect(getSkiaSize(image), aspectRatio),
-      getBounds(getSkiaSize(surface)),
-      FilterMode.Linear,
-      MipmapMode.None,
-    );
+  canvas.drawImageRectOptions(
+    image,
+    getCropRect(getSkiaSize(image), aspectRatio),
+    getBounds(size),
+    FilterMode.Linear,
+    MipmapMode.None,
+  );
 }
 
 /** Draws a tiny blurred copy of `styledFrame`, which the screen scales up. */
@@ -60,23 +61,24 @@ export function drawBackdrop(surface: SkSurface, styledFrame: SkImage): void {
     // Without `bounds`, the blur would make the edges transparent.
     canvas.saveLayer(layerPaint, bounds);
     try {
-      fillWithImage(surface, styledFrame, null);
+      drawCrop(canvas, styledFrame, null, { width, height });
     } finally {
       canvas.restore();
     }
   });
 }
 
-/** Returns the center of `styledFrame` as a data URI. It overwrites `squareSurface`. */
+/** Returns the center of `styledFrame` as a data URI, using the surface of a `FrameOutput`. */
 export function encodeShotThumbnail(
-  squareSurface: SkSurface,
+  surface: SkSurface,
   styledFrame: SkImage,
   snapshotSurface: SnapshotSurface,
 ): string {
   "worklet";
-  fillWithImage(squareSurface, styledFrame, "1:1");
+  const bounds = getBounds(CLASSIFIER_INPUT_SIZE);
+  drawCrop(surface.getCanvas(), styledFrame, "1:1", bounds);
   const base64 = runWithDisposal((deferDisposal) =>
-    deferDisposal(snapshotSurface(squareSurface)).encodeToBase64(
+    deferDisposal(snapshotSurface(surface, bounds)).encodeToBase64(
       ImageFormat.JPEG,
       THUMBNAIL_JPEG_QUALITY,
     ),

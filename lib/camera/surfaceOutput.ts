@@ -1,22 +1,16 @@
 import type { SkImage, SkSurface } from "@shopify/react-native-skia";
 
-import type { Size } from "../imaging/size";
-import { createGpuSurface } from "../imaging/skiaFactories";
+import { getBounds, type Size } from "../imaging/size";
 import type { SnapshotSurface } from "../imaging/snapshotSurface";
 
 /** A React render on the JS thread can still read the two previous snapshots. */
 const RETAINED_SNAPSHOT_COUNT = 3;
 
-/** An offscreen surface and its live snapshots, oldest first. */
+/** The top left `size` of an offscreen surface, and its live snapshots, oldest first. */
 export interface SurfaceOutput {
   surface: SkSurface;
   size: Size;
   snapshots: SkImage[];
-}
-
-export function createSurfaceOutput(size: Size): SurfaceOutput {
-  "worklet";
-  return { surface: createGpuSurface(size), size, snapshots: [] };
 }
 
 /** Returns what has been drawn to `output`, which keeps ownership of the image. */
@@ -25,7 +19,7 @@ export function takeSnapshot(
   snapshotSurface: SnapshotSurface,
 ): SkImage {
   "worklet";
-  const snapshot = snapshotSurface(output.surface);
+  const snapshot = snapshotSurface(output.surface, getBounds(output.size));
   output.snapshots.push(snapshot);
   if (output.snapshots.length > RETAINED_SNAPSHOT_COUNT)
     output.snapshots.shift()?.dispose();

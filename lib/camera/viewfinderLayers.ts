@@ -11,14 +11,24 @@ import { runWithDisposal } from "../imaging/disposal";
 import { getCoverMatrix, type OrientedImage } from "../imaging/orientation";
 import { createImageShader, fillWithShader } from "../imaging/shaders";
 import { getBounds, type Size } from "../imaging/size";
+import type { ImageAnalysis } from "../rendering/analyzeImage";
 import {
   drawStyledImage,
   type LoadedStyle,
 } from "../rendering/drawStyledImage";
-import { createLightMap } from "../rendering/lightMap";
+import { createLightMap, type FramedImage } from "../rendering/lightMap";
 import { CROSS_FADE_MS } from "../theme";
 import type { SurfaceOutput } from "./surfaceOutput";
-import { THUMBNAIL_COUNT, type ViewfinderState } from "./viewfinderState";
+import {
+  THUMBNAIL_COUNT,
+  type FrameOutput,
+  type ViewfinderState,
+} from "./viewfinderState";
+
+export interface AnalyzedFrame extends OrientedImage {
+  /** Of the part of the frame that the viewfinder shows. */
+  analysis: ImageAnalysis;
+}
 
 interface StyleLayer {
   style: LoadedStyle;
@@ -34,15 +44,11 @@ function clearSurface(surface: SkSurface): void {
 }
 
 /**
- * Like `canvas.save`, and applies `opacity` at the restore. A translucent paint
+ * Starts a layer that applies `opacity` at its restore. A translucent paint
  * would compile the style shader again, which stalls the first cross-fade.
  */
-function saveWithOpacity(canvas: SkCanvas, opacity: number): void {
+function saveTranslucentLayer(canvas: SkCanvas, opacity: number): void {
   "worklet";
-  if (opacity === 1) {
-    canvas.save();
-    return;
-  }
   runWithDisposal((deferDisposal) => {
     const layerPaint = deferDisposal(Skia.Paint());
     layerPaint.setAlphaf(opacity);
@@ -50,49 +56,60 @@ function saveWithOpacity(canvas: SkCanvas, opacity: number): void {
   });
 }
 
-/** Draws `frame` at `outputSize` once for each layer. The layers share one light map. */
-function drawStyleLayers(
+/** Positions `frame` so that it covers `outputSize`. */
+function fitFrame(frame: OrientedImage, outputSize: Size): FramedImage {
+  "worklet";
+  const imageMatrix = getCoverMatrix(frame, outputSize);
+  return { image: frame.image, imageMatrix, outputSize };
+}
+
+/** Overwrites `surface`. The caller disposes the `lightMap` of the result. */
+export function analyzeFrame(
   { effects, easedStatistics }: ViewfinderState,
-  surface: SkSurface,
+  { surface, size }: SurfaceOutput,
   frame: OrientedImage,
+): AnalyzedFrame {
+  "worklet";
+  clearSurface(surface);
+  const lightMap = createLightMap(effects, surface, fitFrame(frame, size));
+  return { ...frame, analysis: { statistics: easedStatistics, lightMap } };
+}
+
+/** Draws `frame` at `outputSize` once for each layer. */
+function drawStyleLayers(
+  { effects }: ViewfinderState,
+  surface: SkSurface,
+  frame: AnalyzedFrame,
   outputSize: Size,
   layers: StyleLayer[],
 ): void {
   "worklet";
-  const framedImage = {
-    image: frame.image,
-    imageMatrix: getCoverMatrix(frame, outputSize),
-    outputSize,
-  };
+  const { analysis } = frame;
+  const framedImage = fitFrame(frame, outputSize);
   const canvas = surface.getCanvas();
   clearSurface(surface);
-  runWithDisposal((deferDisposal) => {
-    const analysis = {
-      statistics: easedStatistics,
-      lightMap: deferDisposal(createLightMap(effects, surface, framedImage)),
-    };
-    for (const { style, clipRect, opacity } of layers) {
-      const styling = { effects, analysis, style, grainSeed: 0 };
-      saveWithOpacity(canvas, opacity);
-      try {
-        canvas.clipRect(clipRect, ClipOp.Intersect, false);
-        canvas.translate(
-          clipRect.x + (clipRect.width - outputSize.width) / 2,
-          clipRect.y + (clipRect.height - outputSize.height) / 2,
-        );
-        drawStyledImage(canvas, framedImage, styling);
-      } finally {
-        canvas.restore();
-      }
+  for (const { style, clipRect, opacity } of layers) {
+    const styling = { effects, analysis, style, grainSeed: 0 };
+    const saveCount = canvas.save();
+    try {
+      canvas.clipRect(clipRect, ClipOp.Intersect, false);
+      if (opacity < 1) saveTranslucentLayer(canvas, opacity);
+      canvas.translate(
+        clipRect.x + (clipRect.width - outputSize.width) / 2,
+        clipRect.y + (clipRect.height - outputSize.height) / 2,
+      );
+      drawStyledImage(canvas, framedImage, styling);
+    } finally {
+      canvas.restoreToCount(saveCount);
     }
-  });
+  }
 }
 
 /** Draws `frame` in `style`: once, or twice while fading from the previous style. */
 export function drawStyledFrame(
   state: ViewfinderState,
   { surface, size }: SurfaceOutput,
-  frame: OrientedImage,
+  frame: AnalyzedFrame,
   style: LoadedStyle,
   now: number,
 ): void {
@@ -128,9 +145,8 @@ export function drawUnstyledFrame(
 /** Draws the middle band of `frame`, as cropped to `frameSize`, in each of `styles`. */
 export function drawThumbnails(
   state: ViewfinderState,
-  { surface, size }: SurfaceOutput,
-  frame: OrientedImage,
-  frameSize: Size,
+  { size: frameSize, thumbnails: { surface, size } }: FrameOutput,
+  frame: AnalyzedFrame,
   styles: LoadedStyle[],
 ): void {
   "worklet";

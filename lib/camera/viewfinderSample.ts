@@ -1,9 +1,8 @@
-import type { SkSurface } from "@shopify/react-native-skia";
-
 import type { ImageStatistics } from "../correction/imageStatistics";
 import { measureImage } from "../correction/measureImage";
 import {
   CLASSIFIER_INPUT_SIDE,
+  CLASSIFIER_INPUT_SIZE,
   readClassifierPixels,
 } from "../detection/classifierInput";
 import {
@@ -14,6 +13,7 @@ import {
 } from "../imaging/orientation";
 import type { Size } from "../imaging/size";
 import { getSkiaSize } from "../imaging/skiaFactories";
+import type { SurfaceOutput } from "./surfaceOutput";
 
 /** The frame stream's only readback, which serves detection and the correction. */
 export interface ViewfinderSample {
@@ -44,19 +44,19 @@ function getUprightRatio(
   return swapsDimensions(orientation) ? height / width : width / height;
 }
 
+/** Overwrites the top left corner of `surface`. */
 export function readSample(
-  classifierSurface: SkSurface,
+  { surface, size }: SurfaceOutput,
   frame: OrientedImage,
-  frameSize: Size,
   deviceOrientation: Orientation,
 ): ViewfinderSample {
   "worklet";
   const source = applyDeviceOrientation(frame, deviceOrientation);
   const relativeRatio =
-    getUprightRatio(frameSize, deviceOrientation) /
+    getUprightRatio(size, deviceOrientation) /
     getUprightRatio(getSkiaSize(source.image), source.orientation);
   return {
-    classifierPixels: readClassifierPixels(classifierSurface, source),
+    classifierPixels: readClassifierPixels(surface, source),
     visibleSize: {
       width: CLASSIFIER_INPUT_SIDE * Math.min(1, relativeRatio),
       height: CLASSIFIER_INPUT_SIDE * Math.min(1, 1 / relativeRatio),
@@ -69,6 +69,5 @@ export function measureSample({
   classifierPixels,
   visibleSize,
 }: ViewfinderSample): ImageStatistics {
-  const size = { width: CLASSIFIER_INPUT_SIDE, height: CLASSIFIER_INPUT_SIDE };
-  return measureImage(classifierPixels, size, visibleSize);
+  return measureImage(classifierPixels, CLASSIFIER_INPUT_SIZE, visibleSize);
 }

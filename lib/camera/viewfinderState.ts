@@ -1,25 +1,21 @@
-import type { SkImage, SkSurface } from "@shopify/react-native-skia";
+import type { SkImage } from "@shopify/react-native-skia";
 
 import {
   BLANK_STATISTICS,
   type ImageStatistics,
 } from "../correction/imageStatistics";
-import { createClassifierSurface } from "../detection/classifierInput";
+import { CLASSIFIER_INPUT_SIDE } from "../detection/classifierInput";
 import { ASPECT_RATIO_VALUES, type AspectRatio } from "../imaging/aspectRatio";
 import { limitLongEdge, type Size } from "../imaging/size";
+import { createGpuSurface } from "../imaging/skiaFactories";
 import type { LoadedStyle } from "../rendering/drawStyledImage";
-import { LIGHT_MAP_LONG_EDGE } from "../rendering/lightMap";
 import {
   compileStyleEffects,
   disposeStyleEffects,
   type StyleEffects,
 } from "../rendering/styleEffects";
 import { createWatermarkImage } from "../rendering/watermark";
-import {
-  createSurfaceOutput,
-  disposeSurfaceOutput,
-  type SurfaceOutput,
-} from "./surfaceOutput";
+import { disposeSurfaceOutput, type SurfaceOutput } from "./surfaceOutput";
 
 const CAMERA_FRAME_LONG_EDGE = 1920;
 const BACKDROP_SIZE: Size = { width: 48, height: 64 };
@@ -29,15 +25,13 @@ export const THUMBNAIL_COUNT = 3;
 /** In frame widths. It is at least the size of a cell of `StylePicker`. */
 const RELATIVE_THUMBNAIL_SIZE: Size = { width: 0.3, height: 0.175 };
 
+/**
+ * The light map, the classifier's input and the thumbnails are drawn in the top
+ * left corner of `surface` and copied out, before the frame overwrites them.
+ */
 export interface FrameOutput extends SurfaceOutput {
   watermark: SkImage;
-}
-
-/** The surfaces that are drawn at the detection rate. */
-interface SampleOutputs {
-  backdrop: SurfaceOutput;
   thumbnails: SurfaceOutput;
-  classifierSurface: SkSurface;
 }
 
 /** Mutable, and usable only on the thread that created it. Times are in ms. */
@@ -48,7 +42,7 @@ export interface ViewfinderState {
   frameOutputs: Partial<Record<AspectRatio, FrameOutput>>;
   /** Shared by `frameOutputs`, so that a format that is not shown retains none. */
   frameSnapshots: SkImage[];
-  sampleOutputs: SampleOutputs | null;
+  backdropOutput: SurfaceOutput | null;
   /** Follows the measured statistics, so the correction never jumps. */
   easedStatistics: ImageStatistics;
   crossFade: { from: LoadedStyle; to: LoadedStyle; startTime: number } | null;
@@ -63,7 +57,7 @@ export function createViewfinderState(frameWidth: number): ViewfinderState {
     frameWidth,
     frameOutputs: {},
     frameSnapshots: [],
-    sampleOutputs: null,
+    backdropOutput: null,
     easedStatistics: BLANK_STATISTICS,
     crossFade: null,
     lastFrameTime: -Infinity,
@@ -80,10 +74,21 @@ function createFrameOutput(
     { width, height: width / ASPECT_RATIO_VALUES[aspectRatio] },
     CAMERA_FRAME_LONG_EDGE,
   );
+  const surface = createGpuSurface({
+    width: Math.max(size.width, CLASSIFIER_INPUT_SIDE),
+    height: Math.max(size.height, CLASSIFIER_INPUT_SIDE),
+  });
+  const thumbnailRowSize = {
+    width:
+      Math.ceil(RELATIVE_THUMBNAIL_SIZE.width * size.width) * THUMBNAIL_COUNT,
+    height: Math.ceil(RELATIVE_THUMBNAIL_SIZE.height * size.width),
+  };
   return {
-    ...createSurfaceOutput(size),
+    surface,
+    size,
     snapshots: frameSnapshots,
     watermark: createWatermarkImage(size),
+    thumbnails: { surface, size: thumbnailRowSize, snapshots: [] },
   };
 }
 
@@ -99,35 +104,24 @@ export function getFrameOutput(
   return output;
 }
 
-/** Creates the outputs on their first use. */
-export function getSampleOutputs(state: ViewfinderState): SampleOutputs {
+/** Creates the output on its first use. */
+export function getBackdropOutput(state: ViewfinderState): SurfaceOutput {
   "worklet";
-  const { width, height } = RELATIVE_THUMBNAIL_SIZE;
-  state.sampleOutputs ??= {
-    backdrop: createSurfaceOutput(BACKDROP_SIZE),
-    thumbnails: createSurfaceOutput({
-      width: Math.ceil(width * state.frameWidth) * THUMBNAIL_COUNT,
-      // `createLightMap` also draws on this surface.
-      height: Math.max(
-        Math.ceil(height * state.frameWidth),
-        LIGHT_MAP_LONG_EDGE,
-      ),
-    }),
-    classifierSurface: createClassifierSurface(),
+  state.backdropOutput ??= {
+    surface: createGpuSurface(BACKDROP_SIZE),
+    size: BACKDROP_SIZE,
+    snapshots: [],
   };
-  return state.sampleOutputs;
+  return state.backdropOutput;
 }
 
 export function disposeViewfinderState(state: ViewfinderState): void {
   "worklet";
   for (const output of Object.values(state.frameOutputs)) {
     output.watermark.dispose();
+    output.thumbnails.snapshots.forEach((snapshot) => snapshot.dispose());
     disposeSurfaceOutput(output);
   }
-  if (state.sampleOutputs !== null) {
-    const { backdrop, thumbnails, classifierSurface } = state.sampleOutputs;
-    [backdrop, thumbnails].forEach(disposeSurfaceOutput);
-    classifierSurface.dispose();
-  }
+  if (state.backdropOutput !== null) disposeSurfaceOutput(state.backdropOutput);
   disposeStyleEffects(state.effects);
 }

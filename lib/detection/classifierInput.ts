@@ -1,4 +1,5 @@
 import {
+  ClipOp,
   FilterMode,
   Skia,
   type SkCanvas,
@@ -13,7 +14,8 @@ import {
   type OrientedImage,
 } from "../imaging/orientation";
 import { createImageShader } from "../imaging/shaders";
-import { createGpuSurface, readOpaquePixels } from "../imaging/skiaFactories";
+import { getBounds } from "../imaging/size";
+import { readOpaquePixels } from "../imaging/skiaFactories";
 
 export const CLASSIFIER_INPUT_SIDE = 224;
 
@@ -27,12 +29,6 @@ const MAXIMUM_ASPECT_RATIO = 3 / 2;
 
 /** The width, in source pixels, that one bilinear sample averages. */
 const BILINEAR_SAMPLE_WIDTH = 2;
-
-/** Returns a surface for camera frames, which are GPU textures. */
-export function createClassifierSurface(): SkSurface {
-  "worklet";
-  return createGpuSurface(CLASSIFIER_INPUT_SIZE);
-}
 
 /**
  * Returns the matrix that stretches the upright image to the square input. An
@@ -80,6 +76,11 @@ function drawSupersampledImage(canvas: SkCanvas, source: OrientedImage): void {
       // An alpha of 1/n on the nth draw leaves the mean of the first n draws.
       paint.setAlphaf(1 / (index + 1));
       canvas.save();
+      canvas.clipRect(
+        getBounds(CLASSIFIER_INPUT_SIZE),
+        ClipOp.Intersect,
+        false,
+      );
       canvas.translate(
         (column + 0.5) / gridSide - 0.5,
         (row + 0.5) / gridSide - 0.5,
@@ -90,7 +91,10 @@ function drawSupersampledImage(canvas: SkCanvas, source: OrientedImage): void {
   });
 }
 
-/** Returns `source`, upright and stretched to 224×224, as RGBA bytes. */
+/**
+ * Returns `source`, upright and stretched to 224×224, as RGBA bytes. It overwrites
+ * the top left corner of `surface`, which must be on the GPU for a camera frame.
+ */
 export function readClassifierPixels(
   surface: SkSurface,
   source: OrientedImage,

@@ -1,4 +1,4 @@
-import type { SkImage, SkSurface } from "@shopify/react-native-skia";
+import type { SkImage, SkRect, SkSurface } from "@shopify/react-native-skia";
 
-/** A worklet that returns the content of `surface` as a `<Canvas>` can draw it. */
-export type SnapshotSurface = (surface: SkSurface) => SkImage;
+/** A worklet that returns `bounds` of `surface` as a `<Canvas>` can draw it. */
+export type SnapshotSurface = (surface: SkSurface, bounds: SkRect) => SkImage;

@@ -15,7 +15,7 @@ import {
 } from "../imaging/shaders";
 import { getBounds, limitLongEdge, type Size } from "../imaging/size";
 
-export const LIGHT_MAP_LONG_EDGE = 80;
+const LIGHT_MAP_LONG_EDGE = 80;
 
 // Reads 4×4 samples of each texel. Red is their mean luma, green its standard
 // deviation and blue the share of highlights.

@@ -114,7 +114,7 @@ export class FakePhone {
           };
         },
       },
-      snapshotSurface: (surface) => surface.makeImageSnapshot(),
+      snapshotSurface: (surface, bounds) => surface.makeImageSnapshot(bounds),
       maximumDrawablePixelCount: Infinity,
       textRenderer: this.textRenderer,
       thermalMonitor: {

@@ -13,11 +13,7 @@ import { getCoverMatrix, swapsDimensions } from "../../imaging/orientation";
 import { createCpuSurface, getSkiaSize } from "../../imaging/skiaFactories";
 import { drawWatermark } from "../../rendering/watermark";
 import { encodeShotThumbnail } from "../frameCopies";
-import {
-  disposeViewfinderState,
-  getFrameOutput,
-  getSampleOutputs,
-} from "../viewfinderState";
+import { disposeViewfinderState, getFrameOutput } from "../viewfinderState";
 import {
   BLACK_STYLE,
   createViewfinder,
@@ -81,7 +77,7 @@ describe("the styled frame", () => {
   it("becomes the thumbnail of a shot", () => {
     const { state, drawFrame } = createViewfinder();
     const uri = isolateWorklet(encodeShotThumbnail)(
-      getSampleOutputs(state).classifierSurface,
+      getFrameOutput(state, "3:4").surface,
       drawFrame(0, { style: GRAY_STYLE })!.styledFrame,
       snapshotSurface,
     );
@@ -142,12 +138,27 @@ describe("a frame", () => {
   it("waits for the GPU once, also with a sample", () => {
     const { state, drawFrame } = createViewfinder();
     const surfacePrototype = Object.getPrototypeOf(
-      getSampleOutputs(state).classifierSurface,
+      getFrameOutput(state, "3:4").surface,
     );
     drawFrame(0);
     const flush = jest.spyOn(surfacePrototype, "flush");
     drawFrame(200);
     expect(flush.mock.calls).toEqual([[true]]);
+  });
+
+  it("shares its light map with the thumbnails", () => {
+    const { state, drawFrame } = createViewfinder();
+    drawFrame(0);
+    const makeShader = jest.spyOn(state.effects.blur, "makeShaderWithChildren");
+    drawFrame(200, { thumbnailStyles: [GRAY_STYLE] });
+    expect(makeShader).toHaveBeenCalledTimes(1);
+  });
+
+  it("shows nothing of the sample that was drawn on its surface", () => {
+    const { drawFrame } = createViewfinder();
+    const expected = readImage(drawFrame(0)!.styledFrame);
+    const { styledFrame } = drawFrame(200, { thumbnailStyles: [GRAY_STYLE] })!;
+    expect(readImage(styledFrame)).toEqual(expected);
   });
 
   it("has no sample if it is the first", () => {

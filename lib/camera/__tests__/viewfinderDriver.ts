@@ -1,4 +1,4 @@
-import type { SkImage, SkSurface } from "@shopify/react-native-skia";
+import type { SkImage, SkRect, SkSurface } from "@shopify/react-native-skia";
 
 import {
   createQuadrantBitmap,
@@ -43,8 +43,8 @@ const SETTINGS: ViewfinderSettings = {
 const drawIsolatedFrame = isolateWorklet(drawViewfinderFrame);
 const createIsolatedState = isolateWorklet(createViewfinderState);
 
-export function snapshotSurface(surface: SkSurface) {
-  return surface.makeImageSnapshot();
+export function snapshotSurface(surface: SkSurface, bounds?: SkRect) {
+  return surface.makeImageSnapshot(bounds);
 }
 
 export function createViewfinder(frameWidth = 12) {

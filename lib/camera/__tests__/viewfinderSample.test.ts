@@ -21,7 +21,7 @@ const [TOP_LEFT, TOP_RIGHT, , BOTTOM_RIGHT] = QUADRANT_COLORS;
 let drawFrame: ReturnType<typeof createViewfinder>["drawFrame"];
 
 beforeEach(() => {
-  ({ drawFrame } = createViewfinder());
+  ({ drawFrame } = createViewfinder(24));
   drawFrame(-1000);
 });
 
@@ -35,10 +35,9 @@ it("shows the frame in each thumbnail style", () => {
   const image = readImage(
     drawFrame(0, { thumbnailStyles })!.sample!.thumbnails,
   );
-  const y = image.height / 2 - 2;
   const greenLevels = [0, 1, 2].map(
     (index) =>
-      Math.round(getPixel(image, (index * image.width) / 3, y)[1] / 10) * 10,
+      Math.round(getPixel(image, (index * image.width) / 3, 0)[1] / 10) * 10,
   );
   expect(greenLevels).toEqual([0, 200, TOP_LEFT[1]]);
 });

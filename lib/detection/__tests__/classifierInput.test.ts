@@ -3,9 +3,10 @@ import { AlphaType, ColorType, Skia } from "@shopify/react-native-skia";
 import { isolateWorklet } from "../../../test/isolateWorklet";
 import type { ImageTransform } from "../../imaging/orientation";
 import type { Size } from "../../imaging/size";
+import { createCpuSurface } from "../../imaging/skiaFactories";
 import {
   CLASSIFIER_INPUT_SIDE,
-  createClassifierSurface,
+  CLASSIFIER_INPUT_SIZE,
   readClassifierPixels,
   removeAlphaChannel,
 } from "../classifierInput";
@@ -36,7 +37,7 @@ it.each([
   { width: 1, height: 1 },
 ])("fills every pixel from a $width×$height image", (size) => {
   const image = createGrayImage(size, () => 255);
-  const pixels = readClassifierPixels(createClassifierSurface(), {
+  const pixels = readClassifierPixels(createCpuSurface(CLASSIFIER_INPUT_SIZE), {
     ...UPRIGHT,
     image,
   });
@@ -56,10 +57,13 @@ it.each([
     const image = createGrayImage({ width: 320, height: 240 }, (column, row) =>
       column < 160 && row < 120 ? 255 : 0,
     );
-    const pixels = readClassifierPixels(createClassifierSurface(), {
-      ...transform,
-      image,
-    });
+    const pixels = readClassifierPixels(
+      createCpuSurface(CLASSIFIER_INPUT_SIZE),
+      {
+        ...transform,
+        image,
+      },
+    );
     expect(getRedLevels(pixels)[y * CLASSIFIER_INPUT_SIDE + x]).toBe(255);
   },
 );
@@ -70,11 +74,14 @@ it.each(["up", "left"] as const)(
     const image = createGrayImage({ width: 320, height: 240 }, (x) =>
       x < 8 ? 255 : 0,
     );
-    const pixels = readClassifierPixels(createClassifierSurface(), {
-      image,
-      orientation,
-      isMirrored: false,
-    });
+    const pixels = readClassifierPixels(
+      createCpuSurface(CLASSIFIER_INPUT_SIZE),
+      {
+        image,
+        orientation,
+        isMirrored: false,
+      },
+    );
     expect(getRedLevels(pixels)).toContain(255);
   },
 );
@@ -83,7 +90,7 @@ it("crops a panorama to its center", () => {
   const image = createGrayImage({ width: 1200, height: 200 }, (x) =>
     Math.abs(x - 600) > 160 ? 255 : 0,
   );
-  const pixels = readClassifierPixels(createClassifierSurface(), {
+  const pixels = readClassifierPixels(createCpuSurface(CLASSIFIER_INPUT_SIZE), {
     ...UPRIGHT,
     image,
   });
@@ -92,7 +99,7 @@ it("crops a panorama to its center", () => {
 
 it("runs in an isolated worklet runtime", () => {
   const image = createGrayImage({ width: 640, height: 480 }, () => 255);
-  const surface = isolateWorklet(createClassifierSurface)();
+  const surface = createCpuSurface(CLASSIFIER_INPUT_SIZE);
   const pixels = isolateWorklet(readClassifierPixels)(surface, {
     ...UPRIGHT,
     image,
@@ -104,7 +111,7 @@ it("averages one-pixel lines in a full camera frame without aliasing", () => {
   const image = createGrayImage({ width: 1440, height: 1920 }, (x) =>
     x % 3 === 0 ? 255 : 0,
   );
-  const pixels = readClassifierPixels(createClassifierSurface(), {
+  const pixels = readClassifierPixels(createCpuSurface(CLASSIFIER_INPUT_SIZE), {
     ...UPRIGHT,
     image,
   });
@@ -115,7 +122,7 @@ it("averages one-pixel lines in a full camera frame without aliasing", () => {
 });
 
 it("leaves nothing of the previous frame on a reused surface", () => {
-  const surface = createClassifierSurface();
+  const surface = createCpuSurface(CLASSIFIER_INPUT_SIZE);
   const size = { width: 640, height: 480 };
   readClassifierPixels(surface, {
     ...UPRIGHT,

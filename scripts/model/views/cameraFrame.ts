@@ -1,13 +1,16 @@
 import sharp from "sharp";
 
 import {
-  createClassifierSurface,
+  CLASSIFIER_INPUT_SIZE,
   readClassifierPixels,
   removeAlphaChannel,
 } from "../../../lib/detection/classifierInput";
 import { runWithDisposal } from "../../../lib/imaging/disposal";
 import type { Size } from "../../../lib/imaging/size";
-import { createOpaqueImage } from "../../../lib/imaging/skiaFactories";
+import {
+  createCpuSurface,
+  createOpaqueImage,
+} from "../../../lib/imaging/skiaFactories";
 import { readBitmap, type Bitmap } from "../../../test/bitmap";
 
 /** A frame's width over its height, on a phone held upright. */
@@ -37,11 +40,14 @@ export async function readCameraFrame(
 export function preprocessFrame(frame: Bitmap): Uint8Array {
   return runWithDisposal((deferDisposal) =>
     removeAlphaChannel(
-      readClassifierPixels(deferDisposal(createClassifierSurface()), {
-        image: deferDisposal(createOpaqueImage(frame.pixels, frame)),
-        orientation: "up",
-        isMirrored: false,
-      }),
+      readClassifierPixels(
+        deferDisposal(createCpuSurface(CLASSIFIER_INPUT_SIZE)),
+        {
+          image: deferDisposal(createOpaqueImage(frame.pixels, frame)),
+          orientation: "up",
+          isMirrored: false,
+        },
+      ),
     ),
   );
 }
