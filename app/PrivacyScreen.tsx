@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppCore } from "../components/AppCoreContext";
 import { useFailureHandlerFactory } from "../components/notices/useFailureHandlerFactory";
-import { BACKUP_NOTE_KEY } from "../components/settings/backupNote";
+import { describeBackups } from "../components/settings/describeBackups";
 import { PageScrollView } from "../components/settings/PageScrollView";
 import { ActionRow } from "../components/settings/SettingsRows";
 import { AppText } from "../components/ui/AppText";
@@ -43,7 +43,7 @@ export function PrivacyScreen(): ReactNode {
               </AppText>
             </View>
             <AppText color="secondaryText">
-              {t(id === "backup" ? BACKUP_NOTE_KEY : `privacy.${id}Body`)}
+              {id === "backup" ? describeBackups(t) : t(`privacy.${id}Body`)}
             </AppText>
           </Card>
         ))}

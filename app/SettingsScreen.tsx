@@ -8,7 +8,7 @@ import { useAppCore } from "../components/AppCoreContext";
 import { useFailureHandlerFactory } from "../components/notices/useFailureHandlerFactory";
 import { useSubscriptionManagement } from "../components/paywall/useSubscriptionManagement";
 import { useStackNavigation } from "../components/routes";
-import { BACKUP_NOTE_KEY } from "../components/settings/backupNote";
+import { describeBackups } from "../components/settings/describeBackups";
 import { LanguageRow } from "../components/settings/LanguageRow";
 import { PageScrollView } from "../components/settings/PageScrollView";
 import { PlanCard } from "../components/settings/PlanCard";
@@ -119,7 +119,7 @@ export function SettingsScreen(): ReactNode {
         </SettingsSection>
         <SettingsSection
           title={t("settings.about")}
-          footer={t(BACKUP_NOTE_KEY)}
+          footer={describeBackups(t)}
         >
           <ActionRow
             icon="shield-checkmark"

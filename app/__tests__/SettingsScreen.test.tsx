@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 
 import {
   launchApp,
@@ -153,6 +154,16 @@ describe("purchases", () => {
 });
 
 describe("Privacy", () => {
+  it.each([
+    ["ios", /iCloud backups/],
+    ["android", /Google backups/],
+  ] as const)("describes the backups of %s", async (platform, expectedText) => {
+    const replacedProperty = jest.replaceProperty(Platform, "OS", platform);
+    await renderScreen(PrivacyScreen, await phone.launchCore());
+    replacedProperty.restore();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it("links to the publisher's policy", async () => {
     await renderScreen(PrivacyScreen, await phone.launchCore());
     await pressControl("Full privacy policy");
