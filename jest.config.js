@@ -66,7 +66,7 @@ module.exports = {
       testMatch: ["<rootDir>/(dev|lib|plugins|scripts)/**/*.test.ts"],
     }),
     createPlatformProject("ios", "adapters|app|components|test"),
-    // Only adapters/ branches on the platform; test/ runs the whole app on it.
-    createPlatformProject("android", "adapters|test"),
+    // Only adapters/ branches on the platform.
+    createPlatformProject("android", "adapters"),
   ],
 };

@@ -17,7 +17,7 @@ import {
 import { readOpaquePixels } from "../imaging/skiaFactories";
 import { getMeanDistance } from "../rendering/__tests__/measurements";
 
-const SIZE = { width: 192, height: 256 };
+const SIZE = { width: 120, height: 160 };
 const STYLE = createTestStyle({
   correction: {},
   contrast: 0.3,

@@ -7,7 +7,7 @@ const babelJest = require("babel-jest");
 const BABEL_SOURCE = /worklet|reanimated|gesture-handler|jest\.mock/;
 /** The worklets of every other package work as plain functions in Jest. */
 const WORKLET_PACKAGE_PATH =
-  /react-native-(infinite-pager|zoom-toolkit|skia\/lib\/module\/skia\/types)/;
+  /react-native-(infinite-pager|zoom-toolkit.*\/(hooks|resumable)|skia.*\/types\/Shader)\//;
 
 const FLOW_PARSER = {
   syntax: "flow",

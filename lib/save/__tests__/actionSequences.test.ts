@@ -101,6 +101,7 @@ interface Step {
 }
 
 async function runSimulation(steps: Step[]) {
+  jest.clearAllTimers();
   const simulation = new Simulation();
   const { phone } = simulation;
   phone.seedUsage({
