@@ -24,8 +24,12 @@ export default defineConfig({
     deviceScaleFactor: 0.5,
     launchOptions: {
       executablePath: findChromium(),
-      // Chromium would load these pages in every context, for a second of CPU time.
-      args: ["--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup"],
+      args: [
+        // Chromium would start these in every context, for a second of CPU time.
+        "--disable-features=SpareRendererForSitePerProcess,WebUIOmniboxPopup,WebUIOmniboxAimPopup",
+        // A page closes before optimized code saves the time that compiling it takes.
+        "--js-flags=--disable-optimizing-compilers --wasm-lazy-validation",
+      ],
     },
   },
   webServer: PREVIEW_URL

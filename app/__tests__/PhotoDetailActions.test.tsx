@@ -3,6 +3,8 @@ import { screen } from "@testing-library/react-native";
 import {
   advanceTime,
   getButton,
+  importImage,
+  launchApp,
   pressControl,
   runAction,
 } from "../../test/appDriver";
@@ -104,6 +106,13 @@ describe("Delete", () => {
 });
 
 describe("Keep only this one", () => {
+  it("deletes the burst's other frames", async () => {
+    const [, keptPhoto] = phone.seedPhotos(2, { burstId: "burst" });
+    await openSeededPhoto({ photoId: keptPhoto.id });
+    await pressSheetButton("Keep only this one", "Delete 1 photo");
+    expect(phone.getStoredPhotos()).toEqual([keptPhoto]);
+  });
+
   it("leaves the closing sheet over the actions once it is confirmed", async () => {
     phone.seedPhotos(2, { burstId: "burst" });
     await openSeededPhoto();
@@ -120,6 +129,18 @@ describe("Keep only this one", () => {
 });
 
 describe("Import another", () => {
+  it("leads to the next import's photo, which offers it again", async () => {
+    await launchApp();
+    await importImage();
+    await pressControl("Save");
+    phone.predictedSceneId = "pet";
+    phone.setNextPickedImage();
+    await pressControl("Import another");
+    await pressControl("Save");
+    expect(screen.getByRole("heading", { name: /^Pet/ })).toBeOnTheScreen();
+    expect(getButton("Import another")).toBeEnabled();
+  });
+
   it("is not offered for a photo that was not just imported", async () => {
     phone.seedPhotos(1, { source: "import" });
     await openSeededPhoto();

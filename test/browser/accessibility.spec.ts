@@ -5,6 +5,7 @@ import { MINIMUM_TOUCH_SIZE } from "../../lib/theme";
 import { test } from "./fixtures";
 import { SCENARIOS } from "./scenarios";
 
+const AXE_PATH = require.resolve("axe-core/axe.min.js");
 const CONTROL_SELECTOR = ["button", "link", "radio", "slider", "switch", "tab"]
   .map((role) => `[role=${role}]`)
   .join();
@@ -39,18 +40,38 @@ function findSmallTargets(page: Page) {
     );
 }
 
-for (const [scenarioName, { query, runScenario }] of Object.entries(
-  SCENARIOS,
-)) {
-  test(`every state of "${scenarioName}" is accessible`, async ({
-    app,
-    page,
-  }) => {
-    await app.openApp(query);
-    await page.addScriptTag({ path: require.resolve("axe-core/axe.min.js") });
-    await runScenario(app, async (stateName) => {
-      expect.soft(await findSeriousViolations(page), stateName).toEqual([]);
-      expect.soft(await findSmallTargets(page), stateName).toEqual([]);
-    });
+/** Closes the app and deletes its files and records. */
+async function resetApp(page: Page) {
+  const { origin } = new URL(page.url());
+  // A document of the same origin keeps the process and its compiled code.
+  await page.goto("/page.css");
+  const session = await page.context().newCDPSession(page);
+  await session.send("Storage.clearDataForOrigin", {
+    origin,
+    storageTypes: "indexeddb",
+  });
+}
+
+const SCENARIO_NAMES = Object.keys(SCENARIOS);
+const FEATURES = new Set(SCENARIO_NAMES.map((name) => name.split(":")[0]));
+
+// A feature's scenarios share a page, since a new one compiles the app and Skia again.
+for (const feature of FEATURES) {
+  test(`every ${feature} state is accessible`, async ({ app, page }) => {
+    test.slow();
+    for (const name of SCENARIO_NAMES.filter((name) =>
+      name.startsWith(`${feature}:`),
+    )) {
+      await test.step(name, async () => {
+        const { query, runScenario } = SCENARIOS[name];
+        await app.openApp(query);
+        await page.addScriptTag({ path: AXE_PATH });
+        await runScenario(app, async (stateName) => {
+          expect.soft(await findSeriousViolations(page), stateName).toEqual([]);
+          expect.soft(await findSmallTargets(page), stateName).toEqual([]);
+        });
+        await resetApp(page);
+      });
+    }
   });
 }

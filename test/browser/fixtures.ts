@@ -4,7 +4,7 @@ import { selectLanguage } from "../../lib/localization/languages";
 import { PreviewPage } from "./PreviewPage";
 
 /** Without a GPU, a test's time grows with the number of styled pixels. */
-const DEFAULT_QUERY = "frameRate=3&photoLongEdge=256";
+const DEFAULT_QUERY = "frameRate=2&photoLongEdge=32";
 
 /** What Chromium and LiteRT report on a machine without a GPU. */
 const SOFTWARE_RENDERER_MESSAGE =

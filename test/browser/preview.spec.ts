@@ -2,9 +2,6 @@ import { expect } from "@playwright/test";
 
 import { test } from "./fixtures";
 
-/** The tour's interval of 6 s, plus a margin. */
-const TOUR_STEP_MS = 7000;
-
 test.use({ viewport: { width: 1100, height: 720 } });
 
 test("the scene chip and the styles follow a pan from food to a pet", async ({
@@ -20,25 +17,25 @@ test("the scene chip and the styles follow a pan from food to a pet", async ({
   expect(await page.evaluate(() => performance.timeOrigin)).toBe(loadTime);
 });
 
-test("the camera moves to another scene without a sample parameter", async ({
+test("the camera moves to another subject without a sample parameter", async ({
   app,
 }) => {
-  await app.openApp();
-  await expect(app.getControl("Scene: Food, Auto")).toBeVisible();
+  await app.openApp("camera=noFrames");
+  await expect(app.getControl("Small plates in dim light")).toHaveAttribute(
+    "aria-pressed",
+    "true",
+  );
 });
 
-test("the camera keeps its subject after the first touch on the app", async ({
+test("the first touch on the app ends the camera's tour", async ({
   app,
   page,
 }) => {
-  await app.openApp("camera=noFrames");
+  await app.openApp("cameraPermission=denied");
+  const tourNote = page.getByText(/^It moves on every/);
+  await expect(tourNote).toBeVisible();
   await app.openTab("camera");
-  const subject = page
-    .getByRole("complementary")
-    .getByRole("button", { pressed: true });
-  const expectedName = await subject.getAttribute("aria-label");
-  await page.waitForTimeout(TOUR_STEP_MS);
-  expect(await subject.getAttribute("aria-label")).toBe(expectedName);
+  await expect(tourNote).toBeHidden();
 });
 
 test("the front camera shows a portrait", async ({ app }) => {
