@@ -1,11 +1,15 @@
 import { screen } from "@testing-library/react-native";
-import { State } from "react-native-gesture-handler";
+import {
+  GestureDetector,
+  State,
+  type GestureType,
+} from "react-native-gesture-handler";
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
 
-import { runAction } from "../../test/appDriver";
+import { advanceTime, runAction } from "../../test/appDriver";
 import { phone } from "../../test/testPhone";
 import { openSeededPhoto } from "./PhotoDetailDriver";
 
@@ -16,6 +20,16 @@ function fireSwipe(testId: string, lastEvent: object) {
       { state: State.END, ...lastEvent },
     ]),
   );
+}
+
+/** Each page has a gesture with `testId`, and the pager renders the first page last. */
+function fireFirstPageGesture(testId: string, events?: object[]) {
+  const gesture = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .flatMap(({ props }): GestureType[] => props.gesture.toGestureArray())
+    .filter(({ config }) => config.testId === testId)
+    .at(-1)!;
+  return runAction(() => fireGestureHandler(gesture, events));
 }
 
 it.each([
@@ -40,4 +54,19 @@ it.each([
   await openSeededPhoto();
   await fireSwipe("close-swipe", { translationY, velocityY: 0 });
   expect(screen.queryAllByText("Previous screen")).toHaveLength(expectedCount);
+});
+
+it("hides the controls on a tap on a page that was turned while a pinch rebounded", async () => {
+  phone.seedPhotos(2);
+  await openSeededPhoto();
+  await fireFirstPageGesture("pinch", [
+    { scale: 1 },
+    { scale: 1 },
+    { scale: 0.8 },
+  ]);
+  await fireSwipe("pager-swipe", { translationX: -200 });
+  await advanceTime(500);
+  await fireSwipe("pager-swipe", { translationX: 200 });
+  await fireFirstPageGesture("tap");
+  expect(screen.queryByRole("button", { name: "Share" })).toBeNull();
 });
