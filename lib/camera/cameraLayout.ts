@@ -17,6 +17,8 @@ export const LATEST_PHOTO_SIZE = 48;
 
 const BAR_MARGIN = { x: 12, y: 8 };
 const SHUTTER_SIZE = { minimum: 60, maximum: 72 };
+/** The five buttons of a narrower shutter row would overlap. */
+const MINIMUM_SHUTTER_ROW_WIDTH = 270;
 const ROW_GAP = { minimum: 14, maximum: 36 };
 /** Each gap around the style row takes this share of the free height below the frame. */
 const ROW_GAP_SHARE = 0.44;
@@ -84,7 +86,8 @@ function getShutterRow(row: Rect, frame: Rect, watermark: Rect | null): Rect {
     getBottom(frame) - ROW_MARGIN.insideFrame,
     watermark === null ? Infinity : watermark.y + buttonInset,
   );
-  return { ...frame, y: bottom - row.height, height: row.height };
+  const { x, width } = frame.width < MINIMUM_SHUTTER_ROW_WIDTH ? row : frame;
+  return { x, y: bottom - row.height, width, height: row.height };
 }
 
 /** Moves `row` up to at least `margin` inside `frame`, if the two overlap. */

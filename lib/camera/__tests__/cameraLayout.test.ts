@@ -56,6 +56,7 @@ describe.each([
   [375, 593],
   [390, 702],
   [412, 813],
+  [430, 733],
   [430, 790],
 ])("in %i×%i", (width, height) => {
   const allInputs = ASPECT_RATIOS.flatMap((aspectRatio) =>
@@ -122,6 +123,12 @@ describe.each([
 it("puts the style row below the 3:4 frame of a tall phone", () => {
   const { frame, styleRow } = getCameraLayout(createInputs(390, 702));
   expect(styleRow.y).toBeGreaterThan(frame.y + frame.height);
+});
+
+it("extends the shutter row past a 9:16 frame that is too narrow for its buttons", () => {
+  const inputs = createInputs(320, 430);
+  const { shutterRow } = getCameraLayout({ ...inputs, aspectRatio: "9:16" });
+  expect(shutterRow).toMatchObject({ x: 0, width: 320 });
 });
 
 it("keeps the center of the frame when 3:4 changes to 1:1", () => {
