@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { getSamplePath } from "../../test/browser/PreviewPage";
 import { openTile } from "../../test/browser/scenarios/detail";
+import { createCroppedFile } from "../../test/browser/scenarios/restyle";
 import type { Scenarios } from "../../test/browser/scenarios/scenario";
 
 /** Overwrites each stored file in `directory` with text. A reload reads them. */
@@ -18,7 +19,7 @@ function damageFiles(page: Page, directory: string): Promise<unknown> {
   })`);
 }
 
-/** The states that are transient or log an error, which would fail a browser test. */
+/** States that a browser test cannot visit: they are transient, reload or log an error. */
 export const FAULT_SCENARIOS: Scenarios = {
   "camera: burst": {
     query: "sample=pet-1&plan=pro",
@@ -52,6 +53,40 @@ export const FAULT_SCENARIOS: Scenarios = {
       await app.pressButton(app.t("saveFailure.waitingPhotos", { count: 1 }));
       await app.waitForText(app.t("paywall.stillWaiting"));
       await onStateReached("paywall-delayed");
+    },
+  },
+  "camera: focus and caption": {
+    query: "cameraPermission=denied",
+    async runScenario(app, onStateReached) {
+      // A screenshot skips to the end of the caption's animation, at opacity 0.
+      await app.page.emulateMedia({ reducedMotion: "reduce" });
+      await app.openApp("sample=food-2");
+      await app.getControl(app.t("camera.viewfinder"), "img").hover();
+      await app.waitForText(app.t("correction.warmLightBalanced"));
+      await Promise.all([app.page.mouse.down(), app.page.mouse.up()]);
+      await onStateReached("camera-focus-caption");
+    },
+  },
+  "restyle: panorama without an original": {
+    query: "cameraPermission=denied",
+    async runScenario(app, onStateReached) {
+      await app.importFile(await createCroppedFile(2048, 400));
+      await app.pressButton(app.t("common.save"));
+      await app.waitForText(app.t("detail.inLibrary"));
+      for (const plan of ["pro", "unverified"]) {
+        await app.openApp(
+          `cameraPermission=denied&plan=${plan}&billing=offline`,
+        );
+        await openTile(app, 0);
+        await app.pressButton(app.t("detail.restyle"));
+        await app.waitForText(app.t("comparison.after"));
+        await onStateReached(`restyle-panorama-${plan}`);
+      }
+      await app.page.evaluate(
+        "Blob.prototype.arrayBuffer = () => new Promise(() => {}); null",
+      );
+      await app.pressButton(app.t("common.save"));
+      await onStateReached("restyle-saving");
     },
   },
   "faults: slow storage": {

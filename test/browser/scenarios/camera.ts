@@ -20,6 +20,7 @@ export const CAMERA_SCENARIOS: Scenarios = {
       await app.pressButton(app.t("scenePicker.open"));
       await onStateReached("scene-picker");
       await app.getControl(app.t("scenes.portrait"), "radio").click();
+      await app.page.getByRole("dialog").waitFor({ state: "detached" });
       await app.pressButton(app.t("camera.flip"));
       // The picker stays open, since nothing answers its file chooser.
       await Promise.all([
