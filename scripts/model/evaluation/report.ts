@@ -1,4 +1,4 @@
-// Formats results as the Markdown tables of docs/scene-detection.md.
+// Formats evaluation results as Markdown tables.
 import { SCENE_IDS } from "../../../lib/catalog/scenes";
 import type { ModelSpeed } from "./measureModelSpeed";
 import {
