@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { selectionAsync } from "expo-haptics";
+import { Image } from "expo-image";
 import { State } from "react-native-gesture-handler";
 import {
   fireGestureHandler,
@@ -128,6 +129,15 @@ it("shows the viewfinder's image on the latest-photo button once a shot is captu
   expect(screen.getByTestId("shot-thumbnail")).toBeVisible();
 });
 
+it("keeps a shot's image out of the disk cache, where iOS stores every placeholder", async () => {
+  await advanceTime(phone.camera.frameIntervalMs);
+  await pressControl("Shutter");
+  const { cachePolicy, placeholder } = screen
+    .getByTestId("shot-thumbnail")
+    .findByType(Image).props;
+  expect({ cachePolicy, placeholder }).toEqual({ cachePolicy: "none" });
+});
+
 describe("the viewfinder", () => {
   it("focuses on the sensor point under a tap", async () => {
     await fireGesture("tap", [{ state: State.ACTIVE, x: 97.5, y: 65 }]);
@@ -187,10 +197,15 @@ describe("the options", () => {
     expect(getButton(/Tap to cancel/)).toHaveTextContent(/^9/);
   });
 
-  it("set a timer whose countdown hides the controls and the level", async () => {
-    await chooseOptions("3 s", "On");
+  it("set a timer whose countdown hides the controls", async () => {
+    await chooseOptions("3 s");
     await pressControl("Shutter");
     expect(getRadio("Clear")).not.toBeVisible();
+  });
+
+  it("set a timer whose countdown hides the level", async () => {
+    await chooseOptions("3 s", "On");
+    await pressControl("Shutter");
     expect(screen.queryByTestId("horizon")).toBeNull();
   });
 

@@ -46,9 +46,7 @@ export function ShotThumbnail({
       <Image
         aria-hidden
         source={thumbnailUri}
-        // Unlike `source`, a placeholder is part of the first render.
-        placeholder={thumbnailUri}
-        placeholderContentFit="cover"
+        // The animation starts at `INITIAL_SCALE` times the layout size.
         allowDownscaling={false}
         cachePolicy="none"
         loading="eager"
