@@ -9,6 +9,7 @@ import {
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
 
+import { PhotoPage } from "../../components/detail/PhotoPage";
 import { advanceTime, runAction } from "../../test/appDriver";
 import { phone } from "../../test/testPhone";
 import { openSeededPhoto } from "./PhotoDetailDriver";
@@ -69,4 +70,11 @@ it("hides the controls on a tap on a page that was turned while a pinch rebounde
   await fireSwipe("pager-swipe", { translationX: 200 });
   await fireFirstPageGesture("tap");
   expect(screen.queryByRole("button", { name: "Share" })).toBeNull();
+});
+
+it("keeps the native parent of a photo, which a swipe would otherwise replace", async () => {
+  phone.seedPhotos(1);
+  await openSeededPhoto();
+  const { parent } = screen.UNSAFE_getByType(PhotoPage);
+  expect(parent).toHaveProp("collapsable", false);
 });

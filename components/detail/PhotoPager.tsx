@@ -76,7 +76,11 @@ function PageFrame({
         isEnabled={!viewport.isZoomed}
         progress={viewport.dismissProgress}
       >
-        <View style={[styles.content, !isCentered && styles.contentInert]}>
+        <View
+          // Otherwise each change of `pointerEvents` reparents the native children.
+          collapsable={false}
+          style={[styles.content, !isCentered && styles.contentInert]}
+        >
           {children}
         </View>
       </SwipeToClose>
