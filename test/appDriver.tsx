@@ -60,7 +60,9 @@ export function getButton(name: string | RegExp) {
 }
 
 export async function pressControl(name: string | RegExp, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(screen.getByRole(role, { name }), {
+    timeStamp: performance.now(),
+  });
   await advanceTime(0);
 }
 

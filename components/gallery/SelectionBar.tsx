@@ -11,7 +11,7 @@ import { useAppCore } from "../AppCoreContext";
 import { useColors } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
-import { Touchable } from "../ui/Touchable";
+import { Touchable, type TouchableProps } from "../ui/Touchable";
 import { useSinglePress } from "../ui/useSinglePress";
 
 interface BarButtonProps {
@@ -19,7 +19,7 @@ interface BarButtonProps {
   label: string;
   color?: ColorName;
   isDisabled: boolean;
-  onPress: () => void;
+  onPress: TouchableProps["onPress"];
 }
 
 function BarButton({

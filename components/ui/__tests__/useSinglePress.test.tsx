@@ -1,4 +1,6 @@
-import { advanceTime, pressControl } from "../../../test/appDriver";
+import { fireEvent } from "@testing-library/react-native";
+
+import { advanceTime, getButton, pressControl } from "../../../test/appDriver";
 import { renderComponent } from "../../../test/renderComponent";
 import { Button } from "../Button";
 import { IconButton } from "../IconButton";
@@ -22,4 +24,13 @@ describe.each([
       expect(onPress).toHaveBeenCalledTimes(expectedCount);
     },
   );
+
+  it("ignores the second tap of a double tap that is handled 1 s late", async () => {
+    const onPress = jest.fn();
+    renderComponent(<Component icon="add" label="Add" onPress={onPress} />);
+    fireEvent.press(getButton("Add"), { timeStamp: 0 });
+    await advanceTime(1000);
+    fireEvent.press(getButton("Add"), { timeStamp: 200 });
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
 });
