@@ -33,6 +33,7 @@ export function SettingsScreen(): ReactNode {
   const productId = useStore(entitlementStore.state)?.productId ?? null;
   const isSubscriber = hasPaidPlan && isSubscription(productId);
   const purchase = useStore(purchaseStore.state);
+  const isRestoring = purchase.activeRequest === "restore";
   const manageSubscription = useSubscriptionManagement();
 
   return (
@@ -101,12 +102,13 @@ export function SettingsScreen(): ReactNode {
             icon="refresh"
             title={t("settings.restorePurchases")}
             subtitle={
-              purchase.status === "delayed"
+              isRestoring && purchase.status === "delayed"
                 ? t("paywall.stillWaiting")
                 : undefined
             }
             trailingIcon={null}
-            isBusy={purchase.activeRequest !== null}
+            isBusy={isRestoring}
+            isDisabled={purchase.activeRequest === "purchase"}
             onPress={purchaseStore.restorePurchases}
           />
           <ActionRow

@@ -2,9 +2,11 @@ import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import {
+  getButton,
   launchApp,
   openTab,
   pressControl,
+  runAction,
   setAppState,
   waitForDoubleTapTimeout,
 } from "../../test/appDriver";
@@ -18,6 +20,7 @@ async function renderSettings() {
   const core = await phone.launchCore();
   await core.entitlementStore.refreshEntitlement();
   await renderScreen(SettingsScreen, core);
+  return core;
 }
 
 async function openSettingsTab() {
@@ -150,6 +153,31 @@ describe("purchases", () => {
     expect(phone.systemLinks.openSubscriptionManagement).toHaveBeenCalledWith(
       "yearly",
     );
+  });
+});
+
+describe("Restore purchases", () => {
+  async function startSlowPurchase() {
+    const { purchaseStore } = await renderSettings();
+    phone.billing.mode = "slow";
+    await runAction(() => purchaseStore.purchaseProduct("yearly"));
+  }
+
+  it("is busy while it runs", async () => {
+    await renderSettings();
+    phone.billing.mode = "slow";
+    await pressControl("Restore purchases");
+    expect(getButton("Restore purchases")).toBeBusy();
+  });
+
+  it("is not busy during a purchase", async () => {
+    await startSlowPurchase();
+    expect(getButton("Restore purchases")).not.toBeBusy();
+  });
+
+  it("is disabled during a purchase", async () => {
+    await startSlowPurchase();
+    expect(getButton("Restore purchases")).toBeDisabled();
   });
 });
 

@@ -31,6 +31,7 @@ interface ActionRowProps extends RowLabelProps {
   /** "open-outline" if the row leaves the app, and null if it opens nothing. */
   trailingIcon?: IconName | null;
   isBusy?: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -38,6 +39,7 @@ export function ActionRow({
   value,
   trailingIcon = "chevron-forward",
   isBusy = false,
+  isDisabled = false,
   onPress,
   ...labelProps
 }: ActionRowProps): ReactNode {
@@ -45,8 +47,8 @@ export function ActionRow({
   return (
     <Touchable
       aria-busy={isBusy}
-      disabled={isBusy}
-      style={styles.row}
+      disabled={isBusy || isDisabled}
+      style={[styles.row, isDisabled && styles.rowDisabled]}
       onPress={handlePress}
     >
       <RowLabel {...labelProps} />
@@ -104,5 +106,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  rowDisabled: { opacity: 0.4 },
   value: { maxWidth: "40%" },
 });
