@@ -4,11 +4,18 @@ import type { EventTracker } from "../analytics/eventTracker";
 import type { OfferStore } from "../billing/offerStore";
 import type { PurchaseStore } from "../billing/purchaseStore";
 import type { SceneSelector } from "../camera/sceneSelector";
-import type { NoticeStore } from "../notices";
+import type { NoticeKind, NoticeStore } from "../notices";
 import type { PlanStore } from "../plan/planStore";
 import type { CaptureSaver } from "../save/captureSaver";
 import { getPaywallStatus, type PaywallStatus } from "./getPaywallStatus";
 import { summarizeCaptures, type CaptureSummary } from "./summarizeCaptures";
+
+/** The shutter can report these just before a held capture opens the Paywall. */
+const CAPTURE_FAILURE_KINDS: NoticeKind[] = [
+  "burstFailed",
+  "captureDiskFull",
+  "captureFailed",
+];
 
 export interface PaywallState {
   status: PaywallStatus;
@@ -21,6 +28,7 @@ export interface PaywallState {
 /** Decides what the Paywall shows and what becomes of the held captures. */
 export interface PaywallSession {
   state: StoreApi<PaywallState>;
+  /** Dismisses every notice but a capture failure, since a toast can cover the headline. */
   openPaywall(): void;
   /** Has the effect that `summary.closeEffect` announces. */
   closePaywall(): void;
@@ -67,6 +75,10 @@ export function createPaywallSession({
   }
 
   function openPaywall(): void {
+    noticeStore.state
+      .getState()
+      .filter(({ kind }) => !CAPTURE_FAILURE_KINDS.includes(kind))
+      .forEach(noticeStore.dismissNotice);
     const capture = state.getState().summary?.newestCapture;
     openSession = { hasCaptures: capture !== undefined };
     state.setState(computeState());

@@ -52,6 +52,18 @@ beforeEach(async () => {
   await openPaywall();
 });
 
+it("dismisses a notice of the previous screen", async () => {
+  core.noticeStore.showNotice("autoSaveDenied");
+  await openPaywall();
+  expect(getNoticeKinds(core)).toEqual([]);
+});
+
+it("keeps the notice of a burst that ended early", async () => {
+  core.noticeStore.showNotice("burstFailed");
+  await openPaywall();
+  expect(getNoticeKinds(core)).toEqual(["burstFailed"]);
+});
+
 it("discards the capture on Close", async () => {
   await closePaywall();
   expect(phone.disk.files.size).toBe(0);
