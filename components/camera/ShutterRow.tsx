@@ -9,7 +9,7 @@ import {
 } from "../../lib/camera/cameraLayout";
 import { isShutterBusy } from "../../lib/camera/shutterController";
 import { useAppCore } from "../AppCoreContext";
-import type { usePhotoImport } from "../restyle/usePhotoImport";
+import type { PhotoImport } from "../restyle/usePhotoImport";
 import { useLayoutDirection } from "../ui/appearance";
 import { IconButton } from "../ui/IconButton";
 import { ImportButton } from "./ImportButton";
@@ -27,7 +27,7 @@ interface ShutterRowProps {
   camera: LiveCamera;
   controls: CameraControls;
   layout: CameraLayout;
-  photoImport: ReturnType<typeof usePhotoImport>;
+  photoImport: PhotoImport;
   /** Hides every button but the shutter. */
   isCountingDown: boolean;
 }
