@@ -13,6 +13,7 @@ import {
   PAYLOAD_OFFSET,
   readJpegHeader,
 } from "./jpegSegments";
+import { readXmpDate } from "./readXmpDate";
 
 /** What passes from a source to the files that are made from it. */
 export interface PhotoMetadata {
@@ -130,7 +131,9 @@ export async function readMetadata(
     .load(findJpegExif(bytes) ?? bytes)
     .catch(() => null);
   const exif = groups?.exif ?? {};
-  const dates = (["Original", "Digitized", ""] as const).map((suffix) =>
+  const [originalDate, digitizedDate, modifiedDate] = (
+    ["Original", "Digitized", ""] as const
+  ).map((suffix) =>
     parseExifDate(
       exif[`DateTime${suffix}`]?.description,
       exif[`SubSecTime${suffix}`]?.description,
@@ -147,7 +150,11 @@ export async function readMetadata(
     exif.ColorSpace?.value !== SRGB_COLOR_SPACE;
   return {
     metadata: {
-      capturedAt: dates.find((date) => date !== null) ?? null,
+      capturedAt:
+        originalDate ??
+        digitizedDate ??
+        (await readXmpDate(bytes)) ??
+        modifiedDate,
       fields,
     },
     encoding: {
