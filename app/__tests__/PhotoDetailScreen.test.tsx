@@ -114,16 +114,18 @@ describe("a photo with a missing file", () => {
     expect(screen.getByText("Can’t show this photo")).toBeOnTheScreen();
   });
 
-  it("suggests Restyle only while an unstyled file is readable", async () => {
-    const [newerPhoto, olderPhoto] = phone.seedPhotos(2, {
-      originalPath: null,
-    });
+  it("suggests Restyle if an unstyled file is readable", async () => {
+    const [{ styledPath }] = phone.seedPhotos(1);
     await openSeededPhoto();
-    await failDecoding(newerPhoto.styledPath);
+    await failDecoding(styledPath);
     expect(screen.getByText(/Restyle it/)).toBeOnTheScreen();
-    showOlderPhoto();
-    await failDecoding(olderPhoto.unstyledPreviewPath);
-    await failDecoding(olderPhoto.styledPath);
+  });
+
+  it("does not suggest Restyle if no unstyled file is readable", async () => {
+    const [photo] = phone.seedPhotos(1, { originalPath: null });
+    await openSeededPhoto();
+    await failDecoding(photo.unstyledPreviewPath);
+    await failDecoding(photo.styledPath);
     expect(
       screen.getByText("Its file is missing or damaged."),
     ).toBeOnTheScreen();

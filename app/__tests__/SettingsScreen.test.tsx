@@ -170,6 +170,12 @@ describe("Restore purchases", () => {
     expect(getButton("Restore purchases")).toBeBusy();
   });
 
+  it("shows its toast above the tab bar", async () => {
+    await openSettingsTab();
+    await pressControl("Restore purchases");
+    expect(screen.getByTestId("toasts")).toHaveStyle({ bottom: 96 });
+  });
+
   it("is not busy during a purchase", async () => {
     await startSlowPurchase();
     expect(getButton("Restore purchases")).not.toBeBusy();

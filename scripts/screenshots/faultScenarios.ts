@@ -70,7 +70,7 @@ export const FAULT_SCENARIOS: Scenarios = {
   "restyle: panorama without an original": {
     query: "cameraPermission=denied",
     async runScenario(app, onStateReached) {
-      await app.importFile(await createCroppedFile(2048, 400));
+      await app.importFile(await createCroppedFile("travel-1", 2048, 400));
       await app.pressButton(app.t("common.save"));
       await app.waitForText(app.t("detail.inLibrary"));
       for (const plan of ["pro", "unverified"]) {

@@ -37,7 +37,9 @@ it.each([
   ["linkFailed", 8000, LINK_FAILED_TEXT],
 ] as const)("closes %s after %d ms", async (kind, durationMs, text) => {
   await renderNotice(kind);
-  await advanceTime(durationMs);
+  await advanceTime(durationMs - DOUBLE_TAP_TIMEOUT_MS);
+  await waitForDoubleTapTimeout();
+  expect(screen.getByText(text)).toBeOnTheScreen();
   await waitForDoubleTapTimeout();
   expect(screen.queryByText(text)).toBeNull();
 });

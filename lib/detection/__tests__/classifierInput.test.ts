@@ -1,4 +1,9 @@
-import { AlphaType, ColorType, Skia } from "@shopify/react-native-skia";
+import {
+  AlphaType,
+  ColorType,
+  Skia,
+  type SkImage,
+} from "@shopify/react-native-skia";
 
 import { isolateWorklet } from "../../../test/isolateWorklet";
 import type { ImageTransform } from "../../imaging/orientation";
@@ -31,16 +36,18 @@ function getRedLevels(rgbaPixels: Uint8Array) {
   return rgbaPixels.filter((_, index) => index % 4 === 0);
 }
 
+function readInputPixels(image: SkImage, transform = UPRIGHT) {
+  const surface = createCpuSurface(CLASSIFIER_INPUT_SIZE);
+  return readClassifierPixels(surface, { ...transform, image });
+}
+
 it.each([
   { width: 640, height: 480 },
   { width: 1280, height: 40 },
   { width: 1, height: 1 },
 ])("fills every pixel from a $width×$height image", (size) => {
   const image = createGrayImage(size, () => 255);
-  const pixels = readClassifierPixels(createCpuSurface(CLASSIFIER_INPUT_SIZE), {
-    ...UPRIGHT,
-    image,
-  });
+  const pixels = readInputPixels(image);
   expect(pixels).toHaveLength(224 * 224 * 4);
   expect(new Set(pixels)).toEqual(new Set([255]));
 });
@@ -57,13 +64,7 @@ it.each([
     const image = createGrayImage({ width: 320, height: 240 }, (column, row) =>
       column < 160 && row < 120 ? 255 : 0,
     );
-    const pixels = readClassifierPixels(
-      createCpuSurface(CLASSIFIER_INPUT_SIZE),
-      {
-        ...transform,
-        image,
-      },
-    );
+    const pixels = readInputPixels(image, transform);
     expect(getRedLevels(pixels)[y * CLASSIFIER_INPUT_SIDE + x]).toBe(255);
   },
 );
@@ -74,14 +75,7 @@ it.each(["up", "left"] as const)(
     const image = createGrayImage({ width: 320, height: 240 }, (x) =>
       x < 8 ? 255 : 0,
     );
-    const pixels = readClassifierPixels(
-      createCpuSurface(CLASSIFIER_INPUT_SIZE),
-      {
-        image,
-        orientation,
-        isMirrored: false,
-      },
-    );
+    const pixels = readInputPixels(image, { orientation, isMirrored: false });
     expect(getRedLevels(pixels)).toContain(255);
   },
 );
@@ -90,10 +84,7 @@ it("crops a panorama to its center", () => {
   const image = createGrayImage({ width: 1200, height: 200 }, (x) =>
     Math.abs(x - 600) > 160 ? 255 : 0,
   );
-  const pixels = readClassifierPixels(createCpuSurface(CLASSIFIER_INPUT_SIZE), {
-    ...UPRIGHT,
-    image,
-  });
+  const pixels = readInputPixels(image);
   expect(new Set(getRedLevels(pixels))).toEqual(new Set([0]));
 });
 
@@ -111,10 +102,7 @@ it("averages one-pixel lines in a full camera frame without aliasing", () => {
   const image = createGrayImage({ width: 1440, height: 1920 }, (x) =>
     x % 3 === 0 ? 255 : 0,
   );
-  const pixels = readClassifierPixels(createCpuSurface(CLASSIFIER_INPUT_SIZE), {
-    ...UPRIGHT,
-    image,
-  });
+  const pixels = readInputPixels(image);
   const errors = [...new Set(getRedLevels(pixels))].map((level) =>
     Math.abs(level - 255 / 3),
   );

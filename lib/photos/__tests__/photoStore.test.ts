@@ -5,7 +5,7 @@ import {
 } from "../../../test/captureDriver";
 import { expectLoggedError } from "../../../test/loggedErrors";
 import { flushPromises, phone } from "../../../test/testPhone";
-import type { AppCore } from "../../appCore";
+import { loadAppCore, type AppCore } from "../../appCore";
 import { createId } from "../../createId";
 import { getPhotoKey } from "../photo";
 
@@ -75,6 +75,16 @@ describe("loading", () => {
     const core = await launchAndSaveCapture();
     await core.photoStore.loadAllPhotos();
     expect(getPhotos(core)).toHaveLength(2);
+  });
+
+  it("shares the key listing of the job recovery at launch", async () => {
+    const services = phone.createServices();
+    const getAllKeys = jest
+      .spyOn(services.keyValueStore, "getAllKeys")
+      .mockReturnValue(new Promise(() => {}));
+    void (await loadAppCore(services)).photoStore.loadNewestPhotos();
+    await flushPromises();
+    expect(getAllKeys).toHaveBeenCalledTimes(1);
   });
 
   it("does not restore a photo deleted while its batch is read", async () => {

@@ -1,11 +1,16 @@
 import sharp from "sharp";
 
+import type { SampleName } from "../../../dev/samplePhotos";
 import { getSamplePath } from "../PreviewPage";
 import type { Scenarios } from "./scenario";
 
 /** Crops a sample photo, all of which are 3:4, to `width` by `height` pixels. */
-export async function createCroppedFile(width: number, height: number) {
-  const buffer = await sharp(getSamplePath("travel-1"))
+export async function createCroppedFile(
+  sampleName: SampleName,
+  width: number,
+  height: number,
+) {
+  const buffer = await sharp(getSamplePath(sampleName))
     .resize(width, height)
     .toBuffer();
   return { name: "cropped.jpg", mimeType: "image/jpeg", buffer };
@@ -51,7 +56,7 @@ export const RESTYLE_SCENARIOS: Scenarios = {
         app.page.waitForEvent("filechooser"),
         app.pressButton(app.t("restyle.chooseAnother")),
       ]);
-      await fileChooser.setFiles(await createCroppedFile(400, 300));
+      await fileChooser.setFiles(await createCroppedFile("travel-1", 400, 300));
       await app.waitForText(app.t("comparison.after"));
       await onStateReached("restyle-limit");
     },
