@@ -1,6 +1,7 @@
 import { formatLocalDate, formatLocalDateTime } from "../../lib/localTime";
 import { getPhotoKey, photoRecord, type Photo } from "../../lib/photos/photo";
 import { createBrowserKeyValueStore, setItems } from "../browserKeyValueStore";
+import { getParameter } from "../previewParameters";
 import {
   createPhotoTimeline,
   type PhotoTemplate,
@@ -12,7 +13,7 @@ import {
 } from "./templateRenderer";
 
 const ID_PREFIX = "seeded-";
-/** Holds the `photoCount` and the date of the stored photos. */
+/** Holds the URL parameters and the date of the stored photos. */
 const SIGNATURE_KEY = `preview/${ID_PREFIX}signature`;
 
 /**
@@ -47,7 +48,11 @@ export async function seedPhotos(
 ): Promise<void> {
   const keyValueStore = createBrowserKeyValueStore(false);
   const now = new Date();
-  const signature = JSON.stringify({ photoCount, date: formatLocalDate(now) });
+  const signature = JSON.stringify({
+    photoCount,
+    photoLongEdge: getParameter("photoLongEdge"),
+    date: formatLocalDate(now),
+  });
   const [[, storedSignature]] = await keyValueStore.multiGet([SIGNATURE_KEY]);
   if (signature === storedSignature) return;
 
