@@ -56,8 +56,8 @@ export function startExportQueue(
   } = createJobStore(dependencies.keyValueStore);
   /** The frames that are not yet in the documents directory, by job id. */
   const temporaryUris = new Map<string, FileUri>();
-  /** The captures of this launch, which `recoverJobs` must skip. */
-  const addedCaptureIds = new Set<string>();
+  /** Whether `addJob` stored each capture of this launch, by capture id. */
+  const addedCaptureWrites = new Map<string, Promise<boolean>>();
   const runExclusively = pLimit(1);
 
   function hasMovedFrame({ captureId }: ExportJob): boolean {
@@ -109,12 +109,12 @@ export function startExportQueue(
 
   async function runJob(job: ExportJob): Promise<void> {
     const statusWrite = updateJob(job, { status: "exporting" });
-    const isRecovered = !addedCaptureIds.has(job.captureId);
+    // A recovered job needs its status stored, or a fatal export would repeat at every launch.
+    const isStored =
+      (await addedCaptureWrites.get(job.captureId)) || (await statusWrite);
     try {
       await moveFrame(job);
-      // Without the stored status, a fatal export would repeat at every launch.
-      if (isRecovered && !(await statusWrite))
-        throw new Error(`Failed to store the status of job ${job.id}`);
+      if (!isStored) throw new Error(`Failed to store job ${job.id}`);
       const photo = await savePhoto(await resolveStyle(job), dependencies);
       void updateJob(job, { status: "saved" });
       dependencies.onPhotoSaved(photo);
@@ -135,15 +135,18 @@ export function startExportQueue(
   }
 
   async function addJob(job: ExportJob, frameUri: FileUri): Promise<void> {
-    addedCaptureIds.add(job.captureId);
+    const { captureId } = job;
     temporaryUris.set(job.id, frameUri);
+    addedCaptureWrites.set(
+      captureId,
+      setCaptureJobs(captureId, [...getCaptureJobs(captureId), job]),
+    );
     await moveFrame(job).catch((error: unknown) =>
       logger.info("moveFrame failed, and runJob repeats it", {
         jobId: job.id,
         error,
       }),
     );
-    void setCaptureJobs(job.captureId, [...getCaptureJobs(job.captureId), job]);
   }
 
   function startJobs(captureId: string): void {
@@ -186,7 +189,10 @@ export function startExportQueue(
   }
 
   async function resumeEarlierJobs(): Promise<void> {
-    const earlierJobs = await recoverJobs(addedCaptureIds, dependencies);
+    const earlierJobs = await recoverJobs(
+      (captureId) => addedCaptureWrites.has(captureId),
+      dependencies,
+    );
     for (const captureId of new Set(earlierJobs.map((job) => job.captureId))) {
       const captureJobs = earlierJobs.filter(
         (job) => job.captureId === captureId,

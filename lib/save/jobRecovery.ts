@@ -75,11 +75,11 @@ function resumeJob(job: ExportJob): ExportJob {
 }
 
 /**
- * Returns a job for every stored job and every source file, except those of
- * `excludedCaptureIds`. It deletes a source only if its photo is complete.
+ * Returns a job for every stored job and every source file, except those of this
+ * launch's captures. It deletes a source only if its photo is complete.
  */
 export async function recoverJobs(
-  excludedCaptureIds: ReadonlySet<string>,
+  isNewCapture: (captureId: string) => boolean,
   dependencies: RecoveryDependencies,
 ): Promise<ExportJob[]> {
   const { fileStore, keyValueStore, planStore } = dependencies;
@@ -105,7 +105,7 @@ export async function recoverJobs(
 
   return Promise.all(
     [...storedJobs, ...unstoredJobs]
-      .filter(({ captureId }) => !excludedCaptureIds.has(captureId))
+      .filter(({ captureId }) => !isNewCapture(captureId))
       .sort(compareJobs)
       .map(recoverJob),
   );
