@@ -66,7 +66,7 @@ module.exports = {
       testMatch: ["<rootDir>/(dev|lib|plugins|scripts)/**/*.test.ts"],
     }),
     createPlatformProject("ios", "adapters|app|components|test"),
-    // Only adapters/ branches on the platform.
+    // Only adapters/ calls different APIs on each platform.
     createPlatformProject("android", "adapters"),
   ],
 };

@@ -13,7 +13,8 @@ export default defineConfig({
   testMatch: "*.spec.ts",
   outputDir: "output/browser-tests",
   fullyParallel: true,
-  workers: 2,
+  // Two workers leave two cores idle while they wait for timers.
+  workers: 3,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: "list",

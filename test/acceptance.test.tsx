@@ -48,6 +48,7 @@ beforeAll(async () => {
   bundledModel = await nodeModelRuntime.loadModel();
   sidewaysFoodBytes = await sharp(readFileSync("dev/sample-photos/food-2.jpg"))
     .rotate(-90)
+    .resize(512)
     .toBuffer();
 });
 

@@ -16,7 +16,7 @@ const appStateListeners = new Set<(status: AppStateStatus) => void>();
 
 beforeEach(() => {
   // Keeps the viewfinder's surface small enough to draw on the CPU.
-  jest.spyOn(PixelRatio, "get").mockReturnValue(0.2);
+  jest.spyOn(PixelRatio, "get").mockReturnValue(0.1);
   AppState.currentState = "active";
   jest
     .spyOn(AppState, "addEventListener")

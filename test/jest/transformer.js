@@ -8,6 +8,8 @@ const BABEL_SOURCE = /worklet|reanimated|gesture-handler|jest\.mock/;
 /** The worklets of every other package work as plain functions in Jest. */
 const WORKLET_PACKAGE_PATH =
   /react-native-(infinite-pager|zoom-toolkit.*\/(hooks|resumable)|skia.*\/types\/Shader)\//;
+/** Their imports register hooks, which must precede the first test. */
+const TEST_FILE_PATH = /\/(__tests__|test)\//;
 
 const FLOW_PARSER = {
   syntax: "flow",
@@ -30,7 +32,11 @@ function compileWithSwc(source, filePath, platform) {
     filename: filePath,
     swcrc: false,
     sourceMaps: true,
-    module: { type: "commonjs" },
+    module: {
+      type: "commonjs",
+      // Like Metro's `inlineRequires`, so a test file loads only the modules that it uses.
+      lazy: TEST_FILE_PATH.test(filePath) ? false : { patterns: [".*"] },
+    },
     jsc: {
       target: "es2022",
       parser: /\.tsx?$/.test(filePath)
