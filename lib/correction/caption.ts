@@ -4,6 +4,12 @@ const STABLE_MS = 600;
 const VISIBLE_MS = 2000;
 const REPEAT_INTERVAL_MS = 10_000;
 
+// Each of these moves the affected tones by about 0.04 in OKLab.
+const NOTICEABLE_BRIGHTNESS_STOPS = 0.45;
+const NOTICEABLE_SHADOW_STOPS = 0.5;
+const NOTICEABLE_WARMTH_STOPS = 0.3;
+const NOTICEABLE_BLACK_LEVEL = 0.05;
+
 /** A translation key. */
 export type CorrectionCaption =
   | "correction.brightened"
@@ -19,10 +25,10 @@ export function getCorrectionCaption(
     correction.exposureStops - 2 * Math.log2(correction.whitePoint);
   // Each divisor moves the affected tones by about 0.04 in OKLab.
   const visibilities: [CorrectionCaption, number][] = [
-    ["correction.brightened", brightnessStops / 0.45],
-    ["correction.shadowsLifted", correction.shadowStops / 0.5],
-    ["correction.warmLightBalanced", correction.warmthStops / 0.3],
-    ["correction.hazeCleared", correction.blackPoint[1] / 0.05],
+    ["correction.brightened", brightnessStops / NOTICEABLE_BRIGHTNESS_STOPS],
+    ["correction.shadowsLifted", correction.shadowStops / NOTICEABLE_SHADOW_STOPS],
+    ["correction.warmLightBalanced", correction.warmthStops / NOTICEABLE_WARMTH_STOPS],
+    ["correction.hazeCleared", correction.blackPoint[1] / NOTICEABLE_BLACK_LEVEL],
   ];
   const [caption, visibility] = visibilities.reduce((best, entry) =>
     entry[1] > best[1] ? entry : best,
@@ -69,11 +75,11 @@ export function debounceCaption(
   const isStable = now - candidate.startTime >= STABLE_MS;
   const isRepeat =
     caption === lastShown.caption && shownMs < REPEAT_INTERVAL_MS;
-  const isDue =
+  const showsCaption =
     caption !== null && isStable && !candidate.isStable && !isRepeat;
   return {
-    visibleCaption: isDue ? caption : null,
+    visibleCaption: showsCaption ? caption : null,
     candidate: { ...candidate, isStable },
-    lastShown: isDue ? { caption, startTime: now } : lastShown,
+    lastShown: showsCaption ? { caption, startTime: now } : lastShown,
   };
 }

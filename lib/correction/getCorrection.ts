@@ -1,18 +1,32 @@
-import type { SceneId } from "../catalog/scenes";
 import type { CorrectionTargets, Style } from "../catalog/styles";
 import { computeMean } from "./computeMean";
 import { getBrightening } from "./getBrightening";
+import { getWarmthStops } from "./getWarmthStops";
 import type { ImageStatistics } from "./imageStatistics";
 import { clampValue, computeSmoothstep, mixValues } from "./interpolation";
 import { SCENE_TARGETS } from "./sceneTargets";
 
 const MAXIMUM_HAZE_LEVEL = 0.2;
+/** Haze removal leaves the darkest pixels this far above black. */
+const RETAINED_HAZE_LEVEL = 0.01;
+/** Haze removal fades in over this range of `hazeLevel`. */
+const HAZE_LEVEL_RANGE = [0, 0.1] as const;
+/** As a fraction of the black point's level. */
+const MAXIMUM_HAZE_BLUENESS = 0.5;
+const HAZE_GREEN_PER_BLUE = 0.4;
+/** A frame counts as having content as its relative deviation of luma crosses this range. */
+const CONTENT_DEVIATION_RANGE = [0.03, 0.08] as const;
+/** Keeps the relative deviation of a nearly black frame low. */
+const MEAN_LUMA_OFFSET = 0.04;
+const DARK_SKIN_SHARE_RANGE = [0.05, 0.22] as const;
+const SKIN_FADE_WARMTH_RANGE = [0.25, 0.6] as const;
 /** Together, these limits move no skin tone by more than 0.06 in OKLab L. */
 const SKIN_HAZE_LEVEL = 0.05;
 const SKIN_HEADROOM_STOPS = 0.33;
 const SKIN_SHADOW_STOPS = 0.3;
 /** The fraction of the brightening that a portrait keeps if its face is already lit. */
 const LIT_FACE_FRACTION = 0.25;
+const LIT_SKIN_SHARE_RANGE = [0, 0.04] as const;
 
 type CorrectedStyle = Pick<Style, "sceneId" | "correction">;
 
@@ -33,7 +47,7 @@ function getContentWeight(lumaQuantiles: number[]): number {
   "worklet";
   const mean = computeMean(lumaQuantiles);
   const variance = computeMean(lumaQuantiles.map((luma) => (luma - mean) ** 2));
-  return computeSmoothstep(0.03, 0.08, Math.sqrt(variance) / (mean + 0.04));
+  return computeSmoothstep(CONTENT_DEVIATION_RANGE, Math.sqrt(variance) / (mean + MEAN_LUMA_OFFSET));
 }
 
 /**
@@ -46,8 +60,8 @@ function getSkinWeight({
 }: ImageStatistics): number {
   "worklet";
   return (
-    computeSmoothstep(0.05, 0.22, darkSkinShare) *
-    (1 - computeSmoothstep(0.25, 0.6, warmthStops))
+    computeSmoothstep(DARK_SKIN_SHARE_RANGE, darkSkinShare) *
+    (1 - computeSmoothstep(SKIN_FADE_WARMTH_RANGE, warmthStops))
   );
 }
 
@@ -55,19 +69,20 @@ function getSkinWeight({
 function getTargets(
   statistics: ImageStatistics,
   style: CorrectedStyle,
+skinWeight: number,
 ): CorrectionTargets {
   "worklet";
   const targets = { ...SCENE_TARGETS[style.sceneId], ...style.correction };
   const contentWeight = getContentWeight(statistics.lumaQuantiles);
-  const limitForSkin = (stops: number, skinStops: number): number =>
-    Math.min(stops, mixValues(stops, skinStops, getSkinWeight(statistics)));
+  const limitStopsForSkin = (stops: number, skinStops: number): number =>
+    Math.min(stops, mixValues(stops, skinStops, skinWeight));
   return {
     minimumLuma: targets.minimumLuma,
     maximumStops: contentWeight * targets.maximumStops,
     castRemoval: contentWeight * targets.castRemoval,
     hazeRemoval: contentWeight * targets.hazeRemoval,
-    headroomStops: limitForSkin(targets.headroomStops, SKIN_HEADROOM_STOPS),
-    maximumShadowStops: limitForSkin(
+    headroomStops: limitStopsForSkin(targets.headroomStops, SKIN_HEADROOM_STOPS),
+    maximumShadowStops: limitStopsForSkin(
       targets.maximumShadowStops,
       SKIN_SHADOW_STOPS,
     ),
@@ -83,49 +98,20 @@ function getBlackPoint(
   "worklet";
   const level =
     hazeRemoval *
-    clampValue(hazeLevel - 0.01, 0, maximumLevel) *
-    computeSmoothstep(0, 0.1, hazeLevel);
-  const blueness = Math.min(hazeRemoval * hazeBlueness, 0.5 * level);
-  return [level, level + 0.4 * blueness, level + blueness];
+    clampValue(hazeLevel - RETAINED_HAZE_LEVEL, 0, maximumLevel) *
+    computeSmoothstep(HAZE_LEVEL_RANGE, hazeLevel);
+  const blueness = Math.min(hazeRemoval * hazeBlueness, MAXIMUM_HAZE_BLUENESS * level);
+  return [level, level + HAZE_GREEN_PER_BLUE * blueness, level + blueness];
 }
 
-function getWarmthStops(
-  statistics: ImageStatistics,
-  sceneId: SceneId,
-  castRemoval: number,
-): number {
-  "worklet";
-  // In Night and Event, `sharedWarmthStops` above the range of skin is taken as the cast.
-  const { sharedWarmthStops } = statistics;
-  const lampWeight =
-    sceneId === "night" || sceneId === "event"
-      ? computeSmoothstep(1.15, 1.6, sharedWarmthStops)
-      : 0;
-  const warmthStops = mixValues(
-    statistics.warmthStops,
-    sharedWarmthStops,
-    lampWeight,
-  );
-  // A small `warmthStops` is often an object's own color, such as skin, so it fades to 0.
-  const [fadeStartStops, fadeEndStops] =
-    sceneId === "portrait" ? [0.25, 0.75] : [0.05, 0.4];
-  const cast =
-    warmthStops *
-    computeSmoothstep(fadeStartStops, fadeEndStops, Math.abs(warmthStops));
-  // The slope is 0.35 up to a `cast` of 1.45 stops, which skin and baked food
-  // reach in neutral light, and 0.9 above it.
-  const reducedCast = 0.6 + 0.35 * cast + 0.55 * Math.max(0, cast - 1.45);
-  return castRemoval * clampValue(Math.min(cast, reducedCast), -0.7, 1.75);
-}
-
-/** Returns what brings an image toward the targets of the scene of `style`. */
+/** Returns the correction that moves an image toward the `CorrectionTargets` of `style`. */
 export function getCorrection(
   statistics: ImageStatistics,
   style: CorrectedStyle,
 ): Correction {
   "worklet";
-  const targets = getTargets(statistics, style);
   const skinWeight = getSkinWeight(statistics);
+const targets = getTargets(statistics, style, skinWeight);
   const blackPoint = getBlackPoint(
     statistics,
     targets.hazeRemoval,
@@ -144,7 +130,7 @@ export function getCorrection(
     targets,
     blackPoint[1],
   );
-  const litFaceWeight = computeSmoothstep(0, 0.04, statistics.litSkinShare);
+  const litFaceWeight = computeSmoothstep(LIT_SKIN_SHARE_RANGE, statistics.litSkinShare);
   const fraction = isPortrait
     ? mixValues(1, LIT_FACE_FRACTION, litFaceWeight)
     : 1;

@@ -12,13 +12,12 @@ export function mixValues(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 
-/** Rises from 0 at `start` to 1 at `end`, like SkSL's `smoothstep`. */
+/** Rises from 0 to 1 as `value` crosses `range`, like SkSL's `smoothstep`. */
 export function computeSmoothstep(
-  start: number,
-  end: number,
+  range: readonly [start: number, end: number],
   value: number,
 ): number {
   "worklet";
-  const fraction = clampValue((value - start) / (end - start), 0, 1);
+  const fraction = clampValue((value - range[0]) / (range[1] - range[0]), 0, 1);
   return fraction * fraction * (3 - 2 * fraction);
 }

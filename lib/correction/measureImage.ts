@@ -12,20 +12,25 @@ const LUMA_FRACTIONS = Array.from(
 
 /** The share of samples that may be darker than black or brighter than white. */
 const TAIL_FRACTION = 0.003;
+const HIGHLIGHT_QUANTILE = 0.97;
 
 /** In codes. Tones 6 to 10 of the Monk scale lie between them. */
 const MINIMUM_DARK_SKIN_LUMA = 25;
 const MAXIMUM_DARK_SKIN_LUMA = 160;
 /** Between these codes of red, skin counts increasingly as lit. */
-const DIM_SKIN_RED = 160;
-const LIT_SKIN_RED = 215;
+const LIT_SKIN_RED_RANGE = [160, 215] as const;
+const MINIMUM_SKIN_RED_PER_BLUE = 1.18;
+const MAXIMUM_SKIN_RED_PER_BLUE = 2.4;
+/** A sample is as smooth as skin if its luma exceeds this multiple of its gradient. */
+const SKIN_LUMA_PER_GRADIENT = 10;
 
 function hasSkinColor(red: number, green: number, blue: number): boolean {
   "worklet";
   return (
     green > blue &&
-    red > 1.18 * blue &&
-    red < 2.4 * blue &&
+    red > MINIMUM_SKIN_RED_PER_BLUE * blue &&
+    red < MAXIMUM_SKIN_RED_PER_BLUE * blue &&
+// Excludes yellow: the HSV hue is below 40°.
     2 * (red - green) > green - blue
   );
 }
@@ -60,16 +65,16 @@ export function measureImage(
     highestCounts[highest]++;
     redCounts[red]++;
     blueCounts[blue]++;
-    const isSmooth = 10 * gradients[index] < luma;
+    const isSmooth = SKIN_LUMA_PER_GRADIENT * gradients[index] < luma;
     if (!isSmooth || !hasSkinColor(red, green, blue)) continue;
     if (luma > MINIMUM_DARK_SKIN_LUMA && luma < MAXIMUM_DARK_SKIN_LUMA)
       darkSkinCount++;
-    litSkinCount += computeSmoothstep(DIM_SKIN_RED, LIT_SKIN_RED, red);
+    litSkinCount += computeSmoothstep(LIT_SKIN_RED_RANGE, red);
   }
 
   const [blackLevel] = getLevels(lowestCounts, [TAIL_FRACTION]);
   const [highlightLevel, whiteLevel] = getLevels(highestCounts, [
-    0.97,
+HIGHLIGHT_QUANTILE,
     1 - TAIL_FRACTION,
   ]);
   const lumaQuantiles = getLevels(lumaCounts, LUMA_FRACTIONS);

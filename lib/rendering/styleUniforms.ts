@@ -7,6 +7,7 @@ import { computeSmoothstep } from "../correction/interpolation";
 import type { Size } from "../imaging/size";
 
 const MAXIMUM_VIGNETTE_STOPS = 0.7;
+/** Of the linear segment and the power segment of the sRGB curve. */
 const SRGB_SEGMENT_GAMMAS = [1, 2.4];
 const GRAINS_PER_SHORT_EDGE = 1000;
 /** In sRGB values. At middle gray this is 0.02 in OKLab L. */
@@ -23,8 +24,15 @@ const PEAK_SHADOW_WEIGHT = 0.8 ** 4 * 0.2;
 const MAXIMUM_NOISE_REDUCTION = 0.38;
 /** Log2 of the gains on the sRGB red and blue that remove one stop of warmth. */
 const BALANCE_EXPONENTS = [-0.235, 0.54];
-/** Restores the brightness that the balance takes from red. */
+/** In stops per stop. It compensates for the reduced gain on red. */
 const EXPOSURE_PER_WARMTH = 0.4;
+/** A stronger cast clips blue to 0, where no gain can restore it, so green is added to blue. */
+const BLUE_CLIPPING_STOPS = 1.15;
+const GREEN_TO_BLUE_PER_STOP = 0.3;
+/** The glow fades as the luma at this quantile crosses `GLOW_FADE_LUMA_RANGE`. */
+const GLOW_FADE_QUANTILE = 0.85;
+const GLOW_FADE_LUMA_RANGE = [0.62, 0.85] as const;
+const MAXIMUM_GLOW_FADE = 0.85;
 
 function getCorrectionUniforms({
   blackPoint,
@@ -44,8 +52,7 @@ function getCorrectionUniforms({
     blackPoint,
     levelsGain,
     redBlueGains,
-    // A strong cast clips blue to 0, where no gain can restore it.
-    greenToBlue: 0.3 * Math.max(0, warmthStops - 1.15),
+    greenToBlue: GREEN_TO_BLUE_PER_STOP * Math.max(0, warmthStops - BLUE_CLIPPING_STOPS),
     exposureGain,
     shadowLift: (exposureGain * (2 ** shadowStops - 1)) / PEAK_SHADOW_WEIGHT,
     shadowFadeRate: (levelsGain[1] * Math.sqrt(exposureGain)) / SHADOW_END_LUMA,
@@ -68,9 +75,9 @@ function getGlowColor(
   { lumaQuantiles }: ImageStatistics,
 ): number[] {
   "worklet";
-  const upperLuma = lumaQuantiles[Math.floor(0.85 * lumaQuantiles.length)];
+  const upperLuma = lumaQuantiles[Math.floor(GLOW_FADE_QUANTILE * lumaQuantiles.length)];
   const opacity =
-    strength * (1 - 0.85 * computeSmoothstep(0.62, 0.85, upperLuma));
+    strength * (1 - MAXIMUM_GLOW_FADE * computeSmoothstep(GLOW_FADE_LUMA_RANGE, upperLuma));
   return tint.map((channel) => channel * opacity);
 }
 

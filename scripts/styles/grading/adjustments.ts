@@ -47,10 +47,10 @@ function getChromaGain({ chroma }: Grade, color: Channels): number {
     lerp(
       chroma.neutral,
       chroma.muted,
-      computeSmoothstep(0, MUTED_SATURATION, saturation),
+      computeSmoothstep([0, MUTED_SATURATION], saturation),
     ),
     chroma.vivid,
-    computeSmoothstep(MUTED_SATURATION, 1, saturation),
+    computeSmoothstep([MUTED_SATURATION, 1], saturation),
   );
   const { dark = 1, light = 1 } = chroma;
   const levelOffset = 2 * getGrayLevel(color) - 1;

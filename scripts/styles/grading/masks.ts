@@ -39,8 +39,8 @@ export function getChromaticWeight(color: Channels): number {
 export function getSkinWeight(color: Channels): number {
   const hueDistance = Math.abs(getHueAngle(color) - SKIN_HUE_ANGLE);
   return (
-    (1 - computeSmoothstep(...SKIN_HUE_FADE, hueDistance)) *
-    (1 - computeSmoothstep(...SKIN_SATURATION_FADE, getSaturation(color)))
+    (1 - computeSmoothstep(SKIN_HUE_FADE, hueDistance)) *
+    (1 - computeSmoothstep(SKIN_SATURATION_FADE, getSaturation(color)))
   );
 }
 
@@ -48,8 +48,7 @@ export function getSkinWeight(color: Channels): number {
 export function getWarmWeight(color: Channels): number {
   const fullWarmth = getFullWarmth(getGrayLevel(color));
   return computeSmoothstep(
-    WARMTH_START_RATIO * fullWarmth,
-    fullWarmth,
+    [WARMTH_START_RATIO * fullWarmth, fullWarmth],
     getWarmth(color),
   );
 }
