@@ -131,7 +131,7 @@ export const PARAMETERS = {
   },
 } satisfies Record<string, Parameter>;
 
-export type ParameterName = keyof typeof PARAMETERS | "sample";
+type ParameterName = keyof typeof PARAMETERS | "sample";
 
 export function getParameter(name: ParameterName): string | null {
   return new URLSearchParams(location.search).get(name);

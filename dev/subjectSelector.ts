@@ -22,7 +22,7 @@ const SUBJECT_NAMES = [...SAMPLE_NAMES, "webcam"] as const;
 
 export type SubjectName = (typeof SUBJECT_NAMES)[number];
 
-export interface SubjectState {
+interface SubjectState {
   subjectNames: Record<CameraPosition, SubjectName>;
   activePosition: CameraPosition;
   /** Whether the back camera changes its subject every `TOUR_INTERVAL_MS`. */

@@ -12,7 +12,7 @@ const STALL_TICK_COUNT = 8;
  */
 export type PreviewMode = "starting" | "styled" | "plain" | "failed";
 
-export type PreviewEvent =
+type PreviewEvent =
   "frameDrawn" | "framesStalled" | "sessionFailed" | "sessionStopped";
 
 export function reducePreviewMode(
@@ -33,7 +33,7 @@ export function reducePreviewMode(
   }
 }
 
-export interface PreviewMonitor {
+interface PreviewMonitor {
   mode: StoreApi<PreviewMode>;
   reportEvent(event: PreviewEvent): void;
   /** Reports "framesStalled" after 2 s without "frameDrawn". Returns the stop function. */

@@ -17,7 +17,7 @@ import { logger } from "../logger";
 /** A scene is current until this many runs in a row have not predicted it. */
 const STALE_RUN_COUNT = 3;
 
-export interface SceneSelection {
+interface SceneSelection {
   detectedSceneId: SceneId;
   /** Whether the latest runs support `detectedSceneId`, which outlasts them. */
   isDetectionCurrent: boolean;

@@ -39,7 +39,7 @@ export interface ShutterState {
   burstFrameCount: number;
 }
 
-export type ShutterStatus = "idle" | "countdown" | "capturing" | "bursting";
+type ShutterStatus = "idle" | "countdown" | "capturing" | "bursting";
 
 export interface ShutterController {
   state: StoreApi<ShutterState>;

@@ -11,7 +11,7 @@ export const SCENE_IDS = [
 
 export type SceneId = (typeof SCENE_IDS)[number];
 
-export interface Scene {
+interface Scene {
   id: SceneId;
   labelKey: `scenes.${SceneId}`;
   /** Indices of the model outputs whose probabilities sum to this scene's. */

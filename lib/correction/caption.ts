@@ -41,7 +41,7 @@ interface TimedCaption {
   startTime: number;
 }
 
-export interface CaptionState {
+interface CaptionState {
   /** What the Camera displays. */
   visibleCaption: CorrectionCaption | null;
   candidate: TimedCaption & { isStable: boolean };

@@ -66,7 +66,7 @@ function mixStatistics(
   };
 }
 
-export interface EasedStatistics extends ImageStatistics {
+interface EasedStatistics extends ImageStatistics {
   /** The outputs of the first two filter stages. Absent before the first step. */
   stages?: [ImageStatistics, ImageStatistics];
 }

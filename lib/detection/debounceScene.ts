@@ -3,7 +3,7 @@ import { MINIMUM_CONFIDENCE, type ScenePrediction } from "./scenePrediction";
 
 const REQUIRED_RUN_COUNT = 3;
 
-export interface SceneDebounceState {
+interface SceneDebounceState {
   /** The scene to show. */
   sceneId: SceneId;
   /** The scene of the last `candidateRunCount` runs, all of them confident. */

@@ -1,7 +1,7 @@
 import type { FileUri } from "../storage/fileStore";
 import type { Size } from "./size";
 
-export interface ImageFile extends Size {
+interface ImageFile extends Size {
   uri: FileUri;
 }
 

@@ -13,7 +13,7 @@ import {
 } from "../imaging/jpegSegments";
 import type { Size } from "../imaging/size";
 
-export interface ImageHeader extends Size {
+interface ImageHeader extends Size {
   /** The format as `imageSize` names it from the content, such as "png". */
   type?: string;
 }

@@ -36,7 +36,7 @@ const FOOTER_GAP = 40;
 
 export type CardText = "beforeLabel" | "afterLabel" | "caption" | "appName";
 
-export interface CardContent {
+interface CardContent {
   layout: CardLayout;
   /** Upright and in sRGB. The two share their center and their long edge. */
   before: SkImage;

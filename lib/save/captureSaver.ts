@@ -12,7 +12,7 @@ import {
 } from "./pendingCaptures";
 
 /** Receives the frames of one capture as they are taken. */
-export interface CaptureWriter {
+interface CaptureWriter {
   /** Takes ownership of the temporary file `frameUri`. */
   addFrame(frameUri: FileUri): Promise<void>;
   /** Starts the exports, or adds the capture to `pendingCaptures`. */

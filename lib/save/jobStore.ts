@@ -9,7 +9,7 @@ import { JOB_KEY_PREFIX, jobRecord } from "./jobRecord";
  * Each change updates `state` synchronously and resolves to whether it was also
  * stored. None rejects, since `recoverJobs` needs only a job's source file.
  */
-export interface JobStore {
+interface JobStore {
   /** Oldest first. */
   state: StoreApi<ExportJob[]>;
   getCaptureJobs(captureId: string): ExportJob[];

@@ -4,7 +4,7 @@ import type { DocumentPath } from "../storage/fileStore";
 /** Holds each frame from its capture until its photo is saved or discarded. */
 export const SOURCE_DIRECTORY = "sources";
 
-export interface FrameIdentity {
+interface FrameIdentity {
   id: string;
   captureId: string;
   createdAt: string;

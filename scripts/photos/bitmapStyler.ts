@@ -18,7 +18,7 @@ export interface StyleWithAtlas extends Style {
   atlas: Bitmap;
 }
 
-export type StyleBitmap = (
+type StyleBitmap = (
   bitmap: Bitmap,
   styles: StyleWithAtlas[],
 ) => Bitmap[];

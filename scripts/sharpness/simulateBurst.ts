@@ -20,7 +20,7 @@ const KERNEL_POINT_COUNT = 400;
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));
 
 export const BLUR_KINDS = ["motion", "defocus"] as const;
-export type BlurKind = (typeof BLUR_KINDS)[number];
+type BlurKind = (typeof BLUR_KINDS)[number];
 
 /** Spreads the points of a streak or a disk over a kernel, bilinearly. */
 function createKernel(kind: BlurKind, size: number, angle: number): Kernel {

@@ -16,7 +16,7 @@ export const LAST_NODE_INDEX = LUT_SIZE - 1;
 export type Lut = Uint8Array;
 
 /** A node's index on each axis, from 0 to `LAST_NODE_INDEX`. */
-export type LutNode = [red: number, green: number, blue: number];
+type LutNode = [red: number, green: number, blue: number];
 
 /** Offset between neighboring nodes on the red, green and blue axes. */
 export const AXIS_STRIDES = [4, 4 * LUT_SIZE ** 2, 4 * LUT_SIZE];

@@ -6,7 +6,7 @@ import type { GraphTensor } from "./graph";
 import { writeModel } from "./writeModel";
 
 /** Maps the bytes of a graph's input to the values of each of its outputs. */
-export type GraphRunner = (inputBytes: Uint8Array) => Promise<Float32Array[]>;
+type GraphRunner = (inputBytes: Uint8Array) => Promise<Float32Array[]>;
 
 export async function compileGraph(
   outputs: GraphTensor[],

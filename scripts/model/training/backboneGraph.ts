@@ -15,10 +15,10 @@ import {
 } from "./quantization";
 
 /** The range of each layer's output, by layer name. */
-export type ActivationRanges = Record<string, ValueRange>;
+type ActivationRanges = Record<string, ValueRange>;
 
 /** The output tensor of each layer, by layer name. */
-export type LayerOutputs = Record<string, GraphTensor>;
+type LayerOutputs = Record<string, GraphTensor>;
 
 type TensorFormat = Pick<GraphTensor, "type" | "quantization">;
 

@@ -11,7 +11,7 @@ export interface WeightedExample extends Example {
 }
 
 /** Maps logits to the outputs that are compared with the one-hot label. */
-export type Activation = (logits: number[]) => number[];
+type Activation = (logits: number[]) => number[];
 
 // There is no L2 penalty: a lower product of these two regularizes more.
 const EPOCH_COUNT = 6;

@@ -11,7 +11,7 @@ export interface ChannelStatistics {
   deviation: number;
 }
 
-export interface LayerStatistics extends ValueRange {
+interface LayerStatistics extends ValueRange {
   channels: ChannelStatistics[];
 }
 

@@ -6,7 +6,7 @@ export interface ValueRange {
   maximum: number;
 }
 
-export interface QuantizedWeights {
+interface QuantizedWeights {
   /** Integers from −127 to 127, in units of the channel's scale. */
   filters: number[][];
   /** Integers, in units of the channel's scale times the input's. */

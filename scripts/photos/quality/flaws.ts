@@ -10,7 +10,7 @@ import {
 import type { ScenePhoto } from "../../styles/scenePhotos";
 import { pickProbe, type CorrectProbe } from "./corrector";
 
-export interface Flaw {
+interface Flaw {
   /** Maps an sRGB value from 0 to 1. */
   mapChannel: (value: number, channelIndex: number) => number;
   /** Whether distances ignore lightness. */
@@ -48,7 +48,7 @@ export function applyFlaw(bitmap: Bitmap, { mapChannel }: Flaw): Bitmap {
   return { ...bitmap, pixels };
 }
 
-export interface CorrectedPhoto {
+interface CorrectedPhoto {
   before: OklabPixels;
   after: OklabPixels;
 }

@@ -33,7 +33,7 @@ export interface SplitTone {
 }
 
 /** Gains on the distance from gray. */
-export interface ChromaGains {
+interface ChromaGains {
   /** Next to gray, where a gain below 1 reduces a faint cast. */
   neutral: number;
   muted: number;
@@ -46,7 +46,7 @@ export interface ChromaGains {
 }
 
 /** The output codes for the grays of codes 0, 64, 128, 191 and 255. */
-export type ToneCurve = [number, number, number, number, number];
+type ToneCurve = [number, number, number, number, number];
 
 /** The part of a style that is baked into its LUT. */
 export interface Grade extends SplitTone {

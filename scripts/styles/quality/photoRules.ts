@@ -11,7 +11,7 @@ import {
   type OklabPixels,
 } from "./oklabPixels";
 
-export type VersionId = StyleId | "unstyled";
+type VersionId = StyleId | "unstyled";
 
 export interface RenderedPhoto {
   sceneId: SceneId;
