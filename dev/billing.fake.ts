@@ -1,3 +1,4 @@
+import { DAY_MS } from "../lib/localTime";
 import type {
   Billing,
   Entitlement,
@@ -37,7 +38,6 @@ export type FakeBillingMode = (typeof BILLING_MODES)[number];
 
 export const SLOW_RESPONSE_MS = 12_000;
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PERIOD_DAYS = { monthly: 30, yearly: 365, lifetime: null };
 
 export const PRODUCTS_BY_CURRENCY: Record<"USD" | "IDR", Product[]> = {

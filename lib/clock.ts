@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from "./localTime";
 
 /** The app's one timer for state that depends on the time. */
 export interface Clock {

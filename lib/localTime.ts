@@ -1,12 +1,13 @@
-const MINUTE_MS = 60_000;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** Returns `YYYY-MM-DDTHH:mm:ss.sss±HH:mm` in the device's time zone. */
 export function formatLocalDateTime(time: Date): string {
   const offsetMs = -time.getTimezoneOffset() * MINUTE_MS;
   const dateTime = new Date(time.getTime() + offsetMs)
     .toISOString()
-    .slice(0, -1);
-  const offset = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+    .slice(0, -"Z".length);
+  const offset = new Date(Math.abs(offsetMs)).toISOString().slice("YYYY-MM-DDT".length, "YYYY-MM-DDTHH:mm".length);
   return `${dateTime}${offsetMs < 0 ? "-" : "+"}${offset}`;
 }
 

@@ -1,4 +1,4 @@
-import type { Sharp } from "sharp";
+import sharp, { type Sharp } from "sharp";
 
 import type { Size } from "../lib/imaging/size";
 
@@ -18,4 +18,9 @@ export async function readBitmap(image: Sharp): Promise<Bitmap> {
     height: info.height,
     pixels: new Uint8Array(data),
   };
+}
+
+/** Starts a sharp pipeline. */
+export function openBitmap({ width, height, pixels }: Bitmap): Sharp {
+  return sharp(pixels, { raw: { width, height, channels: 4 } });
 }

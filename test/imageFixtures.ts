@@ -9,7 +9,7 @@ import {
   OPAQUE_RGBA_FORMAT,
 } from "../lib/imaging/skiaFactories";
 import type { LoadedStyle } from "../lib/rendering/drawStyledImage";
-import { readBitmap, type Bitmap } from "./bitmap";
+import { openBitmap, readBitmap, type Bitmap } from "./bitmap";
 import { NEUTRAL_UNIFORMS, NO_CORRECTION } from "./neutralStyle";
 
 /** Channels from 0 to 255. */
@@ -48,12 +48,10 @@ export function createQuadrantBitmap(
 }
 
 /** Returns a file: by default a JPEG without metadata. */
-export async function encodeBitmap(
-  { width, height, pixels }: Bitmap,
+export async function encodeBitmap(bitmap: Bitmap,
   configureOutput = (image: Sharp): Sharp => image.jpeg({ quality: 100 }),
 ): Promise<Uint8Array> {
-  const image = sharp(pixels, { raw: { width, height, channels: 4 } });
-  return new Uint8Array(await configureOutput(image).toBuffer());
+  return new Uint8Array(await configureOutput(openBitmap(bitmap)).toBuffer());
 }
 
 /** Returns the stored values, ignoring any ICC profile and orientation. */

@@ -1,3 +1,4 @@
+import { getSkiaSize } from "../lib/imaging/skiaFactories";
 import { ImageFormat, Skia, type SkImage } from "@shopify/react-native-skia";
 
 import type { Size } from "../lib/imaging/size";
@@ -9,8 +10,7 @@ export function decodeImage(bytes: Uint8Array) {
 }
 
 export function getImageSize(bytes: Uint8Array | undefined): Size {
-  const image = decodeImage(bytes!);
-  return { width: image.width(), height: image.height() };
+  return getSkiaSize(decodeImage(bytes!));
 }
 
 export function createGrayJpeg(

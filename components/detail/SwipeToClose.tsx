@@ -1,3 +1,4 @@
+import { projectTranslation } from "../ui/projectTranslation";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -16,7 +17,6 @@ const ACTIVATION_DISTANCE = 10;
 /** The downward distance at which `progress` reaches 1. */
 const FULL_PROGRESS_DISTANCE = 200;
 const FULL_PROGRESS_SHRINKAGE = 0.25;
-const FLING_PROJECTION_SECONDS = 0.15;
 const CLOSING_DISTANCE = 120;
 const RETURN_SPRING = { duration: 250, dampingRatio: 1 };
 
@@ -46,7 +46,7 @@ export function SwipeToClose({
       progress.set(clamp(translationY / FULL_PROGRESS_DISTANCE, 0, 1));
     })
     .onEnd(({ translationY, velocityY }, isCompleted) => {
-      const projectedY = translationY + velocityY * FLING_PROJECTION_SECONDS;
+      const projectedY = projectTranslation(translationY, velocityY);
       if (isCompleted && projectedY > CLOSING_DISTANCE) {
         scheduleOnRN(goBack);
       } else {

@@ -1,3 +1,4 @@
+import { projectTranslation } from "./projectTranslation";
 import { useEffect } from "react";
 import type { LayoutChangeEvent, ViewStyle } from "react-native";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
@@ -16,7 +17,6 @@ import { scheduleOnRN } from "react-native-worklets";
 const ENTRY_SPRING = { duration: 300, dampingRatio: 0.85 };
 const EXIT_TIMING = { duration: 280, easing: Easing.out(Easing.quad) };
 const DRAG_ACTIVATION_DISTANCE = 10;
-const FLING_PROJECTION_SECONDS = 0.15;
 /** A drag closes the sheet if it is projected to leave less than this visible. */
 const MINIMUM_VISIBLE_FRACTION = 0.7;
 
@@ -47,7 +47,7 @@ export function useSheetMotion(
         visibleFraction.set(clamp(1 - translationY / panelHeight.get(), 0, 1)),
       )
       .onEnd(({ translationY, velocityY }) => {
-        const projectedY = translationY + velocityY * FLING_PROJECTION_SECONDS;
+        const projectedY = projectTranslation(translationY, velocityY);
         if (1 - projectedY / panelHeight.get() < MINIMUM_VISIBLE_FRACTION)
           scheduleOnRN(onClose);
         else visibleFraction.set(withSpring(1, ENTRY_SPRING));

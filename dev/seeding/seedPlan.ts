@@ -1,3 +1,4 @@
+import { DAY_MS } from "../../lib/localTime";
 import {
   ENTITLEMENT_KEY,
   entitlementRecord,
@@ -8,15 +9,15 @@ import type { FakeBilling } from "../billing.fake";
 import { setItems } from "../browserKeyValueStore";
 import { getParameter } from "../previewParameters";
 
-const LAPSED_CACHE_AGE_MS = 8 * 24 * 60 * 60 * 1000;
+const EXPIRED_CACHE_AGE_MS = 8 * DAY_MS;
 
-/** Stores the plan and the usage that the URL parameters ask for. */
+/** Stores the plan and the usage that the URL parameters specify. */
 export async function seedPlan(billing: FakeBilling): Promise<void> {
   const records = new Map<string, string>();
   const plan = getParameter("plan") ?? "free";
   if (plan !== "free") billing.ownedProductId = "yearly";
   if (plan === "unverified")
-    billing.lastVerifiedAt = new Date(Date.now() - LAPSED_CACHE_AGE_MS);
+    billing.lastVerifiedAt = new Date(Date.now() - EXPIRED_CACHE_AGE_MS);
   records.set(
     ENTITLEMENT_KEY,
     entitlementRecord.serializeValue(await billing.getEntitlement()),

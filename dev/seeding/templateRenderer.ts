@@ -1,7 +1,6 @@
 import { limitLongEdge } from "../../lib/imaging/size";
 import type { Photo } from "../../lib/photos/photo";
 import { getExportPolicy } from "../../lib/plan/planRules";
-import type { Plan } from "../../lib/plan/planStore";
 import { createStyleLoader } from "../../lib/rendering/styleLoader";
 import { createExportJob } from "../../lib/save/exportJob";
 import { writePhotoFiles } from "../../lib/save/writePhotoFiles";
@@ -13,6 +12,7 @@ import { getSampleUri } from "../samplePhotos";
 import type { PhotoTemplate } from "./photoTimeline";
 
 const SOURCE_LONG_EDGE = Number(getParameter("photoLongEdge") ?? 1024);
+const SOURCE_JPEG_QUALITY = 0.92;
 /** Outside `SOURCE_DIRECTORY`, where the app would recover it after a reload. */
 const SOURCE_PATH = "seeding/source.jpg";
 
@@ -42,7 +42,7 @@ async function createSource({
     (1 + 2 * margin) * height,
   );
   bitmap.close();
-  return encodeJpeg(context, 0.92);
+  return encodeJpeg(context, SOURCE_JPEG_QUALITY);
 }
 
 export async function loadTemplateRenderer({
@@ -63,7 +63,7 @@ export async function loadTemplateRenderer({
           pressedAt: new Date(),
         },
         0,
-        { exportPolicy: getExportPolicy("pro", false) } as Plan,
+        { exportPolicy: getExportPolicy("pro", false), usageDate: null },
       );
       await fileStore.moveFile(
         fileStore.createTemporaryFile(await createSource(template)),

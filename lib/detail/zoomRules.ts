@@ -1,3 +1,4 @@
+import { clampValue } from "../correction/interpolation";
 import { limitLongEdge, type Size } from "../imaging/size";
 
 /** A double tap zooms at least this far, also where that exceeds the photo's resolution. */
@@ -50,5 +51,5 @@ export function getPhotoFraction(
 ): number {
   "worklet";
   const fraction = 0.5 + (screenOffset - translateX) / (scale * unzoomedWidth);
-  return Math.min(1, Math.max(0, fraction));
+  return clampValue(fraction, 0, 1);
 }

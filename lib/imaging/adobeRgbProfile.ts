@@ -1,22 +1,22 @@
+import { FIXED_POINT_ONE, HEADER_BYTE_COUNT, TAG_ENTRY_BYTE_COUNT, TAG_TABLE_OFFSET } from "./iccLayout";
 import { encodeInt16, encodeInt32, encodeUtf8 } from "./bytes";
 
 /** CIE XYZ. ICC profiles adapt their primaries to this white point. */
 const D50 = [0.9642, 1, 0.82491];
-const RED = [0.60974, 0.31111, 0.01947];
-const GREEN = [0.20528, 0.62567, 0.06087];
-const BLUE = [0.14919, 0.06322, 0.74457];
+const RED_PRIMARY = [0.60974, 0.31111, 0.01947];
+const GREEN_PRIMARY = [0.20528, 0.62567, 0.06087];
+const BLUE_PRIMARY = [0.14919, 0.06322, 0.74457];
 const GAMMA = 563 / 256;
 
 const DESCRIPTION = "Compatible with Adobe RGB (1998)\0";
-const HEADER_BYTE_COUNT = 128;
-const TAG_ENTRY_BYTE_COUNT = 12;
+
 
 function createZeros(count: number): number[] {
   return Array<number>(count).fill(0);
 }
 
 function encodeXyz(xyz: number[]): number[] {
-  return xyz.flatMap((value) => encodeInt32(Math.round(value * 0x10000)));
+  return xyz.flatMap((value) => encodeInt32(Math.round(value * FIXED_POINT_ONE)));
 }
 
 /** Returns a tag's data, padded to a multiple of 4 bytes. */
@@ -48,15 +48,15 @@ export function createAdobeRgbProfile(): number[] {
     ),
     cprt: encodeTagData("text", encodeUtf8("No copyright\0")),
     wtpt: encodeTagData("XYZ ", encodeXyz(D50)),
-    rXYZ: encodeTagData("XYZ ", encodeXyz(RED)),
-    gXYZ: encodeTagData("XYZ ", encodeXyz(GREEN)),
-    bXYZ: encodeTagData("XYZ ", encodeXyz(BLUE)),
+    rXYZ: encodeTagData("XYZ ", encodeXyz(RED_PRIMARY)),
+    gXYZ: encodeTagData("XYZ ", encodeXyz(GREEN_PRIMARY)),
+    bXYZ: encodeTagData("XYZ ", encodeXyz(BLUE_PRIMARY)),
     rTRC: curve,
     gTRC: curve,
     bTRC: curve,
   });
   const table = encodeInt32(tags.length);
-  let offset = HEADER_BYTE_COUNT + 4 + tags.length * TAG_ENTRY_BYTE_COUNT;
+  let offset = TAG_TABLE_OFFSET + tags.length * TAG_ENTRY_BYTE_COUNT;
   for (const [signature, data] of tags) {
     table.push(...encodeUtf8(signature));
     table.push(...encodeInt32(offset), ...encodeInt32(data.length));

@@ -1,3 +1,4 @@
+import { FIXED_POINT_ONE, HEADER_BYTE_COUNT, TAG_ENTRY_BYTE_COUNT, TAG_TABLE_OFFSET } from "./iccLayout";
 import { hasTextAt } from "./bytes";
 import {
   isIccProfileSegment,
@@ -7,13 +8,16 @@ import {
 
 /** "ICC_PROFILE", a zero byte, the chunk's index and the chunk count precede the profile. */
 const PROFILE_OFFSET = PAYLOAD_OFFSET + 14;
-const TAG_COUNT_OFFSET = 128;
-const TAG_ENTRY_BYTE_COUNT = 12;
-/** 1 in the profile's 16.16 fixed-point numbers. */
-const FIXED_POINT_ONE = 0x10000;
+/** A tag's data starts with its type and 4 reserved bytes. */
+const TAG_CONTENT_OFFSET = 8;
+/** A curve's values follow its entry count, or its 16-bit function type and padding. */
+const CURVE_VALUES_OFFSET = TAG_CONTENT_OFFSET + 4;
+/** This "para" function type and the next have a linear segment. */
+const FIRST_PIECEWISE_FUNCTION_TYPE = 3;
 const TOLERANCE = 0.002;
 
 const SRGB_GAMMA = 2.4;
+const SRGB_OFFSET = 0.055;
 /** CIE XYZ, adapted to D50, by the first letter of the channel's tags. */
 const SRGB_PRIMARIES = {
   r: [0.4361, 0.2225, 0.0139],
@@ -33,10 +37,9 @@ function readUint32(bytes: Uint8Array, offset: number): number {
 /** Returns the data of the tag with `signature`, which is empty if there is none. */
 function readTag(profile: Uint8Array, signature: string): Uint8Array {
   "worklet";
-  const startOffset = TAG_COUNT_OFFSET + 4;
   const byteCount =
-    TAG_ENTRY_BYTE_COUNT * readUint32(profile, TAG_COUNT_OFFSET);
-  const table = profile.subarray(startOffset, startOffset + byteCount);
+    TAG_ENTRY_BYTE_COUNT * readUint32(profile, HEADER_BYTE_COUNT);
+  const table = profile.subarray(TAG_TABLE_OFFSET, TAG_TABLE_OFFSET + byteCount);
   for (let offset = 0; offset < table.length; offset += TAG_ENTRY_BYTE_COUNT) {
     if (hasTextAt(table, offset, signature))
       return profile.subarray(readUint32(table, offset + 4));
@@ -59,13 +62,13 @@ function hasFixedPointAt(
 function isSrgbCurve(tag: Uint8Array): boolean {
   "worklet";
   if (hasTextAt(tag, 0, "para")) {
-    const hasLinearSegment = tag[9] >= 3;
-    return hasLinearSegment && hasFixedPointAt(tag, 12, SRGB_GAMMA);
+    const hasLinearSegment = tag[TAG_CONTENT_OFFSET + 1] >= FIRST_PIECEWISE_FUNCTION_TYPE;
+    return hasLinearSegment && hasFixedPointAt(tag, CURVE_VALUES_OFFSET, SRGB_GAMMA);
   }
-  const entryCount = readUint32(tag, 8);
+  const entryCount = readUint32(tag, TAG_CONTENT_OFFSET);
   const index = Math.floor(entryCount / 4);
-  const entry = (readUint32(tag, 12 + 2 * index) >>> 16) / 0xffff;
-  const expected = ((index / (entryCount - 1) + 0.055) / 1.055) ** SRGB_GAMMA;
+  const entry = (readUint32(tag, CURVE_VALUES_OFFSET + 2 * index) >>> 16) / 0xffff;
+  const expected = ((index / (entryCount - 1) + SRGB_OFFSET) / (1 + SRGB_OFFSET)) ** SRGB_GAMMA;
   return index > 0 && Math.abs(entry - expected) < TOLERANCE;
 }
 
@@ -82,7 +85,7 @@ export function isSrgbJpeg(bytes: Uint8Array): boolean {
     const primary = readTag(profile, `${channel}XYZ`);
     return (
       xyz.every((value, index) =>
-        hasFixedPointAt(primary, 8 + 4 * index, value),
+        hasFixedPointAt(primary, TAG_CONTENT_OFFSET + 4 * index, value),
       ) && isSrgbCurve(readTag(profile, `${channel}TRC`))
     );
   });

@@ -1,6 +1,6 @@
+import { DAY_MS } from "../localTime";
 import type { Entitlement } from "../billing/billing";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const MAXIMUM_CACHE_AGE_MS = 7 * DAY_MS;
 const MAXIMUM_CLOCK_SKEW_MS = DAY_MS;
 

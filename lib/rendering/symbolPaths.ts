@@ -9,3 +9,6 @@ export const SYMBOL_PATHS = {
   leftHalf: "M47.8 23.7A26.3 26.3 0 0 0 47.8 76.3Z",
   rightHalf: "M52.2 23.7A26.3 26.3 0 0 1 52.2 76.3Z",
 };
+
+/** The stroke width of `SYMBOL_PATHS.corners`. */
+export const SYMBOL_STROKE_WIDTH = 8;

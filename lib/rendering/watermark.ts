@@ -12,15 +12,14 @@ import {
 import { runWithDisposal } from "../imaging/disposal";
 import type { Size } from "../imaging/size";
 import { createCpuSurface } from "../imaging/skiaFactories";
-import { SYMBOL_PATHS } from "./symbolPaths";
+import { SYMBOL_PATHS, SYMBOL_STROKE_WIDTH } from "./symbolPaths";
 
 const SIDE_PER_LONG_EDGE = 0.04;
 const SYMBOL_OPACITY = 0.7;
 const SHADOW_OPACITY = 0.3;
 
-/** The following lengths and paths are in the units of a square of this side. */
+/** The side of the square of `SYMBOL_PATHS`, whose units `SHADOW_SIGMA` shares. */
 const SYMBOL_SIDE = 100;
-const STROKE_WIDTH = 8;
 const SHADOW_SIGMA = 3;
 
 const SYMBOL_PARTS = [
@@ -72,7 +71,7 @@ function drawSymbolParts(
 ): void {
   "worklet";
   paint.setAntiAlias(true);
-  paint.setStrokeWidth(STROKE_WIDTH);
+  paint.setStrokeWidth(SYMBOL_STROKE_WIDTH);
   paint.setStrokeCap(StrokeCap.Round);
   runWithDisposal((deferDisposal) => {
     for (const part of SYMBOL_PARTS) {

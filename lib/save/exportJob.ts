@@ -40,7 +40,7 @@ export type ExportJob = z.infer<typeof exportJobSchema>;
 export function createExportJob(
   capture: Capture,
   frameIndex: number,
-  { exportPolicy, usageDate }: Plan,
+  { exportPolicy, usageDate }: Pick<Plan, "exportPolicy" | "usageDate">,
 ): ExportJob {
   const identity = {
     id: frameIndex === 0 ? capture.id : createId(),
@@ -66,7 +66,7 @@ export function createExportJob(
   };
 }
 
-/** Whether `job` will proceed without the user. */
+/** Whether `job` will proceed without user input. */
 export function isJobActive({ status }: ExportJob): boolean {
   return status !== "saved" && status !== "failed";
 }

@@ -1,7 +1,7 @@
 import path from "node:path";
 import sharp from "sharp";
 
-import { SYMBOL_PATHS } from "../../lib/rendering/symbolPaths";
+import { SYMBOL_PATHS, SYMBOL_STROKE_WIDTH } from "../../lib/rendering/symbolPaths";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../assets/images");
 
@@ -42,7 +42,7 @@ function drawSymbol(scale: number, colors: SymbolColors): string {
     <g transform="translate(50 50) scale(${scale}) translate(-50 -50)">
       <path
         d="${SYMBOL_PATHS.corners}"
-        fill="none" stroke="${colors.corners}" stroke-width="8" stroke-linecap="round" />
+        fill="none" stroke="${colors.corners}" stroke-width="${SYMBOL_STROKE_WIDTH}" stroke-linecap="round" />
       <path d="${SYMBOL_PATHS.leftHalf}" fill="${colors.leftHalf}" />
       <path d="${SYMBOL_PATHS.rightHalf}" fill="${colors.rightHalf}" />
     </g>`;

@@ -1,3 +1,4 @@
+import { reportFailure } from "../reportFailure";
 import { max, mean, quantile } from "simple-statistics";
 
 import { SCENE_IDS } from "../../lib/catalog/scenes";
@@ -100,7 +101,4 @@ async function main(): Promise<void> {
   await printCharts();
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+main().catch(reportFailure);

@@ -1,6 +1,6 @@
 import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
-import sharp, { type ResizeOptions, type Sharp } from "sharp";
+import sharp, { type ResizeOptions } from "sharp";
 
 import { readBitmap, type Bitmap } from "../../test/bitmap";
 
@@ -56,6 +56,3 @@ export async function readPhoto(
   );
 }
 
-export function openBitmap({ width, height, pixels }: Bitmap): Sharp {
-  return sharp(pixels, { raw: { width, height, channels: 4 } });
-}

@@ -1,4 +1,4 @@
-import path from "node:path";
+import { getLutPath } from "../styles/lutFile";
 import sharp from "sharp";
 
 import type { SceneId } from "../../lib/catalog/scenes";
@@ -18,7 +18,7 @@ export type RenderStyles = (
 ) => Promise<Bitmap[]>;
 
 export async function loadAtlas(style: RenderedStyle): Promise<StyleWithAtlas> {
-  const lutPath = path.join(__dirname, `../../assets/luts/${style.id}.png`);
+  const lutPath = getLutPath(style.id);
   return { ...style, atlas: style.atlas ?? (await readBitmap(sharp(lutPath))) };
 }
 

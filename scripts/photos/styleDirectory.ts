@@ -6,11 +6,11 @@ import { getFreeStyle, getStyle, type StyleId } from "../../lib/catalog/styles";
 import type { SceneClassifier } from "../../lib/detection/sceneClassifier";
 import { limitLongEdge } from "../../lib/imaging/size";
 import { createOpaqueImage } from "../../lib/imaging/skiaFactories";
-import { readBitmap, type Bitmap } from "../../test/bitmap";
+import { openBitmap, readBitmap, type Bitmap } from "../../test/bitmap";
 import {
   getOutputPaths,
   listPhotos,
-  openBitmap,
+  
   readPhoto,
 } from "./photoFiles";
 import {

@@ -1,3 +1,4 @@
+import { reportFailure } from "../reportFailure";
 import { nodeModelRuntime } from "../../dev/nodeModelRuntime";
 import { createSceneClassifier } from "../../lib/detection/sceneClassifier";
 import { loadSkia } from "../headless/skia";
@@ -17,7 +18,4 @@ async function main(): Promise<void> {
   }
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+main().catch(reportFailure);

@@ -1,7 +1,7 @@
 import { randomNormal } from "d3-random";
-import sharp, { type Kernel } from "sharp";
+import type { Kernel } from "sharp";
 
-import { readBitmap, type Bitmap } from "../../test/bitmap";
+import { openBitmap, readBitmap, type Bitmap } from "../../test/bitmap";
 
 /** Every length in this file is in the pixels of a frame with this long edge. */
 export const FRAME_LONG_EDGE = 1024;
@@ -11,6 +11,7 @@ const FRAME_COUNT = 5;
 const EXPOSURE_RANGE = 0.04;
 /** The highest standard deviation of a burst's noise, in 8-bit codes. */
 const MAXIMUM_NOISE = 4;
+const NOISE_TABLE_LENGTH = 4096;
 
 /** A blur's size is the length of its streak or the diameter of its disk. */
 const MAXIMUM_BEST_BLUR = 3;
@@ -65,10 +66,10 @@ export async function simulateBurst(
   kind: BlurKind,
   random: () => number,
 ): Promise<Bitmap[]> {
-  const { width, height, pixels } = photo;
+  const { width, height } = photo;
   const bestBlur = random() * MAXIMUM_BEST_BLUR;
   const noiseValues = Array.from(
-    { length: 4096 },
+    { length: NOISE_TABLE_LENGTH },
     randomNormal.source(random)(0, random() * MAXIMUM_NOISE),
   );
   const frames: Bitmap[] = [];
@@ -77,7 +78,7 @@ export async function simulateBurst(
       MINIMUM_EXTRA_BLUR + random() * (MAXIMUM_EXTRA_BLUR - MINIMUM_EXTRA_BLUR);
     const blur = bestBlur + (frames.length === 0 ? 0 : extraBlur);
     const frame = await readBitmap(
-      sharp(pixels, { raw: { width, height, channels: 4 } })
+      openBitmap(photo)
         .extract({
           left: Math.round(random() * SHIFT_RANGE),
           top: Math.round(random() * SHIFT_RANGE),

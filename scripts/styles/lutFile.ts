@@ -2,8 +2,7 @@ import path from "node:path";
 import sharp from "sharp";
 
 import type { StyleId } from "../../lib/catalog/styles";
-import { readBitmap } from "../../test/bitmap";
-import { openBitmap } from "../photos/photoFiles";
+import { openBitmap, readBitmap } from "../../test/bitmap";
 import { LUT_SIZE, type Lut } from "./lut";
 
 const LUT_DIRECTORY = path.resolve(__dirname, "../../assets/luts");

@@ -1,3 +1,4 @@
+import { reportFailure } from "../reportFailure";
 import { STYLES } from "../../lib/catalog/styles";
 import { loadSkia } from "../headless/skia";
 import { createCpuRenderer, type RenderStyles } from "../photos/photoRenderer";
@@ -78,7 +79,4 @@ async function main(args: string[]): Promise<void> {
   }
 }
 
-main(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+main(process.argv.slice(2)).catch(reportFailure);

@@ -1,3 +1,5 @@
+import { clampValue } from "../../../lib/correction/interpolation";
+
 // Each function takes and returns the model's input: 224×224 RGB bytes.
 import { CLASSIFIER_INPUT_SIDE } from "../../../lib/detection/classifierInput";
 
@@ -15,14 +17,10 @@ const SIDE = CLASSIFIER_INPUT_SIDE;
 const CHANNEL_COUNT = 3;
 const DISPLAY_GAMMA = 2.2;
 
-function clampCoordinate(coordinate: number): number {
-  return Math.min(Math.max(coordinate, 0), SIDE - 1);
-}
-
 /** Returns the source coordinate of each row or column, shifted by `offset`. */
 function shiftCoordinates(offset: number): Int32Array {
   return new Int32Array(SIDE).map((_, coordinate) =>
-    clampCoordinate(coordinate + Math.round(offset)),
+    clampValue(coordinate + Math.round(offset), 0, SIDE - 1),
   );
 }
 

@@ -1,3 +1,4 @@
+import { clampValue } from "../../../lib/correction/interpolation";
 import type { Region } from "sharp";
 
 import { CLASSIFIER_INPUT_SIDE } from "../../../lib/detection/classifierInput";
@@ -14,7 +15,7 @@ interface Tap {
 function computeTaps(start: number, length: number, stride: number): Tap[] {
   return createRange(CLASSIFIER_INPUT_SIDE).map((index) => {
     const center = ((index + 0.5) * length) / CLASSIFIER_INPUT_SIDE - 0.5;
-    const position = start + Math.min(Math.max(center, 0), length - 1);
+    const position = start + clampValue(center, 0, length - 1);
     return {
       lowerOffset: Math.floor(position) * stride,
       upperOffset: Math.ceil(position) * stride,
