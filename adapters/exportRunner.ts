@@ -32,12 +32,12 @@ function getContext(): ExportContext {
   return globalThis.exportContext;
 }
 
-function exportOnThread(request: ExportRequest): ExportResult {
+function renderExportOnThread(request: ExportRequest): ExportResult {
   "worklet";
   return renderExport(getContext(), request);
 }
 
-function convertOnThread(request: SourceRequest): EncodedImage {
+function renderConversionOnThread(request: SourceRequest): EncodedImage {
   "worklet";
   return renderConversion(getContext(), request);
 }
@@ -49,8 +49,8 @@ export function createExportRunner(): ExportRunner {
     (runtime ??= createWorkletRuntime({ name: "export" }));
   return {
     runExport: async (request) =>
-      runOnRuntimeAsync(getRuntime(), exportOnThread, request),
+      runOnRuntimeAsync(getRuntime(), renderExportOnThread, request),
     runConversion: async (request) =>
-      runOnRuntimeAsync(getRuntime(), convertOnThread, request),
+      runOnRuntimeAsync(getRuntime(), renderConversionOnThread, request),
   };
 }

@@ -21,7 +21,7 @@ declare global {
   var stillEffects: StyleEffects | undefined;
 }
 
-function renderOnThread(request: SourceRequest): Still {
+function renderStillOnThread(request: SourceRequest): Still {
   "worklet";
   globalThis.stillEffects ??= compileStyleEffects();
   return renderStill(decodeImage, globalThis.stillEffects, request);
@@ -33,7 +33,7 @@ export function createStillRunner(): StillRunner {
   return {
     async runStill(request) {
       runtime ??= createWorkletRuntime({ name: "still" });
-      return runOnRuntimeAsync(runtime, renderOnThread, request);
+      return runOnRuntimeAsync(runtime, renderStillOnThread, request);
     },
   };
 }

@@ -32,7 +32,7 @@ export function PaywallScreen(): ReactNode {
   const navigation = useStackNavigation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isShort = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+  const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
   const isFocused = useIsFocused();
   const { status, summary } = usePaywallSession();
   const { products } = useStore(useAppCore().offerStore.state);
@@ -68,9 +68,9 @@ export function PaywallScreen(): ReactNode {
           contentContainerStyle={styles.content}
         >
           <PaywallHero capture={summary?.newestCapture} />
-          <View style={[styles.body, isShort && styles.shortBody]}>
-            <PaywallHeadline summary={summary} isSmall={isShort} />
-            {!isShort && benefits}
+          <View style={[styles.body, isShortScreen && styles.shortBody]}>
+            <PaywallHeadline summary={summary} isSmall={isShortScreen} />
+            {!isShortScreen && benefits}
             {status === "ready" ? (
               <ProductList
                 products={products}
@@ -80,14 +80,14 @@ export function PaywallScreen(): ReactNode {
             ) : (
               <StoreStatusPanel status={status} />
             )}
-            {isShort && benefits}
+            {isShortScreen && benefits}
           </View>
-          {isShort && <PaywallLinks />}
+          {isShortScreen && <PaywallLinks />}
         </ScrollView>
         <View
           style={[
             styles.footer,
-            { borderColor: isShort ? colors.border : colors.transparent },
+            { borderColor: isShortScreen ? colors.border : colors.transparent },
           ]}
         >
           <PaywallActions
@@ -96,7 +96,7 @@ export function PaywallScreen(): ReactNode {
             productId={productId}
           />
         </View>
-        {!isShort && <PaywallLinks />}
+        {!isShortScreen && <PaywallLinks />}
       </View>
     </View>
   );

@@ -1,4 +1,3 @@
-import { DAY_MS } from "../lib/localTime";
 import type {
   Billing,
   Entitlement,
@@ -10,6 +9,7 @@ import {
   createEntitlement,
   type Purchase,
 } from "../lib/billing/entitlementRules";
+import { DAY_MS } from "../lib/localTime";
 
 /**
  * - `slow`: every request takes longer than `STORE_TIMEOUT_MS`.
@@ -39,6 +39,7 @@ export type FakeBillingMode = (typeof BILLING_MODES)[number];
 export const SLOW_RESPONSE_MS = 12_000;
 
 const PERIOD_DAYS = { monthly: 30, yearly: 365, lifetime: null };
+const ASK_TO_BUY_TIMEOUT_DAYS = 1;
 
 export const PRODUCTS_BY_CURRENCY: Record<"USD" | "IDR", Product[]> = {
   USD: [
@@ -98,7 +99,11 @@ export class FakeBilling implements Billing {
     if (mode === "pending" || mode === "askToBuy") {
       this.pendingProductId = productId;
       const entitlement = this.convertPurchases([
-        createPurchase(productId, "pending", mode === "askToBuy" ? 1 : null),
+        createPurchase(
+          productId,
+          "pending",
+          mode === "askToBuy" ? ASK_TO_BUY_TIMEOUT_DAYS : null,
+        ),
       ]);
       return { status: "pending", entitlement };
     }

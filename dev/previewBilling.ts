@@ -15,7 +15,7 @@ function addPaymentKeyListener(billing: FakeBilling): void {
   window.addEventListener("keydown", handleKey, { capture: true });
 }
 
-/** Returns the fake store that the URL parameters ask for. */
+/** Returns the fake store that the URL parameters specify. */
 export async function createPreviewBilling(): Promise<FakeBilling> {
   const billing = new FakeBilling();
   await seedPlan(billing);

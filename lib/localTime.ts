@@ -7,7 +7,9 @@ export function formatLocalDateTime(time: Date): string {
   const dateTime = new Date(time.getTime() + offsetMs)
     .toISOString()
     .slice(0, -"Z".length);
-  const offset = new Date(Math.abs(offsetMs)).toISOString().slice("YYYY-MM-DDT".length, "YYYY-MM-DDTHH:mm".length);
+  const offset = new Date(Math.abs(offsetMs))
+    .toISOString()
+    .slice("YYYY-MM-DDT".length, "YYYY-MM-DDTHH:mm".length);
   return `${dateTime}${offsetMs < 0 ? "-" : "+"}${offset}`;
 }
 

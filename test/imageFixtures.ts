@@ -48,7 +48,8 @@ export function createQuadrantBitmap(
 }
 
 /** Returns a file: by default a JPEG without metadata. */
-export async function encodeBitmap(bitmap: Bitmap,
+export async function encodeBitmap(
+  bitmap: Bitmap,
   configureOutput = (image: Sharp): Sharp => image.jpeg({ quality: 100 }),
 ): Promise<Uint8Array> {
   return new Uint8Array(await configureOutput(openBitmap(bitmap)).toBuffer());

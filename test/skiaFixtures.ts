@@ -1,7 +1,7 @@
-import { getSkiaSize } from "../lib/imaging/skiaFactories";
 import { ImageFormat, Skia, type SkImage } from "@shopify/react-native-skia";
 
 import type { Size } from "../lib/imaging/size";
+import { getSkiaSize } from "../lib/imaging/skiaFactories";
 
 // Skia is synchronous, so unlike sharp these work under Jest's fake timers.
 

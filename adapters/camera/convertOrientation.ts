@@ -5,7 +5,7 @@ import type { Orientation } from "../../lib/imaging/orientation";
 
 // A worklet that read `Platform.OS` would copy all of `Platform`.
 const IS_IOS = Platform.OS === "ios";
-const SWAPPED_SIDES = {
+const MIRRORED_ORIENTATIONS = {
   up: "up",
   left: "right",
   down: "down",
@@ -19,7 +19,7 @@ const SWAPPED_SIDES = {
 export function convertDeviceOrientation(
   orientation: Orientation,
 ): Orientation {
-  return IS_IOS ? SWAPPED_SIDES[orientation] : orientation;
+  return IS_IOS ? MIRRORED_ORIENTATIONS[orientation] : orientation;
 }
 
 /**
@@ -31,5 +31,7 @@ export function convertFrameOrientation({
   isMirrored,
 }: Frame): Orientation {
   "worklet";
-  return IS_IOS && isMirrored ? SWAPPED_SIDES[orientation] : orientation;
+  return IS_IOS && isMirrored
+    ? MIRRORED_ORIENTATIONS[orientation]
+    : orientation;
 }

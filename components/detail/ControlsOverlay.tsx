@@ -10,6 +10,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CROSS_FADE_MS, FIXED_COLORS } from "../../lib/theme";
 import type { Viewport } from "./useViewport";
 
+/** Fades the controls out early in a closing drag. */
+const DISMISS_FADE_EXPONENT = 4;
+
 interface ControlsOverlayProps {
   viewport: Viewport;
   header: ReactNode;
@@ -31,7 +34,8 @@ export function ControlsOverlay({
   );
   const fadeStyle = useAnimatedStyle(() => ({
     display: opacity.get() === 0 ? "none" : "flex",
-    opacity: opacity.get() * (1 - dismissProgress.get()) ** 4,
+    opacity:
+      opacity.get() * (1 - dismissProgress.get()) ** DISMISS_FADE_EXPONENT,
   }));
   const barStyle = isZoomed && styles.barOverPhoto;
 

@@ -1,4 +1,3 @@
-import { projectTranslation } from "../ui/projectTranslation";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -12,6 +11,7 @@ import Animated, {
 import { scheduleOnRN } from "react-native-worklets";
 
 import { useStackNavigation } from "../routes";
+import { projectTranslation } from "../ui/projectTranslation";
 
 const ACTIVATION_DISTANCE = 10;
 /** The downward distance at which `progress` reaches 1. */

@@ -13,16 +13,16 @@ export function usePaywallSession(): PaywallState {
   useLayoutEffect(() => openPaywall(), [openPaywall]);
 
   useEffect(() => {
-    function leaveIfComplete(): void {
+    function closeScreenIfComplete(): void {
       if (state.getState().isComplete && navigation.isFocused())
         navigation.goBack();
     }
     const unsubscribers = [
       // Close, Android's Back and the iOS swipe all remove the screen.
       navigation.addListener("beforeRemove", closePaywall),
-      navigation.addListener("focus", leaveIfComplete),
-      // A listener leaves before the completed state is rendered; an effect would not.
-      state.subscribe(leaveIfComplete),
+      navigation.addListener("focus", closeScreenIfComplete),
+      // Unlike an effect, a listener runs before `isComplete` is rendered.
+      state.subscribe(closeScreenIfComplete),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
   }, [closePaywall, navigation, state]);

@@ -13,7 +13,7 @@ interface ConfirmationSheetProps {
   confirmLabel: string;
   visible: boolean;
   onConfirm: () => void;
-  /** Called for every answer, before `onConfirm`. */
+  /** Called on cancellation, and also before `onConfirm`. */
   onClose: () => void;
 }
 

@@ -12,6 +12,8 @@ import { useSheetMotion } from "./useSheetMotion";
 
 /** Extends the panel below the screen, to cover the overshoot of its spring. */
 const OVERSHOOT_HEIGHT = 16;
+/** In points. Layout rounds each height to whole pixels. */
+const HEIGHT_TOLERANCE = 1;
 
 export interface SheetProps {
   title: string;
@@ -41,7 +43,7 @@ export function SheetPanel({
   const [centeredRow] = useState(initialRow);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
-  const isScrollable = contentHeight - viewportHeight > 1;
+  const isScrollable = contentHeight - viewportHeight > HEIGHT_TOLERANCE;
 
   useEffect(() => {
     if (centeredRow === undefined || !isScrollable) return;
@@ -82,7 +84,10 @@ export function SheetPanel({
         >
           <View collapsable={false} style={styles.header}>
             <View
-              style={[styles.grip, { backgroundColor: colors.secondaryText }]}
+              style={[
+                styles.dragHandle,
+                { backgroundColor: colors.secondaryText },
+              ]}
             />
             <AppText role="heading" variant="barTitle" isCentered>
               {title}
@@ -122,7 +127,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
   },
   header: { gap: 12, paddingHorizontal: 20, paddingTop: 8, paddingBottom: 16 },
-  grip: {
+  dragHandle: {
     alignSelf: "center",
     width: 36,
     height: 4,

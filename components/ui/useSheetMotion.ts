@@ -1,4 +1,3 @@
-import { projectTranslation } from "./projectTranslation";
 import { useEffect } from "react";
 import type { LayoutChangeEvent, ViewStyle } from "react-native";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
@@ -13,6 +12,8 @@ import {
 } from "react-native-reanimated";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
+
+import { projectTranslation } from "./projectTranslation";
 
 const ENTRY_SPRING = { duration: 300, dampingRatio: 0.85 };
 const EXIT_TIMING = { duration: 280, easing: Easing.out(Easing.quad) };

@@ -1,9 +1,8 @@
-import { DAY_MS } from "../../lib/localTime";
 import {
   ENTITLEMENT_KEY,
   entitlementRecord,
 } from "../../lib/billing/entitlementStore";
-import { formatLocalDate } from "../../lib/localTime";
+import { DAY_MS, formatLocalDate } from "../../lib/localTime";
 import { USAGE_KEY, usageRecord } from "../../lib/plan/usageStore";
 import type { FakeBilling } from "../billing.fake";
 import { setItems } from "../browserKeyValueStore";

@@ -22,7 +22,7 @@ function comparePrecedence(first: Purchase, second: Purchase): number {
   );
 }
 
-/** An active purchase outranks any other, and then the longer period does. */
+/** Uses the purchase whose state has the highest precedence, and among those the longest period. */
 export function createEntitlement(
   purchases: Purchase[],
   verifiedAt: Date,
@@ -58,7 +58,7 @@ export function mergeEntitlement(
     : response;
 }
 
-/** Whether `next` takes Pro or a purchase's state away from `cached`. */
+/** Whether `next` revokes the `isPro` of `cached`, or changes its `inactiveReason` without granting Pro. */
 export function isDowngrade(
   cached: Entitlement | null,
   next: Entitlement,

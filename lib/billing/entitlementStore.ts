@@ -26,7 +26,7 @@ export const entitlementRecord = defineRecord({
 
 /** Each method rejects, leaving the cache unchanged, if the store is not reached. */
 export interface EntitlementStore {
-  /** The store's last answer, or null before the first one. */
+  /** The store's last response, or null before the first one. */
   state: StoreApi<Entitlement | null>;
   refreshEntitlement(): Promise<Entitlement>;
   restorePurchases(): Promise<Entitlement>;
@@ -46,7 +46,7 @@ export async function loadEntitlementStore(
   let requestCount = 0;
   let cachedRequestIndex = 0;
 
-  /** A slow response without Pro must not undo a later one, such as a purchase. */
+  /** A slow response without Pro must not overwrite a later one, such as a purchase. */
   async function cacheEntitlement(
     entitlement: Entitlement,
     requestIndex = ++requestCount,
@@ -92,7 +92,7 @@ export async function loadEntitlementStore(
   }
 
   billing.addEntitlementListener((entitlement) => {
-    // A notification without Pro may predate a purchase, so the store is asked again.
+    // A notification without Pro may predate a purchase, so the entitlement is requested again.
     const update = entitlement.isPro
       ? cacheEntitlement(entitlement)
       : refreshEntitlement();

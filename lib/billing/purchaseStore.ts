@@ -24,7 +24,7 @@ const INACTIVE_NOTICES: Record<InactiveReason, NoticeKind> = {
   expired: "subscriptionExpired",
 };
 
-/** Runs one Purchase or Restore at a time, beyond any screen. No method rejects. */
+/** Runs one Purchase or Restore at a time, independently of any screen. No method rejects. */
 export interface PurchaseStore {
   state: StoreApi<PurchaseState>;
   /** Does nothing if the user has Pro, or unless `canStartPurchase`. */

@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-const TICK_MS = 250;
-/** 2 s. Counting ticks keeps a blocked JS thread from causing a timeout. */
-const STALL_TICK_COUNT = 8;
+const TICK_INTERVAL_MS = 250;
+const STALL_TIMEOUT_MS = 2000;
+/** Counting ticks keeps a blocked JS thread from causing a timeout. */
+const STALL_TICK_COUNT = STALL_TIMEOUT_MS / TICK_INTERVAL_MS;
 
 /**
  * - "starting": the frame stream has delivered no frame yet.
@@ -36,7 +37,7 @@ export function reducePreviewMode(
 interface PreviewMonitor {
   mode: StoreApi<PreviewMode>;
   reportEvent(event: PreviewEvent): void;
-  /** Reports "framesStalled" after 2 s without "frameDrawn". Returns the stop function. */
+  /** Reports "framesStalled" after `STALL_TIMEOUT_MS` without "frameDrawn". Returns the stop function. */
   startWatchdog(): () => void;
 }
 
@@ -54,7 +55,7 @@ export function createPreviewMonitor(): PreviewMonitor {
     const timer = setInterval(() => {
       idleTickCount += 1;
       if (idleTickCount === STALL_TICK_COUNT) reportEvent("framesStalled");
-    }, TICK_MS);
+    }, TICK_INTERVAL_MS);
     return () => clearInterval(timer);
   }
 

@@ -19,13 +19,13 @@ const STALE_RUN_COUNT = 3;
 
 interface SceneSelection {
   detectedSceneId: SceneId;
-  /** Whether the latest runs support `detectedSceneId`, which outlasts them. */
+  /** Whether one of the last `STALE_RUN_COUNT` runs predicted `detectedSceneId`. */
   isDetectionCurrent: boolean;
   lockedSceneId: SceneId | null;
   chosenStyles: Partial<Record<SceneId, Style>>;
 }
 
-/** The camera's scene and style. Nothing here outlasts a cold start. */
+/** The camera's scene and style. They are not persisted. */
 export interface SceneSelector {
   state: StoreApi<SceneSelection>;
   /** Drops the sample while the model is busy, and after it has failed to load. */
@@ -140,8 +140,8 @@ export function createSceneSelector(
     getSceneStyle: (lockedSceneId) =>
       getActiveStyle({ ...state.getState(), lockedSceneId }),
     chooseAdjacentStyle,
-    setFrozen(value) {
-      isFrozen = value;
+    setFrozen(nextIsFrozen) {
+      isFrozen = nextIsFrozen;
     },
   };
 }

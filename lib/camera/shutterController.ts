@@ -19,6 +19,7 @@ import {
 
 /** A press that lasts this long starts a burst. */
 export const BURST_DELAY_MS = 300;
+const COUNTDOWN_INTERVAL_MS = 1000;
 
 export const TIMER_SECONDS = [0, 3, 10] as const;
 
@@ -33,7 +34,7 @@ export interface ShutterState {
   isPressed: boolean;
   /** 0 outside a countdown. */
   remainingSeconds: number;
-  /** The running capture and those that wait for it. */
+  /** The number of running and queued captures. */
   captureCount: number;
   /** 0 outside a burst. */
   burstFrameCount: number;
@@ -138,7 +139,7 @@ export function createShutterController(
     if (state.getState().remainingSeconds > 0) {
       cancelCountdown();
     } else if (camera !== null && camera.timerSeconds > 0) {
-      countdownTimer = setInterval(advanceCountdown, 1000);
+      countdownTimer = setInterval(advanceCountdown, COUNTDOWN_INTERVAL_MS);
       state.setState({ remainingSeconds: camera.timerSeconds });
     } else {
       queueCapture(burst);
@@ -164,8 +165,8 @@ export function createShutterController(
     setPressed(false);
   }
 
-  function setCamera(value: ShutterCamera | null): void {
-    camera = value;
+  function setCamera(nextCamera: ShutterCamera | null): void {
+    camera = nextCamera;
     if (camera !== null) return;
     cancelCountdown();
     endPress();

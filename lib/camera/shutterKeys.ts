@@ -9,24 +9,24 @@ export function subscribeToShutterKeys(
   camera: Pick<Camera, "addCaptureKeyListener">,
   shutter: ShutterController,
 ): () => void {
-  let press: "none" | "short" | "long" = "none";
+  let pressState: "none" | "short" | "long" = "none";
   let longPressTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleKeyDown(): void {
-    if (press !== "none") return;
-    press = "short";
+    if (pressState !== "none") return;
+    pressState = "short";
     shutter.startPress();
     longPressTimer = setTimeout(() => {
-      press = "long";
+      pressState = "long";
       shutter.startBurst();
     }, BURST_DELAY_MS);
   }
 
   function handleKeyEnd(phase: Exclude<CaptureKeyPhase, "down">): void {
-    if (press === "none") return;
+    if (pressState === "none") return;
     clearTimeout(longPressTimer);
-    if (phase === "up" && press === "short") shutter.takePhoto();
-    press = "none";
+    if (phase === "up" && pressState === "short") shutter.takePhoto();
+    pressState = "none";
     shutter.endPress();
   }
 

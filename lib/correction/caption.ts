@@ -26,9 +26,18 @@ export function getCorrectionCaption(
   // Each divisor moves the affected tones by about 0.04 in OKLab.
   const visibilities: [CorrectionCaption, number][] = [
     ["correction.brightened", brightnessStops / NOTICEABLE_BRIGHTNESS_STOPS],
-    ["correction.shadowsLifted", correction.shadowStops / NOTICEABLE_SHADOW_STOPS],
-    ["correction.warmLightBalanced", correction.warmthStops / NOTICEABLE_WARMTH_STOPS],
-    ["correction.hazeCleared", correction.blackPoint[1] / NOTICEABLE_BLACK_LEVEL],
+    [
+      "correction.shadowsLifted",
+      correction.shadowStops / NOTICEABLE_SHADOW_STOPS,
+    ],
+    [
+      "correction.warmLightBalanced",
+      correction.warmthStops / NOTICEABLE_WARMTH_STOPS,
+    ],
+    [
+      "correction.hazeCleared",
+      correction.blackPoint[1] / NOTICEABLE_BLACK_LEVEL,
+    ],
   ];
   const [caption, visibility] = visibilities.reduce((best, entry) =>
     entry[1] > best[1] ? entry : best,

@@ -33,7 +33,8 @@ interface Brightening {
 /** Maps the sRGB `level` to a scale on which the shader's `applyGain` adds its stops. */
 function computeLogit(level: number): number {
   "worklet";
-  const linear = clampValue(level, LOGIT_LEVEL_MARGIN, 1 - LOGIT_LEVEL_MARGIN) ** 2;
+  const linear =
+    clampValue(level, LOGIT_LEVEL_MARGIN, 1 - LOGIT_LEVEL_MARGIN) ** 2;
   return Math.log2(linear / (1 - linear));
 }
 
@@ -56,9 +57,13 @@ function getWhiteStops(
   const hazyWhitePoint = Math.max(1 - blackLevel, whiteLevel);
   const lowestWhitePoint =
     blackLevel + (computeMean(lumaQuantiles) - blackLevel) / MAXIMUM_LUMA;
-  const whitePoint = Math.max(Math.min(dimWhitePoint, hazyWhitePoint), lowestWhitePoint, MINIMUM_WHITE_POINT);
-// Linear light is taken as the square of a level.
-return -2 * Math.log2(whitePoint);
+  const whitePoint = Math.max(
+    Math.min(dimWhitePoint, hazyWhitePoint),
+    lowestWhitePoint,
+    MINIMUM_WHITE_POINT,
+  );
+  // Linear light is taken as the square of a level.
+  return -2 * Math.log2(whitePoint);
 }
 
 /** Returns the share of `lumas` that `exposureStops` leaves dark but not black. */
@@ -106,7 +111,8 @@ export function getBrightening(
 
   const shadowShare = getShadowShare(lumas, exposureStops);
   const shadowStops = Math.min(
-    targets.maximumShadowStops * computeSmoothstep(SHADOW_SHARE_RANGE, shadowShare),
+    targets.maximumShadowStops *
+      computeSmoothstep(SHADOW_SHARE_RANGE, shadowShare),
     maximumStops - whiteStops - exposureStops,
   );
   return { whiteStops, exposureStops, shadowStops };

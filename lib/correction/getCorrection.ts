@@ -47,7 +47,10 @@ function getContentWeight(lumaQuantiles: number[]): number {
   "worklet";
   const mean = computeMean(lumaQuantiles);
   const variance = computeMean(lumaQuantiles.map((luma) => (luma - mean) ** 2));
-  return computeSmoothstep(CONTENT_DEVIATION_RANGE, Math.sqrt(variance) / (mean + MEAN_LUMA_OFFSET));
+  return computeSmoothstep(
+    CONTENT_DEVIATION_RANGE,
+    Math.sqrt(variance) / (mean + MEAN_LUMA_OFFSET),
+  );
 }
 
 /**
@@ -69,7 +72,7 @@ function getSkinWeight({
 function getTargets(
   statistics: ImageStatistics,
   style: CorrectedStyle,
-skinWeight: number,
+  skinWeight: number,
 ): CorrectionTargets {
   "worklet";
   const targets = { ...SCENE_TARGETS[style.sceneId], ...style.correction };
@@ -81,7 +84,10 @@ skinWeight: number,
     maximumStops: contentWeight * targets.maximumStops,
     castRemoval: contentWeight * targets.castRemoval,
     hazeRemoval: contentWeight * targets.hazeRemoval,
-    headroomStops: limitStopsForSkin(targets.headroomStops, SKIN_HEADROOM_STOPS),
+    headroomStops: limitStopsForSkin(
+      targets.headroomStops,
+      SKIN_HEADROOM_STOPS,
+    ),
     maximumShadowStops: limitStopsForSkin(
       targets.maximumShadowStops,
       SKIN_SHADOW_STOPS,
@@ -100,7 +106,10 @@ function getBlackPoint(
     hazeRemoval *
     clampValue(hazeLevel - RETAINED_HAZE_LEVEL, 0, maximumLevel) *
     computeSmoothstep(HAZE_LEVEL_RANGE, hazeLevel);
-  const blueness = Math.min(hazeRemoval * hazeBlueness, MAXIMUM_HAZE_BLUENESS * level);
+  const blueness = Math.min(
+    hazeRemoval * hazeBlueness,
+    MAXIMUM_HAZE_BLUENESS * level,
+  );
   return [level, level + HAZE_GREEN_PER_BLUE * blueness, level + blueness];
 }
 
@@ -111,7 +120,7 @@ export function getCorrection(
 ): Correction {
   "worklet";
   const skinWeight = getSkinWeight(statistics);
-const targets = getTargets(statistics, style, skinWeight);
+  const targets = getTargets(statistics, style, skinWeight);
   const blackPoint = getBlackPoint(
     statistics,
     targets.hazeRemoval,
@@ -130,7 +139,10 @@ const targets = getTargets(statistics, style, skinWeight);
     targets,
     blackPoint[1],
   );
-  const litFaceWeight = computeSmoothstep(LIT_SKIN_SHARE_RANGE, statistics.litSkinShare);
+  const litFaceWeight = computeSmoothstep(
+    LIT_SKIN_SHARE_RANGE,
+    statistics.litSkinShare,
+  );
   const fraction = isPortrait
     ? mixValues(1, LIT_FACE_FRACTION, litFaceWeight)
     : 1;

@@ -28,7 +28,8 @@ function estimateCastStops(
       ? computeSmoothstep(LAMP_STOPS_RANGE, sharedWarmthStops)
       : 0;
   const stops = mixValues(warmthStops, sharedWarmthStops, lampWeight);
-  const range = sceneId === "portrait" ? PORTRAIT_CAST_STOPS_RANGE : CAST_STOPS_RANGE;
+  const range =
+    sceneId === "portrait" ? PORTRAIT_CAST_STOPS_RANGE : CAST_STOPS_RANGE;
   return stops * computeSmoothstep(range, Math.abs(stops));
 }
 
@@ -44,5 +45,12 @@ export function getWarmthStops(
     LIMIT_INTERCEPT_STOPS +
     LIMIT_SLOPE * castStops +
     LIMIT_EXTRA_SLOPE * Math.max(0, castStops - MAXIMUM_OBJECT_STOPS);
-  return castRemoval * clampValue(Math.min(castStops, limitStops), MINIMUM_CAST_STOPS, MAXIMUM_CAST_STOPS);
+  return (
+    castRemoval *
+    clampValue(
+      Math.min(castStops, limitStops),
+      MINIMUM_CAST_STOPS,
+      MAXIMUM_CAST_STOPS,
+    )
+  );
 }

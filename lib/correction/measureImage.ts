@@ -30,7 +30,7 @@ function hasSkinColor(red: number, green: number, blue: number): boolean {
     green > blue &&
     red > MINIMUM_SKIN_RED_PER_BLUE * blue &&
     red < MAXIMUM_SKIN_RED_PER_BLUE * blue &&
-// Excludes yellow: the HSV hue is below 40°.
+    // Excludes yellow: the HSV hue is below 40°.
     2 * (red - green) > green - blue
   );
 }
@@ -74,7 +74,7 @@ export function measureImage(
 
   const [blackLevel] = getLevels(lowestCounts, [TAIL_FRACTION]);
   const [highlightLevel, whiteLevel] = getLevels(highestCounts, [
-HIGHLIGHT_QUANTILE,
+    HIGHLIGHT_QUANTILE,
     1 - TAIL_FRACTION,
   ]);
   const lumaQuantiles = getLevels(lumaCounts, LUMA_FRACTIONS);

@@ -2,7 +2,12 @@ import { getTotalWeight } from "./histogram";
 import type { ImageStatistics } from "./imageStatistics";
 import { computeSmoothstep, mixValues } from "./interpolation";
 import type { SampleGrid } from "./sampleGrid";
-import { buildWarmthHistograms, countWhitesNear, getWarmthQuantiles, type WarmthHistograms } from "./warmthHistograms";
+import {
+  buildWarmthHistograms,
+  countWhitesNear,
+  getWarmthQuantiles,
+  type WarmthHistograms,
+} from "./warmthHistograms";
 
 const WHITE_QUANTILE = 0.27;
 const COOLEST_QUANTILE = 0.015;
@@ -90,12 +95,18 @@ export function measureWarmth(
     middleWarmth + MIDDLE_QUANTILE_MARGIN_STOPS,
   );
 
-  const neutralShare = countWhitesNear(histograms.whiteWeights, 0) / sampleCount;
-  const warmStops = Math.max(estimatedStops, getLampStops(middleWarmth, neutralShare));
+  const neutralShare =
+    countWhitesNear(histograms.whiteWeights, 0) / sampleCount;
+  const warmStops = Math.max(
+    estimatedStops,
+    getLampStops(middleWarmth, neutralShare),
+  );
   const coolStops = Math.min(0, Math.max(peakWarmth, highWarmth));
   const usableShare = getTotalWeight(histograms.sampleCounts) / sampleCount;
   return {
-    warmthStops: computeSmoothstep(USABLE_SHARE_RANGE, usableShare) * (warmStops + coolStops),
+    warmthStops:
+      computeSmoothstep(USABLE_SHARE_RANGE, usableShare) *
+      (warmStops + coolStops),
     sharedWarmthStops: Math.max(0, lowWarmth),
   };
 }

@@ -59,10 +59,14 @@ export function buildWarmthHistograms(
     const short = 20 * red + 80 * green + 900 * blue;
     const warmth = Math.log2(long / short);
     const redness = Math.log2(long / medium);
-    const isRedObject = warmth > RED_OBJECT_WARMTH && redness > RED_OBJECT_REDNESS_PER_WARMTH * warmth;
-if (isRedObject) continue;
+    const isRedObject =
+      warmth > RED_OBJECT_WARMTH &&
+      redness > RED_OBJECT_REDNESS_PER_WARMTH * warmth;
+    if (isRedObject) continue;
     const lampWarmth =
-      warmth > 0 ? clampValue(MAXIMUM_WARMTH_PER_REDNESS * redness, 0, warmth) : warmth;
+      warmth > 0
+        ? clampValue(MAXIMUM_WARMTH_PER_REDNESS * redness, 0, warmth)
+        : warmth;
     const binIndex = NEUTRAL_BIN_INDEX + Math.round(lampWarmth * BINS_PER_STOP);
     sampleCounts[binIndex]++;
     if (warmth > MINIMUM_GREEN_WARMTH && redness < 0) greenCount++;
@@ -71,7 +75,8 @@ if (isRedObject) continue;
       luma < CLIPPED_LUMA &&
       WHITE_LUMA_PER_GRADIENT * gradients[index] < luma &&
       warmth < MAXIMUM_LAMP_STOPS &&
-      redness < MAXIMUM_WHITE_REDNESS + WHITE_REDNESS_PER_WARMTH * Math.abs(warmth);
+      redness <
+        MAXIMUM_WHITE_REDNESS + WHITE_REDNESS_PER_WARMTH * Math.abs(warmth);
     if (mayBeWhite) {
       whiteWeights[binIndex] +=
         FULL_WEIGHT * Math.min(1, (2 * luma) / brightLuma - 1);
@@ -91,12 +96,18 @@ export function getWarmthQuantiles(
 }
 
 /** Counts the white samples within `NEAR_BIN_RADIUS` bins of `warmth`. */
-export function countWhitesNear(whiteWeights: Uint32Array, warmth: number): number {
+export function countWhitesNear(
+  whiteWeights: Uint32Array,
+  warmth: number,
+): number {
   "worklet";
   const binIndex = NEUTRAL_BIN_INDEX + Math.round(warmth * BINS_PER_STOP);
   return (
-    getTotalWeight(whiteWeights.subarray(binIndex - NEAR_BIN_RADIUS, binIndex + NEAR_BIN_RADIUS + 1)) /
-    FULL_WEIGHT
+    getTotalWeight(
+      whiteWeights.subarray(
+        binIndex - NEAR_BIN_RADIUS,
+        binIndex + NEAR_BIN_RADIUS + 1,
+      ),
+    ) / FULL_WEIGHT
   );
 }
-

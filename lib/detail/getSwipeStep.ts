@@ -14,9 +14,9 @@ export function getSwipeStep(
   pageWidth: number,
 ): number {
   if (Math.abs(translationY) > Math.abs(translationX)) return 0;
-  const turnsPage =
+  const changesPage =
     Math.abs(velocityX) > MINIMUM_FLING_VELOCITY
       ? Math.sign(velocityX) === Math.sign(translationX)
       : Math.abs(translationX) > MINIMUM_DRAG_FRACTION * pageWidth;
-  return turnsPage ? -Math.sign(translationX) : 0;
+  return changesPage ? -Math.sign(translationX) : 0;
 }

@@ -10,7 +10,7 @@ export interface ViewerState {
   photo: Photo;
   /**
    * The net number of swipes toward older groups. Unlike `groupIndex`, it does
-   * not change when groups are added or deleted, so the pager never jumps.
+   * not change when groups are added or deleted, so the pager keeps its position.
    */
   pageNumber: number;
 }

@@ -1,5 +1,10 @@
-import { FIXED_POINT_ONE, HEADER_BYTE_COUNT, TAG_ENTRY_BYTE_COUNT, TAG_TABLE_OFFSET } from "./iccLayout";
 import { encodeInt16, encodeInt32, encodeUtf8 } from "./bytes";
+import {
+  FIXED_POINT_ONE,
+  HEADER_BYTE_COUNT,
+  TAG_ENTRY_BYTE_COUNT,
+  TAG_TABLE_OFFSET,
+} from "./iccLayout";
 
 /** CIE XYZ. ICC profiles adapt their primaries to this white point. */
 const D50 = [0.9642, 1, 0.82491];
@@ -10,13 +15,14 @@ const GAMMA = 563 / 256;
 
 const DESCRIPTION = "Compatible with Adobe RGB (1998)\0";
 
-
 function createZeros(count: number): number[] {
   return Array<number>(count).fill(0);
 }
 
 function encodeXyz(xyz: number[]): number[] {
-  return xyz.flatMap((value) => encodeInt32(Math.round(value * FIXED_POINT_ONE)));
+  return xyz.flatMap((value) =>
+    encodeInt32(Math.round(value * FIXED_POINT_ONE)),
+  );
 }
 
 /** Returns a tag's data, padded to a multiple of 4 bytes. */

@@ -1,5 +1,10 @@
-import { FIXED_POINT_ONE, HEADER_BYTE_COUNT, TAG_ENTRY_BYTE_COUNT, TAG_TABLE_OFFSET } from "./iccLayout";
 import { hasTextAt } from "./bytes";
+import {
+  FIXED_POINT_ONE,
+  TAG_COUNT_OFFSET,
+  TAG_ENTRY_BYTE_COUNT,
+  TAG_TABLE_OFFSET,
+} from "./iccLayout";
 import {
   isIccProfileSegment,
   PAYLOAD_OFFSET,
@@ -38,8 +43,11 @@ function readUint32(bytes: Uint8Array, offset: number): number {
 function readTag(profile: Uint8Array, signature: string): Uint8Array {
   "worklet";
   const byteCount =
-    TAG_ENTRY_BYTE_COUNT * readUint32(profile, HEADER_BYTE_COUNT);
-  const table = profile.subarray(TAG_TABLE_OFFSET, TAG_TABLE_OFFSET + byteCount);
+    TAG_ENTRY_BYTE_COUNT * readUint32(profile, TAG_COUNT_OFFSET);
+  const table = profile.subarray(
+    TAG_TABLE_OFFSET,
+    TAG_TABLE_OFFSET + byteCount,
+  );
   for (let offset = 0; offset < table.length; offset += TAG_ENTRY_BYTE_COUNT) {
     if (hasTextAt(table, offset, signature))
       return profile.subarray(readUint32(table, offset + 4));
@@ -62,13 +70,19 @@ function hasFixedPointAt(
 function isSrgbCurve(tag: Uint8Array): boolean {
   "worklet";
   if (hasTextAt(tag, 0, "para")) {
-    const hasLinearSegment = tag[TAG_CONTENT_OFFSET + 1] >= FIRST_PIECEWISE_FUNCTION_TYPE;
-    return hasLinearSegment && hasFixedPointAt(tag, CURVE_VALUES_OFFSET, SRGB_GAMMA);
+    const hasLinearSegment =
+      tag[TAG_CONTENT_OFFSET + 1] >= FIRST_PIECEWISE_FUNCTION_TYPE;
+    return (
+      hasLinearSegment && hasFixedPointAt(tag, CURVE_VALUES_OFFSET, SRGB_GAMMA)
+    );
   }
   const entryCount = readUint32(tag, TAG_CONTENT_OFFSET);
   const index = Math.floor(entryCount / 4);
-  const entry = (readUint32(tag, CURVE_VALUES_OFFSET + 2 * index) >>> 16) / 0xffff;
-  const expected = ((index / (entryCount - 1) + SRGB_OFFSET) / (1 + SRGB_OFFSET)) ** SRGB_GAMMA;
+  const entry =
+    (readUint32(tag, CURVE_VALUES_OFFSET + 2 * index) >>> 16) / 0xffff;
+  const expected =
+    ((index / (entryCount - 1) + SRGB_OFFSET) / (1 + SRGB_OFFSET)) **
+    SRGB_GAMMA;
   return index > 0 && Math.abs(entry - expected) < TOLERANCE;
 }
 

@@ -2,7 +2,7 @@ import type { SkImage } from "@shopify/react-native-skia";
 
 import { getSkiaSize, readOpaquePixels } from "./skiaFactories";
 
-/** Falls to 0 at both ends, where hand movement changes what a frame contains. */
+/** Returns a sine window, which discounts the edges that differ between hand-held frames. */
 function createWindow(length: number): number[] {
   "worklet";
   return Array.from({ length }, (_, index) =>
@@ -25,6 +25,7 @@ export function measureSharpness(image: SkImage): number {
   ];
   let horizontalEnergy = 0;
   let verticalEnergy = 0;
+  // Starting at 1 avoids a division by 0 for a black image.
   let totalEnergy = 1;
   for (let y = 1; y < height - 1; y++) {
     for (let x = 1; x < width - 1; x++) {

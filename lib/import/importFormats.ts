@@ -22,6 +22,15 @@ const SKIA_TYPES = ["jpg", "png", "webp", "gif", "bmp"];
 /** Sequential and progressive frames, with Huffman or arithmetic coding. */
 const JPEG_FRAME_MARKERS = [0xc0, 0xc1, 0xc2, 0xc9, 0xca];
 const GIF_BLOCK_TYPES = { extension: 0x21, image: 0x2c, trailer: 0x3b };
+const GIF_HEADER = { byteCount: 13, flagsOffset: 10 };
+/** `byteCount` includes the LZW code size, which follows the palette. */
+const GIF_IMAGE_HEADER = { byteCount: 11, flagsOffset: 9 };
+const GIF_EXTENSION_HEADER_BYTE_COUNT = 2;
+const GIF_PALETTE_FLAG = 0x80;
+const GIF_PALETTE_SIZE_MASK = 0x07;
+/** A 32-bit size and a type. */
+const HEIF_BOX_HEADER_BYTE_COUNT = 8;
+const HEIF_LARGE_BOX_HEADER_BYTE_COUNT = 16;
 
 const reader = createReader({
   formats: [png, tiff],
@@ -51,12 +60,19 @@ async function isCompleteTiff(bytes: Uint8Array): Promise<boolean> {
 
 function isCompleteGif(bytes: Uint8Array): boolean {
   const getPaletteByteCount = (flags: number): number =>
-    flags & 0x80 ? 3 * 2 ** ((flags & 0x07) + 1) : 0;
-  let offset = 13 + getPaletteByteCount(bytes[10]);
+    flags & GIF_PALETTE_FLAG
+      ? 3 * 2 ** ((flags & GIF_PALETTE_SIZE_MASK) + 1)
+      : 0;
+  let offset =
+    GIF_HEADER.byteCount + getPaletteByteCount(bytes[GIF_HEADER.flagsOffset]);
   while (bytes[offset] !== GIF_BLOCK_TYPES.trailer) {
     const isImage = bytes[offset] === GIF_BLOCK_TYPES.image;
-    if (isImage) offset += 11 + getPaletteByteCount(bytes[offset + 9]);
-    else if (bytes[offset] === GIF_BLOCK_TYPES.extension) offset += 2;
+    if (isImage)
+      offset +=
+        GIF_IMAGE_HEADER.byteCount +
+        getPaletteByteCount(bytes[offset + GIF_IMAGE_HEADER.flagsOffset]);
+    else if (bytes[offset] === GIF_BLOCK_TYPES.extension)
+      offset += GIF_EXTENSION_HEADER_BYTE_COUNT;
     else return false;
     // Length-prefixed sub-blocks follow, up to one of length 0.
     while (bytes[offset] > 0) offset += 1 + bytes[offset];
@@ -70,14 +86,14 @@ function isCompleteGif(bytes: Uint8Array): boolean {
 function isCompleteHeif(bytes: Uint8Array): boolean {
   const view = createDataView(bytes);
   let offset = 0;
-  while (offset + 16 <= bytes.length) {
+  while (offset + HEIF_LARGE_BOX_HEADER_BYTE_COUNT <= bytes.length) {
     // 0 means up to the end of the file, and 1 that a 64-bit size follows the type.
     const shortSize = view.getUint32(offset);
     if (shortSize === 0) return true;
     const size = shortSize === 1 ? view.getUint32(offset + 12) : shortSize;
     if (hasTextAt(bytes, offset + 4, "mdat"))
       return offset + size <= bytes.length;
-    offset += Math.max(size, 8);
+    offset += Math.max(size, HEIF_BOX_HEADER_BYTE_COUNT);
   }
   return false;
 }
@@ -96,10 +112,12 @@ export async function isCompleteImage(
     case "png":
       return isCompletePng(bytes);
     case "webp":
+      // The RIFF size field excludes the first 8 bytes.
       return 8 + createDataView(bytes).getUint32(4, true) <= bytes.length;
     case "gif":
       return isCompleteGif(bytes);
     case "bmp":
+      // The file size follows the 2-byte signature.
       return createDataView(bytes).getUint32(2, true) <= bytes.length;
     case "tiff":
       return isCompleteTiff(bytes);

@@ -26,7 +26,7 @@ export type ImportState =
   | { status: "rejected"; reason: ImportErrorReason }
   /**
    * "saving" lasts while the capture is pending, queued or awaiting Retry. `photoId`
-   * outlasts it, since a purchase can still save a capture that was deferred.
+   * stays set afterward, since a purchase can still save a capture that was deferred.
    */
   | { status: "ready" | "saving"; source: ImportSource; photoId: string | null }
   | { status: "saved"; source: ImportSource; photoId: string };
@@ -115,7 +115,7 @@ export function createImportSession(
 
   /**
    * Resolves to the capture's id, or to null on failure. The capture owns a copy,
-   * so the source outlasts a discarded capture.
+   * so discarding it does not delete `source.uri`.
    */
   async function submitCapture(
     source: ImportSource,

@@ -27,19 +27,19 @@ export interface ImportSource {
   uri: FileUri;
   /** The saved photo that is restyled. */
   photo: Photo | null;
-  /** It has the crop of `photo`. */
+  /** Cropped to `photo.aspectRatio`. */
   still: Still;
-  /** A small data URI, which spares the blurred backdrop a decode of `uri`. */
+  /** A small data URI, so that the blurred backdrop need not decode `uri`. */
   backdropUri: string;
   isDownscaled: boolean;
-  /** The model's answer, or null if the model failed. */
+  /** The result of `classifyImage`, which is null on failure. */
   suggestedSceneId: SceneId | null;
   initialStyle: Style;
 }
 
 export interface SourceDependencies extends ImportServices, StillServices {
   sceneClassifier: SceneClassifier;
-  /** Returns the style last picked for `sceneId`, or else its free style. */
+  /** Returns the style last chosen for `sceneId`, or else its free style. */
   getSceneStyle: (sceneId: SceneId) => Style;
 }
 

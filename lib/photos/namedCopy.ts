@@ -5,11 +5,11 @@ export type PhotoVariant = "styled" | "original";
 
 /**
  * Returns a name such as `Scenetone-20270102-140233`, from the local time in
- * `capturedAt`. A burst frame's ends in its milliseconds, which order the frames.
+ * `capturedAt`. For a burst frame it appends the milliseconds, which order the frames.
  */
 export function getPhotoBaseName({ burstId, capturedAt }: Photo): string {
   const [date, time, milliseconds] = capturedAt
-    .slice(0, 23)
+    .slice(0, "YYYY-MM-DDTHH:mm:ss.sss".length)
     .replace(/[-:]/g, "")
     .split(/[T.]/);
   return `Scenetone-${date}-${time.slice(0, 6)}${burstId === null ? "" : `-${milliseconds}`}`;
@@ -32,7 +32,7 @@ export function createNamedCopy(
   );
 }
 
-/** Numbers the repeats of a name, as two photos of one second have. */
+/** Appends `_2`, `_3`, … to duplicate names, which photos of the same second have. */
 export function getDistinctBaseNames(photos: Photo[]): string[] {
   const countsByName = new Map<string, number>();
   return photos.map(getPhotoBaseName).map((name) => {

@@ -13,7 +13,7 @@ export const photoSchema = z.object({
   id: z.string(),
   /** The time of the press, in UTC. It orders the gallery. */
   createdAt: z.iso.datetime(),
-  /** When the picture was taken, with that place's offset. An import's can be earlier. */
+  /** The local time of the exposure, with its UTC offset. For an import it can precede `createdAt`. */
   capturedAt: z.iso.datetime({ offset: true }),
   source: z.enum(PHOTO_SOURCES),
   sceneId: z.enum(SCENE_IDS),

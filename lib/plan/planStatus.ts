@@ -1,11 +1,11 @@
-import { DAY_MS } from "../localTime";
 import type { Entitlement } from "../billing/billing";
+import { DAY_MS } from "../localTime";
 
 const MAXIMUM_CACHE_AGE_MS = 7 * DAY_MS;
 const MAXIMUM_CLOCK_SKEW_MS = DAY_MS;
 
 /**
- * "unverified" is a paid plan whose cache has lapsed without an answer from the
+ * "unverified" is a paid plan whose cache has expired without a response from the
  * store. It has the free plan's limits, but is not offered a second purchase.
  */
 export type PlanStatus = "free" | "pro" | "unverified";

@@ -16,7 +16,7 @@ export interface Plan {
   exportPolicy: ExportPolicy;
   /** The local date on which a save counts, or null if saves are unlimited. */
   usageDate: string | null;
-  /** What is left of the free limits. It applies only if `usageDate` is set. */
+  /** The unused part of `DAILY_LIMITS`. It applies only if `usageDate` is set. */
   remainingCounts: Record<PhotoSource, number>;
 }
 

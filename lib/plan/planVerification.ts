@@ -6,7 +6,7 @@ import { getPlanStatus } from "./planStatus";
 
 const CHECK_INTERVAL_MS = 15_000;
 
-/** Refreshing this early lets a slow store report a renewal before the cache lapses. */
+/** Refreshing this early lets a slow store report a renewal before the cache expires. */
 const LOOKAHEAD_MS = 120_000;
 
 function needsRefresh(entitlement: Entitlement | null, nowMs: number): boolean {
@@ -17,7 +17,7 @@ function needsRefresh(entitlement: Entitlement | null, nowMs: number): boolean {
   );
 }
 
-/** One check falls on `expiresAt`, since a renewal may be listed no earlier. */
+/** Schedules one check at `expiresAt`, since the store may not list a renewal before then. */
 function getCheckDelayMs(
   entitlement: Entitlement | null,
   nowMs: number,

@@ -25,7 +25,7 @@ export interface UsageStore {
   /** Most recently changed first. */
   state: StoreApi<UsageDay[]>;
   changeCount(source: PhotoSource, date: string, delta: 1 | -1): void;
-  /** Repeats the write of `changeCount`, which a full disk may have refused. */
+  /** Repeats the write of `changeCount`, which may have failed on a full disk. */
   rewriteCounts(): void;
 }
 

@@ -54,7 +54,7 @@ function getCroppedSize({ width, height }: Size): Size {
     : { width, height: height * RETAINED_FRACTION };
 }
 
-/** Places an upright photo's panels side by side, and any other's one above the other. */
+/** Arranges the panels in a row if `photoSize` is taller than wide, and otherwise in a column. */
 export function getCardLayout(photoSize: Size): CardLayout {
   const [axis, edge] =
     photoSize.height > photoSize.width

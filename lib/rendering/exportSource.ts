@@ -54,7 +54,7 @@ export function decodeSource(
 }
 
 /** Returns a source for an `image` that is already opaque and in sRGB. */
-export function wrapImage(image: SkImage): ExportSource {
+export function createSrgbSource(image: SkImage): ExportSource {
   "worklet";
   return { image, isKnownSrgb: true };
 }
@@ -142,7 +142,7 @@ export function reduceSourceRegion(
 export function createReducedCopy(image: SkImage, longEdge: number): SkImage {
   "worklet";
   const bounds = getBounds(getSkiaSize(image));
-  return reduceSourceRegion(wrapImage(image), bounds, longEdge);
+  return reduceSourceRegion(createSrgbSource(image), bounds, longEdge);
 }
 
 /** Returns the copy of `image` that is analyzed and drawn as a thumbnail. */

@@ -22,7 +22,7 @@ import {
   createReducedCopy,
   createSmallImage,
   decodeSource,
-  wrapImage,
+  createSrgbSource,
   type DecodeImage,
 } from "./exportSource";
 import {
@@ -107,7 +107,7 @@ function convertToStyledImage(
   const outputSize = getSkiaSize(image);
   const cropRect = getBounds(outputSize);
   const surface = runWithDisposal((deferDisposal) => {
-    const source = wrapImage(deferDisposal(image));
+    const source = createSrgbSource(deferDisposal(image));
     return renderTiles(context, { source, cropRect, outputSize, styling });
   });
   if (hasWatermark) drawWatermark(surface.getCanvas(), getSkiaSize(surface));

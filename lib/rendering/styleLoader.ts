@@ -19,7 +19,7 @@ export interface StyleLoader {
 }
 
 /** Skia would otherwise defer decoding to the first draw, on the UI thread. */
-function decodeEagerly(pngBytes: Uint8Array): SkImage | null {
+function decodeImageEagerly(pngBytes: Uint8Array): SkImage | null {
   return runWithDisposal((deferDisposal) => {
     const lazyImage = Skia.Image.MakeImageFromEncoded(
       deferDisposal(Skia.Data.fromBytes(pngBytes)),
@@ -34,7 +34,7 @@ export function createStyleLoader(assetReader: AssetReader): StyleLoader {
   const stylesById = new Map<StyleId, Promise<LoadedStyle>>();
 
   async function readStyle(styleId: StyleId): Promise<LoadedStyle> {
-    const lut = decodeEagerly(
+    const lut = decodeImageEagerly(
       await assetReader.readAssetBytes(LUT_ASSETS[styleId]),
     );
     if (lut === null)

@@ -52,7 +52,8 @@ function getCorrectionUniforms({
     blackPoint,
     levelsGain,
     redBlueGains,
-    greenToBlue: GREEN_TO_BLUE_PER_STOP * Math.max(0, warmthStops - BLUE_CLIPPING_STOPS),
+    greenToBlue:
+      GREEN_TO_BLUE_PER_STOP * Math.max(0, warmthStops - BLUE_CLIPPING_STOPS),
     exposureGain,
     shadowLift: (exposureGain * (2 ** shadowStops - 1)) / PEAK_SHADOW_WEIGHT,
     shadowFadeRate: (levelsGain[1] * Math.sqrt(exposureGain)) / SHADOW_END_LUMA,
@@ -75,9 +76,12 @@ function getGlowColor(
   { lumaQuantiles }: ImageStatistics,
 ): number[] {
   "worklet";
-  const upperLuma = lumaQuantiles[Math.floor(GLOW_FADE_QUANTILE * lumaQuantiles.length)];
+  const upperLuma =
+    lumaQuantiles[Math.floor(GLOW_FADE_QUANTILE * lumaQuantiles.length)];
   const opacity =
-    strength * (1 - MAXIMUM_GLOW_FADE * computeSmoothstep(GLOW_FADE_LUMA_RANGE, upperLuma));
+    strength *
+    (1 -
+      MAXIMUM_GLOW_FADE * computeSmoothstep(GLOW_FADE_LUMA_RANGE, upperLuma));
   return tint.map((channel) => channel * opacity);
 }
 

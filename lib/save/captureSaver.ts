@@ -7,7 +7,7 @@ import { checkSaveEligibility } from "./checkSaveEligibility";
 import { createExportJob } from "./exportJob";
 import {
   createPendingCaptureStore,
-  type CaptureDependencies,
+  type CaptureSaverDependencies,
   type PendingCaptureStore,
 } from "./pendingCaptures";
 
@@ -27,7 +27,7 @@ export interface CaptureSaver extends Omit<PendingCaptureStore, "holdCapture"> {
 }
 
 export function createCaptureSaver(
-  dependencies: CaptureDependencies,
+  dependencies: CaptureSaverDependencies,
 ): CaptureSaver {
   const { exportQueue, planStore } = dependencies;
   // Each eligibility check must see the count of the capture before it.

@@ -32,7 +32,7 @@ export interface PendingCaptureStore {
   discardPendingCaptures(): Promise<void>;
 }
 
-export interface CaptureDependencies {
+export interface CaptureSaverDependencies {
   detectPhotoScene: DetectPhotoScene;
   exportQueue: ExportQueue;
   fileStore: FileStore;
@@ -69,7 +69,12 @@ function isSameImport(first: Capture, second: Capture): boolean {
 
 /** `runExclusively` must be the one that serializes every other save. */
 export function createPendingCaptureStore(
-  { detectPhotoScene, exportQueue, fileStore, planStore }: CaptureDependencies,
+  {
+    detectPhotoScene,
+    exportQueue,
+    fileStore,
+    planStore,
+  }: CaptureSaverDependencies,
   runExclusively: LimitFunction,
 ): PendingCaptureStore {
   const heldCaptures = createStore<PendingCapture[]>(() => []);

@@ -1,4 +1,4 @@
-// Stands for the Skia package in the benchmark page, which has no React Native.
+// Replaces the Skia package in the benchmark page, which has no React Native.
 import { JsiSkApi } from "@shopify/react-native-skia/lib/module/skia/web";
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web/LoadSkiaWeb";
 

@@ -1,7 +1,10 @@
 import path from "node:path";
 import sharp from "sharp";
 
-import { SYMBOL_PATHS, SYMBOL_STROKE_WIDTH } from "../../lib/rendering/symbolPaths";
+import {
+  SYMBOL_PATHS,
+  SYMBOL_STROKE_WIDTH,
+} from "../../lib/rendering/symbolPaths";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../assets/images");
 

@@ -15,7 +15,10 @@ import { writeModel } from "./tflite/writeModel";
 import { readBackbone } from "./training/backbone";
 import { buildBackboneGraph } from "./training/backboneGraph";
 import { buildFeatures, buildProbabilities } from "./training/classifierGraph";
-import { crossValidate, type HeldOutLogits } from "./training/crossValidate";
+import {
+  crossValidateHead,
+  type HeldOutLogits,
+} from "./training/crossValidateHead";
 import { extractCalibrationShots, extractExamples } from "./training/examples";
 import { assignFolds } from "./training/folds";
 import { scaleLayer } from "./training/linearLayer";
@@ -98,7 +101,7 @@ async function main(): Promise<void> {
   );
 
   console.log("Cross-validating the head");
-  const heldOut = crossValidate(examples, shots, randomSource);
+  const heldOut = crossValidateHead(examples, shots, randomSource);
   const logitScale = fitLogitScale(heldOut.shots);
   printHeldOutResults(heldOut, logitScale);
 

@@ -18,10 +18,7 @@ export interface StyleWithAtlas extends Style {
   atlas: Bitmap;
 }
 
-type StyleBitmap = (
-  bitmap: Bitmap,
-  styles: StyleWithAtlas[],
-) => Bitmap[];
+type StyleBitmap = (bitmap: Bitmap, styles: StyleWithAtlas[]) => Bitmap[];
 
 /** Returns a function that analyzes a bitmap once and renders each style with the export's code. */
 export function createBitmapStyler(): StyleBitmap {

@@ -1,19 +1,19 @@
-import { reportFailure } from "../reportFailure";
 import { max, mean, quantile } from "simple-statistics";
 
 import { SCENE_IDS } from "../../lib/catalog/scenes";
 import { getFreeStyle } from "../../lib/catalog/styles";
 import { loadSkia } from "../headless/skia";
+import { reportFailure } from "../reportFailure";
 import { measureMeanDistance } from "../styles/quality/oklabPixels";
 import { readScenePhotos, type ScenePhoto } from "../styles/scenePhotos";
 import { createCpuRenderer } from "./photoRenderer";
 import { createCorrector } from "./quality/corrector";
 import {
-  applyFlaw,
+  applyDegradation,
   correctPhoto,
-  FLAWS,
+  DEGRADATIONS,
   measureRemoval,
-} from "./quality/flaws";
+} from "./quality/degradations";
 import { measureFrameChange, measureSettlingTime } from "./quality/stability";
 import { measureHalo, measureSkinShift } from "./quality/testCharts";
 
@@ -35,16 +35,16 @@ function formatDistribution(values: number[], digitCount: number): string {
   return `median ${median}, 90th percentile ${high}, maximum ${maximum}`;
 }
 
-function printFlawRemoval(photos: ScenePhoto[]): void {
+function printDegradationRemoval(photos: ScenePhoto[]): void {
   const correctProbe = createCorrector({ maximumShadowStops: 0 });
   const originals = photos.map((photo) => correctPhoto(correctProbe, photo));
-  for (const [name, flaw] of Object.entries(FLAWS)) {
+  for (const [name, degradation] of Object.entries(DEGRADATIONS)) {
     const percentages = photos.map((photo, index) => {
-      const flawed = correctPhoto(correctProbe, {
+      const degraded = correctPhoto(correctProbe, {
         ...photo,
-        bitmap: applyFlaw(photo.bitmap, flaw),
+        bitmap: applyDegradation(photo.bitmap, degradation),
       });
-      return 100 * measureRemoval(originals[index], flawed, flaw);
+      return 100 * measureRemoval(originals[index], degraded, degradation);
     });
     const foodPercentages = percentages.filter(
       (_, index) => photos[index].sceneId === "food",
@@ -96,7 +96,7 @@ async function main(): Promise<void> {
   const photos = await readScenePhotos(process.argv[2], RESIZE_OPTIONS);
   await loadSkia();
   // Night is meant to stay dark and lamplit.
-  printFlawRemoval(photos.filter(({ sceneId }) => sceneId !== "night"));
+  printDegradationRemoval(photos.filter(({ sceneId }) => sceneId !== "night"));
   printStability(photos);
   await printCharts();
 }

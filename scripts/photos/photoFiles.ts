@@ -7,7 +7,7 @@ import { readBitmap, type Bitmap } from "../../test/bitmap";
 const PHOTO_EXTENSION_PATTERN = /\.(jpe?g|png)$/i;
 
 /** Returns the sorted, relative paths of the JPEG and PNG files under `directory`, except hidden ones. */
-export async function listPhotos(directory: string): Promise<string[]> {
+export async function listPhotoPaths(directory: string): Promise<string[]> {
   const entries = await readdir(directory, {
     recursive: true,
     withFileTypes: true,
@@ -55,4 +55,3 @@ export async function readPhoto(
       .toColorspace("srgb"),
   );
 }
-

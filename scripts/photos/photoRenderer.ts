@@ -1,4 +1,3 @@
-import { getLutPath } from "../styles/lutFile";
 import sharp from "sharp";
 
 import type { SceneId } from "../../lib/catalog/scenes";
@@ -6,6 +5,7 @@ import { getFreeStyle, type Style } from "../../lib/catalog/styles";
 import { readBitmap, type Bitmap } from "../../test/bitmap";
 import { createLutAtlas } from "../../test/imageFixtures";
 import { NEUTRAL_UNIFORMS } from "../../test/neutralStyle";
+import { getLutPath } from "../styles/lutFile";
 import { createBitmapStyler, type StyleWithAtlas } from "./bitmapStyler";
 
 /** Without `atlas`, the bundled LUT of the style's `id` applies. */

@@ -7,12 +7,7 @@ import type { SceneClassifier } from "../../lib/detection/sceneClassifier";
 import { limitLongEdge } from "../../lib/imaging/size";
 import { createOpaqueImage } from "../../lib/imaging/skiaFactories";
 import { openBitmap, readBitmap, type Bitmap } from "../../test/bitmap";
-import {
-  getOutputPaths,
-  listPhotos,
-  
-  readPhoto,
-} from "./photoFiles";
+import { getOutputPaths, listPhotoPaths, readPhoto } from "./photoFiles";
 import {
   createCorrectionStyle,
   type RenderedStyle,
@@ -78,7 +73,7 @@ export async function styleDirectory(
   }
   const outputPrefix =
     path.relative(inputDirectory, outputDirectory) + path.sep;
-  const photoPaths = (await listPhotos(inputDirectory)).filter(
+  const photoPaths = (await listPhotoPaths(inputDirectory)).filter(
     (photoPath) => !photoPath.startsWith(outputPrefix),
   );
   const outputPaths = getOutputPaths(photoPaths);

@@ -1,7 +1,7 @@
-import { reportFailure } from "../reportFailure";
 import { nodeModelRuntime } from "../../dev/nodeModelRuntime";
 import { createSceneClassifier } from "../../lib/detection/sceneClassifier";
 import { loadSkia } from "../headless/skia";
+import { reportFailure } from "../reportFailure";
 import { runWithGpuRenderer } from "./gpuRenderer";
 import { parseOptions } from "./parseOptions";
 import { styleDirectory } from "./styleDirectory";

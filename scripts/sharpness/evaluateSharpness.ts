@@ -8,7 +8,7 @@ import { createOpaqueImage } from "../../lib/imaging/skiaFactories";
 import { createSmallImage } from "../../lib/rendering/exportSource";
 import type { Bitmap } from "../../test/bitmap";
 import { loadSkia } from "../headless/skia";
-import { listPhotos, readPhoto } from "../photos/photoFiles";
+import { listPhotoPaths, readPhoto } from "../photos/photoFiles";
 import {
   BLUR_KINDS,
   FRAME_LONG_EDGE,
@@ -35,8 +35,8 @@ async function main(): Promise<void> {
   });
   if (positionals.length !== 1) throw new Error(`Usage: ${USAGE}`);
   const [directory] = positionals;
-  const photoPaths = await listPhotos(directory);
-  const random = randomLcg(Number(values.seed));
+  const photoPaths = await listPhotoPaths(directory);
+  const randomSource = randomLcg(Number(values.seed));
   await loadSkia();
 
   const correctCounts = { motion: 0, defocus: 0 };
@@ -48,7 +48,7 @@ async function main(): Promise<void> {
     });
     for (const kind of BLUR_KINDS) {
       const [expected, ...others] = (
-        await simulateBurst(photo, kind, random)
+        await simulateBurst(photo, kind, randomSource)
       ).map(measureFrame);
       if (expected > Math.max(...others)) correctCounts[kind]++;
       else console.log(`Wrong frame: ${photoPath}, ${kind} blur`);

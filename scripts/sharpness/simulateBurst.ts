@@ -49,11 +49,11 @@ function addNoise(
   frame: Bitmap,
   gain: number,
   noiseValues: number[],
-  random: () => number,
+  randomSource: () => number,
 ): Bitmap {
   const pixels = new Uint8ClampedArray(frame.pixels);
   for (let offset = 0; offset < pixels.length; offset += 4) {
-    const noise = noiseValues[Math.floor(random() * noiseValues.length)];
+    const noise = noiseValues[Math.floor(randomSource() * noiseValues.length)];
     for (let channel = 0; channel < 3; channel++)
       pixels[offset + channel] = gain * pixels[offset + channel] + noise;
   }
@@ -64,32 +64,33 @@ function addNoise(
 export async function simulateBurst(
   photo: Bitmap,
   kind: BlurKind,
-  random: () => number,
+  randomSource: () => number,
 ): Promise<Bitmap[]> {
   const { width, height } = photo;
-  const bestBlur = random() * MAXIMUM_BEST_BLUR;
+  const bestBlur = randomSource() * MAXIMUM_BEST_BLUR;
   const noiseValues = Array.from(
     { length: NOISE_TABLE_LENGTH },
-    randomNormal.source(random)(0, random() * MAXIMUM_NOISE),
+    randomNormal.source(randomSource)(0, randomSource() * MAXIMUM_NOISE),
   );
   const frames: Bitmap[] = [];
   while (frames.length < FRAME_COUNT) {
     const extraBlur =
-      MINIMUM_EXTRA_BLUR + random() * (MAXIMUM_EXTRA_BLUR - MINIMUM_EXTRA_BLUR);
+      MINIMUM_EXTRA_BLUR +
+      randomSource() * (MAXIMUM_EXTRA_BLUR - MINIMUM_EXTRA_BLUR);
     const blur = bestBlur + (frames.length === 0 ? 0 : extraBlur);
     const frame = await readBitmap(
       openBitmap(photo)
         .extract({
-          left: Math.round(random() * SHIFT_RANGE),
-          top: Math.round(random() * SHIFT_RANGE),
+          left: Math.round(randomSource() * SHIFT_RANGE),
+          top: Math.round(randomSource() * SHIFT_RANGE),
           width: width - SHIFT_RANGE,
           height: height - SHIFT_RANGE,
         })
         .flatten()
-        .convolve(createKernel(kind, blur, random() * Math.PI)),
+        .convolve(createKernel(kind, blur, randomSource() * Math.PI)),
     );
-    const gain = 1 + (random() - 0.5) * EXPOSURE_RANGE;
-    frames.push(addNoise(frame, gain, noiseValues, random));
+    const gain = 1 + (randomSource() - 0.5) * EXPOSURE_RANGE;
+    frames.push(addNoise(frame, gain, noiseValues, randomSource));
   }
   return frames;
 }

@@ -1,7 +1,7 @@
-import { reportFailure } from "../reportFailure";
 import { STYLES } from "../../lib/catalog/styles";
 import { loadSkia } from "../headless/skia";
 import { createCpuRenderer, type RenderStyles } from "../photos/photoRenderer";
+import { reportFailure } from "../reportFailure";
 import { formatLimits, isWithinLimits } from "./quality/limits";
 import { getOklabPixels } from "./quality/oklabPixels";
 import {

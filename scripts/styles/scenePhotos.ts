@@ -3,7 +3,7 @@ import type { ResizeOptions } from "sharp";
 
 import { SCENE_IDS, type SceneId } from "../../lib/catalog/scenes";
 import type { Bitmap } from "../../test/bitmap";
-import { listPhotos, readPhoto } from "../photos/photoFiles";
+import { listPhotoPaths, readPhoto } from "../photos/photoFiles";
 
 export interface ScenePhoto {
   sceneId: SceneId;
@@ -29,7 +29,7 @@ export async function readScenePhotos(
   directory: string,
   resizeOptions: ResizeOptions,
 ): Promise<ScenePhoto[]> {
-  const photoPaths = await listPhotos(directory);
+  const photoPaths = await listPhotoPaths(directory);
   const photos: ScenePhoto[] = [];
   for (const sceneId of SCENE_IDS) {
     const scenePaths = photoPaths.filter(

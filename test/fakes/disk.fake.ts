@@ -8,14 +8,14 @@ import type { KeyValueStore } from "../../lib/storage/keyValueStore";
 /** Android's AsyncStorage cannot read a larger row. */
 const MAXIMUM_ROW_LENGTH = 2_000_000;
 
-/** The files and records of one phone. They outlast a launch of the app. */
+/** The files and records of one phone. They persist across launches of the app. */
 export class FakeDisk {
   files = new Map<string, Uint8Array>();
   records = new Map<string, string>();
   documentsUri: FileUri = "file:///documents/";
   /** Decides, from its path or key, whether a write fails for lack of space. */
   isFullFor: ((target: string) => boolean) | null = null;
-  /** Whether a rejected `setItem` takes effect all the same, as on iOS. */
+  /** Whether a rejected `setItem` still takes effect, as on iOS. */
   persistsRejectedWrites = false;
   /** The app is killed instead of making the mutation after this many. */
   remainingMutationCount = Infinity;

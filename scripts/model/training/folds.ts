@@ -15,7 +15,7 @@ export function assignFolds(photos: LabeledPhoto[]): TrainingPhoto[] {
     return photos.filter((photo) => photo.source === source).length;
   }
   const rankedSources = [...new Set(photos.map(({ source }) => source))].sort(
-    (a, b) => countPhotos(b) - countPhotos(a),
+    (first, second) => countPhotos(second) - countPhotos(first),
   );
   if (rankedSources.length < FOLD_COUNT) {
     throw new Error(

@@ -6,10 +6,13 @@ export interface LinearLayer {
   biases: number[];
 }
 
-export function computeDotProduct(a: Float32Array, b: Float32Array): number {
+export function computeDotProduct(
+  first: Float32Array,
+  second: Float32Array,
+): number {
   let sum = 0;
-  for (let index = 0; index < a.length; index++) {
-    sum += a[index] * b[index];
+  for (let index = 0; index < first.length; index++) {
+    sum += first[index] * second[index];
   }
   return sum;
 }

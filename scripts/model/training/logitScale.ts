@@ -7,7 +7,7 @@ import {
   scoreShuffledSequences,
   type SequenceScore,
 } from "../evaluation/scoreSequence";
-import type { HeldOutShot } from "./crossValidate";
+import type { HeldOutShot } from "./crossValidateHead";
 import { computeSoftmax } from "./linearLayer";
 
 const MAXIMUM_STALE_RATE = 0.02;

@@ -21,8 +21,8 @@ function summarizeOutput(
 ): LayerStatistics {
   const pixelIndices = createRange(values.length / channelCount);
   return {
-    minimum: values.reduce((a, b) => Math.min(a, b)),
-    maximum: values.reduce((a, b) => Math.max(a, b)),
+    minimum: values.reduce((first, second) => Math.min(first, second)),
+    maximum: values.reduce((first, second) => Math.max(first, second)),
     channels: createRange(channelCount).map((channel) => {
       const channelValues = pixelIndices.map(
         (index) => values[index * channelCount + channel],

@@ -36,7 +36,7 @@ export function pruneBlock(block: Block, channels: ChannelStatistics[]): Block {
   const liveCount = importances.filter((value) => value >= threshold).length;
   const keptCount = Math.ceil(liveCount / CHANNEL_MULTIPLE) * CHANNEL_MULTIPLE;
   const rankedIndices = createRange(channels.length).sort(
-    (a, b) => importances[b] - importances[a],
+    (first, second) => importances[second] - importances[first],
   );
   const keptIndices = rankedIndices.slice(0, keptCount);
   const removedIndices = rankedIndices.slice(keptCount);

@@ -25,7 +25,7 @@ function balanceScenes(examples: Example[]): WeightedExample[] {
   });
 }
 
-/** Centers on the weighted mean, which takes the place of a fitted intercept. */
+/** Centers on the weighted mean, which replaces a fitted intercept. */
 function fitStandardization(examples: WeightedExample[]): Standardization {
   const means = new Float32Array(examples[0].features.length);
   for (const { features, weight } of examples) {

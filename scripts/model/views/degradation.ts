@@ -1,6 +1,5 @@
-import { clampValue } from "../../../lib/correction/interpolation";
-
 // Each function takes and returns the model's input: 224×224 RGB bytes.
+import { clampValue } from "../../../lib/correction/interpolation";
 import { CLASSIFIER_INPUT_SIDE } from "../../../lib/detection/classifierInput";
 
 export interface Lighting {

@@ -1,6 +1,6 @@
-import { clampValue } from "../../../lib/correction/interpolation";
 import type { Region } from "sharp";
 
+import { clampValue } from "../../../lib/correction/interpolation";
 import { CLASSIFIER_INPUT_SIDE } from "../../../lib/detection/classifierInput";
 import type { Bitmap } from "../../../test/bitmap";
 import { createRange } from "../createRange";

@@ -33,6 +33,8 @@ const MINIMUM_CROP_FRACTION = 0.75;
 
 /** Enlarging with Lanczos first keeps a bilinear crop as sharp as the photo. */
 const PHOTO_SHORT_EDGE = 448;
+const HAZE_PROBABILITY = 0.25;
+const PAN_PROBABILITY = 0.25;
 
 function readEnlargedPhoto(filePath: string): Promise<Bitmap> {
   return readBitmap(
@@ -72,7 +74,7 @@ function sampleLighting(randomSource: () => number): Lighting {
   return {
     exposureStops: createUniform(-1.25, 0.5)(),
     warmthStops: createUniform(-0.2, 0.35)(),
-    haze: randomSource() < 0.25 ? createUniform(0, 0.04)() : 0,
+    haze: randomSource() < HAZE_PROBABILITY ? createUniform(0, 0.04)() : 0,
   };
 }
 
@@ -83,7 +85,7 @@ function applyRandomBlur(
 ): Uint8Array {
   const length = randomInt.source(randomSource)(1, maximumLength + 1)();
   // A pan blurs horizontally, and hand shake in any direction.
-  const angle = randomSource() < 0.25 ? 0 : Math.PI * randomSource();
+  const angle = randomSource() < PAN_PROBABILITY ? 0 : Math.PI * randomSource();
   return applyMotionBlur(rgbBytes, length, angle);
 }
 

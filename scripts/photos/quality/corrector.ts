@@ -19,8 +19,8 @@ import {
 
 const PROBE_SIZE = { width: 16, height: 16 };
 
-/** Picks the pixels of `bitmap` on which distances are measured. */
-export function pickProbe(bitmap: Bitmap): Bitmap {
+/** Returns the probe of `bitmap`: a grid of its pixels, on which distances are measured. */
+export function sampleProbe(bitmap: Bitmap): Bitmap {
   return createBitmap(PROBE_SIZE, (x, y) =>
     getPixel(
       bitmap,

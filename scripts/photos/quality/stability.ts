@@ -6,7 +6,7 @@ import { measureImage } from "../../../lib/correction/measureImage";
 import type { Bitmap } from "../../../test/bitmap";
 import { measureMeanDistance } from "../../styles/quality/oklabPixels";
 import type { ScenePhoto } from "../../styles/scenePhotos";
-import { pickProbe, type CorrectProbe } from "./corrector";
+import { sampleProbe, type CorrectProbe } from "./corrector";
 
 const FRAME_INTERVAL_MS = 1000 / 30;
 const FRAMES_PER_SAMPLE = 6;
@@ -15,7 +15,7 @@ const SHAKE_FRACTION = 0.02;
 /** The position of each sample within that range. */
 // prettier-ignore
 const SHAKE_PATH = [[1, 0.3], [0.4, 1], [0, 0.6], [0.8, 0], [0.5, 0.5]];
-/** An OKLab distance that nobody notices. */
+/** In OKLab, below the threshold of visibility. */
 const NEGLIGIBLE_DISTANCE = 0.002;
 
 function measureShakenView(
@@ -45,7 +45,7 @@ export function measureFrameChange(
   correctProbe: CorrectProbe,
   { bitmap, sceneId }: ScenePhoto,
 ): number {
-  const probe = pickProbe(bitmap);
+  const probe = sampleProbe(bitmap);
   let statistics = measureShakenView(bitmap, [0, 0]);
   let previousFrame = correctProbe(probe, statistics, sceneId);
   let largestChange = 0;
@@ -70,7 +70,7 @@ export function measureSettlingTime(
   previous: Bitmap,
   { bitmap, sceneId }: ScenePhoto,
 ): number {
-  const probe = pickProbe(bitmap);
+  const probe = sampleProbe(bitmap);
   const target = measureImage(bitmap.pixels, bitmap);
   const settled = correctProbe(probe, target, sceneId);
   let statistics = measureImage(previous.pixels, previous);

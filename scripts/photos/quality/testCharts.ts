@@ -20,7 +20,7 @@ const EDGES: Record<"land" | "sky", Rgb>[] = [
 ];
 
 const SKIN_CHART_SIZE = { width: 20, height: 20 };
-const GROUND_CODES = [0, 30, 225];
+const BACKGROUND_CODES = [0, 30, 225];
 const COLLAR_COLOR: Rgb = [235, 235, 235];
 /** The correction alone, with the targets of each scene and the overrides of each style. */
 const CORRECTION_STYLES: RenderedStyle[] = [
@@ -80,9 +80,10 @@ export async function measureSkinShift(
   for (const tone of getMonkTones(1, 10)) {
     const skin = mapChannels(tone, (value) => value * MAXIMUM_CODE);
     const expected = getOklch(tone);
-    for (const ground of GROUND_CODES) {
+    for (const background of BACKGROUND_CODES) {
       const chart = createBitmap(SKIN_CHART_SIZE, (x, y) => {
-        if (x < 4 || x >= 16 || y < 6) return [ground, ground, ground];
+        if (x < 4 || x >= 16 || y < 6)
+          return [background, background, background];
         return y < 18 ? skin : COLLAR_COLOR;
       });
       for (const output of await renderStyles(chart, CORRECTION_STYLES)) {

@@ -4,52 +4,69 @@ import { measureMeanDistance } from "../../../styles/quality/oklabPixels";
 import { readPhoto } from "../../photoFiles";
 import { createCpuRenderer } from "../../photoRenderer";
 import { createCorrector } from "../corrector";
-import { applyFlaw, correctPhoto, FLAWS, measureRemoval } from "../flaws";
+import {
+  applyDegradation,
+  correctPhoto,
+  DEGRADATIONS,
+  measureRemoval,
+} from "../degradations";
 import { measureFrameChange, measureSettlingTime } from "../stability";
 import { measureHalo, measureSkinShift } from "../testCharts";
 
 const correctProbe = createCorrector();
 const renderStyles = createCpuRenderer();
 
-async function readKitten(flawName?: keyof typeof FLAWS) {
+async function readKitten(degradationName?: keyof typeof DEGRADATIONS) {
   const bitmap = await readPhoto("dev/sample-photos/pet-1.jpg", {
     height: 256,
   });
   return {
     sceneId: "pet",
-    bitmap: flawName ? applyFlaw(bitmap, FLAWS[flawName]) : bitmap,
+    bitmap: degradationName
+      ? applyDegradation(bitmap, DEGRADATIONS[degradationName])
+      : bitmap,
   } as const;
 }
 
 describe.each([
-  { flawName: "one stop too dark", minimumRemoval: 0.75 },
-  { flawName: "two stops too dark", minimumRemoval: 0.75 },
-  { flawName: "haze", minimumRemoval: 0.6 },
-  { flawName: "warm light", minimumRemoval: 0.25 },
-] as const)("with the flaw '$flawName'", ({ flawName, minimumRemoval }) => {
-  it(`the correction removes at least ${minimumRemoval} of the error`, async () => {
-    const original = correctPhoto(correctProbe, await readKitten());
-    const flawed = correctPhoto(correctProbe, await readKitten(flawName));
+  { degradationName: "one stop too dark", minimumRemoval: 0.75 },
+  { degradationName: "two stops too dark", minimumRemoval: 0.75 },
+  { degradationName: "haze", minimumRemoval: 0.6 },
+  { degradationName: "warm light", minimumRemoval: 0.25 },
+] as const)(
+  "with the degradation '$degradationName'",
+  ({ degradationName, minimumRemoval }) => {
+    it(`the correction removes at least ${minimumRemoval} of the error`, async () => {
+      const original = correctPhoto(correctProbe, await readKitten());
+      const degraded = correctPhoto(
+        correctProbe,
+        await readKitten(degradationName),
+      );
 
-    expect(
-      measureRemoval(original, flawed, FLAWS[flawName]),
-    ).toBeGreaterThanOrEqual(minimumRemoval);
-  });
+      expect(
+        measureRemoval(original, degraded, DEGRADATIONS[degradationName]),
+      ).toBeGreaterThanOrEqual(minimumRemoval);
+    });
 
-  it("a hand-held viewfinder changes by less than 0.002 between frames", async () => {
-    expect(
-      measureFrameChange(correctProbe, await readKitten(flawName)),
-    ).toBeLessThan(0.002);
-  });
+    it("a hand-held viewfinder changes by less than 0.002 between frames", async () => {
+      expect(
+        measureFrameChange(correctProbe, await readKitten(degradationName)),
+      ).toBeLessThan(0.002);
+    });
 
-  it("the viewfinder shows 90% of the correction within 1 s of a cut", async () => {
-    const { bitmap } = await readKitten();
+    it("the viewfinder shows 90% of the correction within 1 s of a cut", async () => {
+      const { bitmap } = await readKitten();
 
-    expect(
-      measureSettlingTime(correctProbe, bitmap, await readKitten(flawName)),
-    ).toBeLessThanOrEqual(1000);
-  });
-});
+      expect(
+        measureSettlingTime(
+          correctProbe,
+          bitmap,
+          await readKitten(degradationName),
+        ),
+      ).toBeLessThanOrEqual(1000);
+    });
+  },
+);
 
 it("changes a good photo by at most 0.015", async () => {
   const { before, after } = correctPhoto(correctProbe, await readKitten());

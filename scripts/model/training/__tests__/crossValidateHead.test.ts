@@ -1,6 +1,6 @@
 import { randomLcg } from "d3-random";
 
-import { crossValidate } from "../crossValidate";
+import { crossValidateHead } from "../crossValidateHead";
 import { predictScene } from "../logitScale";
 import {
   createExamples,
@@ -19,12 +19,12 @@ const CONFLICTING_EXAMPLES = [
 ];
 
 it("a photo is scored by a head that has not seen its fold", () => {
-  const { photos } = crossValidate(CONFLICTING_EXAMPLES, [], randomLcg(1));
+  const { photos } = crossValidateHead(CONFLICTING_EXAMPLES, [], randomLcg(1));
   expect(predictScene(photos[0].logits, 1).sceneId).toBe("food");
 });
 
 it("a shot is scored by a head that has not seen its fold", () => {
-  const { shots } = crossValidate(
+  const { shots } = crossValidateHead(
     CONFLICTING_EXAMPLES,
     [{ featuresByRun: [FEATURES], sceneId: "pet", foldIndex: 2 }],
     randomLcg(1),
@@ -37,7 +37,7 @@ it("an augmented view is not scored", () => {
     ...EXAMPLES,
     ...createExamples("pet", 1, { isOriginal: false }),
   ];
-  expect(crossValidate(examples, [], randomLcg(1)).photos).toHaveLength(
+  expect(crossValidateHead(examples, [], randomLcg(1)).photos).toHaveLength(
     EXAMPLES.length,
   );
 });

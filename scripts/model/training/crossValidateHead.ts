@@ -21,7 +21,7 @@ export interface HeldOutLogits {
 }
 
 /** Scores each original view and each shot with a head fitted without its fold. */
-export function crossValidate(
+export function crossValidateHead(
   examples: Example[],
   shots: CalibrationShot[],
   randomSource: () => number,

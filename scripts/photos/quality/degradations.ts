@@ -8,23 +8,23 @@ import {
   type OklabPixels,
 } from "../../styles/quality/oklabPixels";
 import type { ScenePhoto } from "../../styles/scenePhotos";
-import { pickProbe, type CorrectProbe } from "./corrector";
+import { sampleProbe, type CorrectProbe } from "./corrector";
 
-interface Flaw {
+interface Degradation {
   /** Maps an sRGB value from 0 to 1. */
   mapChannel: (value: number, channelIndex: number) => number;
   /** Whether distances ignore lightness. */
   isColorOnly?: boolean;
 }
 
-function multiplyLight(gains: number[]): Flaw["mapChannel"] {
+function multiplyLight(gains: number[]): Degradation["mapChannel"] {
   return (value, channelIndex) => {
     const linear = convertRgbToLrgb({ r: value, g: 0, b: 0 });
     return convertLrgbToRgb({ ...linear, r: linear.r * gains[channelIndex] }).r;
   };
 }
 
-export const FLAWS = {
+export const DEGRADATIONS = {
   "one stop too dark": { mapChannel: multiplyLight([0.5, 0.5, 0.5]) },
   "two stops too dark": { mapChannel: multiplyLight([0.25, 0.25, 0.25]) },
   haze: { mapChannel: (value) => 0.8 * value + 0.1 },
@@ -32,9 +32,12 @@ export const FLAWS = {
     mapChannel: multiplyLight([1, 0.72, 0.36]),
     isColorOnly: true,
   },
-} satisfies Record<string, Flaw>;
+} satisfies Record<string, Degradation>;
 
-export function applyFlaw(bitmap: Bitmap, { mapChannel }: Flaw): Bitmap {
+export function applyDegradation(
+  bitmap: Bitmap,
+  { mapChannel }: Degradation,
+): Bitmap {
   const pixels = new Uint8Array(bitmap.pixels);
   for (const channelIndex of [0, 1, 2]) {
     const codes = Uint8ClampedArray.from(
@@ -57,24 +60,27 @@ export function correctPhoto(
   correctProbe: CorrectProbe,
   { bitmap, sceneId }: ScenePhoto,
 ): CorrectedPhoto {
-  const probe = pickProbe(bitmap);
+  const probe = sampleProbe(bitmap);
   return {
     before: getOklabPixels(probe.pixels),
     after: correctProbe(probe, measureImage(bitmap.pixels, bitmap), sceneId),
   };
 }
 
-/** Returns the fraction of the distance between a photo and its flawed copy that the correction removes. */
+/** Returns the fraction of the distance between a photo and its degraded copy that the correction removes. */
 export function measureRemoval(
   original: CorrectedPhoto,
-  flawed: CorrectedPhoto,
-  { isColorOnly }: Flaw,
+  degraded: CorrectedPhoto,
+  { isColorOnly }: Degradation,
 ): number {
   const selectAxes = (pixels: OklabPixels): OklabPixels =>
     isColorOnly
       ? pixels.map((value, index) => (index % 3 === 0 ? 0 : value))
       : pixels;
   const getDistance = (stage: keyof CorrectedPhoto): number =>
-    measureMeanDistance(selectAxes(original[stage]), selectAxes(flawed[stage]));
+    measureMeanDistance(
+      selectAxes(original[stage]),
+      selectAxes(degraded[stage]),
+    );
   return 1 - getDistance("after") / getDistance("before");
 }
