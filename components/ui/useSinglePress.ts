@@ -14,7 +14,9 @@ export function useSinglePress(
   const pressTimeRef = useRef(-Infinity);
   // `timeStamp` is the time of the touch, also if a busy JS thread delays the handler.
   return ({ timeStamp }) => {
-    if (timeStamp - pressTimeRef.current < DOUBLE_TAP_TIMEOUT_MS) return;
+    // A press by a screen reader can have the system's date instead of its uptime.
+    const intervalMs = Math.abs(timeStamp - pressTimeRef.current);
+    if (intervalMs < DOUBLE_TAP_TIMEOUT_MS) return;
     pressTimeRef.current = timeStamp;
     action();
   };

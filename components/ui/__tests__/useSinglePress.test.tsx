@@ -33,4 +33,12 @@ describe.each([
     fireEvent.press(getButton("Add"), { timeStamp: 200 });
     expect(onPress).toHaveBeenCalledTimes(1);
   });
+
+  it("accepts a tap after a press whose timeStamp is from a later clock", () => {
+    const onPress = jest.fn();
+    renderComponent(<Component icon="add" label="Add" onPress={onPress} />);
+    fireEvent.press(getButton("Add"), { timeStamp: Date.now() });
+    fireEvent.press(getButton("Add"), { timeStamp: 200 });
+    expect(onPress).toHaveBeenCalledTimes(2);
+  });
 });
