@@ -41,16 +41,38 @@ interface SystemFormats {
   uses24hourClock?: boolean | null;
 }
 
+interface Formatter<Value> {
+  format(value: Value): string;
+}
+
+/**
+ * An `Intl.DateTimeFormat` keeps the time zone in which it was constructed. This
+ * one applies the offset itself, so it follows a change of zone as `Date` does.
+ */
+function createDateFormatter(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+): Formatter<Date> {
+  const utcFormatter = new Intl.DateTimeFormat(locale, {
+    ...options,
+    timeZone: "UTC",
+  });
+  return {
+    format: (date) =>
+      utcFormatter.format(date.getTime() - date.getTimezoneOffset() * 60_000),
+  };
+}
+
 /**
  * Constructs one formatter, at its first use. i18next's `addCached` and its own
  * `number` format construct one for each distinct value, which is slow on Hermes.
  */
-function addFormat(
+function addFormat<Value>(
   instance: i18n,
   name: string,
-  createFormatter: () => Intl.DateTimeFormat | Intl.NumberFormat,
+  createFormatter: () => Formatter<Value>,
 ): void {
-  let formatter: ReturnType<typeof createFormatter> | undefined;
+  let formatter: Formatter<Value> | undefined;
   instance.services.formatter?.add(name, (value) => {
     formatter ??= createFormatter();
     return formatter.format(value);
@@ -84,11 +106,7 @@ export function createI18n(
   });
   for (const [name, fields] of Object.entries(DATE_FORMATS)) {
     const options = { ...fields, ...clockFields };
-    addFormat(
-      instance,
-      name,
-      () => new Intl.DateTimeFormat(dateLocale, options),
-    );
+    addFormat(instance, name, () => createDateFormatter(dateLocale, options));
   }
   for (const [name, options] of Object.entries(NUMBER_FORMATS))
     addFormat(instance, name, () => new Intl.NumberFormat(language, options));

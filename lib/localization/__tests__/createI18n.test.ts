@@ -137,4 +137,12 @@ describe("system formats", () => {
     const { t } = createI18n("en", { uses24hourClock: true });
     expect(t("detail.time", { date })).toBe("18:42");
   });
+
+  it("follows a change of the time zone", () => {
+    const { t } = createI18n("de");
+    t("detail.time", { date });
+    const dateInBerlin = new Date("2027-10-05T12:00:00Z");
+    dateInBerlin.getTimezoneOffset = () => -120;
+    expect(t("detail.time", { date: dateInBerlin })).toBe("14:00");
+  });
 });
