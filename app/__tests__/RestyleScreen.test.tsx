@@ -15,6 +15,9 @@ import { startTouch } from "../../test/startTouch";
 import { phone } from "../../test/testPhone";
 
 describe("an import", () => {
+  // The Camera then offers Import without mounting the viewfinder and its controls.
+  beforeEach(() => phone.camera.state.setState({ isGranted: false }));
+
   it("opens in the detected scene's first style", async () => {
     phone.predictedSceneId = "travel";
     await launchApp();
