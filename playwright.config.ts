@@ -13,8 +13,7 @@ export default defineConfig({
   testMatch: "*.spec.ts",
   outputDir: "output/browser-tests",
   fullyParallel: true,
-  // Two workers leave two cores idle while they wait for timers.
-  workers: 3,
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 30_000 },
   reporter: "list",
