@@ -2,6 +2,9 @@ const createCacheKeyFunction =
   require("@jest/create-cache-key-function").default;
 const swc = require("@swc/core");
 const babelJest = require("babel-jest");
+const path = require("node:path");
+
+const ROOT_PATH = path.join(__dirname, "../..");
 
 /** Code that needs Babel's worklets plugin or its hoisting of `jest.mock`. */
 const BABEL_SOURCE = /worklet|reanimated|gesture-handler|jest\.mock/;
@@ -9,7 +12,7 @@ const BABEL_SOURCE = /worklet|reanimated|gesture-handler|jest\.mock/;
 const WORKLET_PACKAGE_PATH =
   /react-native-(infinite-pager|zoom-toolkit.*\/(hooks|resumable)|skia.*\/types\/Shader)\//;
 /** Their imports register hooks, which must precede the first test. */
-const TEST_FILE_PATH = /\/(__tests__|test)\//;
+const TEST_FILE_PATH = /^test\/|\/__tests__\//;
 
 const FLOW_PARSER = {
   syntax: "flow",
@@ -28,6 +31,7 @@ function requiresBabel(source, filePath) {
 }
 
 function compileWithSwc(source, filePath, platform) {
+  const isTestFile = TEST_FILE_PATH.test(path.relative(ROOT_PATH, filePath));
   return swc.transformSync(source, {
     filename: filePath,
     swcrc: false,
@@ -35,7 +39,7 @@ function compileWithSwc(source, filePath, platform) {
     module: {
       type: "commonjs",
       // Like Metro's `inlineRequires`, so a test file loads only the modules that it uses.
-      lazy: TEST_FILE_PATH.test(filePath) ? false : { patterns: [".*"] },
+      lazy: isTestFile ? false : { patterns: [".*"] },
     },
     jsc: {
       target: "es2022",
