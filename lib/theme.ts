@@ -120,6 +120,8 @@ export const MINIMUM_TOUCH_SIZE = 44;
 /** Excludes the bottom inset. */
 export const TAB_BAR_HEIGHT = 54;
 
+export const DISABLED_OPACITY = 0.4;
+
 export const CROSS_FADE_MS = 250;
 
 export const SHADOW = "0 4px 16px rgba(0,0,0,0.28)";

@@ -10,7 +10,7 @@ import {
   getShutterStatus,
 } from "../../lib/camera/shutterController";
 import { isStyleLocked } from "../../lib/plan/planRules";
-import { DARK_COLORS, RADIUS } from "../../lib/theme";
+import { DISABLED_OPACITY, DARK_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { AppText } from "../ui/AppText";
 import { Icon } from "../ui/Icon";
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     borderWidth: 4,
     borderColor: DARK_COLORS.white,
   },
-  ringDisabled: { opacity: 0.4 },
+  ringDisabled: { opacity: DISABLED_OPACITY },
   disc: {
     flex: 1,
     alignItems: "center",

@@ -22,7 +22,7 @@ import { LevelIndicator } from "./LevelIndicator";
 import { LiveImage } from "./LiveImage";
 import { PositionedView } from "./PositionedView";
 import { ShotBlink } from "./ShotBlink";
-import { useHasLasted } from "./useHasLasted";
+import { useDelayedCondition } from "./useDelayedCondition";
 import type { LiveCamera } from "./useLiveCamera";
 import { useViewfinderGesture } from "./useViewfinderGesture";
 
@@ -47,7 +47,7 @@ export function ViewfinderFrame({
   const { t } = useTranslation();
   const { sceneSelector, settingsStore } = useAppCore();
   const { showsGrid } = useStore(settingsStore.state);
-  const showsSpinner = useHasLasted(camera.isStarting, SPINNER_DELAY_MS);
+  const showsSpinner = useDelayedCondition(camera.isStarting, SPINNER_DELAY_MS);
   const [focus, setFocus] = useState({ tapCount: 0, x: 0, y: 0 });
   const { session, showsUnstyled, viewfinder } = camera;
   const { width, height } = rect;

@@ -28,7 +28,7 @@ import { logger } from "../../lib/logger";
 import { useAppCore } from "../AppCoreContext";
 import { useIsForeground } from "../useIsForeground";
 import type { CameraControls } from "./useCameraControls";
-import { useHasLasted } from "./useHasLasted";
+import { useDelayedCondition } from "./useDelayedCondition";
 import { useThermalThrottling } from "./useThermalThrottling";
 import { useViewfinder, type Viewfinder } from "./useViewfinder";
 import { useViewfinderSettings } from "./useViewfinderSettings";
@@ -113,7 +113,7 @@ export function useLiveCamera({ position, zoom }: CameraControls): LiveCamera {
   });
   const canCapture = isVisible && session.isRunning;
   const isStarting = isVisible && !session.isRunning;
-  const hasTimedOut = useHasLasted(isStarting, START_TIMEOUT_MS);
+  const hasTimedOut = useDelayedCondition(isStarting, START_TIMEOUT_MS);
   const isStreaming = canCapture && !usesPlainPreview;
   // A capture can pause the frame stream.
   const expectsFrames = isStreaming && !isBusy;

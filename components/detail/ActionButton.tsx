@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import {
+  DISABLED_OPACITY,
   DARK_COLORS,
   RADIUS,
   TYPOGRAPHY,
@@ -53,7 +54,7 @@ export function ActionButton({
 
 const styles = StyleSheet.create({
   action: { flex: 1, justifyContent: "flex-start", gap: 6 },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: DISABLED_OPACITY },
   circle: {
     width: 48,
     height: 48,

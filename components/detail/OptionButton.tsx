@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { DARK_COLORS, RADIUS } from "../../lib/theme";
+import { DISABLED_OPACITY, DARK_COLORS, RADIUS } from "../../lib/theme";
 import { useIsNarrow } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     maxWidth: 200,
     alignItems: "stretch",
   },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: DISABLED_OPACITY },
   capsule: {
     minWidth: 36,
     minHeight: 36,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { deleteOtherFrames } from "../../lib/detail/deletion";
 import { isBurst } from "../../lib/photos/bursts";
+import { DISABLED_OPACITY } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { DeletionSheet } from "../gallery/DeletionSheet";
 import { usePhotoImport } from "../restyle/usePhotoImport";
@@ -96,5 +97,5 @@ const styles = StyleSheet.create({
     flexBasis: 156,
     maxWidth: 200,
   },
-  toggleDisabled: { opacity: 0.4 },
+  toggleDisabled: { opacity: DISABLED_OPACITY },
 });

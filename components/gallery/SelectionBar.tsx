@@ -6,7 +6,12 @@ import { useStore } from "zustand";
 
 import type { PhotoGroup } from "../../lib/photos/bursts";
 import type { SelectionTask } from "../../lib/photos/gallerySelection";
-import { RADIUS, TAB_BAR_HEIGHT, type ColorName } from "../../lib/theme";
+import {
+  DISABLED_OPACITY,
+  RADIUS,
+  TAB_BAR_HEIGHT,
+  type ColorName,
+} from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { useColors } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
@@ -151,7 +156,7 @@ export function SelectionBar({
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: StyleSheet.hairlineWidth },
   button: { flex: 1, gap: 2 },
-  buttonDisabled: { opacity: 0.35 },
+  buttonDisabled: { opacity: DISABLED_OPACITY },
   progress: {
     flex: 1,
     justifyContent: "center",

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Switch, View } from "react-native";
 
-import type { Tint } from "../../lib/theme";
+import { DISABLED_OPACITY, type Tint } from "../../lib/theme";
 import { useColors, useIsNarrow } from "../ui/appearance";
 import { AppText } from "../ui/AppText";
 import { Icon, type IconName } from "../ui/Icon";
@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  rowDisabled: { opacity: 0.4 },
+  rowDisabled: { opacity: DISABLED_OPACITY },
   value: { maxWidth: "40%" },
 });

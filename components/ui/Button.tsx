@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { RADIUS } from "../../lib/theme";
+import { DISABLED_OPACITY, RADIUS } from "../../lib/theme";
 import { useColors } from "./appearance";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   tallButton: { minHeight: 50 },
-  buttonDisabled: { opacity: 0.4 },
+  buttonDisabled: { opacity: DISABLED_OPACITY },
 });

@@ -11,7 +11,7 @@ import { DoubleTapGuard } from "./DoubleTapGuard";
 import { Icon, type IconName } from "./Icon";
 import { Radio, type RadioGroupProps, type RadioOption } from "./Radio";
 
-export interface ChipOption<Value> extends RadioOption<Value> {
+interface ChipOption<Value> extends RadioOption<Value> {
   icon?: IconName;
   isSuggested?: boolean;
 }

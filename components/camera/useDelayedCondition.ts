@@ -1,7 +1,10 @@
 import { useEffect, useState } from "react";
 
 /** Whether `condition` has been true for at least `durationMs`. */
-export function useHasLasted(condition: boolean, durationMs: number): boolean {
+export function useDelayedCondition(
+  condition: boolean,
+  durationMs: number,
+): boolean {
   const [hasElapsed, setHasElapsed] = useState(false);
 
   useEffect(() => {
