@@ -4,20 +4,22 @@ import { describePhoto } from "./describePhoto";
 import { test } from "./fixtures";
 import { getSamplePath } from "./PreviewPage";
 
-test("saves the capture at full size without a watermark after a purchase at the limit", async ({
-  app,
-}) => {
-  await app.openApp("sample=night-2&photoLongEdge=4032&captureCount=10");
-  await app.pressShutter();
-  await app.pressButton("Purchase");
-  await app.waitForText("Saved");
-  await app.pressButton("Latest photo");
-  expect(describePhoto(await app.readSharedPhoto())).toEqual({
-    width: 3024,
-    height: 4032,
-    hasWatermark: false,
-  });
-});
+test(
+  "saves the capture at full size without a watermark after a purchase at the limit",
+  { tag: "@smoke" },
+  async ({ app }) => {
+    await app.openApp("sample=night-2&photoLongEdge=4032&captureCount=10");
+    await app.pressShutter();
+    await app.pressButton("Purchase");
+    await app.waitForText("Saved");
+    await app.pressButton("Latest photo");
+    expect(describePhoto(await app.readSharedPhoto())).toEqual({
+      width: 3024,
+      height: 4032,
+      hasWatermark: false,
+    });
+  },
+);
 
 test("stacks the products if a price does not fit its column", async ({
   app,

@@ -4,18 +4,19 @@ import { test } from "./fixtures";
 
 test.use({ viewport: { width: 1100, height: 720 } });
 
-test("the scene chip and the styles follow a pan from food to a pet", async ({
-  app,
-  page,
-}) => {
-  await app.openApp("sample=food-2");
-  await app.waitForScene("food");
-  const loadTime = await page.evaluate(() => performance.timeOrigin);
-  await app.pressButton("Kitten");
-  await expect(app.getControl("Scene: Pet, Auto")).toBeVisible();
-  await expect(app.getControl("Sunny", "radio")).toBeChecked();
-  expect(await page.evaluate(() => performance.timeOrigin)).toBe(loadTime);
-});
+test(
+  "the scene chip and the styles follow a pan from food to a pet",
+  { tag: "@smoke" },
+  async ({ app, page }) => {
+    await app.openApp("sample=food-2");
+    await app.waitForScene("food");
+    const loadTime = await page.evaluate(() => performance.timeOrigin);
+    await app.pressButton("Kitten");
+    await expect(app.getControl("Scene: Pet, Auto")).toBeVisible();
+    await expect(app.getControl("Sunny", "radio")).toBeChecked();
+    expect(await page.evaluate(() => performance.timeOrigin)).toBe(loadTime);
+  },
+);
 
 test("the camera moves to another subject without a sample parameter", async ({
   app,
