@@ -45,6 +45,8 @@ export const FAULT_SCENARIOS: Scenarios = {
     async runScenario(app, onStateReached) {
       await app.selectStyle("sand");
       await app.pressShutter();
+      // Before the slow prices arrive, the Purchase button becomes Try again.
+      await app.waitForText(app.t("products.yearly"));
       await app.pressButton(app.t("paywall.purchase"));
       await onStateReached("paywall-purchasing");
       await app.pressButton(app.t("common.close"));
