@@ -4,6 +4,7 @@ import { AppState, PixelRatio, type AppStateStatus } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { App } from "../app/App";
+import { Icon, type IconName } from "../components/ui/Icon";
 import { DOUBLE_TAP_TIMEOUT_MS } from "../components/ui/useSinglePress";
 import { phone } from "./testPhone";
 
@@ -57,6 +58,12 @@ export async function setAppState(status: AppStateStatus) {
 
 export function getButton(name: string | RegExp) {
   return screen.getByRole("button", { name });
+}
+
+export function getButtonIcons(name: string): IconName[] {
+  return getButton(name)
+    .findAllByType(Icon)
+    .map(({ props }) => props.name);
 }
 
 export async function pressControl(name: string | RegExp, role = "button") {

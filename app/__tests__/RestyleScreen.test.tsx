@@ -4,6 +4,7 @@ import { RestylePhoto } from "../../components/restyle/RestylePhoto";
 import { LibraryAccessError } from "../../lib/import/imagePicker";
 import {
   getButton,
+  getButtonIcons,
   importImage,
   launchApp,
   METRICS,
@@ -90,6 +91,19 @@ describe("an import", () => {
     await pressControl("Save");
     expect(phone.getStoredUsage().imports).toBe(1);
   });
+
+  it.each([
+    [4, []],
+    [5, ["lock-closed"]],
+  ])(
+    "after %d others has the icons %j on Save",
+    async (imports, expectedIcons) => {
+      phone.seedUsage({ imports });
+      await launchApp();
+      await importImage();
+      expect(getButtonIcons("Save")).toEqual(expectedIcons);
+    },
+  );
 
   it("opens in Photo Detail after a purchase at the limit", async () => {
     phone.seedUsage({ imports: 5 });

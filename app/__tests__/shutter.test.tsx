@@ -4,6 +4,7 @@ import { AccessibilityInfo } from "react-native";
 import {
   advanceTime,
   getButton,
+  getButtonIcons,
   launchApp,
   openTab,
   pressControl,
@@ -20,6 +21,22 @@ async function holdShutter(duration: number) {
     .longPress(getButton("Shutter"), { duration });
   await advanceTime(0);
 }
+
+describe("the lock on the shutter", () => {
+  it("appears on a paid style", async () => {
+    await launchApp();
+    await pressControl(/^Paper/, "radio");
+    expect(getButtonIcons("Shutter")).toEqual(["lock-closed"]);
+  });
+
+  it("appears after the last free capture", async () => {
+    phone.seedUsage({ captures: 9 });
+    await launchApp();
+    expect(getButtonIcons("Shutter")).toEqual([]);
+    await pressControl("Shutter");
+    expect(getButtonIcons("Shutter")).toEqual(["lock-closed"]);
+  });
+});
 
 describe("a single shot", () => {
   it("shows and announces Saved", async () => {

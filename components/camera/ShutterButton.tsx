@@ -9,7 +9,7 @@ import {
   BURST_DELAY_MS,
   getShutterStatus,
 } from "../../lib/camera/shutterController";
-import { isStyleLocked } from "../../lib/plan/planRules";
+import { isSaveLocked } from "../../lib/save/checkSaveEligibility";
 import { DISABLED_OPACITY, DARK_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { AppText } from "../ui/AppText";
@@ -30,7 +30,7 @@ export function ShutterButton({
   const { sceneSelector, shutterController } = useAppCore();
   const state = useStore(shutterController.state);
   const style = useStore(sceneSelector.state, getActiveStyle);
-  const isLocked = isStyleLocked(style, usePlan().status);
+  const isLocked = isSaveLocked("camera", style, usePlan());
   const isMotionReduced = useReducedMotion();
   const status = getShutterStatus(state);
 

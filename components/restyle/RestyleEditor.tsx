@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { SCENES } from "../../lib/catalog/scenes";
 import type { Style } from "../../lib/catalog/styles";
 import type { ImportSource } from "../../lib/import/importSource";
-import { isStyleLocked } from "../../lib/plan/planRules";
+import { isSaveLocked } from "../../lib/save/checkSaveEligibility";
 import { useAppCore } from "../AppCoreContext";
 import { ComparisonToggle } from "../styledPhoto/ComparisonToggle";
 import { StylePicker } from "../styledPhoto/StylePicker";
@@ -36,7 +36,7 @@ export function RestyleEditor({
   const { t } = useTranslation();
   const { importSession, sceneSelector } = useAppCore();
   const [style, setStyle] = useState(source.initialStyle);
-  const isLocked = isStyleLocked(style, usePlan().status);
+  const isLocked = isSaveLocked("import", style, usePlan());
   // The thumbnails compile their own GPU programs, which would delay the photo.
   const [showsThumbnails, setShowsThumbnails] = useState(false);
 
