@@ -35,6 +35,20 @@ function DeferredSceneMessage(): ReactNode {
   );
 }
 
+/** Replaces `LiveThumbnails` in the plain preview, which supplies no frames. */
+function ThumbnailPlaceholders(): ReactNode {
+  const { cellRects, cellSize } = useStylePickerLayout();
+  return (
+    <View style={styles.placeholders}>
+      {cellRects.map(({ x }) => (
+        <View key={x} style={[styles.placeholder, cellSize]}>
+          <Icon name="color-wand" size={18} color="secondaryText" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** The scene's three styles, or a message while there is no scene to take them from. */
 export function CameraStyleRow({
   camera: { isSceneDeferred, previewMode, viewfinder },
@@ -53,8 +67,12 @@ export function CameraStyleRow({
           <StylePicker
             selectedStyle={style}
             thumbnails={
-              previewMode === "styled" && (
-                <LiveThumbnails image={viewfinder.thumbnails} />
+              previewMode === "plain" ? (
+                <ThumbnailPlaceholders />
+              ) : (
+                previewMode === "styled" && (
+                  <LiveThumbnails image={viewfinder.thumbnails} />
+                )
               )
             }
             onSelect={sceneSelector.chooseStyle}
@@ -67,6 +85,12 @@ export function CameraStyleRow({
 
 const styles = StyleSheet.create({
   row: { alignItems: "center", justifyContent: "center" },
+  placeholders: { flexDirection: "row", justifyContent: "space-between" },
+  placeholder: {
+    alignItems: "center",
+    justifyContent: "center",
+    paddingBottom: 18,
+  },
   message: {
     flexDirection: "row",
     alignItems: "center",
