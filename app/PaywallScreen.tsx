@@ -40,6 +40,8 @@ export function PaywallScreen(): ReactNode {
   const product =
     products.find(({ id }) => id === chosenProductId) ?? products.at(0);
   const productId = product?.id ?? chosenProductId;
+  // On `styles.sheet`, this color would show as a fringe around the hero's corners.
+  const cardStyle = { backgroundColor: colors.card };
   const benefits = (
     <BenefitList isSizeLimited={Boolean(summary?.maximumLongEdge)} />
   );
@@ -47,15 +49,7 @@ export function PaywallScreen(): ReactNode {
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
-      <View
-        style={[
-          styles.sheet,
-          {
-            backgroundColor: colors.card,
-            paddingBottom: Math.max(insets.bottom, 8),
-          },
-        ]}
-      >
+      <View style={styles.sheet}>
         <IconButton
           icon="close"
           label={t("common.close")}
@@ -68,35 +62,47 @@ export function PaywallScreen(): ReactNode {
           contentContainerStyle={styles.content}
         >
           <PaywallHero capture={summary?.newestCapture} />
-          <View style={[styles.body, isShortScreen && styles.shortBody]}>
-            <PaywallHeadline summary={summary} isSmall={isShortScreen} />
-            {!isShortScreen && benefits}
-            {status === "ready" ? (
-              <ProductList
-                products={products}
-                selectedProductId={productId}
-                onSelect={setChosenProductId}
+          <View style={cardStyle}>
+            <View style={[styles.body, isShortScreen && styles.shortBody]}>
+              <PaywallHeadline
+                summary={summary}
+                isSuspended={status === "suspended"}
+                isSmall={isShortScreen}
               />
-            ) : (
-              <StoreStatusPanel status={status} />
-            )}
-            {isShortScreen && benefits}
+              {!isShortScreen && benefits}
+              {status === "ready" ? (
+                <ProductList
+                  products={products}
+                  selectedProductId={productId}
+                  onSelect={setChosenProductId}
+                />
+              ) : (
+                <StoreStatusPanel status={status} />
+              )}
+              {isShortScreen && benefits}
+            </View>
+            {isShortScreen && <PaywallLinks />}
           </View>
-          {isShortScreen && <PaywallLinks />}
         </ScrollView>
         <View
-          style={[
-            styles.footer,
-            { borderColor: isShortScreen ? colors.border : colors.transparent },
-          ]}
+          style={[cardStyle, { paddingBottom: Math.max(insets.bottom, 8) }]}
         >
-          <PaywallActions
-            status={status}
-            summary={summary}
-            productId={productId}
-          />
+          <View
+            style={[
+              styles.footer,
+              {
+                borderColor: isShortScreen ? colors.border : colors.transparent,
+              },
+            ]}
+          >
+            <PaywallActions
+              status={status}
+              summary={summary}
+              productId={productId}
+            />
+          </View>
+          {!isShortScreen && <PaywallLinks />}
         </View>
-        {!isShortScreen && <PaywallLinks />}
       </View>
     </View>
   );
@@ -110,7 +116,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  closeButton: { position: "absolute", top: 10, end: 10, zIndex: 1 },
+  closeButton: { position: "absolute", top: 8, end: 8, zIndex: 1 },
   content: { flexGrow: 1 },
   body: { gap: 18, paddingHorizontal: 20, paddingVertical: 16 },
   shortBody: { gap: 12, paddingTop: 12, paddingBottom: 4 },

@@ -116,17 +116,25 @@ it("contacts the store once on a double tap on Restore", async () => {
 });
 
 describe("with a suspended subscription", () => {
-  beforeEach(async () => {
+  beforeEach(() => {
     phone.billing.ownedProductId = "monthly";
     phone.billing.mode = "suspended";
-    await openPaywall();
   });
 
-  it("offers no purchase", () => {
+  it("names the suspension in the title if no photo is held", async () => {
+    await openPaywall([]);
+    expect(screen.getByRole("heading")).toHaveTextContent(
+      "Subscription on hold",
+    );
+  });
+
+  it("offers no purchase", async () => {
+    await openPaywall();
     expect(screen.queryByRole("button", { name: "Purchase" })).toBeNull();
   });
 
   it("links to that subscription's page in the store", async () => {
+    await openPaywall();
     await pressControl("Fix payment");
     expect(phone.systemLinks.openSubscriptionManagement).toHaveBeenCalledWith(
       "monthly",

@@ -14,8 +14,8 @@ import { NoticeToast } from "./NoticeToast";
 import { SaveFailureBanner } from "./SaveFailureBanner";
 
 const MARGIN = 8;
-/** Below a screen's top bar. */
-const FAILURE_TOAST_OFFSET = 56;
+/** The height of `TitleBar`, so that no strip of a tall photo shows above a toast. */
+const FAILURE_TOAST_OFFSET = 54;
 /** Also below the labels in a photo's top corners, such as "Before". */
 const SUCCESS_TOAST_OFFSET = 104;
 

@@ -11,6 +11,7 @@ import { usePlan } from "../usePlan";
 
 interface PaywallHeadlineProps {
   summary: CaptureSummary | null;
+  isSuspended: boolean;
   isSmall: boolean;
 }
 
@@ -27,6 +28,7 @@ function describeClose(
 
 export function PaywallHeadline({
   summary,
+  isSuspended,
   isSmall,
 }: PaywallHeadlineProps): ReactNode {
   const { t } = useTranslation();
@@ -39,9 +41,18 @@ export function PaywallHeadline({
     style: t(getStyle(capture.renderSettings.styleId).labelKey),
     limit: DAILY_LIMITS[capture.source],
   };
+  const titleVariant = isSmall ? "subheadline" : "headline";
+
+  if (isSuspended && reason === "upgrade") {
+    return (
+      <AppText role="heading" variant={titleVariant}>
+        {t("plan.suspended")}
+      </AppText>
+    );
+  }
   return (
     <View style={styles.headline}>
-      <AppText role="heading" variant={isSmall ? "subheadline" : "headline"}>
+      <AppText role="heading" variant={titleVariant}>
         {reason === "lockedStyle" && summary?.photoCount !== 1
           ? t("paywall.lockedStyleSeveralTitle", values)
           : t(`paywall.${reason}Title`, values)}
