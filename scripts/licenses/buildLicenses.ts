@@ -5,6 +5,8 @@ import { z } from "zod";
 import { dependencies } from "../../package.json";
 
 const OUTPUT_PATH = "assets/licenses.json";
+/** A blank line, or the newline before a list item that starts with "* ". */
+const PARAGRAPH_SEPARATOR = /\n\s*\n|\n(?= *\* )/;
 
 interface LicenseEntry {
   name: string;
@@ -35,7 +37,7 @@ function removeDecoration(text: string): string {
 function readParagraphs(filePath: string): string {
   return removeDecoration(readFileSync(filePath, "utf8"))
     .trim()
-    .split(/\n\s*\n/)
+    .split(PARAGRAPH_SEPARATOR)
     .map((paragraph) => paragraph.replace(/\s+/g, " ").trim())
     .join("\n\n");
 }

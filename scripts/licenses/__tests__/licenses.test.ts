@@ -20,3 +20,8 @@ it("has no comment marker or horizontal rule in a text", () => {
   );
   expect(decoratedLicenses.map(({ name }) => name)).toEqual([]);
 });
+
+it("starts a paragraph at each of the 3 clauses of Skia's license", () => {
+  const { text } = licenses.find(({ name }) => name === "Skia")!;
+  expect(text.match(/\n\n\* /g)).toHaveLength(3);
+});
