@@ -37,6 +37,11 @@ describe("the plan card", () => {
     expect(screen.getByText("4 of 5 imports left")).toBeOnTheScreen();
   });
 
+  it("tells a free user that the limits are daily", async () => {
+    await renderSettings();
+    expect(screen.getByText(/^Limits reset every day/)).toBeOnTheScreen();
+  });
+
   it.each([
     ["monthly", "Monthly · paid until Apr 9, 2027"],
     ["yearly", "Yearly · paid until Mar 9, 2028"],

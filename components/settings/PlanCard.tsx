@@ -83,10 +83,15 @@ export function PlanCard(): ReactNode {
             {t("plan.proBenefits")}
           </AppText>
         ) : (
-          <View style={styles.meters}>
-            <QuotaMeter source="camera" />
-            <QuotaMeter source="import" />
-          </View>
+          <>
+            <View style={styles.meters}>
+              <QuotaMeter source="camera" />
+              <QuotaMeter source="import" />
+            </View>
+            <AppText variant="caption" color="secondaryText">
+              {t("plan.dailyReset")}
+            </AppText>
+          </>
         )}
       </LinearGradient>
     </AlwaysDarkContext>
