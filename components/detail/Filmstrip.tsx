@@ -7,7 +7,7 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { isSharpestFrame } from "../../lib/detail/viewerState";
 import type { PhotoGroup } from "../../lib/photos/bursts";
 import type { Photo } from "../../lib/photos/photo";
-import { FIXED_COLORS, RADIUS } from "../../lib/theme";
+import { DARK_COLORS, FIXED_COLORS, RADIUS } from "../../lib/theme";
 import { useAppCore } from "../AppCoreContext";
 import { useLayoutDirection } from "../ui/appearance";
 import { Icon } from "../ui/Icon";
@@ -118,7 +118,12 @@ const styles = StyleSheet.create({
     borderRadius: 10,
   },
   cellSelected: { paddingHorizontal: 2, backgroundColor: FIXED_COLORS.white },
-  thumbnail: { width: "100%", height: "100%", borderRadius: 8 },
+  thumbnail: {
+    width: "100%",
+    height: "100%",
+    borderRadius: 8,
+    backgroundColor: DARK_COLORS.strongBorder,
+  },
   thumbnailDimmed: { opacity: 0.65 },
   badge: {
     position: "absolute",
