@@ -16,8 +16,8 @@ import { SaveFailureBanner } from "./SaveFailureBanner";
 const MARGIN = 8;
 /** The height of `TitleBar`, so that no strip of a tall photo shows above a toast. */
 const FAILURE_TOAST_OFFSET = 54;
-/** Also below the labels in a photo's top corners, such as "Before". */
-const SUCCESS_TOAST_OFFSET = 104;
+/** Also below two rows of labels at the top of a photo: "Before" and "Sharpest". */
+const SUCCESS_TOAST_OFFSET = 122;
 
 interface NoticeLayoutProps {
   /** Over a photo, notices are dark and toasts are at the top instead of the bottom. */
