@@ -66,6 +66,8 @@ export function createSimulatedCamera(
       sensorPromises.get(position) ??
       loadSimulatedSensor(subjectName, attitude, position === "front");
     sensorPromises.set(position, sensorPromise);
+    // A failed load is not cached, so that Try again repeats it.
+    sensorPromise.catch(() => sensorPromises.delete(position));
     const sensor = await sensorPromise;
     await sensor.panToSubject(subjectName);
     return sensor;
