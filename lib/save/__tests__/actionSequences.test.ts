@@ -15,10 +15,10 @@ import {
   retryFailedJobs,
   type CaptureOptions,
 } from "../../../test/captureDriver";
-import { DAY_MS, FakePhone } from "../../../test/fakes/phone.fake";
+import { FakePhone } from "../../../test/fakes/phone.fake";
 import { flushPromises } from "../../../test/testPhone";
 import type { AppCore } from "../../appCore";
-import { formatLocalDate } from "../../localTime";
+import { DAY_MS, formatLocalDate } from "../../localTime";
 import { DAILY_LIMITS } from "../../plan/dailyLimits";
 
 const INITIAL_USAGE = { camera: 8, import: 4 };
@@ -141,7 +141,7 @@ it("stores exactly the photos that it has shown after any sequence with kills", 
       ]).toEqual([]);
     },
   );
-  await assert(property, { seed: 20270310, numRuns: 30 });
+  await assert(property, { seed: 20270310, numRuns: 50 });
 });
 
 it("exceeds no daily limit in any sequence without a kill", async () => {

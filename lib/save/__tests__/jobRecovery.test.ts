@@ -24,6 +24,11 @@ async function launchWithExportLimit(exportCount: number) {
   return core;
 }
 
+it("saves two frames in at most 28 disk mutations", async () => {
+  await launchAndSaveCapture({ frameCount: 2 });
+  expect(phone.disk.mutationCount).toBeLessThanOrEqual(28);
+});
+
 describe("a kill while the shutter is held", () => {
   beforeEach(async () => {
     const { captureSaver } = await launchAndRecover();
