@@ -1,9 +1,14 @@
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
+/** Returns the offset of the device's time zone at `time`, which is positive east of UTC. */
+export function getUtcOffsetMs(time: Date): number {
+  return -time.getTimezoneOffset() * MINUTE_MS;
+}
+
 /** Returns `YYYY-MM-DDTHH:mm:ss.sss±HH:mm` in the device's time zone. */
 export function formatLocalDateTime(time: Date): string {
-  const offsetMs = -time.getTimezoneOffset() * MINUTE_MS;
+  const offsetMs = getUtcOffsetMs(time);
   const dateTime = new Date(time.getTime() + offsetMs)
     .toISOString()
     .slice(0, -"Z".length);

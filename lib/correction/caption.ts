@@ -23,7 +23,6 @@ export function getCorrectionCaption(
 ): CorrectionCaption | null {
   const brightnessStops =
     correction.exposureStops - 2 * Math.log2(correction.whitePoint);
-  // Each divisor moves the affected tones by about 0.04 in OKLab.
   const visibilities: [CorrectionCaption, number][] = [
     ["correction.brightened", brightnessStops / NOTICEABLE_BRIGHTNESS_STOPS],
     [

@@ -3,7 +3,7 @@ import "intl-pluralrules";
 
 import { createInstance, dir, type i18n } from "i18next";
 
-import { MINUTE_MS } from "../localTime";
+import { getUtcOffsetMs } from "../localTime";
 import { DEFAULT_LANGUAGE, matchLanguage, type Language } from "./languages";
 import { normalizeRightToLeftText } from "./rightToLeftText";
 import { TRANSLATIONS } from "./translations";
@@ -60,9 +60,7 @@ function createDateFormatter(
   });
   return {
     format: (date) =>
-      utcFormatter.format(
-        date.getTime() - date.getTimezoneOffset() * MINUTE_MS,
-      ),
+      utcFormatter.format(date.getTime() + getUtcOffsetMs(date)),
   };
 }
 

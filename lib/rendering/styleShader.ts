@@ -125,7 +125,7 @@ float3 applyVignette(float3 color, float2 position) {
   // From 0 at VIGNETTE_START to 1 in the corners. The compiler folds both quotients.
   float fraction = max(radius * (RADIUS_SCALE / VIGNETTE_WIDTH) - VIGNETTE_START / VIGNETTE_WIDTH, 0);
   float2 gains = 1 - cornerLoss * (fraction * fraction * (3 - 2 * fraction));
-  return max(color * gains.x, color * gains.y + 0.055 * (gains.y - 1));
+  return max(color * gains.x, color * gains.y + SRGB_OFFSET * (gains.y - 1));
 }
 
 half4 main(float2 position) {

@@ -102,10 +102,13 @@ export class PreviewPage {
     ).waitFor();
   }
 
-  async importFile(file: PickedFile): Promise<void> {
+  async importFile(
+    file: PickedFile,
+    buttonName: string = this.t("common.importPhoto"),
+  ): Promise<void> {
     const [fileChooser] = await Promise.all([
       this.page.waitForEvent("filechooser"),
-      this.pressButton(this.t("common.importPhoto")),
+      this.pressButton(buttonName),
     ]);
     await fileChooser.setFiles(file);
   }

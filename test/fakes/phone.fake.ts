@@ -13,7 +13,11 @@ import {
 } from "../../lib/billing/entitlementStore";
 import { getScene, SCENES, type SceneId } from "../../lib/catalog/scenes";
 import type { ModelRuntime } from "../../lib/detection/modelRuntime";
-import { formatLocalDate, formatLocalDateTime } from "../../lib/localTime";
+import {
+  DAY_MS,
+  formatLocalDate,
+  formatLocalDateTime,
+} from "../../lib/localTime";
 import {
   getPhotoKey,
   getPhotoPaths,
@@ -32,8 +36,6 @@ import { FakeCamera } from "./camera.fake";
 import { FakeDeviceLibrary } from "./deviceLibrary.fake";
 import { FakeDisk } from "./disk.fake";
 import { FakeTextRenderer } from "./textRenderer.fake";
-
-export const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Shared between tests, since they keep their compiled shaders and surfaces. */
 const exportRunner = createInlineExportRunner();

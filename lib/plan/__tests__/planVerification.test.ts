@@ -1,7 +1,7 @@
 import { SLOW_RESPONSE_MS } from "../../../dev/billing.fake";
-import { DAY_MS } from "../../../test/fakes/phone.fake";
 import { flushPromises, phone } from "../../../test/testPhone";
 import type { AppCore } from "../../appCore";
+import { DAY_MS } from "../../localTime";
 import { startPlanVerification } from "../planVerification";
 
 let core: AppCore;

@@ -52,11 +52,10 @@ export const RESTYLE_SCENARIOS: Scenarios = {
       });
       await app.waitForText(app.t("restyle.rejectedTitle"));
       await onStateReached("restyle-rejected");
-      const [fileChooser] = await Promise.all([
-        app.page.waitForEvent("filechooser"),
-        app.pressButton(app.t("restyle.chooseAnother")),
-      ]);
-      await fileChooser.setFiles(await createCroppedFile("travel-1", 400, 300));
+      await app.importFile(
+        await createCroppedFile("travel-1", 400, 300),
+        app.t("restyle.chooseAnother"),
+      );
       await app.waitForText(app.t("comparison.after"));
       await onStateReached("restyle-limit");
     },
